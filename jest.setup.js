@@ -1,0 +1,1 @@
+/* Replaced below by the app's set-up. */

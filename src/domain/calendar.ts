@@ -1,0 +1,90 @@
+import moment from 'moment';
+import 'moment/locale/it';
+
+import type {Language} from './language';
+
+/** A local calendar day, YYYY-MM-DD. */
+export type Day = string;
+/** A calendar month, YYYY-MM. */
+export type Month = string;
+
+const DAY = 'YYYY-MM-DD';
+const MONTH = 'YYYY-MM';
+
+// Importing a locale makes it the default, and stored strings must not depend on that.
+moment.locale('en');
+
+// Arithmetic is done in UTC, where every day has 24 hours.
+const at = (dayOrMonth: string): moment.Moment =>
+  moment.utc(Date.parse(dayOrMonth));
+
+export const dayOf = (instant: Date): Day => moment(instant).format(DAY);
+export const today = (): Day => dayOf(new Date());
+export const monthOf = (day: Day): Month => day.slice(0, 7);
+export const firstDayOf = (month: Month): Day => `${month}-01`;
+export const lastDayOf = (month: Month): Day =>
+  `${month}-${at(month).daysInMonth()}`;
+
+export const isDay = (text: string): boolean =>
+  /^\d{4}-\d\d-\d\d$/.test(text) && at(text).date() === Number(text.slice(8));
+
+/** Months and years clamp: a month after 31 January is the end of February. */
+export const shiftDay = (
+  day: Day,
+  count: number,
+  unit: 'days' | 'weeks' | 'months' | 'years' = 'days',
+): Day => at(day).add(count, unit).format(DAY);
+
+export const shiftMonth = (month: Month, count: number): Month =>
+  at(month).add(count, 'months').format(MONTH);
+
+export const daysBetween = (from: Day, to: Day): number =>
+  at(to).diff(at(from), 'days');
+
+export const monthsBetween = (from: Month, to: Month): number =>
+  at(to).diff(at(from), 'months');
+
+/** From 1, Monday, to 7. */
+export const weekdayOf = (day: Day): number => at(day).isoWeekday();
+
+const PATTERNS = {
+  long: 'dddd D MMMM YYYY',
+  medium: 'D MMM YYYY',
+  short: 'ddd D MMM',
+  dayAndMonth: 'D MMM',
+  numeric: 'DD/MM/YYYY',
+  weekday: 'dd',
+  monthAndYear: 'MMMM YYYY',
+  month: 'MMMM',
+  shortMonth: 'MMM',
+} as const;
+export type DateStyle = keyof typeof PATTERNS;
+
+export const formatDate = (
+  dayOrMonth: Day | Month,
+  style: DateStyle,
+  language: Language,
+): string => at(dayOrMonth).locale(language).format(PATTERNS[style]);
+
+export const formatTime = (instant: string): string =>
+  moment(new Date(instant)).format('HH:mm');
+
+/** "3 days ago", "in a month". */
+export const formatDistanceInTime = (
+  day: Day,
+  from: Day,
+  language: Language,
+): string => at(day).locale(language).from(at(from));
+
+/** Reads day/month, with or without a year, or an ISO day. */
+export const readTypedDay = (text: string): Day | null => {
+  const typed = moment(
+    text.trim().replace(/[.\s-]+/g, '/'),
+    ['YYYY', 'YY', '']
+      .flatMap(year => ['D/M', 'DD/MM', 'D/MM', 'DD/M'].map(day => [day, year]))
+      .map(parts => parts.filter(Boolean).join('/'))
+      .concat('YYYY/MM/DD'),
+    true,
+  );
+  return typed.isValid() && typed.year() >= 1900 ? typed.format(DAY) : null;
+};

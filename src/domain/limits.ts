@@ -1,0 +1,8 @@
+const MEGABYTE = 1024 * 1024;
+
+export const MAX_SENTENCE_LENGTH = 2_000;
+export const MAX_BODY_LENGTH = 100_000;
+export const MAX_NAME_LENGTH = 200;
+export const MAX_AMOUNT_CENTS = 99_999_999_999;
+export const MAX_ATTACHMENT_BYTES = 20 * MEGABYTE;
+export const MAX_BACKUP_BYTES = 100 * MEGABYTE;

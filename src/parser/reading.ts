@@ -1,0 +1,65 @@
+import type {Day} from '../domain/calendar';
+import type {Category} from '../domain/categories';
+import type {Language} from '../domain/language';
+import type {
+  EntryDetails,
+  Exercise,
+  ExerciseSet,
+  LearnedWord,
+  TransactionType,
+  Wallet,
+  WalletKind,
+} from '../domain/records';
+
+export interface ReadingContext {
+  today: Day;
+  /** The interface language. It only breaks ties: both languages are always read. */
+  language: Language;
+  /** The user's answer: details are read as they would be under this category. */
+  category?: Category;
+  /** What the user has taught, by folded word or phrase. */
+  learned?: ReadonlyMap<string, LearnedWord>;
+  /** The wallets in use, so that a sentence can name one. */
+  wallets?: readonly Pick<Wallet, 'id' | 'name'>[];
+  customExercises?: readonly Pick<Exercise, 'id' | 'name'>[];
+}
+
+/** A wallet as a sentence names it: by its own name, or by kind ("cash", "carta"). */
+export type WalletMention = {id: string} | {kind: WalletKind};
+
+export interface Reading
+  extends Pick<
+    EntryDetails,
+    | 'date'
+    | 'deadline'
+    | 'durationSec'
+    | 'distanceM'
+    | 'amountCents'
+    | 'currency'
+    | 'client'
+    | 'mood'
+    | 'targetKind'
+    | 'healthKind'
+    | 'measure'
+    | 'measureUnit'
+    | 'measureValue'
+    | 'diastolic'
+  > {
+  category: Category;
+  confidence: number;
+  /** The three likeliest categories, best first. */
+  choices: Category[];
+  /** Set only under Money, when an amount has moved, so that a transaction is due. */
+  type: TransactionType | null;
+  /** The way the money goes, or would: for a bill, a debt, or a payment with no amount. */
+  direction: TransactionType;
+  /** Under Money: true for a bill, debt or awaited refund, with or without an amount. */
+  unpaid: boolean;
+  /** The money category: a built-in id, or a name that the user taught. */
+  group: string | null;
+  subcategory: string | null;
+  /** Where the money was paid from or into; of a transfer, where it left. */
+  wallet: WalletMention | null;
+  toWallet: WalletMention | null;
+  sets: ExerciseSet[];
+}
