@@ -23,9 +23,9 @@ export const fakeDocuments = {
   pick: jest.fn<ReturnType<Spec['pick']>, Parameters<Spec['pick']>>(
     async () => [],
   ),
-  share: jest.fn(async (_paths: string[]) => true),
-  openPdf: jest.fn(async (_path: string) => true),
-  authorizeCamera: jest.fn(async () => true),
+  share: jest.fn(async (_paths: string[]): Promise<boolean> => true),
+  openPdf: jest.fn(async (_path: string): Promise<boolean> => true),
+  authorizeCamera: jest.fn(async (): Promise<boolean> => true),
 } satisfies Spec;
 
 export const userPicksPhoto = (

@@ -1,4 +1,5 @@
 import NetInfo from '@react-native-community/netinfo';
+import {AppState} from 'react-native';
 import NativeSpeech from '../../specs/NativeSpeech';
 import {speechLocale} from './phone-language';
 import type {SpeechRequest, SpeechService} from './speech-service';
@@ -10,6 +11,7 @@ NetInfo.configure({reachabilityShouldRun: () => false});
 const LAST_WORDS_MS = 1500;
 
 interface Session {
+  listening: boolean;
   stopped: boolean;
   deadline?: ReturnType<typeof setTimeout>;
 }
@@ -28,6 +30,7 @@ const recognize = async (
   if (!(await NativeSpeech.authorize())) {
     return 'denied';
   }
+  session.listening = true;
   const outcome = await listen(true);
   if (outcome !== 'no-model') {
     return outcome;
@@ -45,7 +48,7 @@ export const speech: SpeechService = {
       clearTimeout(current.deadline);
       NativeSpeech.cancel();
     }
-    const session: Session = {stopped: false};
+    const session: Session = {listening: false, stopped: false};
     current = session;
 
     let text = '';
@@ -56,10 +59,17 @@ export const speech: SpeechService = {
         request.onTranscript(text);
       }
     });
+    // Android reports its permission dialog as the background, before any listening.
+    const leaving = AppState.addEventListener('change', state => {
+      if (state === 'background' && session.listening) {
+        speech.stop();
+      }
+    });
     const outcome = await recognize(request, session).catch(
       () => 'unavailable',
     );
     transcripts.remove();
+    leaving.remove();
     clearTimeout(session.deadline);
     if (current === session) {
       current = undefined;
