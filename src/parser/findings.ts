@@ -1,0 +1,72 @@
+import type {ExerciseSet} from '../domain/records';
+import {type Lessons, recall} from './learning';
+import {readFigures} from './money/figures';
+import {type Movement, readMovement} from './money/movement';
+import {type Amount, amountOf} from './money/prices';
+import {readWallets, type WalletUse} from './money/wallets';
+import {claimClockTimes} from './readers/clock';
+import {dropCorrectedFigures} from './readers/corrections';
+import {type DateMention, findDateMentions} from './readers/date-mentions';
+import {raceDistance, readDistance} from './readers/distances';
+import {readDuration} from './readers/durations';
+import {type Measurement, readMeasurement} from './readers/measurements';
+import {readSets} from './readers/sets';
+import {type Setting, settingOf} from './readers/setting';
+import type {ReadingContext} from './reading';
+import type {Sentence} from './text/token';
+
+/** All that the readers found, before a category says which of it counts. */
+export interface Findings {
+  sentence: Sentence;
+  setting: Setting;
+  lessons: Lessons;
+  dates: DateMention[];
+  hasDeadline: boolean;
+  hasClockTime: boolean;
+  measurement: Measurement | null;
+  sets: ExerciseSet[];
+  distanceM: number | null;
+  raceM: number | null;
+  durationSec: number | null;
+  amount: Amount | null;
+  wallets: WalletUse;
+  movement: Movement;
+}
+
+/** The order matters: each reader claims its tokens, and money gets what is left. */
+export const findAll = (
+  sentence: Sentence,
+  context: ReadingContext,
+): Findings => {
+  const lessons = recall(sentence, context.learned);
+  const setting = settingOf(sentence, context.category);
+  dropCorrectedFigures(sentence);
+  const measurement =
+    context.category === 'money' ? null : readMeasurement(sentence, setting);
+  const sets = readSets(sentence, setting);
+  const dates = findDateMentions(sentence, setting.past);
+  const distanceM = readDistance(sentence, setting);
+  const raceM = raceDistance(sentence);
+  const durationSec = readDuration(sentence, setting, distanceM ?? raceM);
+  const hasClockTime = claimClockTimes(sentence, setting);
+  const amount = amountOf(sentence, readFigures(sentence, setting));
+  const hasDeadline = dates.some(date => date.isDeadline);
+  const wallets = readWallets(sentence);
+  const movement = readMovement(sentence, wallets, lessons.words, hasDeadline);
+  return {
+    sentence,
+    setting,
+    lessons,
+    dates,
+    hasDeadline,
+    hasClockTime,
+    measurement,
+    sets,
+    distanceM,
+    raceM,
+    durationSec,
+    amount,
+    wallets,
+    movement,
+  };
+};

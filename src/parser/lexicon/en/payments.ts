@@ -1,0 +1,163 @@
+import type {Vocabulary} from '../vocabulary';
+
+export const PAYMENTS: Vocabulary = {
+  currency: {
+    USD: `dollar dollars buck bucks us_dollars`,
+    GBP: `pound pounds quid sterling pounds_sterling`,
+    CHF: `franc francs swiss_francs`,
+    INR: `rupee rupees rs rs_.`,
+    CAD: `canadian_dollars`,
+    AUD: `australian_dollars aussie_dollars`,
+    NZD: `new_zealand_dollars`,
+    SEK: `kronor swedish_krona`,
+    NOK: `norwegian_kroner`,
+    DKK: `danish_kroner`,
+    HUF: `forint forints`,
+    CZK: `koruna czech_crowns`,
+    TRY: `lira turkish_lira`,
+    NGN: `naira`,
+    ILS: `shekels`,
+    KRW: `korean_won`,
+    SGD: `singapore_dollars`,
+    MYR: `ringgit`,
+    IDR: `rupiah`,
+    VND: `dong`,
+  },
+  cent: {
+    GBP: `p pence`,
+    any: `penny pennies`,
+  },
+  banknote: {
+    5: `fiver`,
+    10: `tenner`,
+  },
+  each: `each ea apiece a_piece a_pop a_head per_head per_person pp each_way`,
+  per: `
+    per_(litre|liter|gallon|kilo|kg|pound|lb|hour|night|day|metre|meter|mile|km|unit|ticket|session|lesson)
+    a_(litre|liter|gallon|kilo|night|bottle|pint|ticket)`,
+  total: `
+    total in_total altogether all_in all_together in_all came_to comes_to
+    totalling my_share my_half my_part`,
+  asideNext: `
+    instead_of reduced_from down_from rrp usually normally saved saving
+    discount originally marked_down_from rather_than full_price including incl
+    inc balance leaving with_a budget`,
+  asidePrevious: `off discount change left cheaper saved remaining`,
+  shared: `split splitting went_halves between_us`,
+  spend: {
+    paid: `
+      paid payed spent cost costed charged billed_me debited set_(me|us)_back
+      forked_out shelled_out splashed_out splurged blew coughed_up
+      relieved_me_of stung_me came_to came_out went_out gone_out has_gone
+      went_thru went_through autopay settled settled_up donated tipped renewed
+      repaid paid_off paid_back fined treated lent loaned venmo_d venmoed
+      zelled contributed chipped_in invested wasted deducted taken_out_for`,
+    bought: `
+      bought purchased ordered picked_up grabbed snagged preordered rented
+      hired subscribed filled_up`,
+    handed: `
+      gave sent put dropped chucked tucked handed slipped transferred wired
+      took pulled left topped_up top_up booked filled threw stuck popped`,
+  },
+  give: `
+    paid payed gave given sent transferred wired handed slipped tipped lent
+    loaned repaid venmo_d venmoed zelled gifted left settled bunged`,
+  toMe: {
+    after: `me us`,
+  },
+  receive: {
+    surely: `
+      received earned sold refunded reimbursed credited got_paid get_paid
+      been_paid i_was_paid paid_in paid_out paid_into inherited cashed
+      pocketed paid_(me|us)_back netted payday`,
+    perhaps: `
+      got won found made came_in come_in came_through come_through went_in
+      gone_in landed arrived hit cleared deposited collected came back`,
+  },
+  transfer: {
+    move: `
+      moved move transferred transfer xfer shifted swept switched stashed
+      put_away put_aside set_aside exchanged converted`,
+    withdraw: `
+      withdrew withdrawal withdrawn withdraw cashpoint cash_machine cash_point
+      took_out drew_out got_out cash_out hole_in_the_wall`,
+    deposit: `deposited topped_up top_up topup loaded lodged banked`,
+  },
+  wallet: {
+    account: `
+      account acct bank current current_account checking chequing bank_account
+      joint_account main_account chase wells_fargo brokerage`,
+    savings: `
+      savings saving_account isa emergency_fund piggy_bank rainy_day_fund
+      savings_pot pot vault roth ira hysa credit_union holiday_fund`,
+    card: `card credit_card debit_card debit cc`,
+    cash: `wallet purse petty_cash`,
+  },
+  owed: {
+    out: `
+      owe owing pay to_pay needs_paying need_paying payable have_to_pay
+      must_pay pay_back`,
+    in: `owes_(me|us) owed owe_(me|us) still_owes owes to_be_refunded`,
+    either: `
+      unpaid outstanding overdue due waiting_on waiting_for awaiting pending
+      expecting not_yet yet_to iou`,
+  },
+  unspent: {
+    surely: `
+      costs priced priced_at would_cost will_cost would_be going_for
+      selling_for asking retails worth not_pulling_the_trigger not_buying
+      didnt_buy didnt_get too_expensive too_pricey too_much tempted wishlist
+      wish_list thinking_(about|of) might_(buy|get) price_of prices apparently
+      if_i so_i_remember to_buy valued jackpot`,
+    perhaps: `
+      saw seen spotted noticed is are charges charge price buy on_sale
+      on_offer offered offer wants budget balance limit says`,
+  },
+  money: {
+    2: `
+      money payment expense expenses spending price funds fund debt loan
+      finances budget turnover revenue profit save saved saving put_away
+      deposit fee fees`,
+  },
+  bill: `
+    bill bills rent mortgage council_tax insurance tax taxes premium
+    instalment installment repayment licence license tuition_fees subscription
+    rates`,
+  payer: `
+    client clients customer customers employer boss company tenant lodger
+    pupil student buyer agency`,
+  client: `client customer`,
+  paperwork: {
+    quote: `
+      quote quoted quotes estimate quotation proposal bid tender day_rate
+      retainer`,
+    invoice: `invoice invoiced invoices billed inv`,
+  },
+  dealing: `
+    meeting call demo pitch presentation report contract deck brief draft logo
+    website project job proofs mockups send sent deliver delivered`,
+  income: {
+    salary: `
+      salary wages wage paycheck paycheque pay_check payslip payroll payday
+      my_pay overtime_pay stipend back_pay holiday_pay got_paid`,
+    bonus: `bonus commission`,
+    tips: `tips`,
+    pension: `
+      pension benefit benefits child_benefit universal_credit social_security
+      allowance_payment unemployment dole pip jobseekers tax_credit(|s)
+      annuity winter_fuel maternity_pay disability`,
+    refund: `
+      refund refunded reimbursed reimbursement rebate cashback cash_back
+      money_back returned compensation paid_(me|us)_back tax_return back_from
+      deposit_back`,
+    sales: `sold payout garage_sale yard_sale car_boot`,
+    interest: `interest`,
+    dividends: `dividend dividends`,
+    investments: `
+      premium_bonds rental_income capital_gains tenant lodger coupon_payment`,
+    work: `
+      freelance royalties royalty earned earnings takings side_gig side_hustle`,
+    gifts: `birthday_money christmas_money inheritance inherited`,
+    other: `winnings prize prize_money scholarship grant bursary income`,
+  },
+};

@@ -1,0 +1,28 @@
+import type {Vocabulary} from '../vocabulary';
+import {FOOD} from './food';
+import {GOALS} from './goals';
+import {GOODS} from './goods';
+import {GRAMMAR} from './grammar';
+import {HEALTH} from './health';
+import {LIFE} from './life';
+import {NOTES} from './notes';
+import {NUMBERS} from './numbers';
+import {PAYMENTS} from './payments';
+import {TIME} from './time';
+import {TRAINING} from './training';
+import {WORK} from './work';
+
+export const ITALIAN: Vocabulary[] = [
+  FOOD,
+  GOALS,
+  GOODS,
+  GRAMMAR,
+  HEALTH,
+  LIFE,
+  NOTES,
+  NUMBERS,
+  PAYMENTS,
+  TIME,
+  TRAINING,
+  WORK,
+];

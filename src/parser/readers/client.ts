@@ -1,0 +1,43 @@
+import {fold} from '../../domain/text';
+import {after, nearby, type Sentence, type Token} from '../text/token';
+
+const LONGEST_NAME = 3;
+
+// Capitals are no help: dictation and quick typing leave them out.
+const isName = (token: Token): boolean =>
+  token.kind === 'word' &&
+  !token.listed &&
+  !token.is.tense &&
+  token.text.length > 2;
+
+const isIntroduced = (token: Token): boolean => {
+  const {prev} = token;
+  const lead = prev.text === ':' || prev.text === '.' ? prev.prev : prev;
+  const isLinked = prev.is.for || prev.is.to || prev.is.with;
+  return !!(
+    lead.is.client ||
+    prev.is.paperwork ||
+    (isLinked &&
+      nearby(prev, 'prev', 4, it => it.is.dealing || it.is.paperwork)) ||
+    (after(token).is.paperwork && !prev.is.article)
+  );
+};
+
+/** The client's name, as it was typed. */
+export const readClient = ({tokens}: Sentence, text: string): string | null => {
+  const first = tokens.find(token => isName(token) && isIntroduced(token));
+  if (!first) {
+    return null;
+  }
+  const typed = text.normalize('NFC').match(/\p{L}+/gu) ?? [];
+  const words: string[] = [];
+  for (
+    let token = first;
+    isName(token) && words.length < LONGEST_NAME;
+    token = token.next
+  ) {
+    const folded = token.text;
+    words.push(typed.find(word => fold(word) === folded) ?? folded);
+  }
+  return words.join(' ');
+};

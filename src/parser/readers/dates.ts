@@ -1,0 +1,133 @@
+import {
+  type Day,
+  isDay,
+  lastDayOf,
+  monthOf,
+  shiftDay,
+  shiftMonth,
+  weekdayOf,
+} from '../../domain/calendar';
+import type {Reading} from '../reading';
+import {before, nearby, type Sentence, type Token} from '../text/token';
+import type {DateMention, DayPhrase, Period} from './date-mentions';
+
+/** From one 29 February to the next can take this many years. */
+const LONGEST_WAIT = 8;
+
+const twoDigits = (value: number): string => String(value).padStart(2, '0');
+
+const shift = (today: Day, count: number, period: Period): Day =>
+  period === 'fortnights'
+    ? shiftDay(today, count * 2, 'weeks')
+    : shiftDay(today, count, period);
+
+const weekdayFrom = (
+  today: Day,
+  {weekday, which, weeks}: Extract<DayPhrase, {kind: 'weekday'}>,
+  past: boolean,
+): Day => {
+  const gap = weekday - weekdayOf(today);
+  if (weeks !== undefined) {
+    return shiftDay(today, gap + 7 * weeks);
+  }
+  if (which === 'last') {
+    return shiftDay(today, gap < 0 ? gap : gap - 7);
+  }
+  return past && which !== 'next'
+    ? shiftDay(today, gap <= 0 ? gap : gap - 7)
+    : shiftDay(today, gap > 0 ? gap : gap + 7);
+};
+
+const calendarDayFrom = (
+  today: Day,
+  {day, month, year}: Extract<DayPhrase, {kind: 'calendar'}>,
+  past: boolean,
+): Day | null => {
+  for (let step = 0; step <= LONGEST_WAIT; step += 1) {
+    const away = past ? -step : step;
+    const inMonth =
+      month === null
+        ? shiftMonth(monthOf(today), away)
+        : `${year ?? Number(today.slice(0, 4)) + away}-${twoDigits(month)}`;
+    const candidate = `${inMonth}-${twoDigits(day)}`;
+    if (
+      (year !== null || (past ? candidate <= today : candidate >= today)) &&
+      isDay(candidate)
+    ) {
+      return candidate;
+    }
+  }
+  return null;
+};
+
+const periodEndFrom = (today: Day, period: Period, ahead: number): Day => {
+  const within = shift(today, ahead, period);
+  switch (period) {
+    case 'years':
+      return `${within.slice(0, 4)}-12-31`;
+    case 'months':
+      return lastDayOf(monthOf(within));
+    case 'days':
+      return within;
+    default:
+      return shiftDay(within, 7 - weekdayOf(within));
+  }
+};
+
+const resolve = (phrase: DayPhrase, today: Day, past: boolean): Day | null => {
+  switch (phrase.kind) {
+    case 'shift':
+      return phrase.count === 0
+        ? today
+        : shift(today, phrase.count, phrase.period);
+    case 'weekday':
+      return weekdayFrom(today, phrase, past);
+    case 'calendar':
+      return calendarDayFrom(today, phrase, past);
+    case 'periodEnd':
+      return periodEndFrom(today, phrase.period, phrase.ahead);
+    case 'monthEnd': {
+      const isGone = phrase.month < Number(today.slice(5, 7));
+      const year = phrase.year ?? Number(today.slice(0, 4)) + (isGone ? 1 : 0);
+      return lastDayOf(`${year}-${twoDigits(phrase.month)}`);
+    }
+  }
+};
+
+const hasTense = ({is}: Token): boolean =>
+  is.tense === 'past' || is.tense === 'future';
+
+/** By the nearest verb of the date's own clause, else of the sentence. */
+const isPast = (
+  {first, last}: DateMention,
+  {tokens}: Sentence,
+  pastByDefault: boolean,
+): boolean => {
+  const lead = before(first, 'article', 'which');
+  if (lead.is.for || (lead.is.to && !lead.is.on)) {
+    return false;
+  }
+  const verb =
+    nearby(first, 'prev', 12, hasTense) ??
+    nearby(last, 'next', 12, hasTense) ??
+    tokens.find(hasTense);
+  return verb ? verb.is.tense === 'past' : pastByDefault;
+};
+
+export const resolveDates = (
+  mentions: DateMention[],
+  sentence: Sentence,
+  today: Day,
+  pastByDefault: boolean,
+): Pick<Reading, 'date' | 'deadline'> => {
+  const due = mentions.find(mention => mention.isDeadline);
+  const dated = mentions.filter(mention => !mention.isDeadline);
+  // "Moved from Monday to Friday" is about Friday.
+  const on = sentence.has.rescheduled ? dated[dated.length - 1] : dated[0];
+  return {
+    date: on
+      ? resolve(on.phrase, today, isPast(on, sentence, pastByDefault))
+      : null,
+    deadline: due ? resolve(due.phrase, today, false) : null,
+  };
+};

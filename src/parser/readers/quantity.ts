@@ -1,0 +1,64 @@
+import {after, isFreeNumber, isWhole, type Token} from '../text/token';
+
+export interface Quantity {
+  value: number;
+  last: Token;
+}
+
+/** "Half", "three quarters of an", "1/2". */
+const fractionAt = (token: Token): Quantity | null => {
+  if (token.is.fraction) {
+    return {value: Number(token.is.fraction), last: token};
+  }
+  const {next} = token;
+  if (!isWhole(token, 1, 3)) {
+    return null;
+  }
+  if (next.is.fraction === '0.25') {
+    return {value: token.value / 4, last: next};
+  }
+  return next.text === '/' && isWhole(next.next, token.value + 1, 4)
+    ? {value: token.value / next.next.value, last: next.next}
+    : null;
+};
+
+/** The "and a half" that may follow a number or its unit. */
+export const fractionAfter = (token: Token): Quantity | null =>
+  token.next.is.and ? fractionAt(after(token.next, 'article')) : null;
+
+/** How many of a unit: "3", "an", "half an", "two and a half", "10 1/2". */
+export const quantityAt = (token: Token): Quantity | null => {
+  const fraction = fractionAt(token);
+  if (fraction) {
+    return fraction;
+  }
+  if (token.is.article === 'indefinite') {
+    return {value: 1, last: token};
+  }
+  if (!isFreeNumber(token)) {
+    return null;
+  }
+  const rest =
+    fractionAfter(token) ??
+    (token.next.kind === 'digits' ? fractionAt(token.next) : null);
+  return {value: token.value + (rest?.value ?? 0), last: rest?.last ?? token};
+};
+
+/** Where the unit of a quantity would be. */
+export const unitAfter = ({last, value}: Quantity): Token =>
+  Number.isInteger(value) ? after(last, 'about') : after(last, 'of', 'article');
+
+/** The count in "8x400m" or "6 sets of 30 seconds", given the token after it. */
+export const repeatsBefore = (token: Token): Token | null => {
+  const link = token.prev.is.of ? token.prev.prev : token.prev;
+  const repeats =
+    link === token.prev
+      ? link.is.times
+      : link.is.sets || link.is.reps || link.is.inLanes;
+  return repeats && isWhole(link.prev, 1, 200) ? link.prev : null;
+};
+
+export const sumOrNone = (values: number[]): number | null => {
+  const sum = Math.round(values.reduce((total, value) => total + value, 0));
+  return sum > 0 && sum < 2 ** 31 ? sum : null;
+};
