@@ -51,3 +51,9 @@ export const toUnits = (
   /[1-9]/.test(fraction.slice(decimals))
     ? null
     : BigInt(whole + fraction.slice(0, decimals).padEnd(decimals, '0'));
+
+/** As typed into a field: no grouping. */
+export const formatPlainNumber = (
+  value: number | string,
+  language: Language,
+): string => String(value).replace('.', MARKS[language].decimal);

@@ -1,0 +1,49 @@
+import {
+  act,
+  cleanup,
+  fireEvent,
+  render,
+  screen,
+} from '@testing-library/react-native';
+import {Provider} from 'react-redux';
+
+import App from '../../src/App';
+import {openDriver} from '../../src/database/op-sqlite-driver';
+import {createAppStore} from '../../src/store';
+import {nodeDriver} from './node-driver';
+
+/** Lets reads, writes and the renders that follow them run their course. */
+export const settle = () =>
+  act(() => new Promise(resolve => setTimeout(resolve, 80)));
+
+afterEach(async () => {
+  cleanup();
+  await settle();
+});
+
+/** The whole app under React Native's preset. Launch again with the same driver to restart it. */
+export const launch = async (
+  driver = nodeDriver(),
+  firstSeen = 'chat-input',
+) => {
+  openDriver.mockResolvedValue(driver);
+  const {store} = createAppStore();
+  render(
+    <Provider store={store}>
+      <App />
+    </Provider>,
+  );
+  await screen.findByTestId(firstSeen, {}, {timeout: 20000});
+  await settle();
+  return {store, driver, sql: driver.execute};
+};
+
+export const press = async testID => {
+  fireEvent.press(await screen.findByTestId(testID));
+  await settle();
+};
+
+export const send = async text => {
+  fireEvent.changeText(screen.getByTestId('chat-input'), text);
+  await press('chat-send');
+};

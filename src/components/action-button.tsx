@@ -1,0 +1,70 @@
+import {StyleSheet, View} from 'react-native';
+import {Icon, Text, TouchableRipple} from 'react-native-paper';
+
+import {layout, TOUCH_SIZE, typography} from '../styles';
+import {useJournalTheme} from '../themes/theme';
+
+interface Props {
+  label: string;
+  onPress(): void;
+  mode?: 'text' | 'tonal' | 'contained';
+  icon?: string;
+  destructive?: boolean;
+  disabled?: boolean;
+  testID?: string;
+}
+
+/** Paper's own is 40 points high and cuts a long label short; this one wraps. */
+const ActionButton = ({
+  label,
+  mode = 'text',
+  icon,
+  destructive,
+  ...press
+}: Props) => {
+  const {colors} = useJournalTheme();
+  const [backgroundColor, color] = {
+    text: ['transparent', destructive ? colors.error : colors.primary],
+    tonal: destructive
+      ? [colors.errorContainer, colors.onErrorContainer]
+      : [colors.secondaryContainer, colors.onSecondaryContainer],
+    contained: [colors.primary, colors.onPrimary],
+  }[mode];
+  return (
+    <TouchableRipple
+      {...press}
+      borderless
+      role="button"
+      aria-label={label}
+      style={[
+        styles.button,
+        {backgroundColor},
+        press.disabled && styles.disabled,
+      ]}>
+      <View style={styles.content}>
+        {icon && <Icon source={icon} size={18} color={color} />}
+        <Text
+          variant="labelLarge"
+          style={[layout.shrink, typography.centred, {color}]}>
+          {label}
+        </Text>
+      </View>
+    </TouchableRipple>
+  );
+};
+
+const styles = StyleSheet.create({
+  button: {borderRadius: TOUCH_SIZE / 2, maxWidth: '100%'},
+  content: {
+    minHeight: TOUCH_SIZE,
+    paddingHorizontal: 16,
+    paddingVertical: 4,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 8,
+  },
+  disabled: {opacity: 0.5},
+});
+
+export default ActionButton;

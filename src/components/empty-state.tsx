@@ -1,0 +1,53 @@
+import type {ReactNode} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {Icon, Text} from 'react-native-paper';
+
+import {layout, typography} from '../styles';
+import {type Accent, useJournalTheme} from '../themes/theme';
+import QuietText from './quiet-text';
+
+interface Props {
+  icon: string;
+  title: string;
+  hint?: string;
+  accent?: Accent;
+  /** What to do next. */
+  children?: ReactNode;
+}
+
+const EmptyState = ({icon, title, hint, accent, children}: Props) => {
+  const {colors} = useJournalTheme();
+  const {ink, tint} = accent ?? {
+    ink: colors.primary,
+    tint: colors.primaryContainer,
+  };
+  return (
+    <View style={[layout.centred, styles.state]}>
+      <View style={[styles.badge, {backgroundColor: tint}]}>
+        <Icon source={icon} size={36} color={ink} />
+      </View>
+      <Text
+        role="heading"
+        variant="titleLarge"
+        style={[typography.centred, styles.words]}>
+        {title}
+      </Text>
+      {hint ? (
+        <QuietText
+          variant="bodyLarge"
+          style={[typography.centred, styles.words]}>
+          {hint}
+        </QuietText>
+      ) : null}
+      {children}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  state: {padding: 24, gap: 12},
+  badge: {padding: 18, borderRadius: 36},
+  words: {maxWidth: '100%'},
+});
+
+export default EmptyState;

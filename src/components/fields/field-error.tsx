@@ -1,0 +1,26 @@
+import {StyleSheet} from 'react-native';
+import {Text} from 'react-native-paper';
+
+import {useJournalTheme} from '../../themes/theme';
+
+interface Props {
+  message?: string;
+}
+
+const FieldError = ({message}: Props) => {
+  const {colors} = useJournalTheme();
+  return message ? (
+    <Text
+      role="alert"
+      variant="bodySmall"
+      style={[styles.error, {color: colors.error}]}>
+      {message}
+    </Text>
+  ) : null;
+};
+
+const styles = StyleSheet.create({
+  error: {paddingTop: 4, paddingHorizontal: 4},
+});
+
+export default FieldError;

@@ -1,0 +1,33 @@
+import {StyleSheet, View} from 'react-native';
+import {Text} from 'react-native-paper';
+
+import {layout, typography} from '../styles';
+import {useJournalTheme} from '../themes/theme';
+import QuietText from './quiet-text';
+
+interface Props {
+  title: string;
+  /** A figure at the right, such as a day's total. */
+  aside?: string;
+}
+
+const Heading = ({title, aside}: Props) => {
+  const {colors} = useJournalTheme();
+  return (
+    <View style={[layout.spread, styles.heading]}>
+      <Text
+        role="heading"
+        variant="titleSmall"
+        style={[layout.shrink, {color: colors.primary}]}>
+        {title}
+      </Text>
+      {aside ? <QuietText style={typography.figure}>{aside}</QuietText> : null}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  heading: {paddingTop: 8, paddingHorizontal: 4},
+});
+
+export default Heading;

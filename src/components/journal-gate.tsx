@@ -1,0 +1,27 @@
+import type {ReactNode} from 'react';
+
+import {useFormat} from '../context/language-provider';
+import {PurseContext} from '../context/purse';
+import {usePurseQuery} from '../store/purse';
+import LoadState from './load-state';
+import ProblemNotice from './problem-notice';
+
+interface Props {
+  children: ReactNode;
+}
+
+/** Shows the app once the database is open, or says why it is not. */
+const JournalGate = ({children}: Props) => {
+  const {t} = useFormat();
+  const purse = usePurseQuery();
+  return purse.data ? (
+    <PurseContext value={purse.data}>
+      {children}
+      <ProblemNotice />
+    </PurseContext>
+  ) : (
+    <LoadState query={purse} failed={t('common.cannotOpen')} />
+  );
+};
+
+export default JournalGate;

@@ -1,0 +1,96 @@
+import type {ReactNode} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {Icon, Text, TouchableRipple} from 'react-native-paper';
+
+import {layout, typography} from '../styles';
+import {useJournalTheme} from '../themes/theme';
+import QuietText from './quiet-text';
+
+interface Props {
+  title: string;
+  description?: string;
+  icon?: string;
+  iconColor?: string;
+  /** Right-aligned and tabular. */
+  figure?: string;
+  figureColor?: string;
+  /** Given at all, it makes the row one of a set of options. */
+  selected?: boolean;
+  /** Marks, or a chevron; nothing that can be pressed. */
+  trailing?: ReactNode;
+  onPress?(): void;
+  testID?: string;
+}
+
+const ListRow = ({
+  title,
+  description,
+  icon,
+  iconColor,
+  figure,
+  figureColor,
+  selected,
+  trailing,
+  onPress,
+  testID,
+}: Props) => {
+  const {colors} = useJournalTheme();
+  const content = (
+    <View
+      testID={onPress ? undefined : testID}
+      style={[layout.row, styles.row]}>
+      {icon && (
+        <Icon
+          source={icon}
+          size={24}
+          color={iconColor ?? colors.onSurfaceVariant}
+        />
+      )}
+      <View style={[layout.fill, layout.spread]}>
+        <View style={styles.words}>
+          <Text variant="bodyLarge" numberOfLines={2}>
+            {title}
+          </Text>
+          {description ? <QuietText>{description}</QuietText> : null}
+        </View>
+        {figure ? (
+          <Text
+            variant="titleMedium"
+            style={[
+              typography.figure,
+              layout.shrink,
+              {color: figureColor ?? colors.onSurface},
+            ]}>
+            {figure}
+          </Text>
+        ) : null}
+      </View>
+      {trailing}
+      {selected !== undefined && (
+        <Icon
+          source={selected ? 'check-circle' : 'circle-outline'}
+          size={24}
+          color={selected ? colors.primary : colors.outline}
+        />
+      )}
+    </View>
+  );
+  return onPress ? (
+    <TouchableRipple
+      role={selected === undefined ? 'button' : 'radio'}
+      aria-checked={selected}
+      onPress={onPress}
+      testID={testID}>
+      {content}
+    </TouchableRipple>
+  ) : (
+    content
+  );
+};
+
+const styles = StyleSheet.create({
+  row: {minHeight: 52, paddingHorizontal: 16, paddingVertical: 8},
+  words: {flexGrow: 1, flexShrink: 1, flexBasis: 110},
+});
+
+export default ListRow;

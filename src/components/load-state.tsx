@@ -1,0 +1,42 @@
+import {View} from 'react-native';
+import {ActivityIndicator} from 'react-native-paper';
+
+import {useFormat} from '../context/language-provider';
+import {isProblem} from '../domain/refusal';
+import {layout} from '../styles';
+import ActionButton from './action-button';
+import EmptyState from './empty-state';
+
+export interface Loadable {
+  error?: object;
+  refetch(): unknown;
+}
+
+interface Props {
+  query: Loadable;
+  /** The title of a failure. */
+  failed?: string;
+}
+
+/** Stands in for what a query has not given yet, or could not. */
+const LoadState = ({query: {error, refetch}, failed}: Props) => {
+  const {t, problem} = useFormat();
+  return error ? (
+    <EmptyState
+      icon="alert-circle-outline"
+      title={failed ?? t('common.crashed')}
+      hint={isProblem(error) ? problem(error) : undefined}>
+      <ActionButton
+        mode="contained"
+        label={t('common.retry')}
+        onPress={refetch}
+      />
+    </EmptyState>
+  ) : (
+    <View style={layout.centred}>
+      <ActivityIndicator accessibilityLabel={t('common.loading')} />
+    </View>
+  );
+};
+
+export default LoadState;

@@ -1,0 +1,114 @@
+import type {ReactNode} from 'react';
+import {Pressable, StyleSheet, Text, View} from 'react-native';
+
+import {useFormat} from '../context/language-provider';
+import {
+  type Day,
+  firstDayOf,
+  lastDayOf,
+  type Month,
+  shiftDay,
+  weekdayOf,
+} from '../domain/calendar';
+import {TOUCH_SIZE, typography} from '../styles';
+import {type Accent, useJournalTheme} from '../themes/theme';
+
+export interface DayMark {
+  accent: Accent;
+  /** Drawn beneath the number. */
+  sign?: ReactNode;
+  /** Added to the date for a screen reader. */
+  spoken?: string;
+}
+
+interface Props {
+  month: Month;
+  markOf(day: Day): DayMark | undefined;
+  onPress(day: Day): void;
+}
+
+const WEEK = [0, 1, 2, 3, 4, 5, 6];
+
+/** Weeks start on Monday. It needs 308 points for days of 44. */
+const MonthCalendar = ({month, markOf, onPress}: Props) => {
+  const {t, date, today} = useFormat();
+  const {colors, fonts} = useJournalTheme();
+  const first = firstDayOf(month);
+  const blanks = weekdayOf(first) - 1;
+  const days = Array.from(
+    {length: Number(lastDayOf(month).slice(8))},
+    (_, index) => `${month}-${String(index + 1).padStart(2, '0')}`,
+  );
+  const monthName = date(month, 'monthAndYear');
+  return (
+    <View style={styles.grid}>
+      {WEEK.map(index => (
+        <Text
+          key={index}
+          aria-hidden
+          maxFontSizeMultiplier={1.3}
+          style={[
+            fonts.labelMedium,
+            styles.weekday,
+            {color: colors.onSurfaceVariant},
+          ]}>
+          {date(shiftDay(first, index - blanks), 'weekday')}
+        </Text>
+      ))}
+      <View style={{width: `${blanks * DAY_PERCENT}%`}} />
+      {days.map((day, index) => {
+        const mark = markOf(day);
+        const spoken = [
+          `${index + 1} ${monthName}`,
+          day === today && t('common.today'),
+          mark?.spoken,
+        ];
+        return (
+          <Pressable
+            key={day}
+            role="button"
+            aria-label={spoken.filter(Boolean).join(', ')}
+            onPress={() => onPress(day)}
+            testID={`day-${day}`}
+            style={({pressed}) => [styles.day, pressed && styles.pressed]}>
+            <View
+              style={[
+                styles.face,
+                {backgroundColor: mark?.accent.tint},
+                day === today && [styles.today, {borderColor: colors.primary}],
+              ]}>
+              <Text
+                maxFontSizeMultiplier={1.3}
+                style={[
+                  fonts.labelLarge,
+                  typography.figure,
+                  {color: mark?.accent.ink ?? colors.onSurface},
+                ]}>
+                {index + 1}
+              </Text>
+              {mark?.sign}
+            </View>
+          </Pressable>
+        );
+      })}
+    </View>
+  );
+};
+
+const DAY_PERCENT = 14.28;
+
+const styles = StyleSheet.create({
+  grid: {flexDirection: 'row', flexWrap: 'wrap'},
+  weekday: {width: `${DAY_PERCENT}%`, textAlign: 'center', paddingVertical: 4},
+  day: {width: `${DAY_PERCENT}%`, minHeight: TOUCH_SIZE, padding: 2},
+  pressed: {opacity: 0.6},
+  face: {
+    flexGrow: 1,
+    borderRadius: 12,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  today: {borderWidth: 1.5},
+});
+
+export default MonthCalendar;

@@ -1,0 +1,78 @@
+import {type ReactElement, type ReactNode, type Ref, useMemo} from 'react';
+import {FlatList, StyleSheet, View} from 'react-native';
+
+import type {Page} from '../domain/paging';
+import LoadState, {type Loadable} from './load-state';
+
+/** What a `use…InfiniteQuery` hook gives. */
+export interface Pages<Row> extends Loadable {
+  data?: {pages: Page<Row>[]};
+  hasNextPage: boolean;
+  isFetching: boolean;
+  fetchNextPage(): unknown;
+}
+
+export interface PagedListProps<Row> {
+  pages: Pages<Row>;
+  keyOf(row: Row): string;
+  /** Rows should be memoised components, as any write renders the list again. */
+  renderRow(row: Row): ReactNode;
+  /** What stands above a row, given the one shown above it: a heading where a new day starts. */
+  renderAbove?(row: Row, above: Row | undefined): ReactNode;
+  header?: ReactElement | null;
+  empty: ReactElement;
+  /** The first row at the bottom, as in a chat. */
+  inverted?: boolean;
+  listRef?: Ref<FlatList<Row>>;
+}
+
+const PagedList = <Row,>({
+  pages,
+  keyOf,
+  renderRow,
+  renderAbove,
+  header,
+  empty,
+  inverted,
+  listRef,
+}: PagedListProps<Row>) => {
+  const {data, hasNextPage, isFetching, fetchNextPage} = pages;
+  const rows = useMemo(
+    () => data?.pages.flatMap(page => page.rows) ?? [],
+    [data],
+  );
+  const upsideDown = inverted && rows.length > 0;
+  return (
+    <FlatList
+      // An empty list is upright, and React Native cannot turn one over in place.
+      key={String(upsideDown)}
+      ref={listRef}
+      data={rows}
+      inverted={upsideDown}
+      keyExtractor={keyOf}
+      renderItem={({item, index}) => (
+        <View style={styles.cell}>
+          {renderAbove?.(item, rows[index + (inverted ? 1 : -1)])}
+          {renderRow(item)}
+        </View>
+      )}
+      ListHeaderComponent={header}
+      ListHeaderComponentStyle={styles.cell}
+      ListEmptyComponent={data ? empty : <LoadState query={pages} />}
+      onEndReached={() => hasNextPage && !isFetching && fetchNextPage()}
+      onEndReachedThreshold={2}
+      initialNumToRender={8}
+      maxToRenderPerBatch={6}
+      windowSize={7}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.content}
+    />
+  );
+};
+
+const styles = StyleSheet.create({
+  content: {flexGrow: 1, paddingBottom: 16},
+  cell: {paddingHorizontal: 16, paddingVertical: 4, gap: 8},
+});
+
+export default PagedList;

@@ -1,0 +1,88 @@
+import {Pressable, StyleSheet, View} from 'react-native';
+import {Icon, Text} from 'react-native-paper';
+
+import {layout, TOUCH_SIZE} from '../styles';
+import {type Accent, useJournalTheme} from '../themes/theme';
+
+export interface PillLook {
+  label: string;
+  icon?: string;
+  accent?: Accent;
+}
+
+interface Props extends PillLook {
+  trailingIcon?: string;
+  /** Given at all, it makes the pill an option that is on or off. */
+  selected?: boolean;
+  /** What a screen reader says, if not the label. */
+  spoken?: string;
+  onPress?(): void;
+  testID?: string;
+}
+
+/** A chip that looks small and, when it can be pressed, is large enough for a thumb. */
+const Pill = ({
+  label,
+  icon,
+  trailingIcon,
+  accent,
+  selected,
+  spoken,
+  onPress,
+  testID,
+}: Props) => {
+  const {colors} = useJournalTheme();
+  const {ink, tint} =
+    accent ??
+    (selected
+      ? {ink: colors.onPrimary, tint: colors.primary}
+      : {ink: colors.onSurface, tint: colors.background});
+  const borderColor = tint === colors.background ? colors.outlineVariant : tint;
+  const face = (
+    <View
+      testID={onPress ? undefined : testID}
+      style={[styles.face, {backgroundColor: tint, borderColor}]}>
+      {icon && <Icon source={icon} size={16} color={ink} />}
+      <Text variant="labelLarge" style={[layout.shrink, {color: ink}]}>
+        {label}
+      </Text>
+      {trailingIcon && <Icon source={trailingIcon} size={16} color={ink} />}
+    </View>
+  );
+  return onPress ? (
+    <Pressable
+      role={selected === undefined ? 'button' : 'checkbox'}
+      aria-checked={selected}
+      aria-label={spoken ?? label}
+      onPress={onPress}
+      testID={testID}
+      style={({pressed}) => [styles.target, pressed && styles.pressed]}>
+      {face}
+    </Pressable>
+  ) : (
+    face
+  );
+};
+
+const styles = StyleSheet.create({
+  target: {
+    minHeight: TOUCH_SIZE,
+    minWidth: TOUCH_SIZE,
+    maxWidth: '100%',
+    justifyContent: 'center',
+  },
+  pressed: {opacity: 0.6},
+  face: {
+    minHeight: 32,
+    maxWidth: '100%',
+    paddingHorizontal: 9,
+    borderRadius: 10,
+    borderWidth: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 5,
+  },
+});
+
+export default Pill;

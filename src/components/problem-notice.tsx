@@ -1,0 +1,57 @@
+import {StyleSheet, View} from 'react-native';
+import {Text} from 'react-native-paper';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+
+import {useFormat} from '../context/language-provider';
+import {useStoreDispatch, useStoreSelector} from '../store/hooks';
+import {problemSeen} from '../store/session';
+import {layout} from '../styles';
+import {useJournalTheme} from '../themes/theme';
+import IconAction from './icon-action';
+
+/** Tells of any read or write that failed. At the top, where no keyboard hides it. */
+const ProblemNotice = () => {
+  const format = useFormat();
+  const {colors} = useJournalTheme();
+  const {top} = useSafeAreaInsets();
+  const dispatch = useStoreDispatch();
+  const problem = useStoreSelector(state => state.session.problem);
+  return (
+    problem && (
+      <View
+        testID="problem"
+        style={[
+          styles.notice,
+          {top: top + 56, backgroundColor: colors.errorContainer},
+        ]}>
+        <Text
+          role="alert"
+          variant="bodyMedium"
+          style={[layout.fill, {color: colors.onErrorContainer}]}>
+          {format.problem(problem)}
+        </Text>
+        <IconAction
+          icon="close"
+          label={format.t('common.close')}
+          color={colors.onErrorContainer}
+          onPress={() => dispatch(problemSeen())}
+        />
+      </View>
+    )
+  );
+};
+
+const styles = StyleSheet.create({
+  notice: {
+    position: 'absolute',
+    left: 12,
+    right: 12,
+    borderRadius: 16,
+    padding: 8,
+    paddingLeft: 16,
+    flexDirection: 'row',
+    alignItems: 'center',
+  },
+});
+
+export default ProblemNotice;

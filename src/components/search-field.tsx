@@ -1,0 +1,77 @@
+import {StyleSheet, TextInput, View} from 'react-native';
+import {Icon} from 'react-native-paper';
+
+import {useFormat} from '../context/language-provider';
+import {MAX_NAME_LENGTH} from '../domain/limits';
+import {layout, TOUCH_SIZE} from '../styles';
+import {useJournalTheme} from '../themes/theme';
+import IconAction from './icon-action';
+
+interface Props {
+  value: string;
+  onChange(text: string): void;
+  /** Without it, the cross only clears the text. */
+  onClose?(): void;
+  placeholder?: string;
+  autoFocus?: boolean;
+  testID?: string;
+}
+
+const SearchField = ({
+  value,
+  onChange,
+  onClose,
+  placeholder,
+  autoFocus = true,
+  testID,
+}: Props) => {
+  const {t} = useFormat();
+  const {colors, fonts} = useJournalTheme();
+  const label = placeholder ?? t('common.search');
+  return (
+    <View style={[styles.bar, {backgroundColor: colors.surfaceVariant}]}>
+      <Icon source="magnify" size={22} color={colors.onSurfaceVariant} />
+      <TextInput
+        value={value}
+        onChangeText={onChange}
+        aria-label={label}
+        placeholder={label}
+        placeholderTextColor={colors.onSurfaceVariant}
+        maxLength={MAX_NAME_LENGTH}
+        autoFocus={autoFocus}
+        autoCapitalize="none"
+        autoCorrect={false}
+        enterKeyHint="search"
+        testID={testID}
+        style={[
+          fonts.bodyLarge,
+          layout.bareInput,
+          styles.input,
+          {color: colors.onSurface},
+        ]}
+      />
+      {onClose || value ? (
+        <IconAction
+          icon="close"
+          label={t('common.closeSearch')}
+          onPress={onClose ?? (() => onChange(''))}
+        />
+      ) : null}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  bar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    marginHorizontal: 16,
+    marginBottom: 8,
+    paddingLeft: 14,
+    paddingRight: 2,
+    borderRadius: 24,
+  },
+  input: {minHeight: TOUCH_SIZE + 4, paddingHorizontal: 10},
+});
+
+export default SearchField;

@@ -1,0 +1,5 @@
+import type {Sql} from '../driver';
+
+export interface ListQueries {}
+
+export const listQueries = (_sql: Sql): ListQueries => ({});

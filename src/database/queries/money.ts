@@ -1,0 +1,5 @@
+import type {Sql} from '../driver';
+
+export interface MoneyQueries {}
+
+export const moneyQueries = (_sql: Sql): MoneyQueries => ({});

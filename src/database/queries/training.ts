@@ -1,0 +1,5 @@
+import type {Sql} from '../driver';
+
+export interface TrainingQueries {}
+
+export const trainingQueries = (_sql: Sql): TrainingQueries => ({});

@@ -1,0 +1,5 @@
+import type {Sql} from '../driver';
+
+export interface WorkQueries {}
+
+export const workQueries = (_sql: Sql): WorkQueries => ({});

@@ -1,0 +1,3 @@
+export default {
+  backupEmpty: 'The file is empty.',
+};

@@ -1,0 +1,3 @@
+import type english from '../en/backup';
+
+export default {} satisfies typeof english;

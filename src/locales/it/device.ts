@@ -1,0 +1,3 @@
+import type english from '../en/device';
+
+export default {} satisfies typeof english;

@@ -1,0 +1,3 @@
+import type english from '../en/lists';
+
+export default {} satisfies typeof english;

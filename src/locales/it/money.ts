@@ -1,0 +1,3 @@
+import type english from '../en/money';
+
+export default {} satisfies typeof english;

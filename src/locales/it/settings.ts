@@ -1,0 +1,3 @@
+import type english from '../en/settings';
+
+export default {} satisfies typeof english;

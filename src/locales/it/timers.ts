@@ -1,0 +1,3 @@
+import type english from '../en/timers';
+
+export default {} satisfies typeof english;

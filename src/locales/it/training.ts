@@ -1,0 +1,3 @@
+import type english from '../en/training';
+
+export default {} satisfies typeof english;

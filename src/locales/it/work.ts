@@ -1,0 +1,3 @@
+import type english from '../en/work';
+
+export default {} satisfies typeof english;

@@ -1,0 +1,3 @@
+const Categories = () => null;
+
+export default Categories;

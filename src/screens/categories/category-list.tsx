@@ -1,0 +1,96 @@
+import {useNavigation} from '@react-navigation/native';
+import type {ReactNode} from 'react';
+
+import EmptyState from '../../components/empty-state';
+import IconAction from '../../components/icon-action';
+import MonthPicker from '../../components/month-picker';
+import NoMatches from '../../components/no-matches';
+import OverflowMenu, {type MenuAction} from '../../components/overflow-menu';
+import PagedList, {type PagedListProps} from '../../components/paged-list';
+import Screen from '../../components/screen';
+import SearchField from '../../components/search-field';
+import {useFormat} from '../../context/language-provider';
+import type {Category} from '../../domain/categories';
+import {CATEGORY_ICONS} from '../../themes/icons';
+import {useJournalTheme} from '../../themes/theme';
+import type {ListScope} from './use-list-scope';
+
+interface Props<Row> extends Omit<PagedListProps<Row>, 'header' | 'empty'> {
+  category: Category;
+  scope: ListScope;
+  /** The month's summary and filters. It gives way to a search. */
+  summary?: ReactNode;
+  emptyTitle: string;
+  /** A sentence that the chat would file here. */
+  example: string;
+  menu?: MenuAction[];
+}
+
+/** The frame that the seven lists share. */
+const CategoryList = <Row,>({
+  category,
+  scope,
+  summary,
+  emptyTitle,
+  example,
+  menu,
+  ...list
+}: Props<Row>) => {
+  const {t} = useFormat();
+  const {accents} = useJournalTheme();
+  const navigation = useNavigation();
+  return (
+    <Screen
+      title={t(`common.categories.${category}`)}
+      actions={
+        <>
+          <IconAction
+            icon="magnify"
+            label={t('common.search')}
+            onPress={() => scope.setTyped(scope.typed === null ? '' : null)}
+            testID="category-search"
+          />
+          <IconAction
+            icon="plus"
+            label={t('common.add')}
+            onPress={() => navigation.navigate('Editor', {blank: {category}})}
+            testID="category-add"
+          />
+          {menu && <OverflowMenu actions={menu} />}
+        </>
+      }>
+      {scope.typed === null ? (
+        <MonthPicker
+          month={scope.month}
+          onChange={scope.setMonth}
+          testPrefix="list-month"
+        />
+      ) : (
+        <SearchField
+          value={scope.typed}
+          onChange={scope.setTyped}
+          onClose={() => scope.setTyped(null)}
+          testID="category-search-input"
+        />
+      )}
+      <PagedList
+        {...list}
+        header={scope.search ? null : <>{summary}</>}
+        empty={
+          scope.search ? (
+            <NoMatches />
+          ) : (
+            <EmptyState
+              icon={CATEGORY_ICONS[category]}
+              accent={accents[category]}
+              title={emptyTitle}
+              hint={t('common.trySaying', {sentence: example})}
+            />
+          )
+        }
+      />
+    </Screen>
+  );
+};
+
+export default CategoryList;

@@ -1,0 +1,3 @@
+const AttachmentsField = () => null;
+
+export default AttachmentsField;

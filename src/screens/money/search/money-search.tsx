@@ -1,0 +1,3 @@
+const MoneySearch = () => null;
+
+export default MoneySearch;

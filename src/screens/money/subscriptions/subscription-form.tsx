@@ -1,0 +1,3 @@
+const SubscriptionForm = () => null;
+
+export default SubscriptionForm;

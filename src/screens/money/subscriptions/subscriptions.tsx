@@ -1,0 +1,3 @@
+const Subscriptions = () => null;
+
+export default Subscriptions;

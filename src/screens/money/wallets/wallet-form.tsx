@@ -1,0 +1,3 @@
+const WalletForm = () => null;
+
+export default WalletForm;

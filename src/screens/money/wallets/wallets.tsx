@@ -1,0 +1,3 @@
+const Wallets = () => null;
+
+export default Wallets;

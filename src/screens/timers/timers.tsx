@@ -1,0 +1,3 @@
+const Timers = () => null;
+
+export default Timers;

@@ -1,0 +1,3 @@
+const Catalogue = () => null;
+
+export default Catalogue;

@@ -1,0 +1,3 @@
+const RoutineForm = () => null;
+
+export default RoutineForm;

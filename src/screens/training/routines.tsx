@@ -1,0 +1,3 @@
+const Routines = () => null;
+
+export default Routines;

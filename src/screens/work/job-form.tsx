@@ -1,0 +1,3 @@
+const JobForm = () => null;
+
+export default JobForm;

@@ -1,0 +1,3 @@
+const JobPayment = () => null;
+
+export default JobPayment;

@@ -1,0 +1,11 @@
+export {
+  useAnswerCategoryMutation,
+  useAnswerMoneyMutation,
+  useBubblesInfiniteQuery,
+  useFileSentenceMutation,
+  usePendingCountQuery,
+  usePreviewQuery,
+  useMoneyHintsQuery,
+} from './chat.api';
+export type {Bubble, ChatView, Described} from './chat.reads';
+export type {MoneyAnswer} from './chat.effects';

@@ -1,0 +1,24 @@
+import {journalApi, running, writing} from '../journal';
+import {
+  deleteFiled,
+  openDraft,
+  recategorise,
+  saveDraft,
+} from './filing.effects';
+
+export const {
+  useOpenDraftQuery,
+  useRecategoriseMutation,
+  useSaveDraftMutation,
+  useDeleteFiledMutation,
+} = journalApi.injectEndpoints({
+  endpoints: build => ({
+    // Not refreshed: an open form keeps the values it started from.
+    openDraft: build.query({queryFn: running(openDraft, 'readFailed')}),
+    recategorise: build.mutation({
+      queryFn: running(recategorise, 'readFailed'),
+    }),
+    saveDraft: build.mutation(writing(saveDraft)),
+    deleteFiled: build.mutation(writing(deleteFiled)),
+  }),
+});

@@ -1,0 +1,6 @@
+export {
+  useDeleteFiledMutation,
+  useOpenDraftQuery,
+  useRecategoriseMutation,
+  useSaveDraftMutation,
+} from './filing.api';

@@ -1,0 +1,3 @@
+export {journalApi, paging, reading, running, writing} from './journal.api';
+export type {StoreServices} from './journal.api';
+export type {Journal} from './journal.models';

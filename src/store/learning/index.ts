@@ -1,0 +1,1 @@
+export {useResetLearningMutation} from './learning.api';

@@ -1,0 +1,1 @@
+export {purseApi, usePurseQuery} from './purse.api';

@@ -1,0 +1,6 @@
+export {
+  dayChanged,
+  problemMet,
+  problemSeen,
+  sessionSlice,
+} from './session.slice';

@@ -1,0 +1,36 @@
+import {
+  createSlice,
+  isRejectedWithValue,
+  type PayloadAction,
+} from '@reduxjs/toolkit';
+
+import {type Day, today} from '../../domain/calendar';
+import type {Problem} from '../../domain/refusal';
+
+interface SessionState {
+  today: Day;
+  /** The last read or write that failed, until the user has seen it. */
+  problem: Problem | null;
+}
+
+export const sessionSlice = createSlice({
+  name: 'session',
+  initialState: (): SessionState => ({today: today(), problem: null}),
+  reducers: {
+    dayChanged: (state, {payload}: PayloadAction<Day>) => {
+      state.today = payload;
+    },
+    problemMet: (state, {payload}: PayloadAction<Problem>) => {
+      state.problem = payload;
+    },
+    problemSeen: state => {
+      state.problem = null;
+    },
+  },
+  extraReducers: builder =>
+    builder.addMatcher(isRejectedWithValue, (state, {payload}) => {
+      state.problem = payload as Problem;
+    }),
+});
+
+export const {dayChanged, problemMet, problemSeen} = sessionSlice.actions;

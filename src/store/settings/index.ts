@@ -1,0 +1,2 @@
+export {APPEARANCES, settingsChanged, settingsSlice} from './settings.slice';
+export type {Settings} from './settings.slice';

@@ -1,0 +1,52 @@
+import type {Theme as NavigationTheme} from '@react-navigation/native';
+import merge from 'deepmerge';
+import {type MD3Theme, useTheme} from 'react-native-paper';
+
+import type {Category} from '../domain/categories';
+
+export interface Accent {
+  /** For text and icons, on the ground, a card or the tint. */
+  ink: string;
+  tint: string;
+}
+
+export interface Palette {
+  colors: Partial<MD3Theme['colors']> & {income: string};
+  accents: Record<Category, Accent>;
+}
+
+export type JournalTheme = MD3Theme & NavigationTheme & Palette;
+
+export const FONTS = {
+  regular: 'Inter-Regular',
+  medium: 'Inter-Medium',
+  bold: 'Inter-SemiBold',
+};
+
+const familyFor = (variant: string): string => {
+  if (/^(display|headline|title)/.test(variant)) {
+    return FONTS.bold;
+  }
+  return /^(label|medium)/.test(variant) ? FONTS.medium : FONTS.regular;
+};
+
+/** One theme serves both Paper and the navigator. */
+export const composeTheme = (
+  navigation: NavigationTheme,
+  paper: MD3Theme,
+  palette: Palette,
+): JournalTheme => {
+  const theme = merge.all([navigation, paper, palette]) as JournalTheme;
+  const {background, onSurface, outlineVariant} = theme.colors;
+  // Each weight is a file of its own, so the system must not embolden it again.
+  const fonts = Object.keys(theme.fonts).map(variant => [
+    variant,
+    {fontFamily: familyFor(variant), fontWeight: '400', letterSpacing: 0},
+  ]);
+  return merge(theme, {
+    fonts: Object.fromEntries(fonts),
+    colors: {card: background, text: onSurface, border: outlineVariant},
+  }) as JournalTheme;
+};
+
+export const useJournalTheme = (): JournalTheme => useTheme<JournalTheme>();
