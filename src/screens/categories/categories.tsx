@@ -1,3 +1,32 @@
-const Categories = () => null;
+import {ScrollView, StyleSheet} from 'react-native';
+
+import QuietText from '../../components/quiet-text';
+import Screen from '../../components/screen';
+import {useFormat} from '../../context/language-provider';
+import {CATEGORIES} from '../../domain/categories';
+import {layout} from '../../styles';
+import CategoryTile from './category-tile';
+
+const Categories = () => {
+  const {t, date, today} = useFormat();
+  return (
+    <Screen
+      tab
+      title={t('common.tabs.Categories')}
+      actions={
+        <QuietText maxFontSizeMultiplier={1.3} style={styles.month}>
+          {date(today, 'monthAndYear')}
+        </QuietText>
+      }>
+      <ScrollView contentContainerStyle={[layout.page, layout.columns]}>
+        {CATEGORIES.map(category => (
+          <CategoryTile key={category} category={category} />
+        ))}
+      </ScrollView>
+    </Screen>
+  );
+};
+
+const styles = StyleSheet.create({month: {paddingRight: 12}});
 
 export default Categories;

@@ -1,0 +1,41 @@
+import {StyleSheet, View} from 'react-native';
+import {Icon, Text} from 'react-native-paper';
+
+import {useFormat} from '../context/language-provider';
+import {type Day, daysBetween} from '../domain/calendar';
+import {layout} from '../styles';
+import {useJournalTheme} from '../themes/theme';
+
+interface Props {
+  deadline: Day;
+  /** What is done is never late, so only its date shows. */
+  done: boolean;
+}
+
+const DueLabel = ({deadline, done}: Props) => {
+  const {t, day, today} = useFormat();
+  const {colors} = useJournalTheme();
+  const left = daysBetween(today, deadline);
+  const state = done ? 'past' : left < 0 ? 'late' : left < 2 ? 'near' : 'ahead';
+  const [icon, color] = {
+    past: ['calendar-blank-outline', colors.onSurfaceVariant],
+    late: ['alert-circle-outline', colors.error],
+    near: ['clock-outline', colors.primary],
+    ahead: ['calendar-clock-outline', colors.onSurfaceVariant],
+  }[state];
+  const words = state === 'near' ? (left ? 'tomorrow' : 'today') : state;
+  return (
+    <View style={styles.label}>
+      <Icon source={icon} size={16} color={color} />
+      <Text variant="labelMedium" style={[layout.shrink, {color}]}>
+        {t(`lists.due.${words}`, {day: day(deadline), count: Math.abs(left)})}
+      </Text>
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  label: {flexDirection: 'row', alignItems: 'center', gap: 4, flexShrink: 1},
+});
+
+export default DueLabel;

@@ -1,0 +1,61 @@
+import {useNavigation} from '@react-navigation/native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {Icon, Text} from 'react-native-paper';
+
+import FilledCard from '../../components/filled-card';
+import QuietText from '../../components/quiet-text';
+import {useFormat} from '../../context/language-provider';
+import type {Category} from '../../domain/categories';
+import {layout, typography} from '../../styles';
+import {CATEGORY_ICONS} from '../../themes/icons';
+import {useJournalTheme} from '../../themes/theme';
+import {CATEGORY_VIEWS} from './views';
+
+interface Props {
+  category: Category;
+}
+
+// Two fit side by side at 320 points; with large text each takes a row.
+const LEAST_WIDTH = 136;
+
+const CategoryTile = ({category}: Props) => {
+  const {t, number} = useFormat();
+  const {ink, tint} = useJournalTheme().accents[category];
+  const {fontScale} = useWindowDimensions();
+  const navigation = useNavigation();
+  const tile = CATEGORY_VIEWS[category].useTile();
+  return (
+    <FilledCard
+      onPress={() => navigation.navigate('CategoryList', {category})}
+      testID={`tile-${category}`}
+      style={[layout.column, {flexBasis: LEAST_WIDTH * fontScale}]}>
+      <View style={layout.spread}>
+        <View aria-hidden style={[styles.badge, {backgroundColor: tint}]}>
+          <Icon source={CATEGORY_ICONS[category]} size={24} color={ink} />
+        </View>
+        {tile && (
+          <Text
+            variant="headlineSmall"
+            testID={`tile-${category}-count`}
+            style={[typography.figure, {color: ink}]}>
+            {number(tile.count)}
+          </Text>
+        )}
+      </View>
+      <View>
+        <Text variant="titleMedium">{t(`common.categories.${category}`)}</Text>
+        <QuietText numberOfLines={3} style={styles.line}>
+          {tile?.line}
+        </QuietText>
+      </View>
+    </FilledCard>
+  );
+};
+
+const styles = StyleSheet.create({
+  badge: {padding: 8, borderRadius: 12},
+  // Room for two lines, so that the grid stays still while the figures load.
+  line: {minHeight: 40},
+});
+
+export default CategoryTile;

@@ -1,0 +1,1 @@
+export {useMarkEntryMutation} from './lists.api';
