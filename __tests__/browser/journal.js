@@ -67,17 +67,17 @@ const drive = page => {
 };
 
 const test = base.extend({
-  app: async ({page, context, baseURL}, use) => {
+  app: async ({page, context, baseURL}, provide) => {
     const faults = watch(context, baseURL);
     const app = drive(page);
     await app.start();
-    await use(app);
+    await provide(app);
     expect(faults).toEqual([]);
   },
   /** Opens the app in a new browser profile, which is a reinstall. */
-  reinstall: async ({browser, baseURL}, use) => {
+  reinstall: async ({browser, baseURL}, provide) => {
     const opened = [];
-    await use(async () => {
+    await provide(async () => {
       const context = await browser.newContext();
       opened.push({context, faults: watch(context, baseURL)});
       const app = drive(await context.newPage());

@@ -13,16 +13,17 @@ interface Props {
   accent?: Accent;
   /** What to do next. */
   children?: ReactNode;
+  testID?: string;
 }
 
-const EmptyState = ({icon, title, hint, accent, children}: Props) => {
+const EmptyState = ({icon, title, hint, accent, children, testID}: Props) => {
   const {colors} = useJournalTheme();
   const {ink, tint} = accent ?? {
     ink: colors.primary,
     tint: colors.primaryContainer,
   };
   return (
-    <View style={[layout.centred, styles.state]}>
+    <View testID={testID} style={[layout.centred, styles.state]}>
       <View style={[styles.badge, {backgroundColor: tint}]}>
         <Icon source={icon} size={36} color={ink} />
       </View>

@@ -23,6 +23,7 @@ const LoadState = ({query: {error, refetch}, failed}: Props) => {
   const {t, problem} = useFormat();
   return error ? (
     <EmptyState
+      testID="load-failed"
       icon="alert-circle-outline"
       title={failed ?? t('common.crashed')}
       hint={isProblem(error) ? problem(error) : undefined}>

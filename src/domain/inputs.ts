@@ -92,7 +92,7 @@ export const readDistance = (text: string): Input<number> => {
 
 const CLOCK = /^(\d{1,5}):([0-5]\d)(?::([0-5]\d))?$/;
 const SPELLED =
-  /^(?:(\d{1,5}(?:[.,]\d{1,2})?)(?:h|ora|ore))?(?:(\d{1,6})(?:min|m)?(?![\ds]))?(?:(\d{1,6})s)?$/;
+  /^(?:(\d{1,5}(?:[.,]\d{1,2})?)(?:h|ora|ore))?(?:(\d{1,6})(?:min|m|$))?(?:(\d{1,6})s)?$/;
 
 /** Minutes ("40"), hours and minutes ("1h20", "1:20"), or with seconds ("24m 30s"). */
 export const readDuration = (text: string): Input<number> => {

@@ -32,6 +32,8 @@ export interface Format {
   day(day: Day): string;
   /** "Today", "3 days ago". */
   relative(day: Day): string;
+  /** As `day`, for the middle of a sentence: "by tomorrow". */
+  dayInSentence(day: Day): string;
   problem(problem: Problem): string;
 }
 
@@ -53,6 +55,8 @@ export const createFormat = (
     const key = NEAR_DAYS[daysBetween(today, day) + 1];
     return key && t(key);
   };
+  const styleFor = (day: Day): DateStyle =>
+    day.slice(0, 4) === today.slice(0, 4) ? 'short' : 'medium';
   const number: Format['number'] = (value, decimals) =>
     formatNumber(value, language, decimals);
   return {
@@ -66,9 +70,9 @@ export const createFormat = (
       SIGNS[type] + formatMoney(cents, currency, language),
     duration: formatDuration,
     distance: metres => formatDistance(metres, language),
-    day: day =>
-      nearDay(day) ??
-      date(day, day.slice(0, 4) === today.slice(0, 4) ? 'short' : 'medium'),
+    day: day => nearDay(day) ?? date(day, styleFor(day)),
+    dayInSentence: day =>
+      nearDay(day)?.toLowerCase() ?? formatDate(day, styleFor(day), language),
     relative: day => nearDay(day) ?? formatDistanceInTime(day, today, language),
     problem: ({reason, values = {}}) =>
       t(`errors.${reason}`, {

@@ -92,7 +92,7 @@ export const detailPills = (
       draft.client && {label: draft.client, icon: 'account-outline'},
     dated && {label: format.day(draft.date), icon: 'calendar-blank-outline'},
     deadline && {
-      label: format.t('chat.due', {day: format.day(deadline)}),
+      label: format.t('chat.due', {day: format.dayInSentence(deadline)}),
       icon: 'calendar-clock-outline',
     },
     draft.doneOn && {label: format.t('chat.done'), icon: 'check'},

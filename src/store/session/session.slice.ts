@@ -1,4 +1,5 @@
 import {
+  type Action,
   createSlice,
   isRejectedWithValue,
   type PayloadAction,
@@ -6,12 +7,16 @@ import {
 
 import {type Day, today} from '../../domain/calendar';
 import type {Problem} from '../../domain/refusal';
+import {journalApi} from '../journal';
 
 interface SessionState {
   today: Day;
-  /** The last read or write that failed, until the user has seen it. */
+  /** The last read or write that failed, until the user closes it or tries again. */
   problem: Problem | null;
 }
+
+const isNewAttempt = ({type}: Action): boolean =>
+  type === `${journalApi.reducerPath}/executeMutation/pending`;
 
 export const sessionSlice = createSlice({
   name: 'session',
@@ -28,9 +33,13 @@ export const sessionSlice = createSlice({
     },
   },
   extraReducers: builder =>
-    builder.addMatcher(isRejectedWithValue, (state, {payload}) => {
-      state.problem = payload as Problem;
-    }),
+    builder
+      .addMatcher(isRejectedWithValue, (state, {payload}) => {
+        state.problem = payload as Problem;
+      })
+      .addMatcher(isNewAttempt, state => {
+        state.problem = null;
+      }),
 });
 
 export const {dayChanged, problemMet, problemSeen} = sessionSlice.actions;
