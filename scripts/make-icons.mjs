@@ -1,8 +1,8 @@
 // Draws the app icon for Android, iOS and the preview.
-// Usage: [CHROMIUM_PATH=/path/to/chromium] node scripts/make-icons.mjs
 import {mkdirSync, writeFileSync} from 'node:fs';
 import {dirname, join} from 'node:path';
 import {chromium} from '@playwright/test';
+import {launchOptions} from './chromium.js';
 import {ROOT} from './phone/tools.mjs';
 
 const BLUE = '#1F5BC4';
@@ -47,9 +47,7 @@ write(
 `,
 );
 
-const browser = await chromium.launch({
-  executablePath: process.env.CHROMIUM_PATH,
-});
+const browser = await chromium.launch(launchOptions());
 for (const [path, size, radius] of PICTURES) {
   const page = await browser.newPage({viewport: {width: size, height: size}});
   await page.setContent(

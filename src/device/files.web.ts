@@ -18,6 +18,9 @@ const namesIn = async (folder: string): Promise<string[]> => {
   return names;
 };
 
+// An object URL holds its file in memory until it is revoked.
+const urls = new Map<string, string>();
+
 /** The preview keeps its files in the browser's origin private file system. */
 export const files: FileStore = {
   exists: async path =>
@@ -52,6 +55,8 @@ export const files: FileStore = {
 
   remove: async paths => {
     for (const path of paths) {
+      URL.revokeObjectURL(urls.get(path) ?? '');
+      urls.delete(path);
       await closeWriters(path);
       await folderAt(folderOf(path))
         .then(folder => folder.removeEntry(nameOf(path), {recursive: true}))
@@ -59,5 +64,9 @@ export const files: FileStore = {
     }
   },
 
-  uri: async path => URL.createObjectURL(await fileAt(path)),
+  uri: async path => {
+    const url = urls.get(path) ?? URL.createObjectURL(await fileAt(path));
+    urls.set(path, url);
+    return url;
+  },
 };

@@ -1,3 +1,10 @@
+import {Keyboard} from 'react-native';
+
+import IconAction from '../../../components/icon-action';
+import {useFormat} from '../../../context/language-provider';
+import DictationOverlay from './dictation-overlay';
+import {useDictation} from './use-dictation';
+
 interface Props {
   /** Gives the transcript when dictation stops. */
   onText(text: string): void;
@@ -5,6 +12,34 @@ interface Props {
   onUseKeyboard(): void;
 }
 
-const MicButton = (_props: Props) => null;
+/** A dialog holds the focus until it has left the screen. */
+const DIALOG_CLOSING_MS = 150;
+
+const MicButton = ({onText, onUseKeyboard}: Props) => {
+  const {t} = useFormat();
+  const dictation = useDictation(onText);
+  return (
+    <>
+      <IconAction
+        icon="microphone-outline"
+        label={t('device.dictation.start')}
+        onPress={() => {
+          Keyboard.dismiss();
+          dictation.start();
+        }}
+        testID="chat-mic"
+      />
+      {(dictation.transcript !== null || dictation.failure) && (
+        <DictationOverlay
+          dictation={dictation}
+          onUseKeyboard={() => {
+            dictation.close();
+            setTimeout(onUseKeyboard, DIALOG_CLOSING_MS);
+          }}
+        />
+      )}
+    </>
+  );
+};
 
 export default MicButton;

@@ -1,4 +1,4 @@
 <resources>
-    <color name="background">#0E1726</color>
-    <color name="accent">#A9C7FF</color>
+    <color name="background">#0D1626</color>
+    <color name="accent">#A3C3FF</color>
 </resources>

@@ -1,0 +1,5 @@
+export {
+  useFileUriQuery,
+  useKeepPickedFileMutation,
+  useSweepFilesMutation,
+} from './attachments.api';
