@@ -4,7 +4,7 @@ import type {NativeStackScreenProps} from '@react-navigation/native-stack';
 import type {Day, Month} from './domain/calendar';
 import type {Category} from './domain/categories';
 import type {FiledRef} from './domain/draft';
-import type {TransactionType} from './domain/records';
+import type {MoneyFilter} from './domain/money-figures';
 
 export type TabRoutes = {
   Chat: undefined;
@@ -12,14 +12,6 @@ export type TabRoutes = {
   Money: undefined;
   Timers: undefined;
 };
-
-/** How Money's list is narrowed. A null subcategory means those that have none. */
-export interface MoneyFilter {
-  type?: TransactionType;
-  walletId?: string;
-  categoryName?: string;
-  subcategory?: string | null;
-}
 
 export interface BlankForm {
   category: Category;

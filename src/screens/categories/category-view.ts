@@ -2,7 +2,7 @@ import type {ComponentType} from 'react';
 
 import type {Month} from '../../domain/calendar';
 import type {SharedDetail} from '../../domain/draft';
-import type {MoneyFilter} from '../../routes';
+import type {MoneyFilter} from '../../domain/money-figures';
 
 export interface ListProps {
   month?: Month;

@@ -16,6 +16,7 @@ import {
 } from '../../store/filing';
 import {layout} from '../../styles';
 import {CATEGORY_VIEWS} from '../categories/views';
+import {useUnsavedFiles} from '../money/attachments/use-unsaved-files';
 import OriginalSentence from './original-sentence';
 import SharedFields from './shared-fields';
 import {useDeleteFiled} from './use-delete-filed';
@@ -44,6 +45,7 @@ const DraftForm = ({filed, draft, filedRef, timerId}: Props) => {
   const {t, language, today} = useFormat();
   const ask = useAsk();
   const form = useForm<Draft>({defaultValues: draft});
+  useUnsavedFiles(form);
   const category = useWatch({control: form.control, name: 'category'});
   const [choosing, setChoosing] = useState(false);
   const [recategorise] = useRecategoriseMutation();

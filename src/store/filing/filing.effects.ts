@@ -24,6 +24,16 @@ export interface Recategorising {
   language: Language;
 }
 
+/** A payment's figure is in its wallet's currency, and stays so under another category. */
+const withWalletCurrency = async (
+  tables: Tables,
+  draft: Draft,
+): Promise<Draft> => {
+  const paid = draft.category === 'money' && !draft.unpaid;
+  const wallet = paid ? await tables.wallets.get(draft.walletId) : null;
+  return wallet ? {...draft, currency: wallet.currency} : draft;
+};
+
 /** Keeps what the form holds, and fills the new category's empty fields from the text. */
 const recategorised = async (
   tables: Tables,
@@ -32,7 +42,9 @@ const recategorised = async (
   const sentence = {text: draft.text, ...rest};
   const understood = await understand(tables, sentence);
   const read = draftOfSentence(sentence, understood);
-  const held = Object.entries(draft).filter(([, value]) => value !== null);
+  const held = Object.entries(await withWalletCurrency(tables, draft)).filter(
+    ([, value]) => value !== null,
+  );
   const merged: Draft = {
     ...read,
     ...Object.fromEntries(held),
@@ -80,7 +92,7 @@ export const openDraft = (
       ...start,
     };
     if (stored.category !== 'money' || filed.transaction) {
-      return {filed, draft: stored};
+      return {filed, draft: await withWalletCurrency(tables, stored)};
     }
     // With no transaction, the wallet and the subcategory are known only from the words.
     const draft = await recategorised(tables, {
