@@ -7,6 +7,9 @@ export const CURRENCIES = `
   .trim()
   .split(/\s+/);
 
+/** The base currency of a new journal. */
+export const FIRST_CURRENCY = 'EUR';
+
 const SYMBOLS: Record<string, string> = {
   EUR: '€',
   USD: '$',

@@ -4,11 +4,11 @@ import {openRepository} from '../../database/sql-repository';
 import type {FileStore} from '../../device/file-store';
 import {newId} from '../../device/new-id';
 import {BUILT_IN_EXERCISES} from '../../domain/catalogue';
+import {FIRST_CURRENCY} from '../../domain/currencies';
 import type {Language, Names} from '../../domain/language';
 import type {Journal} from './journal.models';
 
 const FIRST_WALLET: Names = {en: 'Main', it: 'Principale'};
-const FIRST_CURRENCY = 'EUR';
 
 /** Adds what every journal has: the catalogue, and a wallet. */
 export const furnish = async (

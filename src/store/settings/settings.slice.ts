@@ -1,6 +1,7 @@
 import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
 
 import {phoneLanguage} from '../../device/phone-language';
+import {FIRST_CURRENCY} from '../../domain/currencies';
 import type {Language} from '../../domain/language';
 import type {Instant} from '../../domain/records';
 import {purseApi} from '../purse';
@@ -22,7 +23,7 @@ export const settingsSlice = createSlice({
   initialState: (): Settings => ({
     language: phoneLanguage(),
     appearance: 'system',
-    baseCurrency: 'EUR',
+    baseCurrency: FIRST_CURRENCY,
     lastExportAt: null,
     onlineDictation: false,
   }),
