@@ -1,10 +1,15 @@
+import type {Slice} from '../../domain/paging';
 import type {Timer} from '../../domain/records';
 import type {Sql} from '../driver';
-import {defineTable, type Table} from '../table';
+import {defineTable, limitTo, type Table} from '../table';
 
-export type TimerTable = Table<Timer>;
+export interface TimerTable extends Table<Timer> {
+  newestFirst(slice: Slice): Promise<Timer[]>;
+  /** Those whose time went to a form that was not saved. */
+  handedOver(): Promise<Timer[]>;
+}
 
-export const timerTable: (sql: Sql) => TimerTable = defineTable<Timer>({
+const timerRows = defineTable<Timer>({
   name: 'timers',
   columns: {
     id: 'plain',
@@ -15,3 +20,12 @@ export const timerTable: (sql: Sql) => TimerTable = defineTable<Timer>({
     handedOverSec: 'plain',
   },
 });
+
+export const timerTable = (sql: Sql): TimerTable => {
+  const rows = timerRows(sql);
+  return {
+    ...rows,
+    newestFirst: slice => rows.select(`ORDER BY seq DESC ${limitTo(slice)}`),
+    handedOver: () => rows.select('WHERE handedOverSec > 0'),
+  };
+};

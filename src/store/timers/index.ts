@@ -1,0 +1,7 @@
+export {
+  useAddTimerMutation,
+  useChangeTimerMutation,
+  useDeleteTimerMutation,
+  useGiveTimeBackMutation,
+  useTimersInfiniteQuery,
+} from './timers.api';
