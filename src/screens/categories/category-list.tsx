@@ -10,12 +10,14 @@ import PagedList, {type PagedListProps} from '../../components/paged-list';
 import Screen from '../../components/screen';
 import SearchField from '../../components/search-field';
 import {useFormat} from '../../context/language-provider';
+import type {Day} from '../../domain/calendar';
 import type {Category} from '../../domain/categories';
 import {CATEGORY_ICONS} from '../../themes/icons';
 import {useJournalTheme} from '../../themes/theme';
 import type {ListScope} from './use-list-scope';
 
-interface Props<Row> extends Omit<PagedListProps<Row>, 'header' | 'empty'> {
+export interface CategoryListProps<Row>
+  extends Omit<PagedListProps<Row>, 'header' | 'empty'> {
   category: Category;
   scope: ListScope;
   /** The month's summary and filters. It gives way to a search. */
@@ -24,6 +26,8 @@ interface Props<Row> extends Omit<PagedListProps<Row>, 'header' | 'empty'> {
   /** A sentence that the chat would file here. */
   example: string;
   menu?: MenuAction[];
+  /** The date that + starts from, in place of today. */
+  addOn?: Day | null;
 }
 
 /** The frame that the seven lists share. */
@@ -34,8 +38,9 @@ const CategoryList = <Row,>({
   emptyTitle,
   example,
   menu,
+  addOn,
   ...list
-}: Props<Row>) => {
+}: CategoryListProps<Row>) => {
   const {t} = useFormat();
   const {accents} = useJournalTheme();
   const navigation = useNavigation();
@@ -53,7 +58,11 @@ const CategoryList = <Row,>({
           <IconAction
             icon="plus"
             label={t('common.add')}
-            onPress={() => navigation.navigate('Editor', {blank: {category}})}
+            onPress={() =>
+              navigation.navigate('Editor', {
+                blank: {category, ...(addOn && {date: addOn})},
+              })
+            }
             testID="category-add"
           />
           {menu && <OverflowMenu actions={menu} />}

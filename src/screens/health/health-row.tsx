@@ -1,0 +1,55 @@
+import {useNavigation} from '@react-navigation/native';
+import {memo} from 'react';
+
+import FilledCard from '../../components/filled-card';
+import ListRow from '../../components/list-row';
+import {useFormat} from '../../context/language-provider';
+import {daysBetween} from '../../domain/calendar';
+import {dueDay} from '../../domain/lists';
+import type {Entry} from '../../domain/records';
+import {useJournalTheme} from '../../themes/theme';
+import {previewOf} from '../categories/preview-of';
+import {lookOf} from './health-looks';
+
+interface Props {
+  entry: Entry;
+  /** It then says when, having no day's heading above it. */
+  coming: boolean;
+}
+
+const HealthRow = ({entry, coming}: Props) => {
+  const format = useFormat();
+  const {t, day, today} = format;
+  const {ink, tint} = useJournalTheme().accents.health;
+  const navigation = useNavigation();
+  const {icon, name, figure} = lookOf(entry, format);
+  const text = previewOf(entry);
+  const due = (coming && dueDay(entry)) || null;
+  const left = due ? daysBetween(today, due) : 0;
+  const when =
+    due &&
+    (left > 1
+      ? t('lists.health.inDays', {day: day(due), count: left})
+      : day(due));
+  // Beside a figure, the sentence mostly repeats it, so the name leads.
+  const [title = '', ...rest] = (figure ? [name, text] : [text, name]).filter(
+    Boolean,
+  );
+  return (
+    <FilledCard flush style={coming && {backgroundColor: tint}}>
+      <ListRow
+        icon={icon}
+        iconColor={ink}
+        title={title}
+        description={when ?? rest[0]}
+        figure={figure}
+        onPress={() =>
+          navigation.navigate('Editor', {ref: {entryId: entry.id}})
+        }
+        testID="category-row"
+      />
+    </FilledCard>
+  );
+};
+
+export default memo(HealthRow);

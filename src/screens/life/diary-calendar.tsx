@@ -1,0 +1,79 @@
+import {useNavigation} from '@react-navigation/native';
+import {memo} from 'react';
+import {StyleSheet, useWindowDimensions} from 'react-native';
+import {Icon} from 'react-native-paper';
+
+import FilledCard from '../../components/filled-card';
+import MonthCalendar, {type DayMark} from '../../components/month-calendar';
+import QuietText from '../../components/quiet-text';
+import {useFormat} from '../../context/language-provider';
+import type {Day, Month} from '../../domain/calendar';
+import {useLifeSummaryQuery} from '../../store/lists';
+import {TOUCH_SIZE, typography} from '../../styles';
+import {useJournalTheme} from '../../themes/theme';
+import {useMonthView} from '../categories/use-month-view';
+import {diaryLine} from './diary-line';
+import {moodIcon, moodName} from './moods';
+
+interface Props {
+  month: Month;
+  chosen: Day | null;
+  onChoose(day: Day | null): void;
+}
+
+const LIST_MARGIN = 16;
+const WEEK_WIDTH = 7 * TOUCH_SIZE;
+
+/** A written day leads to its entries, and any other to a blank page of that date. */
+const DiaryCalendar = ({month, chosen, onChoose}: Props) => {
+  const {t} = useFormat();
+  const {ink, tint} = useJournalTheme().accents.life;
+  const navigation = useNavigation();
+  const {currentData: summary} = useLifeSummaryQuery(useMonthView(month));
+  // On a narrow phone the card reaches into the list's margins, to keep its days thumb-sized.
+  const room = (useWindowDimensions().width - WEEK_WIDTH) / 2 - LIST_MARGIN;
+  const fit = {
+    marginHorizontal: Math.min(0, room),
+    paddingHorizontal: Math.min(8, Math.max(0, room)),
+  };
+  const written = new Map(summary?.days.map(it => [it.day, it]));
+
+  const markOf = (day: Day): DayMark | undefined => {
+    const {count, mood} = written.get(day) ?? {};
+    if (!count) {
+      return undefined;
+    }
+    const accent = day === chosen ? {ink: tint, tint: ink} : {ink, tint};
+    const icon = mood ? moodIcon(mood) : 'circle-medium';
+    return {
+      accent,
+      sign: <Icon source={icon} size={16} color={accent.ink} />,
+      spoken: [t('lists.life.entries', {count}), mood && moodName(mood, t)]
+        .filter(Boolean)
+        .join(', '),
+    };
+  };
+
+  const press = (date: Day): void =>
+    written.has(date) || date === chosen
+      ? onChoose(date === chosen ? null : date)
+      : navigation.navigate('Editor', {blank: {category: 'life', date}});
+
+  return (
+    <FilledCard flush style={[styles.card, fit]}>
+      <MonthCalendar month={month} markOf={markOf} onPress={press} />
+      <QuietText
+        testID="life-summary"
+        style={[typography.centred, styles.line]}>
+        {summary?.count ? diaryLine(summary, t) : t('lists.life.tapADay')}
+      </QuietText>
+    </FilledCard>
+  );
+};
+
+const styles = StyleSheet.create({
+  card: {paddingTop: 8, paddingBottom: 12},
+  line: {paddingTop: 6, paddingHorizontal: 12},
+});
+
+export default memo(DiaryCalendar);

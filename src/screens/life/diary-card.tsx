@@ -1,0 +1,36 @@
+import {memo} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {Icon} from 'react-native-paper';
+
+import {useFormat} from '../../context/language-provider';
+import type {Entry} from '../../domain/records';
+import {useJournalTheme} from '../../themes/theme';
+import DatedCard from '../categories/dated-card';
+import {moodIcon, moodName} from './moods';
+
+interface Props {
+  entry: Entry;
+}
+
+const DiaryCard = ({entry}: Props) => {
+  const {t} = useFormat();
+  const {ink} = useJournalTheme().accents.life;
+  const {mood} = entry;
+  return mood === null ? (
+    <DatedCard entry={entry} />
+  ) : (
+    <DatedCard
+      entry={entry}
+      remark={moodName(mood, t)}
+      corner={
+        <View aria-hidden style={styles.face}>
+          <Icon source={moodIcon(mood)} size={28} color={ink} />
+        </View>
+      }
+    />
+  );
+};
+
+const styles = StyleSheet.create({face: {padding: 8, pointerEvents: 'none'}});
+
+export default memo(DiaryCard);
