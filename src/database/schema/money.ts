@@ -58,6 +58,9 @@ export const MONEY_SCHEMA = [
   'CREATE INDEX transactions_by_day ON transactions (date)',
   `CREATE INDEX transactions_by_month
     ON transactions (month, type, categoryName, subcategory, date, baseCents)`,
+  'CREATE INDEX transactions_by_purpose ON transactions (type, categoryName, subcategory)',
+  `CREATE INDEX entries_unpaid ON entries (deadline)
+    WHERE category = 'money' AND status = 'confirmed' AND linkedId IS NULL`,
   'CREATE INDEX transactions_out ON transactions (walletId, type, amountCents)',
   `CREATE INDEX transactions_in ON transactions (toWalletId, toAmountCents, amountCents)
     WHERE toWalletId IS NOT NULL`,

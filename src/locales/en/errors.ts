@@ -16,6 +16,14 @@ export default {
   nameTaken: 'This name is already in use.',
   sameWallet: 'Choose two different wallets.',
   receivedRequired: 'The currencies differ: type the amount received.',
+  notASum: 'Type amounts joined by +, − or ×, such as 12.50 + 3.',
+  walletInUse:
+    'A wallet with transactions or subscriptions keeps its currency, and can be archived but not deleted.',
+  walletArchived:
+    'This wallet is archived. Choose another, or pause the subscription.',
+  lastWallet: 'One wallet must stay in use. Add another first.',
+  ratesOutOfRange:
+    'In that currency a rate would be zero or above 100,000, so nothing was changed.',
   gone: 'This has been deleted.',
   newerDatabase:
     'It was saved by a newer version of the app. Update the app to open it; nothing has been changed.',

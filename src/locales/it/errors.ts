@@ -19,6 +19,15 @@ export default {
   nameTaken: 'Questo nome è già in uso.',
   sameWallet: 'Scegli due portafogli diversi.',
   receivedRequired: 'Le valute sono diverse: scrivi l’importo ricevuto.',
+  notASum: 'Scrivi importi uniti da +, − o ×, per esempio 12,50 + 3.',
+  walletInUse:
+    'Un portafoglio con movimenti o abbonamenti mantiene la sua valuta e si può archiviare, ma non eliminare.',
+  walletArchived:
+    'Questo portafoglio è archiviato. Scegline un altro o sospendi l’abbonamento.',
+  lastWallet:
+    'Almeno un portafoglio deve restare in uso. Prima aggiungine un altro.',
+  ratesOutOfRange:
+    'In quella valuta un cambio sarebbe zero o maggiore di 100.000, quindi non è stato modificato nulla.',
   gone: 'Questo elemento è stato eliminato.',
   newerDatabase:
     'È stato salvato da una versione più recente dell’app. Aggiorna l’app per aprirlo; non è stato modificato nulla.',

@@ -1,5 +1,7 @@
 import {useCalendar} from '../session/use-calendar';
+import {usePostDuesMutation} from './subscriptions.api';
 
-const nothingYet = (): void => {};
-
-export const usePostingDues = (): void => useCalendar(nothingYet);
+export const usePostingDues = (): void => {
+  const [postDues] = usePostDuesMutation();
+  useCalendar(postDues);
+};

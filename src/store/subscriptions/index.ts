@@ -1,0 +1,7 @@
+export {
+  useDeleteSubscriptionMutation,
+  useSaveSubscriptionMutation,
+  useSubscriptionQuery,
+  useSubscriptionsQuery,
+} from './subscriptions.api';
+export type {SubscriptionValues} from './subscriptions.effects';

@@ -1,0 +1,118 @@
+import type {Tables} from '../../database/repository';
+import {newId} from '../../device/new-id';
+import {readRate} from '../../domain/inputs';
+import {divideRate} from '../../domain/money';
+import type {Rate, Wallet} from '../../domain/records';
+import {Refusal} from '../../domain/refusal';
+import {knownRate, type Purse, walletsInUse} from '../../domain/wallet-choice';
+import type {Journal} from '../journal';
+import {readPurse} from '../purse/purse.reads';
+import {writeDues} from '../subscriptions/subscriptions.effects';
+
+const refuseIfUsed = async (tables: Tables, id: string): Promise<void> => {
+  const {transactions, subscriptions} = await tables.wallets.uses(id);
+  if (transactions || subscriptions) {
+    throw new Refusal('walletInUse');
+  }
+};
+
+/** Takes a wallet out of use: another becomes the default, and its subscriptions pause. */
+const retire = async (
+  tables: Tables,
+  purse: Purse,
+  id: string,
+): Promise<void> => {
+  const heir = walletsInUse(purse).find(wallet => wallet.id !== id);
+  if (!heir) {
+    throw new Refusal('lastWallet');
+  }
+  await tables.profile.save({...purse, defaultWalletId: heir.id});
+  await tables.subscriptions.saveAll(
+    (await tables.subscriptions.list())
+      .filter(({walletId}) => walletId === id)
+      .map(subscription => ({...subscription, active: false})),
+  );
+};
+
+export interface WalletSaving {
+  /** Null for a new wallet. */
+  id: string | null;
+  values: Omit<Wallet, 'id'>;
+  makeDefault?: boolean;
+  /** Whether its past transactions take the rate too. */
+  revalue?: boolean;
+}
+
+/** Gives the wallet's id. */
+export const saveWallet = (
+  journal: Journal,
+  {id, values, makeDefault, revalue}: WalletSaving,
+): Promise<string> =>
+  journal.write(async tables => {
+    // What fell due before this edit is owed at the old rate, and before any pause.
+    await writeDues(tables);
+    const purse = await readPurse(tables);
+    const before = id === null ? null : await tables.wallets.need(id);
+    if (before && before.currency !== values.currency) {
+      await refuseIfUsed(tables, before.id);
+    }
+    const wallet: Wallet = {
+      ...values,
+      id: id ?? newId(),
+      name: values.name.trim(),
+      rateToBase:
+        values.currency === purse.baseCurrency ? '1' : values.rateToBase,
+    };
+    await tables.wallets.save(wallet);
+    if (wallet.archived) {
+      await retire(tables, purse, wallet.id);
+    } else if (makeDefault) {
+      await tables.profile.save({...purse, defaultWalletId: wallet.id});
+    }
+    if (revalue) {
+      await tables.transactions.revalue(wallet.id, () => wallet.rateToBase);
+    }
+    return wallet.id;
+  });
+
+export const deleteWallet = (journal: Journal, id: string): Promise<void> =>
+  journal.write(async tables => {
+    await refuseIfUsed(tables, id);
+    await retire(tables, await readPurse(tables), id);
+    await tables.wallets.remove(id);
+  });
+
+export interface BaseChange {
+  currency: string;
+  /** The value of one unit of it in the present base, where no wallet knows it. */
+  rate?: Rate | null;
+}
+
+export const changeBaseCurrency = (
+  journal: Journal,
+  {currency, rate}: BaseChange,
+): Promise<void> =>
+  journal.write(async tables => {
+    const purse = await readPurse(tables);
+    const divisor = knownRate(purse, currency) ?? rate;
+    if (!divisor) {
+      throw new Refusal('notARate');
+    }
+    const divided = (old: Rate): Rate => {
+      const quotient = readRate(divideRate(old, divisor));
+      if ('problem' in quotient) {
+        throw new Refusal('ratesOutOfRange');
+      }
+      return quotient.value;
+    };
+    for (const wallet of purse.wallets) {
+      const rateFor = wallet.currency === currency ? () => '1' : divided;
+      await tables.wallets.save({
+        ...wallet,
+        rateToBase: rateFor(wallet.rateToBase),
+      });
+      await tables.transactions.revalue(wallet.id, rateFor);
+    }
+    await tables.money.nameCurrency(purse.baseCurrency);
+    await tables.profile.save({...purse, baseCurrency: currency});
+  });
