@@ -25,6 +25,11 @@ export const firstDayOf = (month: Month): Day => `${month}-01`;
 export const lastDayOf = (month: Month): Day =>
   `${month}-${at(month).daysInMonth()}`;
 
+export const boundsOf = (month: Month): [Day, Day] => [
+  firstDayOf(month),
+  lastDayOf(month),
+];
+
 export const isDay = (text: string): boolean =>
   /^\d{4}-\d\d-\d\d$/.test(text) && at(text).date() === Number(text.slice(8));
 

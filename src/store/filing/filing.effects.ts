@@ -12,6 +12,7 @@ import {
 import type {Language} from '../../domain/language';
 import type {Journal} from '../journal';
 import {teach} from '../learning/learning.effects';
+import {routineStart} from '../training/training.reads';
 import {readFiled} from './filing.reads';
 import {draftOfSentence, moneyOf, understand} from './filing.sentences';
 import {type Kept, removeFiled, writeDraft} from './filing.writes';
@@ -90,6 +91,7 @@ export const openDraft = (
     const stored = draftOfFiled(filed) ?? {
       ...blankDraft(start.category, today()),
       ...start,
+      ...(start.routineId && (await routineStart(tables, start.routineId))),
     };
     if (stored.category !== 'money' || filed.transaction) {
       return {filed, draft: await withWalletCurrency(tables, stored)};
