@@ -1,3 +1,4 @@
+import type {BulkQueries} from './queries/bulk';
 import type {ListQueries} from './queries/lists';
 import type {MoneyQueries} from './queries/money';
 import type {TrainingQueries} from './queries/training';
@@ -30,6 +31,7 @@ export interface Tables {
   sets: SetTable;
   jobs: JobTable;
   timers: TimerTable;
+  bulk: BulkQueries;
   lists: ListQueries;
   money: MoneyQueries;
   training: TrainingQueries;

@@ -1,4 +1,5 @@
 import type {Sql} from './driver';
+import {bulkQueries} from './queries/bulk';
 import {listQueries} from './queries/lists';
 import {moneyQueries} from './queries/money';
 import {trainingQueries} from './queries/training';
@@ -32,6 +33,7 @@ export const sqlTables = (sql: Sql): Tables => ({
   sets: setTable(sql),
   jobs: jobTable(sql),
   timers: timerTable(sql),
+  bulk: bulkQueries(sql),
   lists: listQueries(sql),
   money: moneyQueries(sql),
   training: trainingQueries(sql),

@@ -1,9 +1,11 @@
 // A transaction is also found by its entry's sentence.
-const INDEX_NEW_ROW = `INSERT INTO transaction_search (rowid, searchText)
-  VALUES (new.seq, new.searchText || coalesce((
+const INDEX_ROW = `INSERT INTO transaction_search (rowid, searchText)
+  SELECT new.seq, new.searchText || coalesce((
     SELECT char(10) || searchText FROM entries
     WHERE id = new.entryId AND NOT instr(new.searchText, searchText)
-  ), ''));`;
+  ), '')`;
+const INDEX_NEW_ROW = `${INDEX_ROW};`;
+export const INDEX_ALL_TRANSACTIONS = `${INDEX_ROW} FROM transactions new`;
 const FORGET_OLD_ROW = 'DELETE FROM transaction_search WHERE rowid = old.seq;';
 
 export const MONEY_SCHEMA = [

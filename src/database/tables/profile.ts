@@ -5,7 +5,6 @@ import type {Sql} from '../driver';
 export interface ProfileTable {
   get(): Promise<Profile>;
   save(profile: Profile): Promise<void>;
-  clear(): Promise<void>;
 }
 
 export const profileTable = (sql: Sql): ProfileTable => ({
@@ -23,8 +22,5 @@ export const profileTable = (sql: Sql): ProfileTable => ({
       baseCurrency,
       defaultWalletId,
     ]);
-  },
-  clear: async () => {
-    await sql('DELETE FROM profile');
   },
 });
