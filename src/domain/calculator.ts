@@ -56,3 +56,12 @@ export const calculate = (text: string): Input<number> => {
   }
   return checkAmount(total, 'any');
 };
+
+/** A second operator in a row takes the place of the first. */
+export const withOperator = (text: string, operator: string): string => {
+  const sum = text
+    .trimEnd()
+    .replace(/[-−–+×x*]$/i, '')
+    .trimEnd();
+  return sum && `${sum} ${operator} `;
+};

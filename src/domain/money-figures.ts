@@ -25,3 +25,6 @@ export const sumOf = (amounts: Cents[]): bigint =>
 /** From 0 to 1. Only for drawing: no figure is worked out from it. */
 export const shareOf = (part: bigint, whole: bigint): number =>
   whole === 0n ? 0 : Number(part) / Number(whole);
+
+export const narrows = (filter: MoneyFilter): boolean =>
+  Object.values(filter).some(value => value !== undefined);

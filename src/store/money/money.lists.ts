@@ -1,7 +1,7 @@
 import type {MonthScope} from '../../database/queries/money-rows';
 import type {Tables} from '../../database/repository';
 import {type Day, lastDayOf, monthOf} from '../../domain/calendar';
-import {balanceOf, type Flow, sumOf} from '../../domain/money-figures';
+import {balanceOf, type Flow, narrows, sumOf} from '../../domain/money-figures';
 import {
   type Cursor,
   type Page,
@@ -51,9 +51,7 @@ export const readSearchRows = (
   cursor: Cursor,
 ): Promise<Page<MoneyRow>> =>
   journal.read(tables =>
-    readPage(cursor, async slice =>
-      search ? found(tables, search, slice) : [],
-    ),
+    readPage(cursor, slice => found(tables, search, slice)),
   );
 
 export interface MoneyScope extends MonthScope {
@@ -81,8 +79,7 @@ export const readMoneyRows = (
     if (search) {
       return readPage(cursor, bills, slice => found(tables, search, slice));
     }
-    const whole = Object.values(scope.filter).every(it => it === undefined);
-    return whole && scope.month === monthOf(today)
+    return !narrows(scope.filter) && scope.month === monthOf(today)
       ? readPage(cursor, bills, month)
       : readPage(cursor, month);
   });

@@ -29,6 +29,8 @@ export interface Overview {
   /** The last day of the month before that the change counts. */
   comparedUntil: Day;
   groups: Part<string>[];
+  /** Without even a transfer. */
+  empty: boolean;
 }
 
 /** The current month is not over, so it and the one before are compared up to the same day. */
@@ -53,6 +55,7 @@ export const readOverview = (
       flow,
       groups,
       comparedUntil,
+      empty: groups.length === 0 && (await money.countInMonth(month)) === 0,
       change: {
         income: income - before.income,
         expense: expense - before.expense,

@@ -1,0 +1,58 @@
+import {useNavigation} from '@react-navigation/native';
+import {memo} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {Text, TouchableRipple} from 'react-native-paper';
+
+import DueLabel from '../../components/due-label';
+import PayButton from '../../components/pay-button';
+import {useFormat} from '../../context/language-provider';
+import {usePurse} from '../../context/purse';
+import {entryText} from '../../domain/draft';
+import type {Entry} from '../../domain/records';
+import {layout, typography} from '../../styles';
+
+interface Props {
+  bill: Entry;
+  testID: string;
+}
+
+const BillRow = ({bill, testID}: Props) => {
+  const {t, money} = useFormat();
+  const {baseCurrency} = usePurse();
+  const navigation = useNavigation();
+  const {id: entryId, amountCents, currency, deadline} = bill;
+  return (
+    <View style={styles.row}>
+      <TouchableRipple
+        role="button"
+        onPress={() => navigation.navigate('Editor', {ref: {entryId}})}
+        testID={testID}
+        style={[layout.fill, layout.touchable, styles.words]}>
+        <View style={layout.tight}>
+          <Text variant="bodyLarge" numberOfLines={2}>
+            {entryText(bill) || t('money.forecast.bill')}
+          </Text>
+          <View style={layout.wrap}>
+            {amountCents !== null && (
+              <Text variant="titleSmall" style={typography.figure}>
+                {money(amountCents, currency ?? baseCurrency)}
+              </Text>
+            )}
+            {deadline && <DueLabel deadline={deadline} done={false} />}
+          </View>
+        </View>
+      </TouchableRipple>
+      <PayButton
+        entryId={entryId}
+        onQuestion={() => navigation.navigate('Pending')}
+      />
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  row: {flexDirection: 'row', alignItems: 'center', paddingRight: 16},
+  words: {paddingLeft: 16, paddingRight: 8, paddingVertical: 10},
+});
+
+export default memo(BillRow);

@@ -1,0 +1,63 @@
+import {memo} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {Icon, Text, TouchableRipple} from 'react-native-paper';
+
+import {useFormat} from '../../../context/language-provider';
+import {groupName} from '../../../domain/money-groups';
+import {layout} from '../../../styles';
+import {useJournalTheme} from '../../../themes/theme';
+import {groupIcon} from '../group-icons';
+import IconBadge from '../icon-badge';
+
+interface Props {
+  group: string;
+  opened: boolean;
+  onOpen(group: string | null): void;
+}
+
+/** The half of a row that is the same in every month, and so is not rendered again. */
+const GroupToggle = ({group, opened, onOpen}: Props) => {
+  const {language} = useFormat();
+  const {colors} = useJournalTheme();
+  return (
+    <TouchableRipple
+      role="button"
+      aria-expanded={opened}
+      onPress={() => onOpen(opened ? null : group)}
+      testID={`breakdown-${group}`}
+      style={layout.fill}>
+      <View style={styles.content}>
+        <IconBadge icon={groupIcon(group)} />
+        <View style={styles.name}>
+          <Text variant="titleSmall" style={layout.shrink}>
+            {groupName(group, language)}
+          </Text>
+          <Icon
+            source={opened ? 'chevron-up' : 'chevron-down'}
+            size={18}
+            color={colors.onSurfaceVariant}
+          />
+        </View>
+      </View>
+    </TouchableRipple>
+  );
+};
+
+const styles = StyleSheet.create({
+  content: {
+    flexDirection: 'row',
+    alignItems: 'flex-start',
+    gap: 12,
+    paddingTop: 8,
+    paddingLeft: 16,
+  },
+  name: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 2,
+    paddingBottom: 28,
+  },
+});
+
+export default memo(GroupToggle);
