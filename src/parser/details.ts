@@ -5,7 +5,7 @@ import {
   type HealthKind,
   type TargetKind,
 } from '../domain/records';
-import {amountSupport} from './classifier/money-cues';
+
 import type {Findings} from './findings';
 import {purposeOf} from './money/purpose';
 import {readClient} from './readers/client';
@@ -44,7 +44,7 @@ const moneyDetails = (findings: Findings, category: Category): MoneyDetails => {
   } = findings;
   const isMoney = category === 'money';
   const amount =
-    isMoney || amountSupport(findings) === 'sure' ? findings.amount : null;
+    isMoney || findings.support === 'sure' ? findings.amount : null;
   const unpaid = isMoney && state === 'owed';
   return {
     amountCents: amount?.cents ?? null,
@@ -114,7 +114,7 @@ const isRecord = (
         (hasResult ||
           (has.healthKind === 'symptom' &&
             healthKindOf(findings) !== 'visit') ||
-          (category === 'life' && !!has.mood));
+          (category === 'life' && !!has.mood && !has.task));
 };
 
 /** The details that count under a category. */

@@ -1,8 +1,9 @@
 import type {ExerciseSet} from '../domain/records';
 import {type Lessons, recall} from './learning';
+import {type Amount, amountOf} from './money/amount';
 import {readFigures} from './money/figures';
 import {type Movement, readMovement} from './money/movement';
-import {type Amount, amountOf} from './money/prices';
+import {type Support, supportFor} from './money/support';
 import {readWallets, type WalletUse} from './money/wallets';
 import {claimClockTimes} from './readers/clock';
 import {dropCorrectedFigures} from './readers/corrections';
@@ -29,6 +30,7 @@ export interface Findings {
   raceM: number | null;
   durationSec: number | null;
   amount: Amount | null;
+  support: Support;
   wallets: WalletUse;
   movement: Movement;
 }
@@ -53,9 +55,16 @@ export const findAll = (
   const hasDeadline = dates.some(date => date.isDeadline);
   const wallets = readWallets(sentence);
   const movement = readMovement(sentence, wallets, lessons.words, hasDeadline);
+  const support = supportFor(amount, {
+    sentence,
+    setting,
+    movement,
+    lessons: lessons.words,
+  });
   return {
     sentence,
     setting,
+    support,
     lessons,
     dates,
     hasDeadline,

@@ -6,7 +6,7 @@ import {
 import type {Findings} from '../findings';
 import type {Reading} from '../reading';
 import {type Cue, cueIf} from './cue';
-import {amountSupport, moneyCues} from './money-cues';
+import {moneyCues} from './money-cues';
 import {detailCues, shapeCues} from './shape-cues';
 import {wordCues} from './word-cues';
 
@@ -19,7 +19,7 @@ const LEAST_EVIDENCE = 0.85;
 /** The lead over the runner-up at which a sentence is filed. */
 const FILING_LEAD = 0.35;
 /** Every diary line is full of people and feelings, so together they weigh no more than this. */
-const EVERYDAY_LIFE = 2.6;
+const EVERYDAY_LIFE = 2.9;
 const IN_DOUBT = 0.6;
 /** Orders the choices when the sentence gives no reason to. */
 const PRIOR: Record<Category, number> = {
@@ -38,7 +38,7 @@ const lessonCues = (findings: Findings): Cue[] => {
       words: [latest],
       share,
     },
-    amount,
+    support,
     setting,
   } = findings;
   if (!latest) {
@@ -48,7 +48,7 @@ const lessonCues = (findings: Findings): Cue[] => {
   const isIncidental =
     latest.category === 'money' &&
     (share < 1 || setting.past) &&
-    (!amount || amountSupport(findings) !== 'sure');
+    support !== 'sure';
   const isUnspent =
     latest.category === 'money' &&
     (findings.movement.state === 'unspent' || findings.sentence.has.intention);
@@ -104,9 +104,7 @@ export const classify = (findings: Findings): Verdict => {
   const isGuess =
     category === 'money' &&
     !!amount &&
-    (amount.doubtful ||
-      movement.doubtful ||
-      amountSupport(findings) !== 'sure');
+    (amount.doubtful || movement.doubtful || findings.support !== 'sure');
   return {
     category,
     confidence:

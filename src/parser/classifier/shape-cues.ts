@@ -1,11 +1,15 @@
 import type {Findings} from '../findings';
 import {ENDINGS} from '../lexicon/endings';
 import {isGrammar} from '../lexicon/vocabulary';
-import {after, type Sentence, type Token} from '../text/token';
+import {after, isTerse, type Sentence, type Token} from '../text/token';
 import {type Cue, cueIf} from './cue';
 
 /** From this many words, a line is a sentence and not a label. */
 const SENTENCE_WORDS = 4;
+const LONG_WORDS = 10;
+
+/** In seconds: so many hours at one thing are mostly work. */
+const LONG_STINT = 3 * 3600;
 
 const wordsIn = (tokens: Token[]): number =>
   tokens.reduce(
@@ -27,7 +31,9 @@ const opensWithTask = ({tokens, language}: Sentence): boolean => {
   return (
     !!first &&
     (first.is.task === true ||
-      (!first.listed && ENDINGS[language].infinitive.test(first.text)))
+      (!first.is.expense &&
+        !isGrammar(first.is) &&
+        ENDINGS[language].infinitive.test(first.text)))
   );
 };
 
@@ -85,22 +91,37 @@ export const shapeCues = ({
   const isTask = opensWithTask(sentence) && !(setting.past && has.mood);
   const isDated = dates.some(date => !date.isDeadline) || hasClockTime;
   const isImpersonal = !setting.past && !has.mood;
-  const telling =
-    (words >= SENTENCE_WORDS ? 0.9 : 0) +
-    (setting.past ? (words > 1 ? 0.9 : 0.4) : 0) +
-    (has.self ? 0.4 : 0) +
-    (isDated ? 0.4 : 0);
+  const isPersonal =
+    setting.past || isDated || !!(has.self ?? has.mood ?? has.person);
+  const isSentence = words >= SENTENCE_WORDS;
+  const telling = isSentence
+    ? (setting.past ? 1.1 : 0.4) +
+      (has.self ? 0.3 : 0) +
+      (words >= LONG_WORDS && isPersonal ? 0.5 : 0)
+    : setting.past
+    ? 0.6
+    : 0;
   return [
-    ...cueIf(!isTask, 'life', Math.min(telling, 1.8)),
+    ...cueIf(!isTask, 'life', telling),
+    ...cueIf(
+      tokens.some(
+        token =>
+          token.is.with && token.next.kind === 'word' && !token.next.listed,
+      ),
+      'life',
+      1,
+    ),
     ...cueIf(isTask, 'note', 2.2),
-    ...cueIf(hasDeadline, 'note', 1.8),
+    ...cueIf(hasDeadline, 'note', has.person || has.expense ? 1.8 : 1),
     ...cueIf(isImpersonal && isList(sentence), 'note', 2.2),
     ...cueIf(isImpersonal && !isDated && statesFact(sentence), 'note', 2),
     ...cueIf(isImpersonal && !isDated && hasLooseNumber(sentence), 'note', 1.7),
+    ...cueIf(isSentence && !isPersonal, 'note', 1.4),
     ...cueIf(
-      isImpersonal && !isDated && !has.self && words >= SENTENCE_WORDS,
+      isImpersonal &&
+        tokens.some(token => token.text === ':' && !token.next.glued),
       'note',
-      0.3,
+      1.5,
     ),
   ];
 };
@@ -116,15 +137,41 @@ export const detailCues = ({
 }: Findings): Cue[] => [
   ...cueIf(measurement, 'health', 4),
   ...cueIf(sets.length > 0, 'training', 5),
-  ...cueIf(distanceM, 'training', setting.sport ? 3 : 1.5),
+  ...cueIf(
+    distanceM,
+    'training',
+    setting.sport ? 3 : isTerse(sentence) ? 2.2 : 1.5,
+  ),
   ...cueIf(distanceM && durationSec, 'training', 2.5),
   ...cueIf(
     durationSec && setting.sport && !sentence.has.spectator,
     'training',
-    1.5,
+    2.2,
   ),
   ...cueIf(durationSec && sentence.has.work, 'work', 1.5),
-  ...cueIf(hasDeadline, 'work', sentence.has.work ? 2.5 : 1),
+  ...cueIf(
+    durationSec &&
+      isTerse(sentence) &&
+      Number(durationSec) < LONG_STINT &&
+      !sentence.has.self,
+    'training',
+    1.2,
+  ),
+  ...cueIf(durationSec && sentence.has.healthKind === 'sleep', 'health', 5),
+  ...cueIf(
+    Number(durationSec) >= LONG_STINT && !sentence.has.mood,
+    'work',
+    1.9,
+  ),
+  ...cueIf(
+    hasDeadline,
+    'work',
+    sentence.has.work
+      ? 2.5
+      : sentence.has.person || sentence.has.expense
+      ? 0.8
+      : 1.9,
+  ),
   ...cueIf(
     hasDeadline && (sentence.has.intention || sentence.has.goals),
     'goals',

@@ -18,6 +18,12 @@ const HEADING = 6;
 /** What is left of a sport that is watched, skipped or someone else's. */
 const SECOND_HAND = 0.35;
 
+/** What is left of a note's words in a sentence that tells what happened. */
+const RECOUNTED = 0.5;
+/** Of two strong topics, a sentence is about the one it names first. */
+const STRONG = 3;
+const FIRST_SAID = 0.6;
+
 const opensSentence = (token: Token): boolean =>
   before(token, 'filler', 'pause').kind === 'edge';
 
@@ -36,7 +42,7 @@ const isOthersSport = ({sentence: {tokens}}: Findings): boolean => {
   );
 };
 
-const cuesOf = (token: Token, trainingShare: number): Cue[] => {
+const cuesOf = (token: Token): Cue[] => {
   const {is} = token;
   const cues: Cue[] = [];
   for (const category of CATEGORIES) {
@@ -53,38 +59,59 @@ const cuesOf = (token: Token, trainingShare: number): Cue[] => {
     cues.push(['goals', Number(is.intention)]);
   }
   if (is.heading && opensSentence(token)) {
+    const isTitle = /^[:-]$/.test(token.next.text);
+    const declares =
+      is.heading === 'goals' || (is.heading === 'note' && is.note);
     cues.push(
       ...cueIf(
-        true,
+        isTitle || declares,
         is.heading,
-        /^[:-]$/.test(token.next.text)
-          ? HEADING * 2
-          : is.heading === 'goals' || is.heading === 'note'
-          ? HEADING
-          : 0,
+        isTitle ? HEADING * 2 : HEADING,
       ),
     );
   }
-  return cues.map(([category, weight]) => [
-    category,
-    category === 'training' ? weight * trainingShare : weight,
-  ]);
+  return cues;
+};
+
+/** How much a cue of this category is worth in this sentence. */
+const worthOf = ([category, weight]: Cue, findings: Findings): number => {
+  const {
+    sentence: {has},
+    setting,
+    sets,
+    distanceM,
+  } = findings;
+  if (
+    category === 'training' &&
+    sets.length === 0 &&
+    distanceM === null &&
+    ((has.spectator && !findings.durationSec) || isOthersSport(findings))
+  ) {
+    return weight * SECOND_HAND;
+  }
+  return category === 'note' && weight < HEADING && setting.past && has.self
+    ? weight * RECOUNTED
+    : weight;
 };
 
 export const wordCues = (findings: Findings): Cue[] => {
-  const {sentence, lessons, sets, distanceM} = findings;
-  const isSecondHand =
-    sets.length === 0 &&
-    distanceM === null &&
-    (sentence.has.spectator || isOthersSport(findings));
+  const {sentence, lessons} = findings;
   const isOverruled = lessons.words[0]?.category !== 'money';
   const seen = new Set<string>();
-  return sentence.tokens.flatMap(token => {
-    const counts =
-      token.listed &&
-      !seen.has(token.text) &&
-      !(isOverruled && lessons.tokens.has(token));
-    seen.add(token.text);
-    return counts ? cuesOf(token, isSecondHand ? SECOND_HAND : 1) : [];
-  });
+  const cues = sentence.tokens
+    .flatMap(token => {
+      const counts =
+        token.listed &&
+        !seen.has(token.text) &&
+        !(isOverruled && lessons.tokens.has(token));
+      seen.add(token.text);
+      return counts ? cuesOf(token) : [];
+    })
+    .map((cue): Cue => [cue[0], worthOf(cue, findings)]);
+
+  const opening = cues.find(([, weight]) => weight >= STRONG);
+  if (opening) {
+    opening[1] += FIRST_SAID;
+  }
+  return cues;
 };

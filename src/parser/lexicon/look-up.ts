@@ -20,18 +20,55 @@ const borrowed = (key: string, language: Language): Senses | undefined => {
   return isSafe && !senses?.ambiguous ? senses : undefined;
 };
 
-const inflected = (key: string, language: Language): Senses | undefined => {
-  for (const [ending, replacements] of ENDINGS[language].inflections) {
-    if (ending.test(key)) {
-      for (const replacement of replacements) {
-        const senses = listedIn(key.replace(ending, replacement), language);
-        if (senses && !isGrammar(senses)) {
-          return senses;
-        }
+const listedForm = (
+  key: string,
+  rules: [RegExp, string[]][],
+  language: Language,
+): Senses | undefined => {
+  for (const [ending, replacements] of rules) {
+    for (const replacement of ending.test(key) ? replacements : []) {
+      const senses = listedIn(key.replace(ending, replacement), language);
+      if (senses && !isGrammar(senses)) {
+        return senses;
       }
     }
   }
   return undefined;
+};
+
+const inflected = (key: string, language: Language): Senses | undefined =>
+  listedForm(key, ENDINGS[language].inflections, language);
+
+const conjugated = (word: string, language: Language): Senses | undefined => {
+  const senses = listedForm(word, ENDINGS[language].conjugations, language);
+  if (!senses) {
+    return undefined;
+  }
+  const {life, health, training, sport, healthKind, mood} = senses;
+  // A noun of some trade is often an everyday verb: "a shoot", "shooting stars".
+  const work = senses.work && (`${Math.min(Number(senses.work), 2)}` as const);
+  const task = ENDINGS[language].infinitive.test(word) ? true : undefined;
+  return {
+    life,
+    work,
+    health,
+    training,
+    sport,
+    healthKind,
+    task,
+    mood: mood && '0',
+  };
+};
+
+const told = (word: string, language: Language): Senses | undefined =>
+  ENDINGS[language].telltales.find(([ending]) => ending.test(word))?.[1];
+
+/** A slip is not taken for a small word or a declaration, where a wrong guess costs most. */
+const mended = (word: string, language: Language): Senses | undefined => {
+  const senses = listedIn(mendSlip(word, language), language);
+  return senses?.stop || senses?.intention || senses?.number
+    ? undefined
+    : senses;
 };
 
 export const lookUpPhrase = (
@@ -50,7 +87,9 @@ export const lookUpWord = (
   borrowed(word, language) ??
   inflected(word, language) ??
   (word.endsWith('s') ? inflected(word, 'en') : undefined) ??
-  listedIn(mendSlip(word, language), language);
+  conjugated(word, language) ??
+  told(word, language) ??
+  mended(word, language);
 
 /** The language with more words of its own in the sentence. */
 export const languageOf = (words: string[], preferred: Language): Language => {

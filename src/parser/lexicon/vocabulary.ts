@@ -11,6 +11,10 @@ interface TopicRoles extends Record<Category, `${number}`> {
   income: Purpose;
   /** A place, brand or hint: it gives the purpose only when no thing is named. */
   shop: Purpose;
+  /** Whom or what a purchase is for, which outweighs what it is: "for the cat". */
+  destined: Purpose;
+  /** A hint that says little by itself: "ticket", "subscription". */
+  generic: true;
   /** Marks something that arrives as a bill and may still be due. */
   bill: true;
   /** A quote's or an invoice's figure is not money that has moved. */
@@ -20,7 +24,7 @@ interface TopicRoles extends Record<Category, `${number}`> {
   person: true;
   mood: `${number}`;
   sport: true;
-  /** A catalogue id, or `unlisted`. */
+  /** An id of the catalogue. */
   exercise: string;
   /** A race of known length, in metres. */
   race: `${number}`;
@@ -38,6 +42,10 @@ interface TopicRoles extends Record<Category, `${number}`> {
   label: true;
   /** The length beside it is not one that was covered. */
   dimension: true;
+  /** The time beside it is a pace. */
+  pace: true;
+  /** The pounds beside it are body weight. */
+  slimming: true;
   /** What is done with a client, whose name may follow. */
   dealing: true;
   tense: 'past' | 'future' | 'none';
@@ -56,8 +64,13 @@ interface GrammarRoles {
   copula: true;
   /** Comes before a past participle. */
   auxiliary: true;
+  /** An auxiliary whose subject is somebody else: "ha", "hanno". */
+  thirdPerson: true;
   negation: true;
+  /** What follows has still to be done: "must", "will", "va". */
+  modal: true;
   and: true;
+  contrast: true;
   of: true;
   from: true;
   to: true;
@@ -71,7 +84,7 @@ interface GrammarRoles {
   about: true;
   /** Ends a clause. */
   pause: true;
-  correction: true;
+  correction: 'surely' | 'perhaps';
   client: true;
   /** Weighs for Goals, and yields to a negation. */
   intention: `${number}`;
@@ -82,6 +95,8 @@ interface GrammarRoles {
   ordinalSuffix: true;
   fraction: `${number}`;
   point: true;
+  /** Joins cents to a price that has no currency: "quattro e cinquanta". */
+  beforeCents: true;
   times: true;
   over: true;
 
@@ -89,7 +104,7 @@ interface GrammarRoles {
   day: `${number}`;
   weekday: `${number}`;
   month: `${number}`;
-  /** A weekday, month, unit or currency that is also an everyday word. */
+  /** A weekday, month, number or unit that is also an everyday word. */
   ambiguous: true;
   period: 'days' | 'weeks' | 'fortnights' | 'months' | 'years';
   /** A yearly day that can be a deadline, as MM-DD. */
@@ -106,6 +121,9 @@ interface GrammarRoles {
   rescheduled: true;
   /** Comes before a clock time. */
   clock: true;
+  /** An hour with a name: "noon". */
+  hour: `${number}`;
+  between: true;
   meridiem: 'am' | 'pm' | 'either';
 
   /** Units, in seconds, metres and kilos. */
@@ -118,6 +136,8 @@ interface GrammarRoles {
   reps: true;
 
   currency: string;
+  /** A currency only where nothing else makes sense: "65e". */
+  maybeCurrency: string;
   /** A hundredth of this currency, or of `any`. */
   cent: string;
   /** A word that is a whole amount: "tenner". */
@@ -135,12 +155,15 @@ interface GrammarRoles {
   receive: 'surely' | 'perhaps';
   /** A verb that brings money in when it is done to the writer. */
   give: true;
+  /** A verb that takes money out of a wallet, or a thing off a shelf. */
+  take: true;
   toMe: 'before' | 'after';
   transfer: 'move' | 'withdraw' | 'deposit';
   wallet: WalletKind;
   walletId: string;
   /** Money that has still to go out or come in. */
   owed: 'out' | 'in' | 'either';
+
   /** A price that was only seen, or money that was only talked about. */
   unspent: 'surely' | 'perhaps';
 }
@@ -172,6 +195,10 @@ const TOPICS: Record<keyof TopicRoles, true> = {
   expense: true,
   income: true,
   shop: true,
+  destined: true,
+  generic: true,
+  pace: true,
+  slimming: true,
   bill: true,
   paperwork: true,
   payer: true,

@@ -1,17 +1,19 @@
 import {type Numeral, toUnits} from '../../domain/numerals';
-import {isMeasured, yearAt} from '../readers/calendar-dates';
-import {fractionAfter} from '../readers/quantity';
+import {fractionAfter, type Quantity} from '../readers/quantity';
 import type {Setting} from '../readers/setting';
 import {
-  before,
   claim,
   endsClause,
   gather,
-  isFreeNumber,
+  isMeasured,
+  isNegated,
   isWhole,
+  plays,
   type Sentence,
   type Token,
 } from '../text/token';
+import {currencyAfter, currencyBefore, currencyOf} from './currency';
+import {isLabelled, isOtherNumber} from './other-numbers';
 
 /** A number that may be money. */
 export interface Figure {
@@ -24,138 +26,80 @@ export interface Figure {
   last: Token;
 }
 
-const centsOf = (numeral: Numeral, scale: number): number => {
-  const units =
-    numeral.whole.length > 15
-      ? null
-      : toUnits(numeral, 2 + Math.round(Math.log10(scale)));
-  return Number(units ?? NaN);
-};
+const ONE: Numeral = {whole: '1', fraction: ''};
+const MOST_DIGITS = 15;
 
-/** "Lost three pounds", "two pounds of beans". */
-const isWeight = (
-  unit: Token,
-  {tokens, has}: Sentence,
-  setting: Setting,
-): boolean => {
-  if (!unit.is.kilos) {
-    return false;
+const centsOf = (numeral: Numeral, scale = '1'): number =>
+  numeral.whole.length > MOST_DIGITS
+    ? NaN
+    : Number(toUnits(numeral, scale.length + 1) ?? NaN);
+
+/** "Un euro", "a grand", but not "a grand day". */
+const meansOne = ({is, next}: Token): boolean =>
+  is.article === 'indefinite' &&
+  next.kind === 'word' &&
+  (next.is.scale
+    ? next.text.length > 1 && (!!next.next.is.stop || endsClause(next.next))
+    : !!next.is.currency);
+
+/** Whether a number in this place is spoken as cents: "twelve euros fifty", "four twenty", "4 e 50". */
+const soundsLikeCents = (number: Token, end: Token, rest: Token): boolean => {
+  const link = rest.prev === end ? null : rest.prev;
+  if (end !== number) {
+    return true;
   }
-  const hasOtherMoney = tokens.some(
-    token => token !== unit && token.is.currency,
-  );
-  const isOfBody =
-    (setting.body ||
-      setting.sport ||
-      has.dimension ||
-      tokens.some(token => token.is.offset === true && token.is.kilos)) &&
-    !setting.money &&
-    !(has.expense && unit.next.numeral);
+  if (number.prev.is.currency) {
+    return link !== null || rest.kind === 'spelled';
+  }
   return (
-    (unit.next.is.of &&
-      (hasOtherMoney || unit.next.next.is.expense === 'groceries')) ||
-    unit.next.is.measure === 'weight' ||
-    (!!isOfBody && !isPriceOfVisit(tokens)) ||
-    isShed(unit)
+    rest.value >= 10 &&
+    (link
+      ? !!link.is.beforeCents &&
+        (rest.kind === 'spelled' || rest.value % 5 === 0)
+      : number.kind === 'spelled' && rest.kind === 'spelled')
   );
 };
 
-const isPriceOfVisit = (tokens: Token[]): boolean =>
-  tokens.some(
-    ({is}) =>
-      is.expense ||
-      is.shop ||
-      is.healthKind === 'visit' ||
-      is.healthKind === 'medicine',
-  ) && !tokens.some(({is}) => is.measure || is.exercise || is.intention);
+/** "And 2 beers" is no part of the price before it. */
+const countsSomething = (rest: Token): boolean =>
+  rest.next.kind === 'word' &&
+  !plays(
+    rest.next,
+    'stop',
+    'each',
+    'per',
+    'total',
+    'currency',
+    'day',
+    'weekday',
+  ) &&
+  rest.value < 10;
 
-const isShed = (unit: Token): boolean =>
-  before(unit.prev, 'about').is.measure === 'weight' ||
-  before(unit.prev, 'about').is.dimension === true;
-
-const currencyAfter = (
-  number: Token,
-  sentence: Sentence,
-  setting: Setting,
-): Token | null => {
-  const unit =
-    number.next.is.of && number.is.scale ? number.next.next : number.next;
-  const belongsToNext =
-    unit.kind === 'mark' &&
-    !unit.glued &&
-    unit.next.glued &&
-    unit.next.kind === 'digits';
-  const isOrdinary =
-    unit.is.ambiguous &&
-    !(unit.glued
-      ? !unit.next.glued || endsClause(unit.next)
-      : unit.text.length > 1 && unit.next.kind === 'edge' && setting.money);
-  return unit.is.currency &&
-    !belongsToNext &&
-    !isOrdinary &&
-    !isWeight(unit, sentence, setting)
-    ? unit
-    : null;
-};
-
-const currencyBefore = (number: Token): Token | null => {
-  const unit = number.prev;
-  const isOrdinary =
-    unit.is.kilos ||
-    (unit.is.ambiguous &&
-      !(unit.prev.is.spend === 'paid' && unit.text.length > 1));
-  return unit.is.currency && !unit.claimed && !isOrdinary ? unit : null;
-};
-
-/** The cents that follow the whole part: "twelve euros fifty", "quattro e cinquanta". */
-const centsAfter = (
-  number: Token,
-  end: Token,
-): {cents: number; last: Token} | null => {
+const centsAfter = (number: Token, end: Token): Quantity | null => {
   const half = fractionAfter(end);
   if (half) {
-    return {cents: half.value * 100, last: half.last};
+    return isMeasured(half.last) ? null : {...half, value: half.value * 100};
   }
-  const linked = end.next.is.and === true && end.next.kind === 'word';
-  const rest = linked ? end.next.next : end.next;
-  const {next} = rest;
-  if (!isWhole(rest, 1, 99) || number.numeral?.fraction) {
+  const rest =
+    end.next.is.and && end.next.kind === 'word' ? end.next.next : end.next;
+  if (!isWhole(rest, 1, 99) || number.numeral?.fraction || end.is.scale) {
     return null;
   }
-  if (next.is.cent) {
-    return {cents: rest.value, last: next};
+  if (rest.next.is.cent) {
+    return {value: rest.value, last: rest.next};
   }
-  const isCount =
-    linked &&
-    next.kind === 'word' &&
-    !next.is.stop &&
-    !next.is.article &&
-    !next.is.each &&
-    !next.is.total &&
-    (rest.value < 10 || rest.value % 5 !== 0) &&
-    !next.is.and;
+  const closesPrice = rest.next.is.currency && rest.prev === number;
   const isOwnFigure =
-    (isMeasured(rest) && !(next.is.currency && end === number && !linked)) ||
-    next.is.times ||
-    (linked && next.is.for && rest.value < 10);
-  const isSpoken =
-    end.is.currency || end.prev.is.currency
-      ? rest.kind === 'spelled' || linked || end !== number
-      : rest.value >= 10 &&
-        (linked
-          ? (end.next.text === 'e' && rest.value % 5 === 0) ||
-            (rest.kind === 'spelled' && end.next.text === 'e')
-          : number.kind === 'spelled' && rest.kind === 'spelled');
-  return isSpoken && !isCount && !isOwnFigure
-    ? {cents: rest.value, last: rest}
+    (isMeasured(rest) && !closesPrice) ||
+    (rest.next.is.times && !rest.next.is.stop) ||
+    countsSomething(rest);
+  return !isOwnFigure && soundsLikeCents(number, end, rest)
+    ? {value: rest.value, last: rest}
     : null;
 };
 
-const figureAt = (
-  first: Token,
-  sentence: Sentence,
-  setting: Setting,
-): Figure | null => {
+/** "A tenner", "80p", "50 cents". */
+const smallChangeAt = (first: Token, setting: Setting): Figure | null => {
   const {next} = first;
   if (first.is.banknote) {
     return {
@@ -166,99 +110,63 @@ const figureAt = (
       last: first,
     };
   }
-  const isOne =
-    first.is.article === 'indefinite' &&
-    ((next.is.currency && next.kind === 'word' && !next.is.ambiguous) ||
-      (next.text === 'grand' && (next.next.is.stop || endsClause(next.next))));
-  const numeral = isOne ? {whole: '1', fraction: ''} : first.numeral;
-  if (!numeral) {
+  if (
+    !next.is.cent ||
+    !isWhole(first, 1, 999) ||
+    first.prev.is.currency ||
+    (next.is.ambiguous && (setting.body || isLabelled(first)))
+  ) {
     return null;
   }
-  const leading = currencyBefore(first);
+  const currency = next.is.cent === 'any' ? null : next.is.cent;
+  return {cents: first.value, currency, form: 'named', first, last: next};
+};
+
+const figureAt = (
+  number: Token,
+  sentence: Sentence,
+  setting: Setting,
+): Figure | null => {
+  const {next} = number;
+  const numeral =
+    meansOne(number) && !isNegated(number, 4) ? ONE : number.numeral;
+  // "Size 43 euro 79", "numero trentuno trentanove euro".
   if (
-    next.is.cent &&
-    !leading &&
-    !(next.is.ambiguous && setting.body) &&
-    first.value < 1000
+    !numeral ||
+    (isLabelled(number) &&
+      (next.numeral || (next.is.currency && next.next.kind === 'digits')))
   ) {
-    const currency = next.is.cent === 'any' ? null : next.is.cent;
-    return {
-      cents: numeral.fraction ? NaN : first.value,
-      currency,
-      form: 'named',
-      first,
-      last: next,
-    };
+    return null;
   }
-  const scale = next.is.scale && !(next.is.seconds && !leading) ? next : null;
+  const leading = currencyBefore(number);
+  const scaled = next.is.scale ? next : number;
   const trailing =
     leading && next.next.numeral
       ? null
-      : currencyAfter(scale ?? first, sentence, setting);
-  const end = trailing ?? scale ?? first;
-  const rest = centsAfter(first, end);
+      : currencyAfter(scaled, sentence, setting);
+  const rest = centsAfter(number, trailing ?? scaled);
   const closing =
     rest && !trailing ? currencyAfter(rest.last, sentence, setting) : null;
-  const currency =
-    (trailing ?? leading ?? closing)?.is.currency ?? first.is.currency ?? null;
+  const currency = currencyOf(trailing ?? leading ?? closing ?? number);
+  const isPriced = scaled !== number || rest || numeral.fraction.length === 2;
   return {
-    cents: centsOf(numeral, Number(scale?.is.scale ?? 1)) + (rest?.cents ?? 0),
+    cents: centsOf(numeral, scaled.is.scale) + (rest?.value ?? 0),
     currency,
-    form: currency
-      ? 'named'
-      : scale || rest || numeral.fraction.length === 2
-      ? 'priced'
-      : 'bare',
-    first: leading ?? first,
-    last: closing ?? rest?.last ?? end,
+    form: currency ? 'named' : isPriced ? 'priced' : 'bare',
+    first: leading ?? number,
+    last: closing ?? rest?.last ?? trailing ?? scaled,
   };
-};
-
-/** A size, a dose, a code or part of a name. */
-const isOtherNumber = ({first, last, form}: Figure): boolean => {
-  const {prev} = first;
-  const {next} = last;
-  const isCode =
-    (first.glued &&
-      (prev.kind === 'word' || /^[/:#]$/.test(prev.text)) &&
-      !prev.is.times) ||
-    (next.glued &&
-      (next.kind === 'word' ||
-        (next.text === '/' && next.next.numeral) ||
-        next.text === ':'));
-  const isRange =
-    (next.text === '-' && next.glued && next.next.glued && next.next.numeral) ||
-    (prev.text === '-' && first.glued && prev.glued && prev.prev.numeral);
-  const isLabelled =
-    form === 'bare' &&
-    (before(first, 'copula', 'article').is.label ||
-      (prev.kind === 'mark' && prev.prev.is.label && prev.text !== ',') ||
-      /^0\d|^\d{7}/.test(first.text) ||
-      (yearAt(first) &&
-        (prev.is.in || prev.is.of || prev.is.month || prev.is.from)));
-  return !!(
-    isMeasured(last) ||
-    isCode ||
-    isRange ||
-    isLabelled ||
-    (prev.is.times &&
-      prev.prev.kind !== 'edge' &&
-      (first.glued || (form === 'bare' && first.value < 10)) &&
-      form === 'bare') ||
-    (next.is.times &&
-      form === 'bare' &&
-      (next.next.numeral || next.glued || next.next.is.currency)) ||
-    (first.is.ambiguous && !prev.is.expense && !prev.is.spend)
-  );
 };
 
 export const readFigures = (sentence: Sentence, setting: Setting): Figure[] =>
   gather(sentence, token => {
     const figure =
-      isFreeNumber(token) || token.is.banknote || token.is.article
-        ? figureAt(token, sentence, setting)
-        : null;
-    if (!figure || (figure.form !== 'named' && isOtherNumber(figure))) {
+      smallChangeAt(token, setting) ?? figureAt(token, sentence, setting);
+    if (
+      !figure ||
+      (figure.form !== 'named' &&
+        isOtherNumber(figure.first, figure.last, figure.form === 'bare'))
+    ) {
       return null;
     }
     claim(figure.first, figure.last);

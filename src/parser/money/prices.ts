@@ -1,160 +1,95 @@
-import {MAX_AMOUNT_CENTS} from '../../domain/limits';
 import {isGrammar} from '../lexicon/vocabulary';
+import {isMoneyWord} from '../readers/setting';
 import {
   after,
   before,
   endsClause,
-  isWhole,
-  nearby,
+  plays,
   type Sentence,
   type Token,
 } from '../text/token';
 import type {Figure} from './figures';
 import {namesPurchase} from './purpose';
 
-export interface Amount {
-  cents: number;
-  currency: string | null;
-  /** The surest form among the figures that make it up. */
-  form: Figure['form'];
-  /** The figures that were added up, and the largest of them. */
-  prices: Figure[];
-  largest: Figure;
-  /** Another reading of the figures is as likely. */
-  doubtful: boolean;
-}
+/** Few things are bought in greater numbers, and few cost less. */
+const MOST_OF_A_THING = 4;
 
-const isMoneyWord = ({is}: Token): boolean =>
-  !!(
-    is.spend === 'paid' ||
-    is.receive === 'surely' ||
-    is.owed ||
-    is.total ||
-    is.transfer ||
-    is.wallet ||
-    is.walletId ||
-    is.money ||
-    is.income ||
-    is.paperwork
-  );
+export const isNoun = (token: Token): boolean =>
+  token.kind === 'word' &&
+  !token.claimed &&
+  !plays(token, 'paperwork', 'income', 'bill', 'money') &&
+  (!isGrammar(token.is) || plays(token, 'sets', 'reps'));
 
-/** A whole number in front of a noun counts it: "2 cinema tickets". */
-const isCount = ({first, last, form}: Figure, figures: Figure[]): boolean => {
+/** A whole number in front of a noun counts it: "2 cinema tickets", but not "wings 16 beers 21". */
+const isCount = ({first, last}: Figure, isAlone: boolean): boolean => {
+  const {prev} = first;
   const {next} = last;
-  if (
-    form !== 'bare' ||
-    first.numeral?.fraction ||
-    next.kind !== 'word' ||
-    next.claimed
-  ) {
+  if (first.numeral?.fraction) {
     return false;
   }
-  if (isGrammar(next.is) && !next.is.sets && !next.is.reps) {
-    return next.is.of === true && first.value < 5;
+  if (!isNoun(next)) {
+    return !!next.is.of && first.value <= MOST_OF_A_THING;
   }
-  const isListed =
-    namesPurchase(first.prev) &&
-    first.value > 4 &&
-    (!!first.prev.is.expense || figures.length === 1);
-  const isPaid =
-    (isMoneyWord(first.prev) || first.prev.is.toMe === 'after') &&
-    figures.length === 1;
-  const leadsItem =
-    figures.length === 1 &&
-    first.prev.kind === 'edge' &&
-    first.value > 6 &&
+  const closesItem =
+    namesPurchase(prev) &&
+    (isAlone ? !(prev.is.expense && next.is.expense) : !!prev.is.expense);
+  const followsPayment =
+    isAlone &&
+    (isMoneyWord(prev) || plays(prev, 'toMe', 'give')) &&
+    prev.is.spend !== 'bought';
+  const opensItem =
+    isAlone &&
+    prev.kind === 'edge' &&
     namesPurchase(next) &&
     !/[si]$/.test(next.text);
-  return !(isListed || isPaid || leadsItem);
+  return !(
+    first.value > MOST_OF_A_THING &&
+    (closesItem || followsPayment || opensItem)
+  );
 };
 
-const isUnitPrice = ({first, last}: Figure): boolean =>
-  !!(
-    last.next.is.each ||
-    last.next.is.per ||
-    (last.next.text === '/' && !last.next.next.is.period) ||
-    first.prev.is.times ||
-    first.prev.text === '@'
-  );
+/** "Invoice 52 for 1,464", "2 da 2,20", "fifa 24 59.99". */
+const leadsToPrice = ({last}: Figure, figures: Figure[]): boolean => {
+  const start = plays(last.next, 'at', 'from', 'for')
+    ? last.next.next
+    : last.next;
+  return figures.some(figure => figure.first === start);
+};
 
-/** How many were bought at this price: the nearest count that is not itself money. */
-const countFor = (
-  figure: Figure,
-  {tokens}: Sentence,
-  prices: Figure[],
-  loosely: boolean,
-): number | null => {
-  const unit = figure.last.next.is.per || figure.last.next.text === '/';
-  const isCounting = (token: Token): boolean =>
-    (unit
-      ? token.value > 0
-      : token.numeral?.fraction === '' &&
-        token.value >= 2 &&
-        token.value <= 500) &&
-    !prices.some(
-      ({first, last}) =>
-        token.index >= first.index && token.index <= last.index,
-    ) &&
-    (unit
-      ? token.next.kind === 'word' && !token.next.is.month
-      : (token.next.kind === 'word' ||
-          token.next.is.times === true ||
-          token.prev.is.times === true) &&
-        !token.next.is.month &&
-        !token.next.is.kilos &&
-        !token.next.is.metres &&
-        !token.next.is.seconds &&
-        (loosely || (!token.next.is.unit && !token.next.is.period))) &&
-    !token.prev.is.label &&
-    !token.prev.is.clock;
-  const start = prices[prices.indexOf(figure) - 1]?.last.index ?? -1;
-  const earlier = tokens
-    .slice(start + 1, figure.first.index)
-    .reverse()
-    .find(isCounting);
+/** Beside a surer figure, a bare number is a price only where a list has one. */
+const isItemised = ({first, last}: Figure): boolean => {
+  const {prev} = first;
+  const {next} = last;
+  const endsItem =
+    endsClause(next) || plays(next, 'and', 'expense', 'of', 'for', 'on');
+  const followsItem =
+    namesPurchase(before(first, 'copula')) ||
+    prev.is.spend === 'paid' ||
+    (prev.kind === 'word' && !prev.listed) ||
+    (!!prev.is.for && namesPurchase(prev.prev) && first.kind === 'digits');
   return (
-    (
-      earlier ??
-      (loosely ? nearby(figure.last, 'next', 6, isCounting) : undefined)
-    )?.value ?? null
-  );
-};
-
-const centsPaid = (
-  figure: Figure,
-  sentence: Sentence,
-  prices: Figure[],
-): number => {
-  const {first, last} = figure;
-  if (
-    last.next.is.times &&
-    isWhole(last.next.next, 2, 99) &&
-    last.next.next.next.kind !== 'word'
-  ) {
-    return figure.cents * last.next.next.value;
-  }
-  const isEach = isUnitPrice(figure);
-  const multiplies =
-    isEach ||
-    ((first.prev.is.at || first.prev.text === 'da') && !sentence.has.total);
-  return Math.round(
-    figure.cents *
-      ((multiplies && countFor(figure, sentence, prices, isEach)) || 1),
+    (followsItem && endsItem) ||
+    prev.text === '+' ||
+    next.text === '+' ||
+    (!!prev.is.and && plays(next, 'of', 'for', 'on'))
   );
 };
 
 const isSetAside = ({first, last}: Figure): boolean =>
   !!(
-    before(first, 'of', 'article', 'about', 'copula').is.asideNext ||
-    first.prev.is.asideNext ||
+    first.prev.is.asideNext ??
+    before(first, 'of', 'article', 'about', 'copula').is.asideNext ??
     after(last, 'of', 'in').is.asidePrevious
   );
 
 const isTotal = ({first, last}: Figure): boolean =>
   !!(
-    before(first, 'copula', 'pause', 'of', 'about').is.total ||
+    before(first, 'copula', 'pause', 'of', 'about', 'auxiliary').is.total ??
     last.next.is.total
   );
+
+export const isRate = ({last: {next}}: Figure): boolean =>
+  !!next.is.per || (next.text === '/' && !next.next.is.period);
 
 /** Narrows the figures to those that pass, unless none does. */
 const prefer = (
@@ -165,76 +100,49 @@ const prefer = (
   return passing.length > 0 ? passing : figures;
 };
 
-const pricesAmong = (figures: Figure[]): Figure[] => {
-  const hasSurer = figures.some(figure => figure.form !== 'bare');
-  const candidates = figures.filter(figure => {
-    const {first, last, form} = figure;
-    const lead = before(first, 'copula', 'for', 'article');
-    const runsIntoNext = figures.some(
-      other =>
-        other.first === last.next ||
-        (other.first === last.next.next &&
-          last.next.is.pause &&
-          !namesPurchase(lead)),
-    );
-    const isItemised =
-      (namesPurchase(lead) ||
-        isMoneyWord(lead) ||
-        last.next.text === '+' ||
-        first.prev.text === '+' ||
-        (first.prev.is.and && (last.next.is.of || last.next.is.for))) &&
-      !last.next.is.at;
-    return (
-      form !== 'bare' ||
-      (!isCount(figure, figures) &&
-        !runsIntoNext &&
-        (!hasSurer ||
-          (isItemised &&
-            (endsClause(last.next) ||
-              !!last.next.is.and ||
-              isGrammar(last.next.is) ||
-              !!first.prev.is.expense))))
-    );
-  });
-  const paid = prefer(candidates, figure => !isSetAside(figure));
-  const totals = paid.filter(isTotal).slice(-1);
-  const isRate = ({last}: Figure): boolean =>
-    !!last.next.is.per || last.next.text === '/';
-  return totals.length > 0 && totals[0] === paid[paid.length - 1]
-    ? totals
-    : prefer(paid, figure => !isRate(figure));
-};
-
-export const amountOf = (
-  sentence: Sentence,
+/** The figures that add up to what was paid. */
+export const pricesAmong = (
   figures: Figure[],
-): Amount | null => {
-  const prices = pricesAmong(figures.slice(0, 40));
-  const paid = prices.map(price => centsPaid(price, sentence, prices));
-  const largest = prices[paid.indexOf(Math.max(...paid))];
-  const cents = paid.reduce((sum, one) => sum + one, 0);
-  if (!largest || !(cents > 0 && cents <= MAX_AMOUNT_CENTS)) {
-    return null;
-  }
-  const currencies = new Set(prices.flatMap(price => price.currency ?? []));
-  const forms = prices.map(price => price.form);
-  const {prev} = largest.first;
-  return {
-    cents: currencies.size > 1 ? paid[0] ?? cents : cents,
-    currency: [...currencies][0] ?? null,
-    form: forms.includes('named')
-      ? 'named'
-      : forms.includes('priced')
-      ? 'priced'
-      : 'bare',
-    prices,
-    largest,
-    doubtful:
-      currencies.size > 1 ||
-      figures.length > 40 ||
-      (prev.kind === 'digits' &&
-        /^\d{3}\b/.test(largest.first.text) &&
-        prev.value < 10 &&
-        !prev.prev.is.label),
-  };
+  {tokens}: Sentence,
+): Figure[] => {
+  const hasSurer = figures.some(figure => figure.form !== 'bare');
+  const candidates = figures.filter(
+    figure =>
+      figure.form !== 'bare' ||
+      (!isCount(figure, figures.length === 1) &&
+        !leadsToPrice(figure, figures) &&
+        ((!hasSurer && figure === figures[figures.length - 1]) ||
+          isItemised(figure) ||
+          (!hasSurer && isMoneyWord(before(figure.first, 'toMe', 'article'))) ||
+          (!hasSurer &&
+            figures.every(
+              other => other === figure || isCount(other, false),
+            )))),
+  );
+  const paid = prefer(candidates, figure => !isSetAside(figure));
+  const last = paid[paid.length - 1];
+  const total = paid.find(
+    figure => isTotal(figure) && (figure === last || figure.last.next.is.total),
+  );
+  // "Marked 90 but I got it for 54".
+  const isBargain =
+    last &&
+    plays(last.first.prev, 'for', 'spend', 'about') &&
+    tokens
+      .slice(paid[0]?.last.index, last.first.index)
+      .some(token => token.is.contrast);
+  const settled = total ?? (isBargain && last);
+  // Beside what was paid, a price per litre or per head only explains it.
+  return settled
+    ? [settled]
+    : prefer(
+        paid,
+        figure =>
+          !isRate(figure) &&
+          !(
+            figure === last &&
+            figure.last.next.is.each &&
+            !figure.first.prev.is.at
+          ),
+      );
 };

@@ -9,80 +9,98 @@ import type {
   TransactionType,
 } from '../../domain/records';
 import type {Reading} from '../reading';
-import type {Sentence, Token} from '../text/token';
-import type {Figure} from './figures';
+import {plays, type Sentence, type Token} from '../text/token';
 
 type Purpose = Pick<Reading, 'group' | 'subcategory'>;
 
-const NO_PURPOSE: Purpose = {group: null, subcategory: null};
 const HEALTH_PURPOSES: Partial<Record<HealthKind, string>> = {
   visit: 'doctor',
   medicine: 'pharmacy',
 };
-/** Whom a thing is for outweighs what it is: "food for the cat", "a book as a present". */
-const OVERRIDING = ['pets', 'gifts'];
 
 const thingBought = ({is}: Token): string | undefined =>
   is.expense ?? (is.healthKind && HEALTH_PURPOSES[is.healthKind]);
+
 const placeOrHint = ({is}: Token): string | undefined =>
-  is.shop ?? (is.sport ? 'sport' : undefined);
+  is.shop ?? is.destined ?? (is.sport && 'sport');
 
 export const namesPurchase = (token: Token): boolean =>
   !!(thingBought(token) ?? placeOrHint(token));
 
-const purposeFrom = (id: string): Purpose => {
-  const group = groupOf(id);
-  return group ? {group, subcategory: id} : {group: id, subcategory: null};
-};
+const groupFor = (id: string): string => groupOf(id) ?? id;
+const purposeFrom = (id: string): Purpose => ({
+  group: groupFor(id),
+  subcategory: groupOf(id) && id,
+});
 
-/** The words that go with the largest of several prices. */
-const wordsOf = (
-  largest: Figure,
-  prices: Figure[],
-  tokens: Token[],
-): Token[] => {
-  const at = prices.indexOf(largest);
-  const trailing =
-    largest.last.next.is.of ||
-    largest.last.next.is.for ||
-    largest.last.next.is.on ||
-    prices[0]?.first.index === 0;
-  return trailing
-    ? tokens.slice(largest.last.index, prices[at + 1]?.first.index)
-    : tokens.slice(prices[at - 1]?.last.index ?? 0, largest.first.index);
+/** The first thing named; an English compound goes by its last noun: "coffee table". */
+const headOf = ({language}: Sentence, tokens: Token[]): string | undefined => {
+  let head = tokens.find(thingBought);
+  while (language === 'en' && head && thingBought(head.next)) {
+    head = head.next;
+  }
+  return head && thingBought(head);
 };
 
 const expenseAmong = (
+  sentence: Sentence,
   tokens: Token[],
-  language: Sentence['language'],
 ): string | undefined => {
-  const things = tokens.filter(thingBought);
-  const overriding = things.find(token =>
-    OVERRIDING.includes(purposeFrom(thingBought(token) ?? '').group ?? ''),
-  );
-  let head = things[0];
-  // An English compound is named by its last noun: "coffee table".
-  while (
-    language === 'en' &&
-    head &&
-    thingBought(head.next) &&
-    head.next.is.expense !== 'other'
-  ) {
-    head = head.next;
-  }
-  const named = overriding ?? head;
-  const id = named && thingBought(named);
+  const things = tokens.flatMap(token => thingBought(token) ?? []);
   const hints = tokens.flatMap(token => placeOrHint(token) ?? []);
-  const closer = [
-    ...things.flatMap(token => thingBought(token) ?? []),
-    ...hints,
-  ].find(other => groupOf(other) === id);
-  const pet = hints.find(hint => purposeFrom(hint).group === 'pets');
-  return pet &&
-    id &&
-    /^(food|health|care|family)$/.test(purposeFrom(id).group ?? '')
-    ? pet
-    : closer ?? id ?? hints[0];
+  const destined = tokens.find(
+    token =>
+      token.is.destined && !token.prev.is.with && !token.prev.prev.is.with,
+  )?.is.destined;
+  const head = headOf(sentence, tokens);
+  // "Tickets" and "subscription" say little: the last hint says for what.
+  const vague =
+    hints.length > 1 && tokens.find(placeOrHint)?.is.generic
+      ? hints[1]
+      : hints[0];
+
+  const id =
+    destined && groupFor(destined) !== groupFor(head ?? '')
+      ? destined
+      : head ?? vague;
+  return [...things, ...hints].find(other => groupOf(other) === id) ?? id;
+};
+
+/** With no thing named, what the rest of the sentence is about. */
+const expenseByTopic = ({tokens, has}: Sentence): string => {
+  const isAbout = (topic: 'work' | 'health' | 'training' | 'life'): boolean =>
+    tokens.some(token => Number(token.is[topic]) >= 2);
+  const topics: [unknown, string][] = [
+    [has.healthKind ?? isAbout('health'), 'health'],
+    [has.exercise ?? has.race ?? isAbout('training'), 'sport'],
+    [has.paperwork ?? isAbout('work'), 'work'],
+    [has.bill, 'bills'],
+    [has.spend === 'bought', 'shopping'],
+    [has.person && has.give, 'gifts'],
+    [isAbout('life'), 'leisure'],
+  ];
+  return topics.find(([holds]) => holds)?.[1] ?? 'other';
+};
+
+const incomeOf = ({tokens, has}: Sentence): string => {
+  const named = tokens.flatMap(token => token.is.income ?? []);
+  const isWork =
+    has.payer ??
+    has.paperwork ??
+    tokens.some(({is}) => Number(is.work) >= 2 || (is.dealing && is.money));
+  const isWage = tokens.some(
+    token => token.is.spend === 'paid' || (token.is.for && token.prev.claimed),
+  );
+  const isOccasion =
+    [has.expense, has.shop, has.destined].includes('presents') && !has.money;
+  const guesses: [unknown, string][] = [
+    [isOccasion, 'gifts'],
+    [isWork, 'work'],
+    [has.person, 'gifts'],
+    [isWage, 'work'],
+  ];
+  const guess = guesses.find(([holds]) => holds)?.[1] ?? 'other';
+  return named.find(id => id === 'refund') ?? named[0] ?? guess;
 };
 
 export const fitsDirection = (
@@ -96,66 +114,60 @@ export const fitsDirection = (
   return !!own?.includes(group) || !opposite?.includes(group);
 };
 
-export const groupTaught = (taught: LearnedWord): string | null =>
-  taught.categoryName ?? groupOf(taught.subcategory);
+export const groupTaught = (lesson: LearnedWord): string | null =>
+  lesson.category === 'money'
+    ? lesson.categoryName ??
+      groupOf(lesson.subcategory) ??
+      (lesson.subcategory && 'other')
+    : null;
 
-const incomeOf = ({tokens, has}: Sentence): string => {
-  const named = tokens.flatMap(token => token.is.income ?? []);
-  const isWork =
-    has.payer || has.paperwork || tokens.some(({is}) => Number(is.work) >= 2);
-  const isGift =
-    has.person || has.expense === 'presents' || has.shop === 'presents';
-  return (
-    named.find(id => id === 'refund') ??
-    named[0] ??
-    (isWork
-      ? 'work'
-      : isGift
-      ? 'gifts'
-      : tokens.some(token => token.text.startsWith('pa') && token.is.give)
-      ? 'work'
-      : 'other')
-  );
+/** The words that go with the largest of several prices. */
+const wordsOfLargest = (
+  {tokens}: Sentence,
+  spans: {first: Token; last: Token}[],
+  at: number,
+): Token[] => {
+  const {first, last} = spans[at] ?? {};
+  if (!first || !last || spans.length < 2) {
+    return [];
+  }
+  return plays(last.next, 'of', 'for', 'on') || spans[0]?.first.index === 0
+    ? tokens.slice(last.index, spans[at + 1]?.first.index)
+    : tokens.slice(spans[at - 1]?.last.index ?? 0, first.index);
 };
 
 export const purposeOf = (
   sentence: Sentence,
   direction: TransactionType,
-  amount: {prices: Figure[]; largest: Figure} | null,
+  amount: {
+    prices: {first: Token; last: Token}[];
+    largest: {first: Token; last: Token};
+  } | null,
   lessons: LearnedWord[],
 ): Purpose => {
   if (direction === 'transfer') {
-    return NO_PURPOSE;
+    return {group: null, subcategory: null};
   }
-  const taught = lessons.find(
-    lesson =>
-      lesson.category === 'money' &&
-      (lesson.subcategory ?? lesson.categoryName) &&
-      fitsDirection(groupTaught(lesson) ?? '', direction),
-  );
+  const taught = lessons.find(lesson => {
+    const group = groupTaught(lesson);
+    return group && fitsDirection(group, direction);
+  });
   if (taught) {
-    return {
-      group: groupTaught(taught) ?? 'other',
-      subcategory: taught.subcategory,
-    };
+    return {group: groupTaught(taught), subcategory: taught.subcategory};
   }
   if (direction === 'income') {
     return purposeFrom(incomeOf(sentence));
   }
-  const {tokens, language, has} = sentence;
-  const ofLargest =
-    amount && amount.prices.length > 1
-      ? expenseAmong(wordsOf(amount.largest, amount.prices, tokens), language)
-      : undefined;
-  const id =
-    ofLargest ??
-    expenseAmong(tokens, language) ??
-    (has.person && has.give
-      ? 'gifts'
-      : has.bill
-      ? 'bills'
-      : has.spend === 'bought'
-      ? 'shopping'
-      : undefined);
-  return id ? purposeFrom(id) : NO_PURPOSE;
+  const ofLargest = amount
+    ? wordsOfLargest(
+        sentence,
+        amount.prices,
+        amount.prices.indexOf(amount.largest),
+      )
+    : [];
+  return purposeFrom(
+    expenseAmong(sentence, ofLargest) ??
+      expenseAmong(sentence, sentence.tokens) ??
+      expenseByTopic(sentence),
+  );
 };

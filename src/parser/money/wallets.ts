@@ -1,104 +1,128 @@
 import type {Reading, WalletMention} from '../reading';
-import {before, type Sentence, type Token} from '../text/token';
+import {before, plays, type Sentence, type Token} from '../text/token';
 
 export interface WalletUse extends Pick<Reading, 'wallet' | 'toWallet'> {
   /** The money goes from one of the writer's wallets to another. */
   isTransfer: boolean;
 }
 
-const CASH: WalletMention = {kind: 'cash'};
+const isWallet = (token: Token): boolean => plays(token, 'wallet', 'walletId');
 
-const isWallet = ({is}: Token): boolean => !!(is.wallet ?? is.walletId);
+/** Not "mum's account" or "sul conto di mio figlio". */
+const opensOwnWallet = (token: Token): boolean =>
+  isWallet(token) &&
+  !isWallet(token.prev) &&
+  !(token.prev.is.copula && token.prev.prev.is.person) &&
+  !(token.next.is.of && plays(token.next.next, 'possessive', 'person'));
 
 /** Of words in a row, a wallet's own name says most, then "savings" in "savings account". */
-const mentionAt = (token: Token): WalletMention | null => {
-  const row = [token, token.next].filter(isWallet);
+const mentionAt = (token: Token | undefined): WalletMention | null => {
+  const row = token ? [token, token.next].filter(isWallet) : [];
   const id = row.find(it => it.is.walletId)?.is.walletId;
-  const kind =
-    row.find(it => it.is.wallet !== 'account')?.is.wallet ?? token.is.wallet;
+  const kind = (row.find(it => it.is.wallet !== 'account') ?? token)?.is.wallet;
   return id ? {id} : kind ? {kind} : null;
 };
 
 const leadOf = (token: Token): Token =>
   before(token, 'article', 'possessive', 'about');
-const isTarget = (token: Token): boolean => {
-  const {is} = leadOf(token);
-  return !!(
-    is.to ||
-    is.in ||
-    is.on ||
-    (is.transfer === 'deposit' && !token.is.wallet?.startsWith('cash'))
-  );
-};
 const isSource = (token: Token): boolean => leadOf(token).is.from === true;
 
-export const readWallets = ({tokens, has}: Sentence): WalletUse => {
-  const mentions = tokens.filter(
-    token =>
-      isWallet(token) &&
-      !isWallet(token.prev) &&
-      !(token.prev.text === 's' && token.prev.prev.is.person) &&
-      !(token.next.is.of && token.next.next.is.possessive),
+/** "In cash" and "on the card" say how something was paid, unless money is being moved. */
+const isTarget = (token: Token): boolean => {
+  const lead = leadOf(token);
+  return (
+    plays(lead, 'to', 'in', 'on') ||
+    (lead.is.transfer === 'deposit' && token.is.wallet !== 'cash')
   );
+};
+
+const isWithdrawal = (
+  {has}: Sentence,
+  source: Token | undefined,
+  target: Token | undefined,
+): boolean => {
+  if (has.transfer === 'withdraw') {
+    return true;
+  }
+  const isTaken =
+    (has.take || has.receive === 'perhaps') && !has.expense && !has.person;
+  const isIntoCash = !target || target.is.wallet === 'cash';
+  return (
+    !!isTaken &&
+    (!!has.take
+      ? !!(source ?? target) && !has.receive
+      : !!source && isSource(source) && isIntoCash)
+  );
+};
+
+const isBetweenWallets = (
+  {has, tokens}: Sentence,
+  source: Token | undefined,
+  target: Token | undefined,
+): boolean => {
+  if (source && target) {
+    return (
+      !!has.transfer ||
+      !has.expense ||
+      target.is.wallet === 'savings' ||
+      (isSource(source) && !target.prev.is.on)
+    );
+  }
+  const goesToOthers = tokens.some(
+    token =>
+      token.is.person &&
+      !plays(before(token, 'article', 'possessive'), 'with', 'for'),
+  );
+  const isPut =
+    has.spend === 'handed' &&
+    !has.take &&
+    target &&
+    leadOf(target) !== target.prev;
+  const isKept =
+    source &&
+    (!has.give ||
+      tokens.some(token => token.is.to && token.next.is.possessive));
+  const isMoved =
+    !has.expense &&
+    (isPut ||
+      (has.transfer && (target || source?.is.wallet === 'cash' || isKept)));
+  return target?.is.wallet === 'savings' || (!!isMoved && !goesToOthers);
+};
+
+export const readWallets = (sentence: Sentence): WalletUse => {
+  const {tokens, has} = sentence;
+  const mentions = tokens.filter(opensOwnWallet);
   const target = mentions.find(isTarget);
   const source =
     mentions.find(isSource) ?? mentions.find(token => token !== target);
-  const [from, to] = [source, target].map(token =>
-    token ? mentionAt(token) : null,
+  const isBanked =
+    has.transfer === 'deposit' && has.self && !has.toMe && !!target;
+  const isEarned =
+    !isBanked &&
+    (!!has.income || has.toMe === 'before' || has.receive === 'surely');
+  const isPurchase = tokens.some(
+    ({is}) =>
+      is.spend === 'bought' ||
+      (is.spend === 'paid' && !(is.give && source && target)) ||
+      is.expense === 'fees',
   );
 
-  const goesToOthers =
-    tokens.some(
-      token =>
-        token.is.person &&
-        !token.prev.is.with &&
-        !token.prev.is.for &&
-        !token.next.is.stop,
-    ) && !(source && target);
-  const isPurchase =
-    has.spend === 'paid' ||
-    has.spend === 'bought' ||
-    !!has.income ||
-    !!has.toMe;
-  const isWithdrawal =
-    (has.transfer === 'withdraw' && !isPurchase) ||
-    ((has.spend === 'handed' || has.receive === 'perhaps') &&
-      !has.income &&
+  if (!isEarned && !isPurchase && isWithdrawal(sentence, source, target)) {
+    const from =
       source &&
-      isSource(source) &&
-      !has.expense &&
-      source.is.wallet !== 'card' &&
-      !target &&
-      !has.person);
-  if (isWithdrawal) {
-    const isCash = !to || target?.is.wallet === 'account';
+      (isSource(source) || source.is.walletId) &&
+      source.is.wallet !== 'cash'
+        ? source
+        : undefined;
     return {
       isTransfer: true,
-      wallet:
-        source?.is.wallet === 'cash' ||
-        !source ||
-        (!isSource(source) && !source.is.walletId)
-          ? null
-          : from ?? null,
-      toWallet: isCash ? CASH : to,
+      wallet: mentionAt(from),
+      toWallet: mentionAt(target?.is.walletId ? target : undefined) ?? {
+        kind: 'cash',
+      },
     };
   }
-  const isMoved = has.transfer || has.spend === 'handed' || has.give;
-  const isSaved = target?.is.wallet === 'savings' && !has.income && !has.toMe;
-  const isTransfer =
-    !goesToOthers &&
-    !has.income &&
-    !has.toMe &&
-    !!(
-      isSaved ||
-      (source && target && (isMoved || !has.expense)) ||
-      (target && has.transfer && !has.expense) ||
-      (has.transfer === 'deposit' &&
-        source?.is.wallet === 'cash' &&
-        !has.expense) ||
-      (has.transfer === 'move' && !has.give && !has.expense && source)
-    );
-  return isTransfer
-    ? {isTransfer, wallet: from ?? null, toWallet: to ?? null}
-    : {isTransfer, wallet: from ?? to ?? null, toWallet: null};
+  return !isEarned && !isPurchase && isBetweenWallets(sentence, source, target)
+    ? {isTransfer: true, wallet: mentionAt(source), toWallet: mentionAt(target)}
+    : {isTransfer: false, wallet: mentionAt(source ?? target), toWallet: null};
 };

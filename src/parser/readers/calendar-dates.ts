@@ -1,4 +1,12 @@
-import {after, before, endsClause, isWhole, type Token} from '../text/token';
+import {
+  after,
+  before,
+  endsClause,
+  isMeasured,
+  isWhole,
+  plays,
+  type Token,
+} from '../text/token';
 
 /** A day of the calendar as written, perhaps with no year or month. */
 export interface CalendarDate {
@@ -8,26 +16,39 @@ export interface CalendarDate {
   last: Token;
 }
 
-const isSeparator = (token: Token): boolean =>
-  token.glued && token.next.glued && /^[-/.]$/.test(token.text);
-
-export const isMeasured = ({next}: Token): boolean =>
-  !!(
-    next.is.currency ||
-    next.is.metres ||
-    next.is.kilos ||
-    next.is.unit ||
-    next.is.seconds ||
-    next.is.period ||
-    next.is.cent
-  ) &&
-  !(next.is.clock && next.next.numeral) &&
-  !(next.is.currency && next.next.numeral);
+interface DayNumber {
+  day: number;
+  last: Token;
+  ordinal: boolean;
+}
 
 export const yearAt = (token: Token): number | null =>
   /^(19[5-9]|20[0-5])\d$/.test(token.text) && !isMeasured(token)
     ? token.value
     : null;
+
+const isSeparator = (token: Token): boolean =>
+  token.glued && token.next.glued && /^[-/.]$/.test(token.text);
+
+const fullYear = (written: Token): number => {
+  const year = Math.floor(written.value);
+  return written.text.length === 2 ? year + (year > 60 ? 1900 : 2000) : year;
+};
+
+/** "1/2 mile", "pain 7/10". */
+const isRatio = (first: Token, second: Token): boolean =>
+  (first.value < second.value &&
+    second.value <= 4 &&
+    (isMeasured(second) || !!second.next.is.of)) ||
+  (second.value === 10 &&
+    plays(
+      before(first, 'copula', 'about', 'article', 'pause'),
+      'mood',
+      'label',
+    )) ||
+  (second.value === 10 &&
+    before(first, 'copula', 'about', 'article', 'pause').is.healthKind ===
+      'symptom');
 
 const numericDate = (first: Token): CalendarDate | null => {
   const mark = first.next;
@@ -39,57 +60,42 @@ const numericDate = (first: Token): CalendarDate | null => {
   ) {
     return null;
   }
-  const third =
-    second.next.text === mark.text &&
-    isSeparator(second.next) &&
-    second.next.next.kind === 'digits'
-      ? second.next.next
-      : null;
   const middle = Number(second.is.month ?? second.value);
-  if (third && yearAt(first)) {
-    return {year: first.value, month: middle, day: third.value, last: third};
-  }
-  const isFraction =
-    first.value < middle &&
-    middle <= 4 &&
-    (isMeasured(second) || second.next.is.of);
-  const isScore =
-    middle === 10 &&
-    first.value <= 10 &&
-    !before(first).is.on &&
-    !before(first).is.deadline &&
-    first.text.charAt(0) !== '0' &&
-    !!(
-      first.prev.is.mood ||
-      first.prev.is.healthKind === 'symptom' ||
-      first.prev.is.label
-    );
-  if (!third && (mark.text !== '/' || isFraction || isScore)) {
-    return null;
-  }
-  const year = third && Math.floor(third.value);
-  if (
-    year !== null &&
-    third?.text.length !== 2 &&
-    (year < 1900 || year > 2100)
-  ) {
-    return null;
-  }
   const [day, month] =
     middle > 12 ? [middle, first.value] : [first.value, middle];
-  return {
-    day,
-    month,
-    year: year === null || year > 99 ? year : year + (year > 60 ? 1900 : 2000),
-    last: third ?? second,
-  };
+  const third = second.next.next;
+  if (
+    second.next.text !== mark.text ||
+    !isSeparator(second.next) ||
+    !third.numeral
+  ) {
+    return mark.text === '/' && !isRatio(first, second)
+      ? {day, month, year: null, last: second}
+      : null;
+  }
+  if (yearAt(first)) {
+    return {year: first.value, month: middle, day: third.value, last: third};
+  }
+  const year = fullYear(third);
+  return year >= 1900 && year <= 2100 ? {day, month, year, last: third} : null;
 };
 
-interface DayNumber {
-  day: number;
-  last: Token;
-  ordinal: boolean;
-}
+/** "By 31.03", "12.05. at 8": only a lead-in or a closing point tells it from a price. */
+const dottedDate = (token: Token): CalendarDate | null => {
+  const [, day, month] = /^(\d\d?)\.(\d\d)$/.exec(token.text) ?? [];
+  const isClosed =
+    token.next.text === '.' &&
+    token.next.glued &&
+    token.next.next.kind === 'word';
+  const isLedIn =
+    before(token, 'article').is.deadline ||
+    (token.prev.is.on && token.prev.is.article);
+  return day &&
+    (isLedIn || (isClosed && token.next.next.is.clock)) &&
+    !isMeasured(token)
+    ? {day: Number(day), month: Number(month), year: null, last: token}
+    : null;
+};
 
 const dayNumberAt = (token: Token): DayNumber | null => {
   const {next} = token;
@@ -125,33 +131,29 @@ const withYear = (day: number, month: Token, last: Token): CalendarDate => {
   };
 };
 
+/** "On the 12th", "entro il 15": a day with no month needs its lead-in. */
+const isDayAlone = (first: Token, {last, ordinal}: DayNumber): boolean => {
+  const lead = before(first, 'article');
+  const isIntroduced = ordinal
+    ? plays(lead, 'on', 'deadline', 'weekday', 'copula', 'for')
+    : !!first.prev.is.on || !!lead.is.deadline;
+  return (
+    first.prev.is.article === 'definite' &&
+    isIntroduced &&
+    (endsClause(last.next) || plays(last.next, 'clock', 'and', 'for', 'self'))
+  );
+};
+
 const dayThenMonth = (first: Token): CalendarDate | null => {
   const number = dayNumberAt(first);
   if (!number || (first.prev.is.currency && !first.prev.prev.numeral)) {
     return null;
   }
-  const month = number.ordinal ? after(number.last, 'of') : number.last.next;
-  if (month.is.month && !(month.text === 'may' && month.next.is.auxiliary)) {
+  const month = after(number.last, 'of');
+  if (month.is.month && !(month.is.modal && month.next.is.auxiliary)) {
     return withYear(number.day, month, month);
   }
-  const {next} = number.last;
-  const lead = before(first, 'article');
-  const standsAlone =
-    endsClause(next) ||
-    next.is.clock ||
-    next.is.and ||
-    next.is.for ||
-    next.is.self;
-  const isIntroduced =
-    first.prev.is.article === 'definite' &&
-    (number.ordinal
-      ? lead.is.on ||
-        lead.is.deadline ||
-        lead.is.weekday ||
-        lead.is.copula ||
-        lead.is.for
-      : first.prev.is.on || lead.is.deadline);
-  return isIntroduced && standsAlone
+  return isDayAlone(first, number)
     ? {day: number.day, month: null, year: null, last: number.last}
     : null;
 };
@@ -160,19 +162,24 @@ const monthThenDay = (month: Token): CalendarDate | null => {
   if (!month.is.month) {
     return null;
   }
-  const start = /^([./]|the)$/.test(month.next.text)
-    ? month.next.next
-    : month.next;
-  const number = dayNumberAt(start);
+  const {next} = month;
+  const number = dayNumberAt(
+    next.is.article || /^[./]$/.test(next.text) ? next.next : next,
+  );
   return number && !isMeasured(number.last)
     ? withYear(number.day, month, number.last)
     : null;
 };
 
+const isWithin = (value: number, most: number): boolean =>
+  Number.isInteger(value) && value >= 1 && value <= most;
+
 export const calendarDateAt = (token: Token): CalendarDate | null => {
-  const date = numericDate(token) ?? dayThenMonth(token) ?? monthThenDay(token);
-  const isWithin = (value: number, most: number): boolean =>
-    Number.isInteger(value) && value >= 1 && value <= most;
+  const date =
+    numericDate(token) ??
+    dottedDate(token) ??
+    dayThenMonth(token) ??
+    monthThenDay(token);
   return date && isWithin(date.day, 31) && isWithin(date.month ?? 1, 12)
     ? date
     : null;

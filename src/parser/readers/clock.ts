@@ -4,16 +4,19 @@ import {
   claim,
   endsClause,
   gather,
+  isMeasured,
   isWhole,
+  nearby,
+  plays,
   type Sentence,
   type Token,
 } from '../text/token';
-import {isMeasured} from './calendar-dates';
-import {fractionAfter} from './quantity';
+import {fractionAfter, type Quantity} from './quantity';
 import type {Setting} from './setting';
 
 interface ClockTime {
   minutes: number;
+  first: Token;
   last: Token;
   /** Written as only a time is: "9:30", "7pm". */
   certain: boolean;
@@ -30,47 +33,88 @@ export const afterColon = ({next}: Token): Token | null =>
     ? next.next
     : null;
 
-const minutesAfter = (hour: Token): {value: number; last: Token} => {
+const minutesAfter = (hour: Token): Quantity => {
   const digits = afterColon(hour);
-  const fraction = fractionAfter(hour);
-  const spoken = after(hour, 'and');
   if (digits) {
     return {value: digits.value, last: digits};
   }
+  const fraction = fractionAfter(hour);
   if (fraction) {
     return {value: fraction.value * 60, last: fraction.last};
   }
+  const spoken = after(hour, 'and');
   return hour.kind === 'spelled' &&
     spoken.kind === 'spelled' &&
     isWhole(spoken, 5, 59) &&
     !isMeasured(spoken)
     ? {value: spoken.value, last: spoken}
-    : {value: Number(hour.numeral?.fraction), last: hour};
+    : {value: Number(hour.numeral?.fraction ?? 0), last: hour};
 };
 
-const clockTimeAt = (token: Token): ClockTime | null => {
-  const half = token.text === 'half' ? after(token, 'offset') : null;
-  const hour = half ?? token;
-  const hours = hour.text === 'una' ? 1 : Math.floor(hour.value);
-  if (!(hours <= 24) || hour.claimed || hour.numeral?.fraction.length === 1) {
+const clockTimeAt = (first: Token): ClockTime | null => {
+  const isHalfPast = first.is.fraction === '0.5';
+  const hour = isHalfPast ? after(first, 'offset') : first;
+  const hours = hour.is.hour ? Number(hour.is.hour) : Math.floor(hour.value);
+  if (
+    !(hours <= 24) ||
+    hour.claimed ||
+    hour.numeral?.fraction.length === 1 ||
+    first.prev.is.currency
+  ) {
     return null;
   }
   const {value, last} = minutesAfter(hour);
-  const {meridiem} = last.next.is;
-  if (value > 59 || (isMeasured(last) && last.next.text !== 'h')) {
+  if (value > 59 || isMeasured(last)) {
     return null;
   }
+  const {meridiem} = last.next.is;
   const onDial =
-    meridiem === 'pm'
-      ? (hours % 12) + 12
-      : meridiem === 'am'
-      ? hours % 12
+    meridiem && meridiem !== 'either'
+      ? (hours % 12) + (meridiem === 'pm' ? 12 : 0)
       : hours;
   return {
-    minutes: onDial * 60 + (half ? 30 : value || 0),
+    minutes: onDial * 60 + (isHalfPast ? 30 : value),
+    first,
     last: meridiem ? last.next : last,
     certain: !!meridiem || !!afterColon(hour),
   };
+};
+
+const endOfSpan = ({
+  first,
+  last: {next: link},
+}: ClockTime): ClockTime | null => {
+  const isLinked =
+    link.is.to ||
+    link.is.deadline === 'until' ||
+    link.text === '-' ||
+    (link.is.and && first.prev.is.between);
+  return isLinked ? clockTimeAt(link.next) : null;
+};
+
+/** "9 to 5" may be a score, a price cut or a dose raised. */
+const isSpan = (
+  start: ClockTime,
+  end: ClockTime,
+  {has}: Sentence,
+  setting: Setting,
+): boolean => {
+  if (start.certain || end.certain || start.last.next.is.deadline === 'until') {
+    return true;
+  }
+  return plays(start.first.prev, 'from', 'between')
+    ? !has.measure &&
+        has.healthKind !== 'medicine' &&
+        (!setting.money || !!start.first.prev.is.clock)
+    : (setting.work || has.healthKind === 'sleep') &&
+        !start.first.prev.is.label &&
+        start.first.numeral !== null;
+};
+
+const minutesBetween = (start: ClockTime, end: ClockTime): number => {
+  const gap = end.minutes - start.minutes;
+  const isFullDial = start.minutes >= HALF_DAY + 60 || !!end.last.is.meridiem;
+  return gap > 0 ? gap : gap + HALF_DAY * (isFullDial ? 2 : 1);
 };
 
 /** The seconds in each span such as "from 9 to 11:30". */
@@ -79,37 +123,31 @@ export const readClockSpans = (
   setting: Setting,
 ): number[] =>
   gather(sentence, first => {
-    const start = first.prev.is.currency ? null : clockTimeAt(first);
-    const link = start?.last.next;
-    const isLinked =
-      link?.is.to ||
-      link?.is.deadline === 'until' ||
-      link?.text === '-' ||
-      (link?.is.and && first.prev.text === 'between');
-    const end = link && isLinked && clockTimeAt(link.next);
-    if (!start || !end || sentence.has.rescheduled) {
-      return null;
-    }
-    const takesTime = setting.work || sentence.has.healthKind === 'sleep';
-    const isSpan =
-      start.certain ||
-      end.certain ||
-      (first.prev.is.from
-        ? !setting.money && !sentence.has.measure
-        : takesTime && !first.prev.is.label);
-    if (!isSpan) {
+    const start = sentence.has.rescheduled ? null : clockTimeAt(first);
+    const end = start && endOfSpan(start);
+    if (!start || !end || !isSpan(start, end, sentence, setting)) {
       return null;
     }
     claim(first, end.last);
-    const gap = end.minutes - start.minutes;
-    const wraps =
-      (start.minutes > HALF_DAY + 59 && gap + HALF_DAY <= 0) ||
-      (start.last.is.meridiem && end.last.is.meridiem) ||
-      start.minutes > HALF_DAY + 59
-        ? 2
-        : 1;
-    return (gap > 0 ? gap : gap + wraps * HALF_DAY) * 60;
+    return minutesBetween(start, end) * 60;
   });
+
+/** "3 pints at 6.80". */
+const isUnitPrice = ({first, last}: ClockTime): boolean =>
+  !!first.prev.is.at &&
+  (plays(last.next, 'each', 'per') ||
+    (!!first.numeral?.fraction &&
+      !!nearby(first, 'prev', 6, it => isWhole(it, 2, 99))));
+
+/** "Dentist Tuesday 4.15". */
+const isAppointment = ({first, last}: ClockTime, setting: Setting): boolean =>
+  first.prev.claimed &&
+  (!!first.prev.is.weekday || Number(first.prev.is.day) > 0) &&
+  !setting.money &&
+  !setting.past &&
+  (setting.body || setting.work || setting.sport) &&
+  endsClause(last.next) &&
+  /^\d\d?(\.\d[05])?$/.test(first.text);
 
 /** Claims clock times, so that none is taken for a price. Says whether there was one. */
 export const claimClockTimes = (
@@ -118,28 +156,15 @@ export const claimClockTimes = (
 ): boolean =>
   gather(sentence, first => {
     const time = clockTimeAt(first);
-    if (!time || first.prev.is.currency) {
-      return null;
-    }
-    const lead = before(first, 'about');
-    const isUnitPrice =
-      lead.is.at &&
-      (time.last.next.is.each ||
-        time.last.next.is.per ||
-        (first.numeral?.fraction &&
-          [lead.prev.prev, lead.prev.prev.prev].some(it =>
-            isWhole(it, 2, 99),
-          )));
-    const followsDay =
-      lead.claimed &&
-      !lead.is.currency &&
-      Number(lead.is.day ?? 1) > 0 &&
-      !setting.money &&
-      !setting.past &&
-      (setting.body || setting.work || setting.sport) &&
-      endsClause(time.last.next) &&
-      /^\d\d?(\.\d[05])?$/.test(first.text);
-    if (!time.certain && !(lead.is.clock && !isUnitPrice) && !followsDay) {
+    const isIntroduced =
+      time &&
+      first.numeral &&
+      before(first, 'about').is.clock &&
+      !isUnitPrice(time);
+    if (
+      !time ||
+      !(time.certain || isIntroduced || isAppointment(time, setting))
+    ) {
       return null;
     }
     claim(first, time.last);

@@ -5,11 +5,14 @@ import {
   claim,
   endsClause,
   gather,
+  isMeasured,
   nearby,
+  plays,
   type Sentence,
   type Token,
 } from '../text/token';
 import {type CalendarDate, calendarDateAt, yearAt} from './calendar-dates';
+import {deadlineCue, isDeadline} from './deadlines';
 import {quantityAt} from './quantity';
 
 export type Period = NonNullable<Senses['period']>;
@@ -31,32 +34,7 @@ export interface DateMention {
 
 type Match = Pick<DateMention, 'phrase' | 'last'>;
 
-const WEEKS_AWAY = {last: -1, this: 0, next: 1};
-
-/** The word that makes the date at this token a deadline. */
-const deadlineCue = (first: Token): Token | undefined => {
-  const lead = before(
-    first,
-    'article',
-    'which',
-    'endOf',
-    'of',
-    'on',
-    'about',
-    'meridiem',
-  );
-  return lead.is.deadline
-    ? lead
-    : nearby(
-        first,
-        'prev',
-        7,
-        it =>
-          it.is.deadline === 'due' ||
-          (it.is.deadline && it.next.is.clock) ||
-          (it.is.deadline && it.next.next.is.meridiem),
-      );
-};
+const AHEAD = {last: -1, this: 0, next: 1};
 
 const namedDay = (token: Token): Match | null =>
   token.is.day
@@ -67,47 +45,73 @@ const namedDay = (token: Token): Match | null =>
     : null;
 
 const calendarDay = (token: Token): Match | null => {
-  const start = token.is.weekday ? after(token, 'pause', 'article') : token;
-  const date = calendarDateAt(start);
+  const date = calendarDateAt(
+    token.is.weekday ? after(token, 'pause', 'article') : token,
+  );
   return date && {phrase: {kind: 'calendar', ...date}, last: date.last};
 };
 
-const weekday = (token: Token): Match | null => {
+/** Not "every Monday", "il lunedì", "sat down" or "the sun". */
+const namesOneDay = (token: Token): boolean => {
   const {prev, next} = token;
+  if (plays(prev, 'which', 'deadline') || plays(next, 'which', 'clock')) {
+    return true;
+  }
   if (
-    !token.is.weekday ||
-    prev.is.every ||
-    (prev.is.article && !next.is.which && !deadlineCue(token) && !prev.is.on)
+    plays(prev, 'every', 'article', 'ordinal') ||
+    (prev.is.and && prev.prev.is.weekday && !prev.prev.claimed)
   ) {
-    return null;
+    return false;
   }
-  const isIntroduced =
-    prev.is.which ||
-    prev.is.on ||
-    prev.is.deadline ||
-    next.is.clock ||
-    (prev.kind === 'edge' && endsClause(next)) ||
-    next.next.is.meridiem;
-  if (token.is.ambiguous && !isIntroduced) {
-    return null;
-  }
-  const phrase = {kind: 'weekday', weekday: Number(token.is.weekday)} as const;
-  const week = [next, prev.prev].find(
-    it => it.is.which && it.next.is.period === 'weeks',
+  return (
+    !token.is.ambiguous ||
+    !!prev.is.on ||
+    (next.kind === 'digits' && !isMeasured(next)) ||
+    !!next.is.meridiem ||
+    (endsClause(next) && !plays(prev, 'self', 'and', 'in', 'of', 'about'))
   );
-  if (week?.is.which) {
-    return {phrase: {...phrase, weeks: WEEKS_AWAY[week.is.which]}, last: token};
+};
+
+const weekday = (token: Token): Match | null => {
+  if (!token.is.weekday || !namesOneDay(token)) {
+    return null;
   }
+  const {prev, next} = token;
+  const phrase = {kind: 'weekday', weekday: Number(token.is.weekday)} as const;
+  const week = [next, prev.prev].find(it => it.next.is.period === 'weeks')?.is
+    .which;
   const trailing =
-    next.is.which !== 'this' && !next.next.is.period
-      ? next.is.which
-      : undefined;
-  return {phrase: {...phrase, which: prev.is.which ?? trailing}, last: token};
+    next.is.which === 'this' || next.next.is.period ? undefined : next.is.which;
+  return {
+    phrase: week
+      ? {...phrase, weeks: AHEAD[week]}
+      : {...phrase, which: prev.is.which ?? trailing},
+    last: token,
+  };
+};
+
+/** "In 3 days" is to come, unless it tells how long something took. */
+const liesAhead = (first: Token, unit: Token, past: boolean): boolean => {
+  const lead = before(first, 'about');
+  const isSpan =
+    lead.is.in &&
+    (past || !!nearby(first, 'prev', 5, it => it.is.ordinal)) &&
+    !nearby(
+      first,
+      'prev',
+      6,
+      it => it.is.tense === 'future' || it.is.deadline || it.is.copula,
+    );
+  return (
+    (!!lead.is.hence && !isSpan) ||
+    lead.is.deadline === 'by' ||
+    (!!unit.next.is.hence && !!unit.next.is.offset)
+  );
 };
 
 /** "In 3 days", "2 weeks ago", "entro quindici giorni". */
-const countedDays = (token: Token, past: boolean): Match | null => {
-  const quantity = quantityAt(token);
+const countedDays = (first: Token, past: boolean): Match | null => {
+  const quantity = quantityAt(first);
   const unit = quantity?.last.next;
   if (
     !quantity ||
@@ -117,54 +121,34 @@ const countedDays = (token: Token, past: boolean): Match | null => {
   ) {
     return null;
   }
-  const lead = before(token, 'about');
-  const isSpan =
-    lead.is.in &&
-    past &&
-    !nearby(token, 'prev', 6, it => it.is.tense === 'future' || it.is.deadline);
-  const ahead =
-    (lead.is.hence && !isSpan) ||
-    lead.is.deadline === 'by' ||
-    (unit.next.is.hence && !unit.next.is.in && !unit.next.is.stop);
-  if (!unit.next.is.ago && !ahead) {
-    return null;
-  }
   const count = unit.next.is.ago ? -quantity.value : quantity.value;
-  return {phrase: {kind: 'shift', count, period: unit.is.period}, last: unit};
+  return unit.next.is.ago || liesAhead(first, unit, past)
+    ? {phrase: {kind: 'shift', count, period: unit.is.period}, last: unit}
+    : null;
 };
 
 /** A month, a week or a year names a day only as a deadline. */
 const periodEnd = (token: Token): Match | null => {
   const {month, period, feast} = token.is;
-  const year = yearAt(token);
-  if (!(month || period || feast || year) || token.prev.numeral) {
+  const year = token.numeral && yearAt(token);
+  if (!(month ?? period ?? feast ?? year) || token.prev.numeral) {
     return null;
   }
   const lead = before(token, 'article', 'which', 'of');
-  if (
-    !deadlineCue(token) ||
-    !(
-      lead.is.deadline ||
-      lead.is.endOf ||
-      (month && (lead.is.in || lead.is.to))
-    )
-  ) {
+  const isLedIn =
+    plays(lead, 'deadline', 'endOf') || (month && plays(lead, 'in', 'to'));
+  if (!isLedIn || !deadlineCue(token)) {
     return null;
   }
   if (feast) {
+    const [feastMonth = 1, day = 1] = feast.split('-').map(Number);
     return {
-      phrase: {
-        kind: 'calendar',
-        month: Number(feast.slice(0, 2)),
-        day: Number(feast.slice(3)),
-        year: null,
-      },
+      phrase: {kind: 'calendar', month: feastMonth, day, year: null},
       last: token,
     };
   }
   if (period) {
-    const ahead =
-      WEEKS_AWAY[token.prev.is.which ?? token.next.is.which ?? 'this'];
+    const ahead = AHEAD[token.prev.is.which ?? token.next.is.which ?? 'this'];
     return {phrase: {kind: 'periodEnd', period, ahead}, last: token};
   }
   const stated = yearAt(token.next);
@@ -193,16 +177,9 @@ export const findDateMentions = (
       return null;
     }
     claim(first, match.last);
-    const cue = deadlineCue(first)?.is.deadline;
-    const trailing = after(match.last, 'copula', 'article');
-    const isDeadline =
-      cue === 'until'
-        ? !!(
-            sentence.has.owed ||
-            sentence.has.bill ||
-            (sentence.has.auxiliary && sentence.has.task)
-          )
-        : !!cue ||
-          (trailing.is.deadline === 'due' && endsClause(trailing.next));
-    return {...match, first, isDeadline};
+    return {
+      ...match,
+      first,
+      isDeadline: isDeadline(first, match.last, sentence),
+    };
   });

@@ -2,14 +2,17 @@ import {
   after,
   claim,
   gather,
+  isMeasured,
   isWhole,
   nearby,
+  plays,
   type Sentence,
   type Token,
 } from '../text/token';
 import {afterColon} from './clock';
 import {
   fractionAfter,
+  type Quantity,
   quantityAt,
   repeatsBefore,
   sumOrNone,
@@ -21,49 +24,87 @@ import type {Setting} from './setting';
 const FEWEST_METRES = 100;
 const LONGEST_K = 200;
 
-const isKilometres = (
+const isTimed = ({tokens}: Sentence): boolean =>
+  tokens.some(
+    token =>
+      afterColon(token) || (token.is.seconds === '60' && !token.is.metres),
+  );
+
+/** "5k" on foot, and not "5k saved" or "10k steps". */
+const meansKilometres = (
+  first: Token,
+  sentence: Sentence,
+  setting: Setting,
+): boolean =>
+  first.value <= LONGEST_K &&
+  !first.prev.is.currency &&
+  !plays(first.next.next, 'currency', 'unit') &&
+  !setting.money &&
+  (setting.sport || (!setting.work && isTimed(sentence)));
+
+/** "400m" and not "45m", which is minutes. */
+const meansMetres = (
   first: Token,
   sentence: Sentence,
   setting: Setting,
 ): boolean => {
-  const unit = first.next;
-  if (
-    first.value > LONGEST_K ||
-    first.prev.is.currency ||
-    unit.next.is.currency ||
-    unit.next.is.unit
-  ) {
-    return false;
-  }
-  const isTimed = sentence.tokens.some(
-    token => afterColon(token) || token.is.seconds === '60',
+  const isRepeated = repeatsBefore(first) !== null && first.value >= 20;
+  const isLength =
+    first.value >= FEWEST_METRES ||
+    (sentence.has.inLanes && first.value % 25 === 0);
+  return (
+    first.prev.is.seconds !== '3600' &&
+    (isRepeated ||
+      (!!isLength &&
+        (setting.sport || isTimed(sentence) || first.value >= 1000)))
   );
-  return !setting.money && (setting.sport || (isTimed && !setting.work));
 };
 
-const isCovered = (
+const isLength = (
   first: Token,
   unit: Token,
   sentence: Sentence,
   setting: Setting,
 ): boolean => {
   if (unit.is.scale) {
-    return isKilometres(first, sentence, setting);
+    return meansKilometres(first, sentence, setting);
   }
-  if (unit.text === 'mi') {
-    return sentence.language === 'en' && first.numeral !== null;
+  if (unit.is.seconds) {
+    return meansMetres(first, sentence, setting);
   }
-  if (unit.is.metres !== '1') {
-    return true;
-  }
-  if (!unit.is.seconds) {
-    return setting.sport || first.value >= FEWEST_METRES || first.prev.claimed;
-  }
-  const isLength =
+  return (
+    Number(unit.is.metres) > 1 ||
+    setting.sport ||
     first.value >= FEWEST_METRES ||
-    (sentence.has.inLanes && first.value % 25 === 0) ||
-    (repeatsBefore(first) && first.value >= 20);
-  return setting.sport && !!isLength && first.prev.is.seconds !== '3600';
+    first.prev.claimed
+  );
+};
+
+/** What trails a unit, in metres: "tre chilometri e mezzo", "due chilometri e trecento". */
+const remainderAfter = (unit: Token): Quantity | null => {
+  const fraction = fractionAfter(unit);
+  if (fraction) {
+    return isMeasured(fraction.last)
+      ? null
+      : {...fraction, value: fraction.value * Number(unit.is.metres)};
+  }
+  const rest = unit.next.next;
+  return unit.next.is.and && isWhole(rest, 100, 999) && !isMeasured(rest)
+    ? {value: rest.value, last: rest}
+    : null;
+};
+
+/** Not a speed, a length of cable or a height climbed. */
+const isCovered = (first: Token, unit: Token): boolean => {
+  const isRate =
+    unit.next.text === '/' ||
+    unit.next.is.per ||
+    (first.is.article && first.prev.numeral);
+  const isDimension =
+    Number(unit.is.metres) <= 1 &&
+    (after(unit, 'of').is.dimension ||
+      nearby(first, 'prev', 2, it => it.is.dimension));
+  return !isRate && !isDimension;
 };
 
 const legAt = (
@@ -76,38 +117,17 @@ const legAt = (
   if (
     !quantity ||
     !unit?.is.metres ||
-    !isCovered(first, unit, sentence, setting)
+    !isLength(first, unit, sentence, setting)
   ) {
     return null;
   }
-  const fraction = fractionAfter(unit);
-  const rest = after(unit, 'and');
-  const metres =
-    unit.is.metres === '1000' &&
-    unit.next.is.and &&
-    isWhole(rest, 100, 999) &&
-    !rest.next.is.metres &&
-    !rest.next.is.unit
-      ? rest
-      : null;
+  const rest = remainderAfter(unit);
   const repeats = repeatsBefore(first);
-  const last = fraction?.last ?? metres ?? unit;
-  claim(repeats ?? first, last);
-
-  const isRate =
-    unit.next.text === '/' ||
-    unit.next.is.per ||
-    (first.is.article && first.prev.numeral);
-  const isDimension =
-    unit.is.metres === '1' &&
-    (after(unit, 'of').is.dimension ||
-      nearby(first, 'prev', 2, it => it.is.dimension) ||
-      unit.next.text === 'd');
-  return isRate || isDimension
-    ? null
-    : ((quantity.value + (fraction?.value ?? 0)) * Number(unit.is.metres) +
-        (metres?.value ?? 0)) *
-        (repeats?.value ?? 1);
+  claim(repeats ?? first, rest?.last ?? unit);
+  return isCovered(first, unit)
+    ? (quantity.value * Number(unit.is.metres) + (rest?.value ?? 0)) *
+        (repeats?.value ?? 1)
+    : null;
 };
 
 export const readDistance = (
@@ -119,7 +139,9 @@ export const readDistance = (
 /** The length of a race that is named, unless it is only being prepared for. */
 export const raceDistance = ({tokens}: Sentence): number | null => {
   const race = tokens.find(
-    token => token.is.race && !nearby(token, 'prev', 2, it => it.is.for),
+    token =>
+      token.is.race &&
+      !nearby(token, 'prev', 3, it => it.is.for && !it.prev.is.intention),
   );
   return race ? Number(race.is.race) : null;
 };

@@ -2,14 +2,16 @@ import {
   after,
   before,
   claim,
+  endsClause,
   gather,
   isFreeNumber,
+  isMeasured,
   isWhole,
   nearby,
+  plays,
   type Sentence,
   type Token,
 } from '../text/token';
-import {isMeasured} from './calendar-dates';
 import {afterColon, readClockSpans} from './clock';
 import {
   fractionAfter,
@@ -21,24 +23,20 @@ import {
 } from './quantity';
 import type {Setting} from './setting';
 
+const HOUR = '3600';
 /** In metres a second. Any faster, and "1:45" was hours and minutes. */
 const FASTEST_PACE = 12;
 
+/** "45m" and "45'" are minutes only where time is being spent. */
+const meansMinutes = (first: Token, unit: Token, setting: Setting): boolean =>
+  first.prev.is.seconds === HOUR ||
+  ((setting.sport || setting.work || setting.body) &&
+    isWhole(first, 5, 180) &&
+    !after(unit, 'of').is.dimension);
+
 const secondsIn = (unit: Token, first: Token, setting: Setting): number => {
-  if (unit.text === "'") {
-    return unit.glued && (setting.sport || setting.work) ? 60 : 0;
-  }
-  if (unit.is.metres) {
-    const followsHours = first.prev.is.seconds === '3600';
-    const isTimed = setting.sport || setting.work || setting.body;
-    return unit.is.seconds &&
-      (followsHours ||
-        (isTimed &&
-          isWhole(first, 5, 180) &&
-          !unit.next.is.of &&
-          !unit.next.is.dimension))
-      ? 60
-      : 0;
+  if (unit.is.metres || unit.text === "'") {
+    return unit.is.seconds && meansMinutes(first, unit, setting) ? 60 : 0;
   }
   const isOrdinary =
     unit.is.ambiguous &&
@@ -46,7 +44,7 @@ const secondsIn = (unit: Token, first: Token, setting: Setting): number => {
   return isOrdinary ? 0 : Number(unit.is.seconds ?? 0);
 };
 
-/** What trails a unit: "1h20", "an hour and a half", "un'ora e venti". */
+/** What trails a unit, in seconds: "1h20", "an hour and a half", "un'ora e venti". */
 const remainderAfter = (unit: Token, seconds: number): Quantity | null => {
   const fraction = fractionAfter(unit);
   if (fraction) {
@@ -55,37 +53,38 @@ const remainderAfter = (unit: Token, seconds: number): Quantity | null => {
       : {...fraction, value: fraction.value * seconds};
   }
   const rest = after(unit, 'and');
+  const countsSomething =
+    rest.next.kind === 'word' &&
+    !plays(rest.next, 'stop', 'day', 'weekday', 'sport');
   const isJoined =
     rest.glued ||
-    rest !== unit.next ||
-    rest.kind === 'spelled' ||
-    unit.text === 'h';
-  return seconds > 1 &&
-    isJoined &&
-    isWhole(rest, 1, 59) &&
-    !isMeasured(rest) &&
-    (rest.glued ||
-      (rest.next.listed && !rest.next.is.exercise && !rest.next.is.expense))
+    (!countsSomething &&
+      (rest !== unit.next ||
+        rest.kind === 'spelled' ||
+        unit.glued ||
+        endsClause(rest.next)));
+  return seconds > 1 && isJoined && isWhole(rest, 1, 59) && !isMeasured(rest)
     ? {value: (rest.value * seconds) / 60, last: rest}
     : null;
 };
 
+/** Not "in 10 minutes", "2 hours ago", "every 8 hours" or "€20 an hour". */
 const isTimeSpent = (first: Token, last: Token, setting: Setting): boolean => {
   const lead = before(first, 'about');
   const isAhead =
     lead.is.hence && !(lead.is.in && (setting.past || setting.sport));
   const isRate =
     first.is.article &&
-    (lead.is.currency || lead.numeral || lead.is.metres) &&
-    !lead.is.of;
+    (plays(lead, 'currency', 'metres') || lead.numeral) &&
+    !lead.is.clock;
+  const isClockTime =
+    lead.is.clock && !plays(lead, 'seconds', 'at', 'of', 'from');
   return !(
     isAhead ||
     isRate ||
+    isClockTime ||
     lead.is.every ||
-    (lead.is.deadline === 'by' && !setting.past) ||
-    (lead.is.clock && !lead.is.seconds && !lead.is.at) ||
-    last.next.is.ago ||
-    last.next.is.offset
+    plays(last.next, 'ago', 'offset')
   );
 };
 
@@ -110,6 +109,12 @@ const countedTimeAt = (first: Token, setting: Setting): number | null => {
     : null;
 };
 
+const isPace = (first: Token, last: Token): boolean =>
+  last.next.text === '/' ||
+  plays(last.next, 'per', 'pace') ||
+  !!last.next.next.is.pace ||
+  !!nearby(first, 'prev', 2, it => it.is.pace);
+
 /** A time off a stopwatch: "24:30", "1:38:45". */
 const stopwatchTimeAt = (
   first: Token,
@@ -118,8 +123,7 @@ const stopwatchTimeAt = (
   metres: number | null,
 ): number | null => {
   const second =
-    (isFreeNumber(first) && first.prev.text !== ':') ||
-    (!first.glued && isFreeNumber(first))
+    isFreeNumber(first) && afterColon(first.prev.prev) !== first
       ? afterColon(first)
       : null;
   if (!second || first.prev.is.clock || second.next.is.meridiem) {
@@ -127,32 +131,40 @@ const stopwatchTimeAt = (
   }
   const third = afterColon(second);
   const last = third ?? second;
-  const isSleep = first.prev.is.healthKind === 'sleep';
-  const isPace =
-    last.next.text === '/' ||
-    last.next.is.per ||
-    nearby(last, 'next', 2, it => it.text === 'pace') ||
-    first.prev.is.label;
-  const inHours = last.next.is.seconds === '3600';
-  if (
-    isPace ||
-    !(
-      metres ||
-      isSleep ||
-      inHours ||
-      (setting.sport && (third || first.prev.is.in || sentence.has.exercise))
-    )
-  ) {
+  const inHours =
+    before(first, 'about').is.healthKind === 'sleep' ||
+    last.next.is.seconds === HOUR;
+  const isTimed =
+    metres ||
+    inHours ||
+    (setting.sport && (third || first.prev.is.in || sentence.has.exercise));
+  if (!isTimed || isPace(first, last)) {
     return null;
   }
   claim(first, last.next.is.seconds ? last.next : last);
   const short = first.value * 60 + second.value;
-  if (third) {
-    return short * 60 + third.value;
-  }
-  return isSleep || inHours || (metres ?? 0) / short > FASTEST_PACE
-    ? short * 60
+  return third || inHours || (metres ?? 0) / short > FASTEST_PACE
+    ? short * 60 + (third?.value ?? 0)
     : short;
+};
+
+/** "40 minutes of step and 10 of stretching" says its unit once. */
+const elidedTimeAt = (
+  token: Token,
+  {has}: Sentence,
+  setting: Setting,
+): number | null => {
+  if (
+    !setting.sport ||
+    has.seconds !== '60' ||
+    !token.prev.is.and ||
+    !token.next.is.of ||
+    !isWhole(token, 2, 90)
+  ) {
+    return null;
+  }
+  claim(token);
+  return token.value * 60;
 };
 
 export const readDuration = (
@@ -165,7 +177,8 @@ export const readDuration = (
     sentence,
     token =>
       stopwatchTimeAt(token, sentence, setting, metres) ??
-      countedTimeAt(token, setting),
+      countedTimeAt(token, setting) ??
+      elidedTimeAt(token, sentence, setting),
   );
   // "8 hours, from 9 to 5" says the same thing twice.
   return sumOrNone(timed.length > 0 ? timed : spans);

@@ -5,11 +5,13 @@ import {
   claim,
   gather,
   isFreeNumber,
+  isMeasured,
+  isTerse,
   isWhole,
+  plays,
   type Sentence,
   type Token,
 } from '../text/token';
-import {isMeasured} from './calendar-dates';
 import {fractionAfter, type Quantity} from './quantity';
 import type {Setting} from './setting';
 
@@ -20,58 +22,15 @@ export type Measurement = Pick<
 
 /** What a living person can read, so that the figure itself tells its unit. */
 const RANGES: [Measure, MeasureUnit, number, number][] = [
-  ['weight', 'kg', 25, 140],
-  ['weight', 'lb', 140, 500],
+  ['weight', 'kg', 30, 135],
+  ['weight', 'lb', 135, 500],
   ['temperature', '°C', 34, 43],
   ['temperature', '°F', 93, 110],
   ['glucose', 'mmol/L', 2, 30],
   ['glucose', 'mg/dL', 30, 600],
 ];
+const LIGHTEST_ADULT = 40;
 const POUNDS_IN_STONE = 14;
-
-/** Dictation leaves out the hundred: "one twenty eight". */
-const hundredsAt = (token: Token): Quantity =>
-  token.kind === 'spelled' && token.value <= 2 && token.next.kind === 'spelled'
-    ? {value: token.value * 100 + token.next.value, last: token.next}
-    : {value: token.value, last: token};
-
-const pressureAt = (
-  first: Token,
-  {has, tokens}: Sentence,
-): Measurement | null => {
-  const upper = hundredsAt(first);
-  const link = upper.last.next;
-  const isNamed = has.measure === 'pressure';
-  const lower = link.next;
-  if (
-    !(link.is.over || (isNamed && (link.is.and || link.text === '-'))) ||
-    !isWhole(lower, 35, 150) ||
-    !(upper.value > lower.value && upper.value >= 70 && upper.value <= 260) ||
-    !(isNamed || has.healthKind || (tokens.length <= 5 && !has.label))
-  ) {
-    return null;
-  }
-  claim(first, lower);
-  return {
-    measure: 'pressure',
-    measureUnit: 'mmHg',
-    measureValue: upper.value,
-    diastolic: lower.value,
-  };
-};
-
-/** "38 e mezzo", "64 chili e due". */
-const withDecimals = (first: Token): Quantity => {
-  const whole = hundredsAt(first);
-  const end = whole.last.next.is.kilos ? whole.last.next : whole.last;
-  const half = fractionAfter(end);
-  const tenths =
-    end.next.is.and && isWhole(end.next.next, 1, 9) ? end.next.next : null;
-  return {
-    value: whole.value + (half?.value ?? (tenths?.value ?? 0) / 10),
-    last: half?.last ?? tenths ?? end,
-  };
-};
 
 const single = (
   measure: Measure,
@@ -79,66 +38,130 @@ const single = (
   measureValue: number,
 ): Measurement => ({measure, measureUnit, measureValue, diastolic: null});
 
-const readingAt = (
-  first: Token,
-  {has, tokens, language}: Sentence,
-  setting: Setting,
-): Measurement | null => {
-  const unit = first.next;
-  if (unit.is.measure === 'weight' && unit.is.unit && isWhole(first, 5, 35)) {
-    const pounds = isWhole(unit.next, 0, POUNDS_IN_STONE - 1)
-      ? unit.next
-      : null;
-    claim(first, pounds ? after(pounds, 'kilos').prev : unit);
-    return single(
-      'weight',
-      'lb',
-      first.value * POUNDS_IN_STONE + (pounds?.value ?? 0),
-    );
-  }
-  const isLoneWeight =
-    unit.is.kilos &&
-    !unit.is.currency &&
-    first.value >= 40 &&
-    !setting.sport &&
-    !has.expense &&
-    !has.currency &&
-    !unit.next.is.of &&
-    (setting.body || tokens.length <= 7);
-  const measure = has.measure ?? (isLoneWeight ? 'weight' : null);
-  const {value, last} = withDecimals(first);
-  if (measure === 'weight' && unit.is.kilos && value >= 25) {
-    claim(first, last);
-    return single(measure, unit.is.kilos === '1' ? 'kg' : 'lb', value);
-  }
-  const range = RANGES.find(
-    ([of, , least, most]) => of === measure && value >= least && value <= most,
-  );
+/** Dictation leaves out the hundred: "one twenty eight". */
+const withHundreds = (token: Token): Quantity =>
+  token.kind === 'spelled' && token.value <= 2 && token.next.kind === 'spelled'
+    ? {value: token.value * 100 + token.next.value, last: token.next}
+    : {value: token.value, last: token};
+
+/** "38 e mezzo", "64 chili e due". */
+const withDecimals = (first: Token): Quantity => {
+  const whole = withHundreds(first);
+  const end = whole.last.next.is.kilos ? whole.last.next : whole.last;
+  const tenths = end.next.next;
+  const rest =
+    fractionAfter(end) ??
+    (end.next.is.and && isWhole(tenths, 1, 9)
+      ? {value: tenths.value / 10, last: tenths}
+      : null);
+  return {value: whole.value + (rest?.value ?? 0), last: rest?.last ?? end};
+};
+
+const pressureAt = (first: Token, sentence: Sentence): Measurement | null => {
+  const {has} = sentence;
+  const {
+    value,
+    last: {next: link},
+  } = withHundreds(first);
+  const lower = link.numeral
+    ? link
+    : after(link, 'article', 'measure', 'copula');
+  const isNamed = has.measure === 'pressure';
+  const isLinked = link.is.over
+    ? isNamed || has.healthKind || (isTerse(sentence) && !has.label)
+    : isNamed && (link === lower || link.is.and || link.text === '-');
   if (
-    !range ||
-    first.prev.is.currency ||
-    (first.prev.is.clock && !first.prev.is.at) ||
-    (isMeasured(first) && !unit.is.unit && !unit.is.cent) ||
-    unit.text === '%'
+    !isLinked ||
+    !(value >= 70 && value <= 260) ||
+    !isWhole(lower, 35, Math.min(150, value - 1))
   ) {
     return null;
   }
-  claim(first, last);
+  claim(first, lower);
+  return {
+    measure: 'pressure',
+    measureUnit: 'mmHg',
+    measureValue: value,
+    diastolic: lower.value,
+  };
+};
+
+const stonesAt = (first: Token): Measurement | null => {
+  const unit = first.next;
+  if (unit.is.measure !== 'weight' || !unit.is.unit || !isWhole(first, 6, 35)) {
+    return null;
+  }
+  const pounds = isWhole(unit.next, 0, POUNDS_IN_STONE - 1) ? unit.next : null;
+  claim(first, pounds ?? unit);
   return single(
-    range[0],
-    range[1] === 'lb' && language === 'it' ? 'kg' : range[1],
-    value,
+    'weight',
+    'lb',
+    first.value * POUNDS_IN_STONE + (pounds?.value ?? 0),
   );
+};
+
+/** "71.4 kg this morning". */
+const isLoneWeight = (
+  first: Token,
+  sentence: Sentence,
+  setting: Setting,
+): boolean =>
+  first.value >= LIGHTEST_ADULT &&
+  !first.next.next.is.of &&
+  !(sentence.has.currency ?? sentence.has.expense) &&
+  !setting.sport &&
+  (setting.body || isTerse(sentence));
+
+const weightAt = (
+  first: Token,
+  sentence: Sentence,
+  setting: Setting,
+): Measurement | null => {
+  const {kilos} = first.next.is;
+  const isNamed = sentence.has.measure === 'weight' && first.value >= 25;
+  if (!kilos || !(isNamed || isLoneWeight(first, sentence, setting))) {
+    return null;
+  }
+  const {value, last} = withDecimals(first);
+  claim(first, last);
+  return single('weight', kilos === '1' ? 'kg' : 'lb', value);
+};
+
+const namedReadingAt = (first: Token, {has}: Sentence): Measurement | null => {
+  if (
+    !has.measure ||
+    first.prev.is.currency ||
+    first.next.text === '%' ||
+    (isMeasured(first) && !plays(first.next, 'unit', 'cent'))
+  ) {
+    return null;
+  }
+  const {value, last} = withDecimals(first);
+  const range = RANGES.find(
+    ([measure, , least, most]) =>
+      measure === has.measure && value >= least && value <= most,
+  );
+  if (!range) {
+    return null;
+  }
+  claim(first, last);
+  return single(range[0], range[1], value);
 };
 
 export const readMeasurement = (
   sentence: Sentence,
   setting: Setting,
-): Measurement | null =>
-  setting.money && sentence.has.currency
-    ? null
-    : gather(sentence, token =>
-        isFreeNumber(token)
-          ? pressureAt(token, sentence) ?? readingAt(token, sentence, setting)
-          : null,
-      )[0] ?? null;
+): Measurement | null => {
+  if (setting.money && sentence.has.currency) {
+    return null;
+  }
+  const found = gather(sentence, token =>
+    isFreeNumber(token)
+      ? pressureAt(token, sentence) ??
+        stonesAt(token) ??
+        weightAt(token, sentence, setting) ??
+        namedReadingAt(token, sentence)
+      : null,
+  );
+  return found[0] ?? null;
+};

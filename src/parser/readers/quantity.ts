@@ -55,7 +55,11 @@ export const repeatsBefore = (token: Token): Token | null => {
     link === token.prev
       ? link.is.times
       : link.is.sets || link.is.reps || link.is.inLanes;
-  return repeats && isWhole(link.prev, 1, 200) ? link.prev : null;
+  return repeats &&
+    isWhole(link.prev, 1, 200) &&
+    !(link.prev.glued && link.prev.prev.kind === 'word')
+    ? link.prev
+    : null;
 };
 
 export const sumOrNone = (values: number[]): number | null => {

@@ -1,5 +1,5 @@
 import type {Category} from '../../domain/categories';
-import type {Sentence} from '../text/token';
+import {plays, type Sentence, type Token} from '../text/token';
 
 /** What the words are about, which decides what "5k", "45m" or "ten pounds" is. */
 export interface Setting {
@@ -10,34 +10,31 @@ export interface Setting {
   past: boolean;
 }
 
+/** Paid, bought or received, in so many words. */
+export const isMoneyVerb = ({is}: Token): boolean =>
+  is.spend === 'paid' || is.spend === 'bought' || is.receive === 'surely';
+
+export const isMoneyWord = (token: Token): boolean =>
+  isMoneyVerb(token) ||
+  plays(token, 'income', 'paperwork', 'money', 'bill') ||
+  (token.is.owed !== undefined && token.is.owed !== 'either');
+
 export const settingOf = (
   {tokens, has}: Sentence,
   category?: Category,
 ): Setting => {
-  const weighs = (topic: Category): boolean =>
+  const isAbout = (topic: Category): boolean =>
     category === topic || tokens.some(token => Number(token.is[topic]) >= 2);
-  const money =
-    category === 'money' ||
-    (category !== 'training' &&
-      tokens.some(
-        ({is}) =>
-          is.spend === 'paid' ||
-          is.spend === 'bought' ||
-          is.receive === 'surely' ||
-          is.income ||
-          is.owed ||
-          is.paperwork ||
-          is.money ||
-          is.bill,
-      ));
   return {
     sport:
       category !== 'money' &&
-      (weighs('training') ||
-        !!(has.sport || has.exercise || has.race || has.reps)),
-    body: weighs('health') || !!(has.measure || has.healthKind),
-    money,
-    work: weighs('work'),
+      (isAbout('training') ||
+        !!(has.sport ?? has.exercise ?? has.race ?? has.reps)),
+    body: isAbout('health') || !!(has.measure ?? has.healthKind),
+    money:
+      category === 'money' ||
+      (category !== 'training' && tokens.some(isMoneyWord)),
+    work: isAbout('work'),
     past: tokens.some(token => token.is.tense === 'past'),
   };
 };

@@ -47,7 +47,7 @@ class Tally {
 }
 
 const COMPOUND =
-  /^(?:un|du|tre|qua|cin|se[dit]|ott|nov|di[ec]|dod|quin|ven|cent|mill).{4,}[eiaou]$/;
+  /^(?:un|du|tre|qua|cin|se[dit]|ott|nov|di[ec]|dod|quin|ven|cent|mill).{3,}[eiaou]$/;
 const LONGEST_PART = 11;
 
 /** Italian writes a number as one word, and drops a vowel at the joins: "centottanta". */
@@ -84,7 +84,6 @@ export const readCompoundNumber = (word: string): Senses | undefined => {
 const startsNumber = (token: Token, previous?: Token): boolean =>
   token.is.number !== undefined ||
   (token.is.scale !== undefined &&
-    token.text.length > 1 &&
     !token.is.ambiguous &&
     previous?.kind !== 'digits');
 

@@ -36,6 +36,15 @@ export interface Sentence {
   has: Senses;
 }
 
+export const plays = ({is}: Token, ...roles: Role[]): boolean => {
+  for (let at = 0; at < roles.length; at += 1) {
+    if (is[roles[at] as Role]) {
+      return true;
+    }
+  }
+  return false;
+};
+
 export const isFreeNumber = (token: Token): boolean =>
   token.numeral !== null && !token.claimed;
 
@@ -44,6 +53,23 @@ export const isWhole = (token: Token, least: number, most: number): boolean =>
   token.value <= most &&
   !token.claimed &&
   token.numeral?.fraction === '';
+
+/** A unit follows, so the number is a measure of that and of nothing else. */
+export const isMeasured = ({next}: Token): boolean =>
+  plays(
+    next,
+    'currency',
+    'cent',
+    'metres',
+    'kilos',
+    'seconds',
+    'period',
+    'unit',
+  ) &&
+  !next.is.each &&
+  (!next.is.ambiguous || next.glued) &&
+  // These belong to the number after them: "ore 8", "€ 12".
+  !(plays(next, 'clock', 'currency') && next.next.numeral);
 
 export const endsClause = (token: Token): boolean =>
   token.kind === 'edge' || token.is.pause === true;
@@ -61,11 +87,7 @@ export const claim = (first: Token, last: Token = first): void => {
 const walk = (from: Token, way: 'next' | 'prev', roles: Role[]): Token => {
   let token = from[way];
   // Bounded, so that a long run of such words costs no more than a short one.
-  for (
-    let left = 4;
-    left > 0 && roles.some(role => token.is[role]);
-    left -= 1
-  ) {
+  for (let left = 4; left > 0 && plays(token, ...roles); left -= 1) {
     token = token[way];
   }
   return token;
@@ -97,6 +119,17 @@ export const nearby = (
 export const isNegated = (token: Token, reach = 3): boolean =>
   nearby(token, 'prev', reach, it => it.is.negation || it.is.and)?.is
     .negation === true;
+
+/** In words that carry meaning: a line this short is a jotting, which leaves out what a sentence would say. */
+const TERSE = 6;
+
+export const isTerse = ({tokens}: Sentence): boolean =>
+  tokens.filter(
+    token =>
+      token.kind === 'word' &&
+      !token.claimed &&
+      !plays(token, 'stop', 'filler'),
+  ).length <= TERSE;
 
 /** Tries a reader at every unclaimed token, and gathers what it finds. */
 export const gather = <Found>(

@@ -10,7 +10,11 @@ export const BRANDS: Vocabulary = {
       7_eleven woolworths woolies coles loblaws sobeys countdown esselunga
       conad carrefour eurospin despar pam crai sigma famila bennet iper
       ipercoop penny_market md todis unes tigros naturasi eataly migros deco
-      auchan rewe edeka mercadona hellofresh gousto`,
+      auchan rewe edeka mercadona hellofresh gousto pam_local il_gigante basko
+      in_s iperal prix kaufland delhaize albert_heijn intermarche leclerc
+      biedronka iga foodland pak_n_save no_frills shoprite stop_&_shop
+      giant_eagle ralphs vons fred_meyer hy_vee piggly_wiggly booths budgens
+      londis nisa farmfoods bigbasket blinkit zepto dmart`,
     coffee: `
       starbucks costa nero caffe_nero pret dunkin tim_hortons tims peets
       nespresso lavazza illy`,
@@ -18,20 +22,25 @@ export const BRANDS: Vocabulary = {
       mcdonalds mcdonald mcd mcds maccas maccies mc mec burger_king kfc subway
       chipotle nandos nando wagamama wendys taco_bell five_guys chick_fil_a
       panera popeyes greggs wetherspoons spoons pizza_hut pizza_express
-      olive_garden ihop denny sweetgreen shake_shack in_n_out itsu leon
-      autogrill old_wild_west roadhouse`,
+      olive_garden ihop denny sweetgreen shake_shack itsu leon autogrill
+      old_wild_west roadhouse arbys dairy_queen whataburger jersey_mike
+      jimmy_john panda_express applebees chilis cheesecake_factory
+      waffle_house in_n_out hungry_jacks guzman zizzi toby_carvery harvester
+      wasabi supermacs alice_pizza spontini la_piadineria poke_house`,
     takeaway: `
       deliveroo just_eat justeat uber_eats ubereats doordash grubhub glovo
       dominos domino papa_johns swiggy zomato postmates`,
     fuel: `
       shell esso texaco chevron exxon eni agip q_8 tamoil ip circle_k
-      applegreen wawa sunoco supercharger`,
+      applegreen wawa sunoco supercharger ampol caltex arco petro_canada`,
     taxi: `uber lyft freenow free_now bolt cabify ola grab_ride`,
     transit: `
       trenitalia italo frecciarossa trenord atac gtt tper anm flixbus amtrak
       greyhound megabus trainline tfl oyster ventra metrocard mta bart
       leap_card luas dart opal myki presto eurostar lner national_express
-      blablacar lime dott citi_bike`,
+      blablacar lime dott citi_bike via_rail deutsche_bahn sncf renfe scotrail
+      avanti_west irish_rail bus_eireann translink caltrain metra septa irctc
+      itabus`,
     tolls: `telepass ezpass e_zpass autostrade`,
     parking: `easypark ringgo ncp`,
     vehicle: `kwik_fit halfords autozone jiffy_lube norauto aci`,
@@ -46,7 +55,9 @@ export const BRANDS: Vocabulary = {
     furniture: `ikea wayfair dunelm mondo_convenienza maisons_du_monde`,
     home: `
       home_depot lowes b_&_q homebase wickes bunnings leroy_merlin brico
-      bricoman bricocenter obi tecnomat kasanova woodies`,
+      bricoman bricocenter obi tecnomat kasanova woodies menards ace_hardware
+      harbor_freight mitre_10 canadian_tire homesense homegoods the_range
+      wilko jysk`,
     tools: `screwfix toolstation wurth makita dewalt hilti`,
     clothes: `
       zara h_&_m primark penneys uniqlo asos zalando shein nike adidas levis
@@ -60,7 +71,8 @@ export const BRANDS: Vocabulary = {
     shopping: `
       amazon ebay etsy aliexpress temu walmart argos john_lewis kmart
       poundland dollar_tree b_&_m decathlon rei sports_direct flipkart tiger
-      rinascente`,
+      rinascente officeworks staples office_depot whsmith dollar_general big_w
+      kohls marshalls selfridges debenhams myntra`,
     pharmacy: `boots cvs walgreens superdrug rite_aid`,
     beauty: `sephora ulta kiko douglas lush`,
     toiletries: `tigota acqua_e_sapone`,
@@ -70,7 +82,8 @@ export const BRANDS: Vocabulary = {
     events: `ticketmaster ticketone odeon cineworld uci amc`,
     phone: `
       vodafone iliad tim windtre wind_tre verizon at_&_t t_mobile giffgaff o_2
-      ee ho_mobile kena jio airtel`,
+      ee ho_mobile kena jio airtel telstra optus rogers mint_mobile
+      cricket_wireless lebara lycamobile poste_mobile very_mobile coopvoce`,
     internet: `fastweb comcast xfinity virgin_media bt eolo tiscali sky`,
     electricity: `
       enel edison a_2_a acea hera iren sorgenia plenitude comed con_ed pg_&_e
@@ -82,6 +95,11 @@ export const BRANDS: Vocabulary = {
     pets: `petco petsmart chewy pets_at_home arcaplanet zooplus`,
     courses: `udemy coursera duolingo skillshare`,
     sport: `myprotein puregym planet_fitness virgin_active mcfit strava`,
+    materials: `travis_perkins jewson selco`,
+    hobbies: `michaels hobbycraft joann hobby_lobby`,
+    toys: `smyths toys_r_us`,
+    family: `mothercare prenatal chicco`,
+    water: `thames_water severn_trent etra abbanoa publiacqua smat`,
   },
   expense: {
     streaming: `

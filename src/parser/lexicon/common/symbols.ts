@@ -18,7 +18,7 @@ export const SYMBOLS: Vocabulary = {
   ordinalSuffix: `º ° ª`,
   seconds: {
     3600: `h hrs hr`,
-    60: `m min mins`,
+    60: `m min mins '`,
     1: `s sec secs`,
   },
   metres: {
@@ -39,7 +39,7 @@ export const SYMBOLS: Vocabulary = {
   reps: `rep reps`,
   sets: `set sets`,
   currency: {
-    EUR: `€ euro euros euri eur eu e eruo eurp`,
+    EUR: `€ euro euros euri eur eu eruo eurp`,
     USD: `$ us_$ usd_$`,
     GBP: `£`,
     JPY: `¥ yen`,
@@ -60,8 +60,7 @@ export const SYMBOLS: Vocabulary = {
   cent: {
     any: `cent cents c ct ¢`,
   },
-  ambiguous: `
-    e c s all amd bam bob cop dop gel mad pen php ron rub sar try mur kes cad`,
+  ambiguous: `c s k`,
   filler: `
     ok okay lol hmm hm mm mmm eh ah oh uh boh meh bla blah etc xd asdf test
     random`,
@@ -75,5 +74,9 @@ export const SYMBOLS: Vocabulary = {
   },
   transfer: {
     withdraw: `atm`,
+  },
+  pace: `pace /_km /_mi min_/_km`,
+  maybeCurrency: {
+    EUR: `e`,
   },
 };

@@ -15,26 +15,56 @@ export const FOOD: Vocabulary = {
       fish_fingers yoghurt nuts almonds loaf sourdough baguette rolls
       tortillas ketchup mayo sauce stock_cubes coffee_beans tea_bags teabags
       oat_milk ready_meal frozen produce veg_box protein_powder baby_formula
-      ingredients`,
+      ingredients apricot asparagus aubergine eggplant courgette zucchini
+      beetroot celery cauliflower leek parsnip radish rhubarb sprouts pumpkin
+      sweet_potato turnip ginger chilli chili coriander cilantro basil parsley
+      berries blackberry clementine satsuma grapefruit figs raisins prunes
+      walnuts cashews peanuts chickpeas couscous spaghetti penne muesli
+      cornflakes weetabix oatmeal crackers crumpets pitta naan wraps margarine
+      cheddar brie feta parmesan halloumi cottage_cheese sour_cream custard
+      gravy mustard pickles olives salsa soy_sauce syrup yeast baking_powder
+      cocoa tinned canned tins cod haddock mackerel sardines mussels crab
+      lobster ribs chops brisket salami chorizo pepperoni meatballs deli_meat
+      rotisserie_chicken atta dal paneer ghee masala sabzi lentil veggie_box
+      pantry staples essentials top_up_shop baby_food sparkling_water seltzer`,
     coffee: `
       coffee latte tea cuppa iced_coffee hot_chocolate pot_of_tea brew
-      long_black`,
+      long_black decaf piccolo frappe filter_coffee oat_latte chai_latte
+      coffees`,
     restaurant: `
       lunch dinner breakfast supper meal restaurant sandwich sarnie wrap salad
       soup fries wings roast carvery fry_up meal_deal toastie panini sub bowl
       dumplings eating_out ate_out diner canteen cafeteria food_truck
       street_food steakhouse bbq_place fillet_roll sausage_roll pie pasty
-      nuggets thai indian chinese mexican`,
+      nuggets thai indian chinese mexican dosa thali idli samosa momos tikka
+      korma bento teriyaki udon gyoza bao banh_mi quesadilla nachos enchiladas
+      fajitas paella schnitzel bratwurst doner wrap_meal omelette pancakes
+      full_english eggs_benedict cheeseburger fried_chicken parma parmy smoko
+      tiffin mensa carvery_lunch afternoon_tea cream_tea eatery noodle_bar
+      food_court drive_thru drive_through lunches dinners tasting_menu starter
+      dessert brekkie brekky fondue raclette oysters mezze ceviche laksa
+      nasi_goreng satay hawker bibimbap kimchi hotpot hot_pot churros empanada
+      empanadas pierogi goulash tagine kofta souvlaki arepa pupusa gumbo
+      lobster_roll chowder mac_and_cheese jacket_potato bacon_roll bacon_butty
+      bap butty toast cafe_lunch staff_meal canteen_lunch paratha chaat vada
+      pav_bhaji bunny_chow braai boerewors`,
     takeaway: `
       takeaway takeout take_away take_out chippy fish_and_chips food_delivery`,
     snacks: `
       snacks crisps chips chocolate sweets candy biscuit cake scone pastry
       doughnut ice_cream icecream lolly gum mints protein_bar cereal_bar
-      flapjack cupcake pretzel bun gels vending_machine`,
+      flapjack cupcake pretzel bun gels vending_machine cookies doughnuts
+      cheesecake tart pastries danish cinnamon_roll cinnamon_bun
+      pain_au_chocolat macaron fudge toffee haribo mars_bar snickers kitkat
+      twix granola_bar trail_mix jerky frozen_yogurt froyo slushie treat
+      treats`,
     drinks: `
       drink drinks beer pint wine cider lager ale juice soda lemonade
       bottled_water bottle_of_water water_bottle energy_drink round_of_drinks
-      shots booze liquor sherry milkshake kombucha`,
+      shots booze liquor sherry milkshake kombucha beers pints bevvies stout
+      pale_ale merlot rioja pinot sauvignon rose_wine bourbon brandy margarita
+      martini g_&_t tonic six_pack slab_of_beer schooner nightcap gatorade
+      lucozade monster sprite iced_tea cordial`,
     food: `food`,
   },
   shop: {
@@ -43,6 +73,6 @@ export const FOOD: Vocabulary = {
       fishmonger bakery deli corner_shop grocery_store convenience_store
       farm_shop bodega`,
     coffee: `cafe coffee_shop`,
-    drinks: `bar off_licence liquor_store brewery_tap`,
+    drinks: `bar off_licence liquor_store brewery_tap round`,
   },
 };

@@ -36,7 +36,7 @@ export const GRAMMAR: Vocabulary = {
   auxiliary: `have has had ve be been`,
   negation: `
     not no never didnt dont doesnt havent hasnt hadnt wasnt werent isnt arent
-    wont wouldnt cant cannot couldnt shouldnt without nor aint nothing`,
+    wont wouldnt cant cannot couldnt shouldnt without nor aint nothing not_yet`,
   and: `and n plus`,
   of: `of worth_of`,
   from: `from out_of`,
@@ -53,9 +53,6 @@ export const GRAMMAR: Vocabulary = {
     about around roughly approx approximately nearly almost only just barely
     over more_than another more extra exactly like finally already still also
     least maybe full whole solid good ~`,
-  correction: `
-    no sorry no_sorry no_wait i_mean actually make_that or_rather scratch_that
-    correction wait`,
   tense: {
     past: `
       was were did had been went came got gave took made saw met ate drank ran
@@ -76,4 +73,17 @@ export const GRAMMAR: Vocabulary = {
       sacred naked wicked iced married stressed worried scared interested
       overwhelmed blessed exhausted mixed used_to unlimited called_the based`,
   },
+  modal: `
+    will ll must should would might may gonna going_to need_to needs_to
+    have_to has_to got_to gotta to_be be must_be will_be should_be yet_to
+    about_to supposed_to`,
+  between: `between`,
+  correction: {
+    surely: `
+      no_sorry sorry no_wait i_mean make_that or_rather scratch_that
+      correction no_actually i_meant no_it_was`,
+    perhaps: `no actually wait`,
+  },
+  plain: `fix`,
+  contrast: `but however though although whereas`,
 };

@@ -16,14 +16,44 @@ export const HEALTH: Vocabulary = {
       biopsy mammogram smear smear_test pap_smear colonoscopy endoscopy
       screening eye_test eye_exam hearing_test root_canal vaccine vaccination
       vaccinated jab booster flu_shot annual_physical chemo chemotherapy
-      dialysis acupuncture gave_blood donated_blood stitches`,
+      dialysis acupuncture gave_blood donated_blood stitches skin_check
+      mole_check mole_removal health_check health_visitor well_woman
+      well_child wellness_visit physical_exam annual_checkup
+      medical_appointment outpatient_appointment follow_up_appointment pre_op
+      post_op operation anaesthetic anesthesia transfusion infusion iv_drip
+      dexa bone_density echocardiogram stress_test spirometry urine_test
+      urine_sample stool_sample swab pcr lateral_flow covid_test
+      pregnancy_test glucose_test allergy_test antenatal prenatal postnatal
+      doula lactation ivf fertility_clinic radiotherapy radiation rehab
+      occupational_therapy speech_therapy cbt emdr psych shrink optometry
+      periodontist endodontist extraction wisdom_tooth wisdom_teeth filling
+      fillings dentures scale_and_polish teeth_cleaning dental_cleaning
+      mouthguard pharmacist practice_nurse district_nurse walk_in_centre
+      ambulance paramedics admitted discharged icu er_visit cast plaster_cast
+      splint sling knee_replacement hip_replacement immunisation immunization
+      tetanus mmr hpv ent gastro ortho neuro consultant diagnosis diagnosed
+      referral dot_physical my_physical a_physical medical_exam sleep_study
+      drug_test`,
     medicine: `
       medicine medication meds pill pills tablets capsule antibiotic
       antihistamine painkiller inhaler prescription prescribed dose dosage
       statin steroid antidepressant vitamin supplement magnesium probiotic
       iron_tablets folic_acid eye_drops nasal_spray cough_syrup ointment
       injection laxative antacid beta_blocker birth_control multivitamin zinc
-      fish_oil lozenges`,
+      fish_oil lozenges pain_relief pain_meds antibiotics antihistamines
+      decongestant cough_medicine cough_drops throat_spray ear_drops
+      steroid_cream hydrocortisone antifungal antiviral blood_thinner
+      blood_thinners diuretic water_tablet sleeping_pill sleeping_tablet
+      contraceptive the_pill iud nicotine_patch nicotine_gum puffer nebuliser
+      nebulizer preventer refill repeat_prescription side_effects side_effect
+      electrolytes turmeric collagen glucosamine calcium ashwagandha cbd tums
+      rennie pepto senna fibre_supplement deep_heat ice_pack heat_pack
+      heating_pad bolus basal units_of_insulin methotrexate humira lithium
+      lamotrigine bupropion wellbutrin venlafaxine mirtazapine amitriptyline
+      quetiapine propranolol spironolactone accutane tretinoin estrogen
+      oestrogen progesterone testosterone morphine oxycodone diclofenac
+      allopurinol montelukast fexofenadine dolo crocin insulin_pen
+      prenatal_vitamins prenatals nicorette kadha`,
     symptom: `
       headache migraine fever feverish cough coughing sore_throat runny_nose
       blocked_nose stuffy congested congestion sneezing flu a_cold head_cold
@@ -44,12 +74,56 @@ export const HEALTH: Vocabulary = {
       spotting hot_flush hot_flash hot_flushes hot_flashes fatigue brain_fog
       symptom unwell poorly ill under_the_weather sunburn cold_sore ulcer
       concussion tweaky twinge spasm seizure diabetes hypo hungover psoriasis
-      conjunctivitis chickenpox`,
-    sleep: `slept sleep insomnia nap napped sleepless apnea apnoea kip`,
+      conjunctivitis chickenpox crook queasy sickness morning_sickness
+      motion_sickness off_colour run_down shivery shivering sweats
+      night_sweats clammy woozy light_headed vertigo_spell blackout fainting
+      tremor shaky twitch twitching pins_and_needles throbbing stinging
+      burning_eyes eyes_are_burning dry_eyes eye_strain blurry blurred_vision
+      floaters stye pink_eye ringing_in blocked_ear ear_infection earwax
+      hoarse lost_my_voice phlegm mucus sniffles snotty sniffly strep man_flu
+      norovirus gastroenteritis the_runs wind_pain gassy acid_reflux piles
+      haemorrhoids hemorrhoids cystitis thrush kidney_stone gallstones hernia
+      slipped_disc trapped_nerve pinched_nerve frozen_shoulder tennis_elbow
+      carpal_tunnel rsi bunion verruca wart ingrown ingrowing athlete_s_foot
+      lump cyst abscess scab graze grazed gash cut_my burnt_my burned_my
+      smashed_my banged_my hurt_my broke_my rolled_my tweaked tore_my
+      dislocated whiplash limping limp niggle niggling tightness tight_chest
+      chest_pain chest_infection heart_racing arrhythmia afib anaemic anemic
+      dehydrated dehydration heatstroke sunstroke stung bee_sting wasp_sting
+      insect_bite tick_bite bitten breakout pimples dandruff hair_loss
+      mouth_ulcer bleeding_gums chipped_tooth jaw_pain cramping pmt menopause
+      perimenopause contractions relapse aura low_blood_sugar crohn crohns
+      colitis coeliac celiac lupus fibromyalgia fibro osteoporosis copd
+      epilepsy parkinson cancer tumour tumor gluten_reaction reaction_to
+      intolerance no_appetite lost_my_appetite lethargic drowsy groggy
+      restless_legs snoring nits head_lice croup colic teething measles mumps
+      playing_up acting_up killing_me seized_up malaria typhoid dengue cholera
+      tuberculosis hepatitis meningitis lyme mono glandular_fever rsv
+      whooping_cough scabies ringworm impetigo catarrh body_pain body_aches
+      my_back_s back_is_(gone|killing|sore|out|bad) back_went pulled_my
+      threw_my_back frostbite hypertension high_blood_pressure angina
+      heart_attack loose_motions giddiness giddy acidity gastric
+      burning_sensation weakness stiffness soreness tiredness breathlessness
+      puffy swollen_ankles heartbeat braxton_hicks nauseas retching
+      dry_heaving hot_and_cold achey splitting_head banging_head pounding_head
+      head_is_(pounding|splitting|killing|banging) voice_is_gone tummy_bug
+      dodgy_(stomach|tummy|knee|back)
+      bad_(knee|hip|stomach|chest|cough|cold|head) came_down_with
+      coming_down_with caught_a_cold off_sick called_in_sick been_sick
+      was_sick feel_sick feeling_sick felt_sick seasick carsick jet_lag jetlag
+      altitude_sickness sunburnt sunburned chafing calluses splinter sprains
+      pulled_(hamstring|calf|groin)`,
+    sleep: `
+      slept sleep insomnia nap napped sleepless apnea apnoea kip hours_sleep
+      bad_night broken_night awake_since couldnt_sleep cant_sleep lay_awake
+      overslept dozed rem deep_sleep`,
     measurement: `
       blood_pressure bp heart_rate resting_hr resting_heart_rate rhr pulse
       cholesterol glucose blood_sugar weighed weigh_in weighed_in ferritin
-      haemoglobin hemoglobin triglycerides oxygen sats`,
+      haemoglobin hemoglobin triglycerides oxygen sats waist peak_flow inr
+      creatinine egfr platelets blood_count vitamin_d_level ketones spo
+      body_temperature systolic diastolic fasting_sugar sugar_was sugar_is
+      sugar_level sugar_reading fasting_glucose`,
   },
   measure: {
     weight: `
@@ -57,26 +131,49 @@ export const HEALTH: Vocabulary = {
       body_weight stone st`,
     pressure: `blood_pressure bp pressure`,
     temperature: `temperature temp fever feverish`,
-    glucose: `glucose blood_sugar sugars bg bgl`,
+    glucose: `
+      glucose blood_sugar sugars bg bgl fasting_sugar sugar_was sugar_is
+      sugar_level sugar_reading fasting_glucose`,
   },
   health: {
     2: `
       sick nurse consultant specialist operation diagnosed diagnosis knee
-      ankle wrist elbow hip shoulder neck spine lower_back throat stomach
-      tummy tooth teeth gums toenail thumb sinuses lungs liver kidney thyroid
-      bowel bladder hamstring achilles joints mole wound stiff anxiety
-      depression period ovulation pregnant pregnancy weight scales temperature
-      calories fasting hydration health mental_health recovery healing iced
-      meditated meditation blood medical cataract hearing_aid immune virus
-      sober wisdom_tooth pharmacy pharmacist referral`,
+      ankle wrist elbow hip shoulder neck spine throat stomach tummy tooth
+      teeth gums toenail thumb sinuses lungs liver kidney thyroid bowel
+      bladder hamstring achilles joints mole wound stiff anxiety depression
+      period ovulation pregnant pregnancy weight scales temperature calories
+      fasting hydration health mental_health recovery healing iced meditated
+      meditation blood medical cataract hearing_aid immune virus sober
+      wisdom_tooth pharmacy pharmacist referral guts gut belly abdomen
+      chest_feels ribs groin pelvis thigh shin heel toe toes finger fingers
+      knuckle jaw scalp eyelid eyesight vision hearing tonsils glands lymph
+      prostate ovary ovaries uterus womb cervix breast colon pancreas
+      gallbladder appendix artery veins nerve nerves muscle muscles tendon
+      ligament cartilage meniscus acl rotator_cuff disc vertebra bone bones
+      my_back lower_back upper_back sugar_levels carbs appetite breathing
+      breath wheeze scar bandage dressing crutches wheelchair walking_stick
+      injection_site all_clear benign chronic acute condition treatment
+      medically hormones cycle_day trimester weeks_pregnant breastfeeding
+      fertility sobriety cravings withdrawal_symptoms mindfulness breathwork
+      panic depressive manic ocd ptsd glasses_of_water litres_of_water
+      water_intake stool bowel_movement pee urine tender sleep slept nap
+      napped kip dozed overslept tablet empty_stomach bump baby_kicks
+      gestational blood_group allergy_season pollen weightloss waistline
+      nutrition macros kcal intermittent_fasting alcohol_free smoke_free
+      days_sober`,
     1: `
       appointment appt tired exhausted energy eye eyes ear ears foot feet leg
       arm head skin nose heart diet test results woke bed rest hurt mg protein
-      caffeine alcohol smoking cold`,
+      caffeine alcohol smoking cold burning hand hands nail lip mouth tongue
+      face body sugar salt dairy gluten better worse gained`,
+    3: `
+      cpap tested_positive tested_negative positive_for negative_for
+      gained_weight lost_weight put_on_weight`,
   },
   life: {
     3: `
       doctor_who doctor_zhivago doctor_strange dr_who sick_of pain_in_the
       sleepover slept_in`,
+    2: `sleep_in slept_on fell_asleep`,
   },
 };

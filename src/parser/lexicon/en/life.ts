@@ -11,7 +11,13 @@ export const LIFE: Vocabulary = {
     niece nephew in_laws mother_in_law father_in_law sister_in_law
     brother_in_law daughter_in_law son_in_law family friend friends bestie
     best_friend pal mate mates buddy neighbour neighbor flatmate roommate
-    roomie housemate stranger twins sibling godson goddaughter ex relatives`,
+    roomie housemate stranger twins sibling godson goddaughter ex relatives
+    stepmum stepmom stepdad stepson stepdaughter grandkid grandbaby granddad
+    gramps papa mama pops mums dads missus other_half soulmate crush classmate
+    schoolmate old_friend childhood_friend girlfriends lads guys gang
+    neighbours neighbors teen teenager newborn infant godmother godfather
+    great_grandson bff pals cousins siblings hubs kiddo kiddos bub little_man
+    little_girl little_boy nonna nonno abuela oma opa amma`,
   mood: {
     5: `
       thrilled ecstatic overjoyed elated over_the_moon delighted so_happy
@@ -36,35 +42,76 @@ export const LIFE: Vocabulary = {
       tears miss missed missing feeling felt feel mood bored nervous scared
       surprised embarrassed nostalgic peaceful relaxing relaxed cosy cozy
       happiness joy ugh smh yay wow haha omg cant_wait nice great perfect
-      favourite favorite hate finally lucky`,
+      favourite favorite hate finally lucky enjoy enjoyable laughter giggles
+      giggling grin joke joked jokes adore adored cherish touched moved_me
+      heartwarming emotional teary sobbed wept grief grieving mourning
+      nostalgia memories memory reminisced reminiscing magical stunning
+      glorious incredible fabulous terrific superb splendid marvellous
+      delightful pleasant charming tasty yummy scrumptious exciting thrilling
+      satisfying satisfied rewarding refreshing calm serene blissful bliss
+      chill lazy_day awkward weird strange annoying boring dull dreadful
+      horrible terrible awful rubbish sucks sucked gutting shame guilty
+      jealous ashamed hopeful inspired motivated loneliness sadness excitement
+      gratitude appreciated appreciate compliment complimented kindness
+      generous thoughtful unexpected unexpectedly surprisingly luckily sadly
+      thankfully happily best worst good made_my_day made_me so_good such_a
+      what_a cant_believe at_last first_time in_ages in_years long_time`,
   },
   life: {
     3: `
       wedding funeral anniversary birthday_party engaged proposed honeymoon
       christening baptism graduation graduated passed_away was_born gave_birth
       date_night first_date broke_up reunion paid_a_visit family_dinner
-      sleepover housewarming baby_shower hen_do stag_do parents_evening`,
+      sleepover housewarming baby_shower hen_do stag_do parents_evening
+      got_engaged got_married is_pregnant expecting_a_baby newborn first_steps
+      first_word first_words first_tooth lost_a_tooth first_day_of_school
+      school_play nativity recital prom retirement_party leaving_do
+      dinner_party house_party surprise_party baby_born memorial grave
+      cemetery divorce breakup made_up_with fell_out fell_in_love family_time
+      family_reunion get_together playdate play_date day_out day_trip
+      girls_night boys_night game_night movie_night bedtime_story old_photos
+      old_friend childhood`,
     2: `
       birthday bday party picnic barbecue bbq beach holiday vacation trip
       road_trip concert gig festival cinema movie film theatre museum zoo
       visited visit visiting hung_out hang_out hanging_out caught_up
       catch_up_with chat chatted natter came_round came_over pop_round
-      dinner_with lunch_with coffee_with drinks_with night_out went_out_with
-      sunset sunrise rainbow snow snowed rain rained raining storm sunshine
-      weather christmas easter thanksgiving halloween new_year diwali eid
-      church temple mosque choir book_club gardening baked cooked played
-      playing argued argument hug hugged kiss kissed cuddle cuddled celebrated
-      celebrate celebrating surprise moved_in moved_house adopted camping
-      fireworks karaoke quiz board_games video_game lazy chilled chilling
-      dreamt dream_about met watched sang danced spent_the spent_time
-      spent_some_time quality_time turned heading_to flying_home
+      night_out went_out_with sunset sunrise rainbow snow snowed rain rained
+      raining storm sunshine weather christmas easter thanksgiving halloween
+      new_year diwali eid church temple mosque choir book_club gardening baked
+      cooked played playing argued argument hug hugged kiss kissed cuddle
+      cuddled celebrated celebrate celebrating surprise moved_in moved_house
+      adopted camping fireworks karaoke quiz board_games video_game lazy
+      chilled chilling dreamt dream_about met watched sang danced spent_the
+      spent_time spent_some_time quality_time turned heading_to flying_home
       paid_attention paid_off_in paid_(my|our)_respects paid_a_compliment
       worth_a_million million_bucks million_dollars two_cents penny_dropped
-      sold_out`,
+      sold_out barbie potluck feast roast_dinner homemade cooking baking
+      knitted knitting crocheted sewed drew sketched photographed puzzle
+      crossword sudoku chess novel finished_reading binge binged episode
+      finale anime band singing guitar piano orchestra opera gallery
+      exhibition fair parade carnival market_day aquarium playground swings
+      ducks sandcastle snowman sledging bonfire campfire stargazing moon
+      eclipse sunny foggy frost thunder thunderstorm lightning heatwave windy
+      breeze blossom bloomed blooming daffodils robin blackbird fox deer
+      hedgehog squirrel owl butterfly bees wildlife countryside woods forest
+      coast seaside harbour waterfall island abroad sightseeing flew landed_in
+      arrived_in travelled traveled drove_to train_journey stuck_in power_cut
+      locked_out lost_my found_my broke_down burgled stolen tidied decluttered
+      cleared_out chores errands lie_in bubble_bath pyjamas facetime facetimed
+      video_call skyped texted postcard invited invitation hosted welcomed
+      goodbye farewell apologised apologized forgave gossip conversation
+      prayed prayer mass synagogue ramadan passover hanukkah holi volunteered
+      volunteering voted election passed_my driving_test new_car new_house
+      new_phone ice_cream shooting_star shooting_stars d_&_d dnd sunup sundown
+      dawn dusk elk moose bear whale dolphins eagle heron kingfisher`,
     1: `
       dog cat puppy kitten garden park home house dinner lunch breakfast sofa
       couch telly tv book music song game pub town village river lake sea
-      mountains birds flowers school teacher day life`,
+      mountains birds school teacher day life won called rang phoned talked
+      cards reading stars news shopping mall restaurant ate eating wine cake
+      gift present flowers haircut commute traffic laundry cleaned bath letter
+      guests painted painting scored`,
   },
   tense: {
     past: `spent_the spent_time spent_some_time paid_a_visit`,

@@ -89,21 +89,27 @@ export const NUMBERS: Vocabulary = {
     people pages words points stars units stone st tablets pills drops puffs
     cups tbsp tsp laps lengths floors flights_of_stairs rounds year_old
     years_old yo nights guests kids followers likes views votes goals marks
-    out_of_ten pack packs`,
+    out_of_ten pack packs microgram(|s) kilowatt(|s) watts volts amps acres
+    hectares square_(feet|metres|meters) sq_ft sqft sqm bedrooms beds covers
+    students attendees breaths beats_per_minute teaspoons tablespoons slices
+    servings portions stitches characters lines slides emails calls messages`,
   sets: `rounds_of`,
   reps: `repetitions`,
   label: `
     number no_. room level floor bay gate seat row platform flight route line
     size aged age turned turns turning chapter page episode season grade
     year_group band zone code combo combination password passcode locker
-    apartment apt flat unit suite version week round step stage phase sprint
-    table track channel junction exit terminal ward lane hole score scored
-    rated rank ranked ref reference ext extension model series pace split part
+    apartment apt flat unit suite version round step stage phase sprint table
+    track channel junction exit terminal ward lane hole score scored rated
+    rank ranked ref reference ext extension model series pace split part
     volume lesson module factor spf type id reading plot pitch_number carriage
-    coach_number shelf aisle`,
+    coach_number shelf aisle vol issue`,
   dimension: `
     cable wire rope hose fabric tape wide long_by tall high deep apart
     elevation climb climbing ascent vert altitude width height length pipe
-    fence fencing lead extension_lead lose lost gain gained shed losing down
-    heavier lighter put_on drop`,
+    fence fencing lead extension_lead gain`,
+  slimming: `
+    lose lost gain gained shed losing down heavier lighter put_on drop gaining
+    overweight`,
+  pace: `split splits avg average`,
 };

@@ -41,7 +41,7 @@ export const PAYMENTS: Vocabulary = {
   asideNext: `
     instead_of reduced_from down_from rrp usually normally saved saving
     discount originally marked_down_from rather_than full_price including incl
-    inc balance leaving with_a budget`,
+    inc balance leaving with_a budget marked listed_for ticket_price`,
   asidePrevious: `off discount change left cheaper saved remaining`,
   shared: `split splitting went_halves between_us`,
   spend: {
@@ -51,7 +51,10 @@ export const PAYMENTS: Vocabulary = {
       relieved_me_of stung_me came_to came_out went_out gone_out has_gone
       went_thru went_through autopay settled settled_up donated tipped renewed
       repaid paid_off paid_back fined treated lent loaned venmo_d venmoed
-      zelled contributed chipped_in invested wasted deducted taken_out_for`,
+      zelled contributed chipped_in invested wasted deducted taken_out_for
+      recharged shouted sprung_for stumped_up parted_with ran_(me|us)
+      was_charged got_charged gone_on forked_over laid_out cashapped
+      e_transferred etransferred upi_d gpayed`,
     bought: `
       bought purchased ordered picked_up grabbed snagged preordered rented
       hired subscribed filled_up`,
@@ -61,7 +64,8 @@ export const PAYMENTS: Vocabulary = {
   },
   give: `
     paid payed gave given sent transferred wired handed slipped tipped lent
-    loaned repaid venmo_d venmoed zelled gifted left settled bunged`,
+    loaned repaid venmo_d venmoed zelled gifted left settled bunged cashapped
+    e_transferred etransferred paypalled`,
   toMe: {
     after: `me us`,
   },
@@ -69,7 +73,10 @@ export const PAYMENTS: Vocabulary = {
     surely: `
       received earned sold refunded reimbursed credited got_paid get_paid
       been_paid i_was_paid paid_in paid_out paid_into inherited cashed
-      pocketed paid_(me|us)_back netted payday`,
+      pocketed paid_(me|us)_back netted payday flogged paid_up raked_in
+      pulled_in brought_in fetched resold
+      loan_(dropped|landed|came_in|came_through) maintenance_loan
+      student_loan_(dropped|landed|came_in|came_through|is_in)`,
     perhaps: `
       got won found made came_in come_in came_through come_through went_in
       gone_in landed arrived hit cleared deposited collected came back`,
@@ -86,17 +93,20 @@ export const PAYMENTS: Vocabulary = {
   wallet: {
     account: `
       account acct bank current current_account checking chequing bank_account
-      joint_account main_account chase wells_fargo brokerage`,
+      joint_account main_account chase wells_fargo brokerage salary_account
+      everyday_account business_account personal_account`,
     savings: `
       savings saving_account isa emergency_fund piggy_bank rainy_day_fund
-      savings_pot pot vault roth ira hysa credit_union holiday_fund`,
+      savings_pot pot vault roth ira hysa credit_union holiday_fund tfsa
+      t_f_s_a rrsp 401_k money_market fixed_deposit pillar pillar_3_a
+      pension_pot sipp ppf investment_account high_yield`,
     card: `card credit_card debit_card debit cc`,
     cash: `wallet purse petty_cash`,
   },
   owed: {
     out: `
       owe owing pay to_pay needs_paying need_paying payable have_to_pay
-      must_pay pay_back`,
+      must_pay pay_back paying wants_paying`,
     in: `owes_(me|us) owed owe_(me|us) still_owes owes to_be_refunded`,
     either: `
       unpaid outstanding overdue due waiting_on waiting_for awaiting pending
@@ -108,10 +118,15 @@ export const PAYMENTS: Vocabulary = {
       selling_for asking retails worth not_pulling_the_trigger not_buying
       didnt_buy didnt_get too_expensive too_pricey too_much tempted wishlist
       wish_list thinking_(about|of) might_(buy|get) price_of prices apparently
-      if_i so_i_remember to_buy valued jackpot`,
+      if_i so_i_remember to_buy valued jackpot waiting_for_(a|the)_sale
+      maybe_later cant_afford only_looked just_looking didnt_order
+      thinking_it_over left_it_there sells_for sell_for goes_for go_for
+      listed_at quoted_me are_asking they_want just_to_note shop_window
+      in_the_window would_set_(me|us)_back eyeing eyeing_up lusting
+      window_shopping cheaper_at cheapest`,
     perhaps: `
-      saw seen spotted noticed is are charges charge price buy on_sale
-      on_offer offered offer wants budget balance limit says`,
+      saw seen spotted noticed charges charge price buy on_sale on_offer
+      offered offer wants budget balance limit says is are`,
   },
   money: {
     2: `
@@ -122,15 +137,19 @@ export const PAYMENTS: Vocabulary = {
   bill: `
     bill bills rent mortgage council_tax insurance tax taxes premium
     instalment installment repayment licence license tuition_fees subscription
-    rates`,
+    rates contribution statement dues direct_debit`,
   payer: `
     client clients customer customers employer boss company tenant lodger
-    pupil student buyer agency`,
+    pupil student buyer agency contractor publisher insurer guest guests
+    passenger mart`,
   client: `client customer`,
   paperwork: {
     quote: `
       quote quoted quotes estimate quotation proposal bid tender day_rate
-      retainer`,
+      retainer priced_up tendered waiting_on_an_answer offer_to sent_offer
+      an_offer put_in_an_offer made_an_offer counteroffer counter_offer
+      asking_price my_rate fee_proposal proposed costed_at ballpark
+      contract_worth deal_worth`,
     invoice: `invoice invoiced invoices billed inv`,
   },
   dealing: `
@@ -150,14 +169,22 @@ export const PAYMENTS: Vocabulary = {
       refund refunded reimbursed reimbursement rebate cashback cash_back
       money_back returned compensation paid_(me|us)_back tax_return back_from
       deposit_back`,
-    sales: `sold payout garage_sale yard_sale car_boot`,
+    sales: `sold payout garage_sale yard_sale car_boot flogged fetched resold`,
     interest: `interest`,
-    dividends: `dividend dividends`,
+    dividends: `dividend dividends distribution`,
     investments: `
-      premium_bonds rental_income capital_gains tenant lodger coupon_payment`,
+      premium_bonds rental_income capital_gains tenant lodger coupon_payment
+      coupon staking rent_received airbnb_payout`,
     work: `
-      freelance royalties royalty earned earnings takings side_gig side_hustle`,
+      freelance royalties royalty earned earnings takings side_gig side_hustle
+      sponsors sponsorship_money gig_money gig_fee ad_revenue adsense busking
+      tutoring_money day_s_takings retainer_paid`,
     gifts: `birthday_money christmas_money inheritance inherited`,
-    other: `winnings prize prize_money scholarship grant bursary income`,
+    other: `
+      winnings prize prize_money scholarship grant bursary income
+      loan_(dropped|landed|came_in|came_through) maintenance_loan lottery_win
+      scratchcard_win student_loan_(dropped|landed|came_in|came_through|is_in)`,
   },
+  take: `took pulled drew got grabbed`,
+  plain: `motel_6 super_8`,
 };

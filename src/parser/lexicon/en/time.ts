@@ -61,7 +61,7 @@ export const TIME: Vocabulary = {
   ago: `ago`,
   hence: `in within from_now`,
   every: `every each every_other daily weekly monthly`,
-  offset: `late early later earlier before away past behind ahead from_now`,
+  offset: `late early later earlier away past behind ahead from_now`,
   rescheduled: `
     moved rescheduled postponed pushed changed switched brought_forward`,
   clock: `at until till til since half_past quarter_past quarter_to past`,
@@ -77,4 +77,8 @@ export const TIME: Vocabulary = {
   plain: `
     black_friday cyber_monday sunday_times sunday_roast sunday_league
     sunday_school good_friday saturday_night_live`,
+  hour: {
+    12: `noon midday`,
+    24: `midnight`,
+  },
 };

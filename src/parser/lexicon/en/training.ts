@@ -14,20 +14,50 @@ export const TRAINING: Vocabulary = {
     5_a_side five_a_side 7_a_side couch_to_5_k c_25_k track_session
     turbo_trainer pt_session laps lengths dumbbell barbell abs glutes
     cardio_session swim_session run_club training_session marathon_training
-    stretches sun_salutations netball lap_swim`,
+    stretches sun_salutations netball lap_swim rower reformer assault_bike
+    air_bike ski_erg stair_climber stepper treadmills spinning_class
+    body_combat bodycombat body_balance legs_bums_and_tums lbt aqua_aerobics
+    aquafit aqua_fit step_class keep_fit chair_yoga hot_yoga yin hatha
+    ashtanga powerlifting bodybuilding strongman olympic_lifting plyometrics
+    plyos metcon conditioning hill_sprints hill_reps strides recovery_run
+    easy_run progression_run threshold cross_country track_workout ultra
+    ultramarathon fell_run orienteering rucking ruck hillwalking ramble
+    rambling mountain_biking mountain_bike road_bike gravel_ride sportive
+    time_trial crit velodrome open_water cold_swim sea_swim freestyle
+    breaststroke backstroke front_crawl water_polo sculling dragon_boat
+    shadow_boxing heavy_bag bag_work pad_work grappling kata capoeira aikido
+    kendo gymnastics parkour pole_fitness trampolining hangboard top_rope
+    lead_climbing futsal walking_football touch_rugby racquetball
+    nets_practice scrimmage shootaround skierg physio_exercises
+    resistance_band resistance_bands core_work mat_work jazzercise
+    line_dancing interval_training speed_work speedwork brick_session
+    snowshoed snowshoe pole_class cross_country_skiing skate_ski xc_ski
+    aerial_hoop silks hula_hoop cheer_practice boxercise boxfit circuits_class
+    pump_class abs_class ski_tour ski_touring skinning 18_holes 9_holes`,
   training: {
     2.5: `ran trained training rode steps`,
     2: `
       walk walked walking football soccer basketball volleyball handball
-      lacrosse softball skiing skied snowboarding surfing surfed skating
-      kayaking paddled paddleboarding canoeing climbing climbed dance_class
+      softball skiing skied snowboarding surfing surfed skating kayaking
+      paddled paddleboarding canoeing climbing climbed dance_class
       ballet_class fencing archery wrestling stretch stretched lifted ride
       bike cycle pool sweat reps pace tempo race practice drills doubles
-      singles personal_best warmup cooldown wu biceps triceps quads hamstrings
-      delts lats sesh table_tennis frisbee rest_day deload superset`,
+      singles personal_best warmup cooldown wu quads hamstrings delts lats
+      sesh table_tennis frisbee rest_day deload superset footy kickabout
+      pickup_game pick_up_game hoops lacrosse hurling gaa camogie bowls
+      curling sailing windsurfing kitesurfing horse_riding riding dressage
+      salsa ballroom tango lindy ballet rollerblading skateboarding
+      snowshoeing paddle sup summit trail ascent hills runner runners swimmer
+      trainer instructor spar sparred wrestled rounds_of_golf holes
+      driving_range innings tournament heats medal finisher ski
+      cricket_practice nets batting bowling_practice`,
     1: `
       legs chest shoulders arms track session class match league coach dance
       dancing sets miles`,
+    3: `
+      hit_the_gym gym_session arm_day pecs traps triceps biceps hypertrophy
+      drop_set dropset to_failure one_rep_max new_pr cadence watts ftp splits
+      negative_split elevation`,
   },
   race: {
     42195: `marathon`,
@@ -38,17 +68,31 @@ export const TRAINING: Vocabulary = {
     sled sprints carry`,
   spectator: `
     watched watching watch on_tv on_the_telly cheered cheering supporters fans
-    binge binged episodes netflix movie movies film films tickets stadium
-    season_ticket`,
+    binge binged episodes netflix movie movies film films tickets
+    season_ticket lord_of_the_rings harry_potter star_wars series season sofa
+    couch telly tv pub bar highlights`,
   life: {
     2: `
       ran_into run_into bumped_into school_run ran_out ran_late running_late
       running_around ran_errands running_errands
       (movie|film|tv|netflix)_marathon walked_the_dog dog_walk walk_the_dog
       walked_my_dog stroll strolled in_the_long_run home_run`,
+    3: `(my|our)_team_(won|lost) we_won we_lost`,
   },
   plain: `
     run_out runs_out running_out running_low run_a_bath
     ran_the_(numbers|meeting|report|dishwasher) run_through coffee_run
-    grocery_run worked_out_(well|fine|that) weight_off park_bench runner_up`,
+    grocery_run worked_out_(well|fine|that) weight_off park_bench runner_up
+    running_the running_a run_the ran_the_shop running_costs running_water
+    runs_on training_wheels potty_training toilet_training puppy_training
+    sleep_training ran_a_workshop ran_a_meeting run_by ran_over ran_away
+    running_joke running_behind run_down run_off ran_off walk_in walked_in
+    walked_into walk_through walkthrough exercise_book lifted_my_spirits
+    a_weight marathon_of marathon_session`,
+  work: {
+    3: `
+      marathon_meeting staff_training walkthrough ran_a_(workshop|meeting)
+      mandatory_training fire_training first_aid_training sales_training
+      online_training`,
+  },
 };

@@ -14,7 +14,19 @@ export const FOOD: Vocabulary = {
       bresaola speck affettati salumi pesce salmone tonno cozze vongole
       gamberi orata baccala passata pelati sugo surgelati lievito noci
       mandorle olive taralli grissini cracker tortellini gnocchi ravioli
-      cialde capsule cassa_d_acqua mele pere`,
+      cialde capsule cassa_d_acqua mele pere asparagi broccoli cavolfiore
+      cavolo verza cime_di_rapa cicoria bietole radicchio rucola lattuga
+      sedano porri zucca fagiolini cetrioli prezzemolo rosmarino fichi cachi
+      castagne prugne susine mirtilli lamponi clementine ananas banane pinoli
+      nocciole pistacchi farro orzo_perlato polenta semola spaghetti penne
+      rigatoni orecchiette tagliatelle pasta_fresca pangrattato piadine
+      pancarre rosette michette filone burrata scamorza provola provolone
+      caciotta fontina taleggio asiago robiola fiordilatte guanciale pancetta
+      lardo coppa porchetta wurstel tacchino vitello agnello arrosto fettine
+      costine polpette spezzatino alici acciughe sgombro merluzzo branzino
+      calamari seppie polpo sardine conserve sottoli dado maionese spezie pepe
+      cacao camomilla infusi acqua_minerale provviste scorte panettone pandoro
+      colomba uovo_di_pasqua latticini ortaggi legumi`,
     coffee: `
       caffe caffettino colazione marocchino ginseng orzo tisana
       cioccolata_calda`,
@@ -22,15 +34,30 @@ export const FOOD: Vocabulary = {
       pranzo cena ristorante panino piadina tramezzino toast focaccia trancio
       pizzetta suppli arancino arancina panzerotto agriturismo apericena
       tavola_calda mensa_aziendale pinsa menu grigliata cinese giapponese
-      rosticceria paninoteca pausa_pranzo`,
+      rosticceria paninoteca pausa_pranzo pranzetto cenetta pizzata tigelle
+      gnocco_fritto lampredotto arrosticini panelle calzone tagliere antipasto
+      primo_e_secondo fritto_misto frittura hamburgeria sushi_bar
+      all_you_can_eat self_service bistrot locanda baita paninaro insalatona
+      schiacciata farinata cotoletta coperto culurgiones seadas cacio_e_pepe
+      amatriciana tortelli cappelletti pizzoccheri canederli fiorentina
+      tagliata bombette caponata parmigiana sfincione cuoppo pizza_fritta
+      crescentina erbazzone fonduta ostriche cacciucco brodetto poke_bowl`,
     takeaway: `asporto domicilio delivery`,
     snacks: `
       cornetto maritozzo merenda merendina spuntino patatine cioccolato
       cioccolata caramelle gomme_da_masticare dolce dolci torta pasticcini
-      paste cannolo granita ghiacciolo barretta bombolone crostata`,
+      paste cannolo granita ghiacciolo barretta bombolone crostata cornetti
+      sfogliatella baba pastarelle bigne krapfen ciambella tiramisu cono
+      coppetta frappe cioccolatini liquirizia mentine noccioline salatini
+      schiacciatina distributore_(automatico|reparto) macchinette
+      chiavetta_caffe`,
     drinks: `
       birra birretta vino aperitivo ape bibita succo spremuta amaro drink
-      calice bottiglietta bevute bevuta grappa limoncello`,
+      calice bottiglietta bevute bevuta grappa limoncello birre media_chiara
+      bollicine spumante lambrusco chianti rosso_della_casa aperol campari
+      gin_tonic digestivo chinotto crodino aranciata gassosa the_freddo
+      te_freddo estathe acqua_tonica cicchetti ombra shottini mirto sambuca
+      vermentino franciacorta barolo nebbiolo`,
     food: `cibo mangiare`,
   },
   shop: {

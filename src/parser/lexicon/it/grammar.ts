@@ -38,7 +38,7 @@ export const GRAMMAR: Vocabulary = {
   auxiliary: `
     ho hai ha abbiamo avete hanno sono siamo e avevo aveva stato stata stati
     state mi_ha mi_hanno ci_ha ci_hanno`,
-  negation: `non nn mai senza nessun nessuna neanche nemmeno mica`,
+  negation: `non nn mai senza nessun nessuna neanche nemmeno mica non_ancora`,
   and: `e ed piu`,
   of: `di d del dello della dei degli delle dell`,
   from: `da dal dallo dalla dai dagli dalle dall`,
@@ -46,7 +46,7 @@ export const GRAMMAR: Vocabulary = {
   in: `in nel nello nella nei negli nelle nell`,
   for: `per x`,
   with: `con col coi`,
-  at: `a`,
+  at: `a da`,
   on: `il l su sul sullo sulla sui sulle sull`,
   place: `
     in nel nello nella nei nelle nell sotto sopra dietro dentro accanto vicino
@@ -54,8 +54,6 @@ export const GRAMMAR: Vocabulary = {
   about: `
     circa quasi solo appena almeno ben altri altre gia ancora anche finalmente
     poi pure proprio sui oltre piu_di tipo soltanto si_e_no sempre`,
-  correction: `
-    no anzi scusa cioe no_scusa no_aspetta no_anzi volevo_dire pardon`,
   tense: {
     past: `
       fatto fatta preso presa presi prese messo messi speso spesi visto vista
@@ -73,13 +71,26 @@ export const GRAMMAR: Vocabulary = {
       fissata spostato_a spostata_a rimandato rimandata programmato
       programmata previsto prevista vado andiamo parto partiamo viene vengono
       inizia inizio comincia ricordami non_vedo_l_ora tornero tornera iniziera
-      arrivera`,
+      arrivera tengo ricomincio`,
     none: `
       sabato minuto marito vestito gelato mercato aiuto saluto appetito
-      partito dito sito prato lato pulito_entro subito tessuto istituto
-      contributo debito credito deposito proposito prestito gratuito risultato
-      certificato campionato comitato fatturato avvocato privato bucato
-      significato palato fiato passato_di invito udito infinito preferito
-      delicato complicato ottovolante zero numero pensiero sentiero cimitero`,
+      partito dito sito prato lato subito tessuto istituto contributo debito
+      credito deposito proposito prestito gratuito risultato certificato
+      campionato comitato fatturato avvocato privato bucato significato palato
+      fiato passato_di invito udito infinito preferito delicato complicato
+      ottovolante zero numero pensiero sentiero cimitero`,
   },
+  modal: `
+    devo deve dobbiamo devono dovro dovra dovrei dovrebbe dovrebbero bisogna
+    va vanno andra sara saranno verra verranno aspetto`,
+  beforeCents: `e`,
+  between: `tra fra`,
+  correction: {
+    surely: `
+      anzi no_scusa no_aspetta no_anzi anzi_no volevo_dire pardon scusa
+      mi_correggo`,
+    perhaps: `no cioe`,
+  },
+  thirdPerson: `ha hanno`,
+  contrast: `ma pero invece`,
 };

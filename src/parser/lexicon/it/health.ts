@@ -18,14 +18,36 @@ export const HEALTH: Vocabulary = {
       vaccino vaccinazione antinfluenzale antitetanica tampone operato operata
       ricovero ricoverato otturazione devitalizzazione
       pulizia_(denti|dei_denti) chemio dialisi infiltrazione agopuntura
-      donato_il_sangue`,
+      donato_il_sangue igiene_dentale ablazione estrazione impianto_dentale
+      dente_del_giudizio dentiera ortopanoramica densitometria ecocardiogramma
+      eco_addome ecodoppler morfologica amniocentesi spirometria audiometria
+      campo_visivo fondo_oculare mappatura_(nei|dei_nei)
+      controllo_(nei|dei_nei) urinocoltura esame_(urine|delle_urine)
+      curva_glicemica prova_da_sforzo test_(allergici|di_gravidanza|covid)
+      screening day_hospital prericovero anestesia anestesista dimesso dimessa
+      riabilitazione tecar ultrasuoni magnetoterapia ionoforesi massoterapia
+      chiropratico seduta_(di_terapia|dallo_psicologo) consultorio
+      medico_di_famiglia ambulanza gesso ingessato punti_di_sutura medicazione
+      flebo trasfusione radioterapia protesi senologa andrologo pneumologo
+      geriatra angiologo diagnosi diagnosticato esami_di_controllo
+      certificato_medico centro_prelievi callista podologa`,
     medicine: `
       medicina medicine medicinale farmaco farmaci pastiglia pastiglie pillola
       compressa compresse bustina gocce sciroppo antibiotico antistaminico
       antidolorifico antinfiammatorio cortisonico pomata collirio supposta
       puntura iniezione integratore vitamina magnesio fermenti probiotici
       acido_folico statina gastroprotettore ansiolitico antidepressivo
-      sonnifero prescritto dose dosaggio spray_nasale inalatore`,
+      sonnifero prescritto dose dosaggio spray_nasale inalatore capsula fiala
+      fiale antiacido lassativo anticoagulante diuretico betabloccante
+      antipertensivo antimicotico antivirale mucolitico cerotto
+      crema_al_cortisone unguento tintura_madre omeopatico valeriana
+      biancospino arnica propoli potassio sali_minerali anticoncezionale
+      effetti_collaterali piano_terapeutico terapia_antibiotica
+      borsa_del_ghiaccio lavaggi_nasali suffumigi clenil rinazina tantum
+      froben benagol biochetasi plasil peridon lucen nexium pantorc cardicor
+      triatec norvasc torvast lasitone xarelto lixiana sintrom okitask
+      spidifen momendol dicloreum arcoxia tachidol en_gocce minias stilnox
+      cipralex daparox eparina clexane`,
     symptom: `
       mal_di mal_d male_(al|alla|ai|alle|all|il|la|le|i) fa_male fanno_male
       emicrania cefalea febbre febbricola tosse raffreddore raffreddato
@@ -41,17 +63,49 @@ export const HEALTH: Vocabulary = {
       polmonite cistite congiuntivite tonsillite placche formicolio ciclo
       mestruazioni vampate spossatezza sintomi malessere malato ammalato
       naso_chiuso catarro scottatura ustione ernia acufene diabete varicella
-      carie ascesso afta`,
+      carie ascesso afta fuoco_di_sant_antonio osteoporosi sciatalgia
+      cervicalgia lombosciatalgia
+      mal_di_(testa|schiena|gola|pancia|denti|stomaco) dolorino doloretto
+      duole dolente acciacchi acciacco indisposto indisposta influenzato
+      influenzata febbrone linee_di_febbre starnuti naso_che_cola raucedine
+      senza_voce afono afona nausee conati rigurgito dissenteria stitico
+      meteorismo pesantezza_di_stomaco indigestione intossicazione
+      intolleranza emorroidi calcoli calcolo_renale diverticoli ulcera
+      gonfiato gonfiata gonfia gonfie tumefatto ematoma botta_(al|alla|in)
+      tagliato_(il|un)_dito taglio_(al|alla|sul) ferito ferita scottato
+      bruciato_(la|il)_(mano|dito|braccio)
+      punto_(una|un)_(vespa|ape|calabrone|insetto) puntura_(di|d) zecca morso
+      eritema arrossato arrossati arrossamento brufoli psoriasi micosi verruca
+      callo unghia_incarnita orzaiolo occhi_(secchi|rossi|gonfi)
+      vista_(annebbiata|offuscata) ronzio fischio_(all|nell)_orecchio
+      orecchio_tappato mi_gira_la_testa giramento sbandamenti mancamento
+      svenimento tremore tremori intorpidito bloccato_con_la_schiena
+      schiena_bloccata incriccato zoppico zoppicare lussazione menisco
+      tunnel_carpale epicondilite fascite pubalgia extrasistole aritmia
+      fibrillazione ipertensione ipoglicemia anemia gotta celiachia menopausa
+      contrazioni perdite nodulo cisti tumore ricaduta sudori inappetenza
+      debolezza fiacca disidratato colpo_di_(sole|calore) insolazione pidocchi
+      dentizione morbillo scarlattina bruciano prude pulsa fastidio sto_male
+      stato_male stata_male sentito_male sentita_male sento_male mi_brucia
+      malaria epatite mononucleosi gastroenterite labirintite voce_andata
+      calo_di_(voce|pressione|zuccheri) pressione_(alta|bassa)
+      mal_d_(auto|mare|orecchio) jet_lag gambe_(pesanti|gonfie) piedi_gonfi
+      ritenzione vesciche geloni ragadi mastite scheggia
+      collo_(bloccato|rigido) spalla_bloccata testa_(che_scoppia|pesante)
+      stomaco_(sottosopra|chiuso) preso_(freddo|una_storta) malanno malaticcio`,
     sleep: `
       dormito dormire dormo sonno insonnia pisolino pennichella
-      notte_in_bianco`,
+      notte_in_bianco dormita dormitina riposino chiuso_occhio nottataccia
+      russare risvegli`,
     measurement: `
       pressione glicemia colesterolo trigliceridi battiti frequenza_cardiaca
-      saturazione pesato pesata ferritina emoglobina massa_grassa`,
+      saturazione pesato pesata ferritina emoglobina massa_grassa glicata
+      creatinina transaminasi piastrine globuli girovita saturimetro inr ves
+      pulsazioni`,
   },
   measure: {
     weight: `peso pesato pesata pesare bilancia`,
-    pressure: `pressione`,
+    pressure: `pressione massima minima sistolica diastolica`,
     temperature: `febbre temperatura febbricola`,
     glucose: `glicemia`,
   },
@@ -63,9 +117,23 @@ export const HEALTH: Vocabulary = {
       tendine ferita ansia depressione gravidanza incinta ovulazione peso
       bilancia digiuno dieta salute infermiera specialista cataratta pollini
       meditazione sangue richiamo farmacia ricetta_medica virus guarito
-      calorie`,
+      calorie dito dita alluce tallone polpaccio coscia inguine fianco costole
+      torace sterno mandibola nuca tempie palpebra udito tonsille linfonodi
+      prostata utero ovaie seno colon pancreas cistifellea arterie vene varici
+      nervo muscolo muscoli legamento cartilagine vertebre ossa articolazioni
+      lombare cicatrice fasciatura stampelle respiro appetito digestione urine
+      feci ormoni allattamento trimestre cronico benigno malattia in_malattia
+      convalescenza guarigione migliorata peggiorata panico bicchieri_d_acqua
+      litri_d_acqua esito farmacista dormito dormire dormo sonno pisolino
+      pennichella corde_vocali non_passa pancione scalcia senza_alcol
+      senza_fumare senza_sigarette astinenza`,
     1: `
       controllo esami appuntamento seduta stanco stanchezza occhio occhi
-      orecchio piede gamba braccio testa pelle naso cuore letto mg valori`,
+      orecchio piede gamba braccio testa pelle naso cuore letto mg valori mano
+      mani gambe piedi bocca lingua viso corpo zucchero glutine lattosio
+      meglio peggio`,
+    3: `
+      apnee apnee_notturne circonferenza circonferenza_addominale apparecchio
+      positivo_al positiva_al negativo_al percentile`,
   },
 };

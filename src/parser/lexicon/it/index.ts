@@ -1,4 +1,5 @@
 import type {Vocabulary} from '../vocabulary';
+import {EVERYDAY} from './everyday';
 import {FOOD} from './food';
 import {GOALS} from './goals';
 import {GOODS} from './goods';
@@ -9,10 +10,12 @@ import {NOTES} from './notes';
 import {NUMBERS} from './numbers';
 import {PAYMENTS} from './payments';
 import {TIME} from './time';
+import {TRADES} from './trades';
 import {TRAINING} from './training';
 import {WORK} from './work';
 
 export const ITALIAN: Vocabulary[] = [
+  EVERYDAY,
   FOOD,
   GOALS,
   GOODS,
@@ -23,6 +26,7 @@ export const ITALIAN: Vocabulary[] = [
   NUMBERS,
   PAYMENTS,
   TIME,
+  TRADES,
   TRAINING,
   WORK,
 ];

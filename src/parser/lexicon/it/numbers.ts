@@ -69,7 +69,9 @@ export const NUMBERS: Vocabulary = {
     millilitri centimetri millimetri calorie passi volte persone pagine parole
     punti stelle gocce compresse pastiglie bustine cucchiai cucchiaini vasche
     giri piani battiti notti pollici posti pezzi unita quintali metri_quadri
-    e_lode crediti cfu`,
+    e_lode crediti cfu microgrammi watt volt ettari coperti alunni studenti
+    partecipanti invitati fette porzioni righe cartelle battute giornate buche
+    round riprese`,
   sets: `serie`,
   reps: `ripetizioni rip ripetute colpi`,
   label: `
@@ -77,7 +79,8 @@ export const NUMBERS: Vocabulary = {
     capitolo pagina pag puntata episodio stagione classe zona codice
     combinazione password armadietto interno civico scala versione livello
     tavolo canale uscita aula sala lotto_n voto media modello targa matricola
-    fatt passo ritmo settore lettura carrozza modulo preso_un compie compiuto`,
+    fatt passo ritmo settore lettura carrozza modulo preso_un compie compiuto
+    vol volume`,
   dimension: `
     cavo filo corda tubo stoffa tessuto largo larga alto alta lungo lunga
     profondo dislivello altezza larghezza lunghezza quota prolunga canalina

@@ -27,7 +27,7 @@ export const PAYMENTS: Vocabulary = {
     a_(notte|lezione|seduta|bottiglia)`,
   total: `
     totale in_tutto in_totale complessivi complessivamente la_mia_parte
-    la_mia_quota`,
+    la_mia_quota totali`,
   asideNext: `
     invece_(di|che) anziche al_posto_di scontat(o|a|i|e)_da sconto risparmiato
     risparmiati resto costava costavano di_cui listino saldo_residuo`,
@@ -39,18 +39,22 @@ export const PAYMENTS: Vocabulary = {
       saldat(o|a|i|e) addebitat(o|a|i|e) addebito scalat(o|i) corrisposto
       rinnovat(o|a) donat(o|i) offerto prestat(o|i) si_e_pres(o|a) mi_ha_preso
       mi_hanno_preso ha_voluto cacciato partiti volati buttati investit(o|i)
-      anticipati trattenuti`,
+      anticipati trattenuti versat(a|e) liquidat(o|a) scucito sputtanato
+      andati se_ne_sono_andati spillato usciti pago shoppato shottato droppato
+      contribuito si_e_pigliat(o|a)`,
     bought: `
       comprat(o|a|i|e) acquistat(o|a|i|e) ordinat(o|a|i|e) noleggiat(o|a)`,
     handed: `
       dat(o|i) mandat(o|i) mess(o|i) pres(o|a|i|e) lasciat(o|i) regalat(o|i)
       versat(o|a|i) versando inviat(o|i) girat(o|i) bonifico ricaricat(o|a)
-      prenotat(o|a) restituit(o|i) ridat(o|i) venut(o|a|i|e) ritirat(o|i)`,
+      prenotat(o|a) restituit(o|i) ridat(o|i) venut(o|a|i|e) ritirat(o|i)
+      spedit(o|i) tolt(o|i)`,
   },
   give: `
     pagat(o|a|i|e) dat(o|i) mandat(o|i) regalat(o|i) versat(o|a|i) inviat(o|i)
     girat(o|i) restituit(o|i) ridat(o|i) prestat(o|i) saldat(o|a) lasciat(o|i)
-    bonificat(o|i) bonifico corrisposto allungato reso`,
+    bonificat(o|i) bonifico corrisposto allungato reso sganciat(o|i) mess(o|i)
+    passat(o|i) infilato accreditato liquidato scucito anticipato spedit(o|i)`,
   toMe: {
     before: `mi_ha mi_hanno ci_ha ci_hanno m_ha mi_e_stat(o|a) mi_sono_stati`,
   },
@@ -58,7 +62,10 @@ export const PAYMENTS: Vocabulary = {
     surely: `
       ricevut(o|i|e) incassat(o|a|i|e) incasso guadagnat(o|i) vendut(o|a|i|e)
       rimborsat(o|a|i|e) accreditat(o|a|i|e) accredito riscoss(o|a|i)
-      percepito ereditato entrat(i|e)`,
+      percepito ereditato entrat(i|e)
+      (mi_ha|mi_hanno)_(restituito|ridato|reso) stornato fruttato
+      portato_a_casa dato_via piazzato rivenduto ricavat(o|i) racimolato
+      tirato_su fatto_di_incasso`,
     perhaps: `
       arrivat(o|a|i|e) vint(o|i) trovat(o|i) entrato entrata recuperat(o|i)
       tornati`,
@@ -67,7 +74,9 @@ export const PAYMENTS: Vocabulary = {
     move: `
       spostat(o|i) trasferit(o|i) trasferimento giroconto girat(o|i) passat(i)
       accantonat(o|i) mess(o|i)_(da_parte|via) travasato cambiat(i)`,
-    withdraw: `prelevat(o|i) prelievo prelevamento`,
+    withdraw: `
+      prelevat(o|i) prelievo prelevamento ritiro_contanti postamat
+      ritirato_contanti`,
     deposit: `
       versat(o|i) versamento depositat(o|i) ricaricat(o|a) ricarica
       caricat(o|i)`,
@@ -78,50 +87,63 @@ export const PAYMENTS: Vocabulary = {
       risparmi risparmio libretto salvadanaio conto_deposito deposito
       fondo_emergenz(a|e) gruzzolo buoni_postali`,
     card: `carta carta_di_credito carta_di_debito bancomat prepagata`,
-    cash: `contanti contante portafoglio portafogli liquidi cassa`,
+    cash: `
+      contanti contante portafoglio portafogli liquidi cassa borsellino
+      portamonete tasca`,
   },
   owed: {
     out: `
       pagare da_pagare da_versare versare saldare da_saldare ridare
-      devo_(dare|ridare|restituire|rendere) debito gli_devo le_devo`,
+      devo_(dare|ridare|restituire|rendere) debito gli_devo le_devo debiti
+      devo_ancora_(dare|ridare|restituire|rendere) dobbiamo_dare da_dare
+      da_restituire da_ridare mi_tocca_pagare`,
     in: `
       mi_deve mi_devono ci_deve ci_devono da_incassare da_ricevere avanzo
-      da_riscuotere`,
+      da_riscuotere deve_(darmi|ridarmi|restituirmi|pagarmi)
+      devono_(darmi|ridarmi|pagarmi|rimborsarmi)
+      deve_ancora_(darmi|pagarmi|ridarmi)`,
     either: `
-      in_attesa aspetto_(il|un|ancora|i) attendo insolut(o|a) in_sospeso
-      scadut(o|a) scade scadenza non_ancora arretrata`,
+      in_attesa attendo insolut(o|a) in_sospeso scadut(o|a) scade scadenza
+      non_ancora arretrata`,
   },
   unspent: {
     surely: `
       costa costano costerebbe costerebbero costera verrebbe vale valgono
       ci_penso in_vetrina troppo_car(o|a|i|e) da_comprare prezzi chiedono
-      vendono valutat(o|a) se_avessi jackpot montepremi`,
+      vendono valutat(o|a) se_avessi jackpot montepremi chiedevano costava
+      costavano volevano solo_guardato stanno_a lo_fanno la_fanno li_fanno
+      lo_mettono la_mettono viene_sui si_aggira parte_da partono_da ho_chiesto
+      abbiamo_chiesto che_mi_piace in_vendita me_lo_sogno non_me_l(o|a)_posso
+      se_accetta proposto ci_vogliono ci_vorrebbero gli_ho_chiesto
+      le_ho_chiesto`,
     perhaps: `
       vist(o|a|i|e) notato adocchiato in_offerta prezzo viene comprare aspetto
-      budget chiede vuole sta`,
+      budget chiede vuole sta_a`,
   },
   money: {
     2: `
       soldi denaro pagamento spese budget fatturato risparmiare accantonare
-      da_parte mettere_via debiti prestito acconto caparra importo quota`,
+      mettere_via debiti prestito acconto caparra importo quota`,
   },
   bill: `
     bolletta bollette bollettino affitto mutuo rata rate tassa tasse imposta
     assicurazione bollo canone tari imu condominio retta f_24 utenze polizza
-    cartella`,
+    cartella contributi consorzio_di_bonifica conguaglio abbonamento`,
   payer: `
     cliente clienti committente inquilino inquilina azienda ditta datore
-    acquirente`,
+    acquirente agenzia commerciante studio_legale paziente allievo cooperativa
+    comune editore societa signora proprietario`,
   client: `cliente committente sig signor signora ditta`,
   paperwork: {
     quote: `
       preventivo preventivi preventivato compenso offerta_commerciale
-      quotazione`,
+      quotazione stima stimato offerta_(per|a|al|alla|da)_(cliente|lavoro)
+      tariffa ho_detto_che_(ci_vogliono|viene|costa|sono) quote`,
     invoice: `fattura fatture fatt parcella notula proforma`,
   },
   dealing: `
     riunione call incontro sopralluogo contratto progetto presentazione
-    consegnare mandare inviare bozza sito logo lavoro`,
+    consegnare mandare inviare bozza sito logo lavoro acconto anticipo`,
   income: {
     salary: `
       stipendio busta_paga paga salario tredicesima quattordicesima tfr
@@ -131,16 +153,20 @@ export const PAYMENTS: Vocabulary = {
     pension: `
       pensione assegno_unico assegni_familiari naspi disoccupazione sussidio
       arretrati indennita accompagnamento invalidita cassa_integrazione
-      reversibilita bonus_(nido|bebe)`,
+      reversibilita bonus_(nido|bebe) invalidita_civile`,
     refund: `
       rimborso rimborsi rimborsat(o|a|i|e) reso cashback risarcimento storno
-      indennizzo conguaglio_a_credito`,
-    sales: `vendut(o|a|i|e) vendita`,
+      indennizzo conguaglio_a_credito
+      (mi_ha|mi_hanno)_(restituito|ridato|reso) stornato`,
+    sales: `vendut(o|a|i|e) vendita dato_via piazzato rivenduto ricavat(o|i)`,
     interest: `interessi cedola cedole`,
     dividends: `dividendo dividendi`,
-    investments: `btp plusvalenza inquilino inquilina rendita`,
-    work: `incasso incassat(o|a|i|e) guadagnat(o|i) diritti_d_autore`,
-    gifts: `eredita`,
+    investments: `btp plusvalenza inquilino inquilina rendita gse`,
+    work: `
+      incasso incassat(o|a|i|e) guadagnat(o|i) diritti_d_autore
+      saldo_(lavori|fattura) in_nero`,
+    gifts: `eredita paghetta mancetta`,
     other: `vincita borsa_di_studio`,
   },
+  take: `pres(o|i) ritirat(o|i) tirato_fuori tolt(o|i)`,
 };

@@ -53,13 +53,13 @@ export const TIME: Vocabulary = {
     by: `entro prima_(di|del|della|dell) non_oltre`,
     due: `
       scade scadono scadenza scadra in_scadenza consegna deadline
-      da_consegnare termine_ultimo`,
+      da_consegnare termine_ultimo scad due_entro`,
     until: `fino_(a|al|all|alle|alla)`,
   },
   ago: `fa`,
   hence: `tra fra entro`,
   every: `ogni tutti_i tutte_le`,
-  offset: `di_ritardo di_anticipo prima dopo in_ritardo`,
+  offset: `di_ritardo di_anticipo in_ritardo`,
   rescheduled: `
     spostato spostata rimandato rimandata anticipato anticipata posticipato
     posticipata rinviato rinviata slitta slittata`,
@@ -71,4 +71,9 @@ export const TIME: Vocabulary = {
   stop: `
     mattina mattino pomeriggio sera notte mezzogiorno mezzanotte presto tardi
     adesso volta tempo`,
+  hour: {
+    12: `mezzogiorno`,
+    24: `mezzanotte`,
+    1: `una`,
+  },
 };

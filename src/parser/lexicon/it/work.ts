@@ -5,34 +5,34 @@ export const WORK: Vocabulary = {
     3: `
       cliente clienti committente riunione riunioni meeting call videocall
       conference deadline straordinario straordinari turno turni ufficio capo
-      responsabile direttore direttrice direzione titolare collega colleghi
-      colleghe dipendenti risorse_umane colloquio curriculum cv candidatura
-      assunzione assunto dimissioni contratto stage tirocinio tutor
-      apprendista cantiere sopralluogo collaudo manodopera capitolato computo
-      geometra architetto fornitore fornitori commessa appalto bando pratica
-      pratiche protocollare verbale perizia consulenza contabilita bilancio
-      buste_paga presentazione slide report relazione smart_working
-      smartworking lavorato al_lavoro di_lavoro trasferta aziendale part_time
-      timbrato cablato impianto conformita debugging deploy bug fixare
-      rilascio sprint brief bozza bozze mockup landing_page tesi relatore
-      udienza ricorso scrutini consiglio_di_classe collegio_docenti verifiche
-      alunni pazienti reparto inventario magazzino gestionale campagna
-      newsletter shooting portfolio startup webinar prestato_servizio soci
-      dichiarazioni affiancamento reperibilita dottore_commercialista`,
+      responsabile direttore direttrice direzione collega colleghi colleghe
+      dipendenti risorse_umane colloquio curriculum cv candidatura assunzione
+      assunto dimissioni contratto stage tirocinio tutor apprendista cantiere
+      sopralluogo collaudo manodopera capitolato computo geometra architetto
+      fornitore fornitori commessa appalto bando pratica pratiche protocollare
+      verbale perizia consulenza contabilita bilancio buste_paga presentazione
+      slide report relazione smart_working smartworking lavorato al_lavoro
+      di_lavoro trasferta aziendale part_time timbrato cablato impianto
+      conformita debugging deploy bug fixare rilascio sprint brief bozza bozze
+      mockup landing_page tesi relatore udienza ricorso scrutini
+      consiglio_di_classe collegio_docenti verifiche alunni pazienti reparto
+      inventario magazzino gestionale campagna newsletter shooting portfolio
+      startup webinar prestato_servizio soci dichiarazioni affiancamento
+      reperibilita dottore_commercialista`,
     2: `
       lavoro lavori lavorare lavorando progetto consegna consegnare consegnato
-      azienda ditta studio team squadra_di mail email pec documentazione
-      documenti sito logo grafica revisione_del modifiche ordine ordini
-      spedire installato installazione montato montata montaggio posa
-      manutenzione intervento_da capannone officina amministratore fiera
-      convegno formazione corso_di_aggiornamento traduzione articolo capitolo
-      archivio reception teams zoom negozio commercialista avvocato notaio
-      cooperativa patronato caf sollecitare correggere corretto compiti
-      studiato studiare esame server database codice_sorgente marketing
-      vendite quadro fotovoltaico`,
+      azienda ditta studio team squadra_di mail email documentazione documenti
+      sito logo grafica revisione_del modifiche ordine ordini spedire
+      installato installazione montato montata montaggio posa manutenzione
+      intervento_da capannone officina amministratore fiera convegno
+      formazione corso_di_aggiornamento traduzione articolo capitolo archivio
+      reception teams zoom negozio commercialista avvocato notaio cooperativa
+      patronato caf sollecitare correggere corretto compiti studiato studiare
+      esame server database codice_sorgente marketing vendite quadro
+      fotovoltaico`,
     1: `
       mandare inviare inviato preparare finire finito aggiornare controllare
-      chiudere richiamare firmato file dati`,
+      chiudere richiamare firmato file`,
   },
   heading: {
     work: `lavoro`,

@@ -1,0 +1,159 @@
+import type {Vocabulary} from '../vocabulary';
+
+export const TRADES: Vocabulary = {
+  work: {
+    3: `
+      jobsite job_site building_site worksite building_inspector inspector
+      inspection site_meeting toolbox_talk scaffold scaffolding formwork
+      framing drywall plasterboard sheetrock gyprock rough_in first_fix
+      second_fix fit_off fit_out fitout rewire rewiring consumer_unit
+      switchboard breaker_panel conduit trusses joists footings slab
+      concrete_pour excavator digger forklift sparky chippie brickie tradie
+      subbie subbies subcontractors labourer laborer crew gaffer reno
+      measure_up punch_list snag_list change_order work_order job_sheet
+      variation blueprints planning_permission building_regs
+      permit_application risk_assessment method_statement osha hvac ductwork
+      welding welded fabrication machining lathe cnc assembly_line
+      production_line shop_floor quality_control pallet pallets loading_dock
+      dispatch dispatcher freight haul tachograph logbook depot deliveries
+      drop_offs parcels_delivered fares passengers consignment manifest
+      route_done dashing rideshare_shift covers lunch_service dinner_service
+      mise_en_place prep_list front_of_house head_chef sous_chef
+      kitchen_porter waitstaff barista_shift cashing_up tills stock_take
+      stockroom restock restocked reorder wholesale wholesaler merchandising
+      shop_opening catering catered health_inspector food_safety bookings
+      reservations double_shift closing_shift opening_shift split_shift
+      on_call oncall night_duty day_shift early_shift late_shift on_an_early
+      on_a_late on_lates on_earlies on_nights twilight_shift rostered roster
+      clock_in clock_out clocked_in clocked_out graded grades_due report_cards
+      syllabus curriculum scheme_of_work ofsted staff_meeting staffroom
+      faculty professor lecturer supervisor_meeting office_hours tutoring
+      pupils classroom iep seminar_prep grant_application grant_proposal
+      peer_review reviewer abstract journal_submission literature_review
+      lab_meeting lab_report experiment dataset postdoc phd viva defence_date
+      assignments midterm semester_project group_project deposition litigation
+      affidavit court_filing hearing_prep paralegal solicitor barrister
+      counsel conveyancing due_diligence nda sow rfp rfq procurement
+      reconciliation reconciled month_end_close year_end_accounts bookkeeping
+      ledger balance_sheet p_&_l vat_return expense_report underwriting claims
+      policyholder viewing viewings listing listings open_house escrow
+      valuation cold_call cold_calls cold_calling pipeline quota upsell
+      renewal_call account_manager discovery_call qbr outreach linkedin
+      networking trade_show keynote investor investors fundraising pitch_deck
+      cofounder co_founder startup headcount reorg restructure kpi_review
+      board_pack minutes_typed secretary receptionist exec executive vp
+      leadership management teammate teammates workmate workplace employer
+      employee employees mentor mentee probation notice_period resigned
+      resignation pay_rise pay_raise payrise new_job first_day_at
+      business_trip work_trip team_lead team_building training_course
+      compliance_training induction standup scrum sprint_goal ticket_queue
+      tickets_closed helpdesk incident outage postmortem post_mortem pager
+      production prod staging rollback merge merged commit commits repo branch
+      unit_tests test_suite regression qa endpoint backend frontend devops
+      kubernetes docker terraform ci_pipeline codebase coding programming
+      pair_programming debugged shipped architecture schema query dashboard
+      analytics machine_learning training_the_model the_model ux ui figma_file
+      usability user_research user_testing design_review style_guide
+      brand_guidelines moodboard storyboard illustration illustrations
+      typesetting layout artwork copy_edit copyedit subtitles transcription
+      transcript voiceover voice_over mixdown mastering shoot client_gallery
+      headshots wedding_shoot colour_grade rough_cut final_cut press_release
+      seo ad_copy social_posts content_calendar blog_post white_paper
+      case_study word_count translated translating glossary principal
+      headteacher head_teacher my_class my_students parent_conferences
+      parent_teacher dock shipper bill_of_lading weigh_station deadhead reefer
+      eld detention_pay on_the_bar bar_shift on_the_till on_reception
+      apprentices my_customer orders_due fittings bridal_order showings
+      showed_(the|a)_(house|condo|property|flat|unit) buyers sellers
+      closing_date mls appraiser realtor estate_agent tenancy lettings gig_fee
+      setlist load_in load_out session_work recording_session studio_session
+      band_practice teaching_hours label_meeting tour_dates casting callback
+      self_tape table_read tech_rehearsal dress_rehearsal call_time call_sheet
+      standby_duty sim_check preflight cabin_crew flight_duty sectors briefing
+      debrief patrol incident_report witness_statement custody duty_officer
+      sergeant platoon barracks drill_weekend guard_duty watch_duty sermon
+      homily parish_council vestry funeral_service byline copy_deadline
+      filed_copy subeditor interviewee fact_check newsroom fieldwork
+      field_survey assay pcr_run cell_culture microscope specimens reagents
+      poster_session lab_work site_survey elevations floor_plan floor_plans
+      planning_application cad_drawings renders revit autocad diagnostics
+      brake_job mots tow_job postal_round mail_route sorting_office
+      morning_bake wholesale_order custom_order cake_order market_stall
+      craft_fair etsy_orders changeover check_ins housekeeping turnover_clean
+      night_audit care_visit care_visits service_user service_users residents
+      personal_care dog_walks grooms consults spays surgeries pt_clients
+      class_plan session_plans coaching_call skipper deckhand offshore
+      rig_shift fifo swing_shift mine_site call_centre call_center
+      support_tickets escalation escalations sla customer_complaint chargeback
+      stream_schedule thumbnail sponsor_deal brand_deal media_kit
+      editing_video`,
+    2: `
+      site tiling tiled plastering plastered grouting roofing decking cladding
+      render rendering insulation skirting architrave studs trench paving
+      pergola extension renovation boiler_service fitted fitting wiring wired
+      plumbing sanding joinery cabinets carpentry lockup stage_two
+      handover_date landscaping mowing hedges estate contractor builder
+      builders council engineer surveyor architect technician mechanic_job
+      workshop_job repair_job callouts load loads unloaded loaded trailer
+      truck lorry rig yard plant_hire machinery paper papers publish published
+      lab model memo figures numbers stats metrics targets results_deck policy
+      procedure process training_module certificate application applications
+      applied apply form forms register records database_update filing
+      scanning survey proposal_draft outline summary spreadsheet_work
+      rehearsal soundcheck audition commissions stall stock supplies_order
+      shipment shipments packed_orders labels store shop_window appointments
+      court case hearing trial contract_review negotiations deal account
+      partner_call teaching showing showed condo condos property properties
+      closed_on samples tuition accounts hygiene sewed hemmed alterations
+      altered embroidered commissioned lecture_notes coursework revise
+      revising study_group uni_work volunteers fundraiser donors trustees
+      grant_report`,
+    2.5: `
+      ewes lambing calving shearing sheared dipping drenching milking heifers
+      livestock silage haylage baling baled harvested harvesting combine
+      ploughing ploughed plowing drilling_wheat sowing sprayed spraying
+      paddock acres hectares mart abattoir farmhand tb_test tupping weaning
+      fencing mucking_out irrigation crops polytunnel`,
+    3.5: `
+      patients ward_round care_plan care_plans discharge_summary
+      discharge_summaries triage charting case_notes student_nurse
+      charge_nurse ward_sister matron preceptor clinical_supervision cpd
+      drug_round med_round theatre_list residents_notes safeguarding
+      caseworker home_visits clinic_list the_ward`,
+    1: `
+      herd flock cattle calves farm barley orchard vineyard crop tractor
+      harvest fixed taught`,
+  },
+  expense: {
+    materials: `
+      rapid_set concrete mortar sand gravel aggregate bricks blocks
+      plasterboard drywall insulation grout adhesive sealant silicone caulk
+      primer filler sandpaper fixings bolts rawlplugs brackets hinges
+      copper_pipe pipe pipes fittings valve wire conduit decking fence_posts
+      posts mdf osb rebar skip skip_hire tip_fees dump_fee welding_rods feed
+      sheep_feed cattle_feed hay straw drench fertilizer_bags baler_twine
+      seed_potatoes ear_tags red_diesel packaging labels mailers stock ink
+      parts spare_parts`,
+    tools: `
+      grinder angle_grinder sander jigsaw_blade circular_saw track_saw
+      chainsaw saw blades chisel pliers nail_gun compressor generator
+      tape_measure spirit_level trowel shovel spade wheelbarrow multimeter
+      socket_set impact_driver strimmer hedge_trimmer workwear work_boots
+      hi_vis hard_hat ppe scrubs stethoscope knives`,
+    work: `
+      bookkeeper union_dues union_fees registration_fee professional_fees
+      advertising ads liability_insurance office_rent desk_rent hot_desk
+      studio_rent stall_fee shearer labourer subbie apprentice conference_fee
+      printing adverts advert facebook_ads google_ads boosted_post cat_scale
+      weigh_ticket lumper`,
+    household: `snow_shovel de_icer rock_salt`,
+  },
+  shop: {
+    work: `merchant builders_merchant feed_merchant supplier wholesaler`,
+  },
+  destined: {
+    work: `
+      for_the_shop for_the_business for_the_job for_work for_the_office
+      for_the_van for_the_farm for_the_site for_a_client for_the_client`,
+  },
+};
