@@ -1,5 +1,10 @@
 import type {Sql} from '../driver';
+import {type JobQueries, jobQueries} from './work-jobs';
+import {type WorkListQueries, workListQueries} from './work-list';
 
-export interface WorkQueries {}
+export type WorkQueries = WorkListQueries & JobQueries;
 
-export const workQueries = (_sql: Sql): WorkQueries => ({});
+export const workQueries = (sql: Sql): WorkQueries => ({
+  ...workListQueries(sql),
+  ...jobQueries(sql),
+});

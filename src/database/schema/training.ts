@@ -21,7 +21,8 @@ export const TRAINING_SCHEMA = [
     distanceM INTEGER,
     routineId TEXT REFERENCES routines (id) ON DELETE SET NULL,
     entryId TEXT REFERENCES entries (id) ON DELETE SET NULL,
-    note TEXT NOT NULL
+    note TEXT NOT NULL,
+    searchText TEXT NOT NULL
   ) STRICT`,
   'CREATE INDEX sessions_by_day ON sessions (date)',
   'CREATE INDEX sessions_by_entry ON sessions (entryId)',
@@ -36,5 +37,5 @@ export const TRAINING_SCHEMA = [
     weightKg REAL NOT NULL CHECK (weightKg >= 0)
   ) STRICT`,
   'CREATE INDEX sets_by_session ON sets (sessionId, "order")',
-  'CREATE INDEX sets_by_exercise ON sets (exerciseId)',
+  'CREATE INDEX sets_by_exercise ON sets (exerciseId, sessionId)',
 ];

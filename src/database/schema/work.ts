@@ -10,7 +10,15 @@ export const WORK_SCHEMA = [
     progress INTEGER NOT NULL CHECK (progress BETWEEN 0 AND 100),
     deadline TEXT,
     status TEXT NOT NULL CHECK (status IN ('open', 'done')),
-    doneOn TEXT
+    doneOn TEXT,
+    searchText TEXT NOT NULL
   ) STRICT`,
+  'CREATE INDEX jobs_by_status ON jobs (status, doneOn, deadline)',
   'CREATE INDEX entries_by_job ON entries (jobId) WHERE jobId IS NOT NULL',
+  `CREATE INDEX entries_made_jobs ON entries (linkedId)
+    WHERE category = 'work' AND linkedId IS NOT NULL`,
+  `CREATE INDEX tasks_by_state ON entries (doneOn, deadline)
+    WHERE category = 'work' AND status = 'confirmed' AND linkedId IS NULL`,
+  `CREATE INDEX work_hours ON entries (day, durationSec)
+    WHERE category = 'work' AND status = 'confirmed'`,
 ];

@@ -1,10 +1,11 @@
 import type {Job} from '../../domain/records';
 import type {Sql} from '../driver';
 import {defineTable, type Table} from '../table';
+import {searchText} from '../text-search';
 
 export type JobTable = Table<Job>;
 
-export const jobTable: (sql: Sql) => JobTable = defineTable<Job>({
+export const jobRows = defineTable<Job>({
   name: 'jobs',
   columns: {
     id: 'plain',
@@ -18,4 +19,7 @@ export const jobTable: (sql: Sql) => JobTable = defineTable<Job>({
     status: 'plain',
     doneOn: 'plain',
   },
+  derived: {searchText: ({title, client}) => searchText(title, client)},
 });
+
+export const jobTable = (sql: Sql): JobTable => jobRows(sql);

@@ -1,3 +1,65 @@
 import type english from '../en/work';
 
-export default {} satisfies typeof english;
+export default {
+  empty: 'Nessun lavoro o attività',
+  example: 'Inviare il preventivo al cliente entro venerdì',
+  totals: {
+    hours: 'Ore',
+    open: 'Da fare',
+    overdue: 'In ritardo',
+    received: 'Incassato',
+  },
+  tile: {
+    overdue_one: '{{count}} in ritardo',
+    overdue_other: '{{count}} in ritardo',
+    next: 'Prossima scadenza: {{day}}',
+    hours: '{{time}} questo mese',
+    open_one: '{{count}} da fare',
+    open_other: '{{count}} da fare',
+    clear: 'Niente da fare',
+  },
+  sections: {
+    jobs: 'Lavori',
+    overdue: 'Attività in ritardo',
+    tasks: 'Da fare',
+    doneJobs: 'Lavori conclusi',
+    doneOn: 'Fatte · {{day}}',
+  },
+  client: 'Cliente',
+  timeSpent: 'Tempo impiegato',
+  task: {
+    text: 'Attività',
+    job: 'Lavoro',
+    makeJob: 'Trasforma in un lavoro',
+    became: 'È diventata un lavoro. Aprilo per cambiarne i dettagli.',
+  },
+  job: {
+    new: 'Nuovo lavoro',
+    edit: 'Lavoro',
+    title: 'Titolo',
+    cost: 'Costo',
+    earnings: 'Compenso',
+    profit: 'Compenso meno costo',
+    progress: 'Avanzamento',
+    status: {open: 'In corso', done: 'Concluso'},
+    finished: 'Il lavoro è concluso',
+    paid: 'Incassato',
+    outstanding: 'Da incassare',
+    uncounted:
+      'I pagamenti in altre valute restano esclusi finché un portafoglio non indica il cambio di {{currency}}.',
+    payments: 'Pagamenti',
+    noPayments: 'Ancora nessuno. In Soldi entrano solo i pagamenti ricevuti.',
+    tasks: 'Attività',
+    spent: 'Tempo: {{time}}',
+    addTask: 'Aggiungi un’attività',
+    remove: 'Eliminare questo lavoro?',
+    removeMessage: 'I pagamenti restano in Soldi e le attività in Lavoro.',
+  },
+  payment: {
+    title: 'Pagamento',
+    record: 'Registra un pagamento',
+    short: 'Incassa',
+    recordFor: 'Incassa un pagamento: {{title}}',
+    all: 'Tutto il saldo: {{amount}}',
+  },
+} satisfies typeof english;

@@ -1,0 +1,93 @@
+import {useNavigation} from '@react-navigation/native';
+import {memo} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {Divider, Icon, Text} from 'react-native-paper';
+
+import FilledCard from '../../components/filled-card';
+import QuietText from '../../components/quiet-text';
+import {useFormat} from '../../context/language-provider';
+import {exerciseName} from '../../domain/catalogue';
+import {formatSets} from '../../domain/measures';
+import {type Sport, sportOf, tempoOf, volumeOf} from '../../domain/workouts';
+import type {SessionRow} from '../../store/training';
+import {layout, typography} from '../../styles';
+import {CATEGORY_ICONS} from '../../themes/icons';
+import {useJournalTheme} from '../../themes/theme';
+import {kilosText, tempoText} from './figures';
+
+interface Props {
+  row: SessionRow;
+}
+
+const SPORT_ICONS: Record<Sport, string> = {
+  ride: 'bike',
+  swim: 'swim',
+  walk: 'walk',
+  run: 'run',
+};
+
+const SessionCard = ({row: {session, blocks}}: Props) => {
+  const format = useFormat();
+  const {t, language} = format;
+  const {ink, tint} = useJournalTheme().accents.training;
+  const navigation = useNavigation();
+  const {id: sessionId, note, distanceM, durationSec} = session;
+  const sport = blocks.length > 0 && !distanceM ? null : sportOf(note);
+  const tempo = tempoOf(session);
+  const volume = volumeOf(blocks.flatMap(({sets}) => sets));
+  const figures = [
+    distanceM && format.distance(distanceM),
+    durationSec && format.duration(durationSec),
+    tempo && tempoText(tempo, format),
+    volume && t('training.tile.volume', {volume: kilosText(volume, format)}),
+  ].filter(Boolean);
+  return (
+    <FilledCard
+      testID="category-row"
+      onPress={() => navigation.navigate('Editor', {ref: {sessionId}})}>
+      <View style={layout.row}>
+        <View style={[styles.badge, {backgroundColor: tint}]}>
+          <Icon
+            source={sport ? SPORT_ICONS[sport] : CATEGORY_ICONS.training}
+            size={22}
+            color={ink}
+          />
+        </View>
+        <View style={layout.fill}>
+          <Text variant="bodyLarge" numberOfLines={2}>
+            {note.trim() || t('training.session')}
+          </Text>
+          {figures.length > 0 && (
+            <Text
+              variant="labelLarge"
+              style={[typography.figure, {color: ink}]}>
+              {figures.join(' · ')}
+            </Text>
+          )}
+        </View>
+      </View>
+      {blocks.length > 0 && (
+        <View style={layout.tight}>
+          <Divider style={styles.divider} />
+          {blocks.map(({exercise, sets}, index) => (
+            <Text key={index} variant="labelLarge">
+              {exercise
+                ? exerciseName(exercise, language)
+                : t('training.sets.unnamed')}{' '}
+              <QuietText style={typography.figure}>
+                {formatSets(sets, language)}
+              </QuietText>
+            </Text>
+          ))}
+        </View>
+      )}
+    </FilledCard>
+  );
+};
+
+const styles = StyleSheet.create({
+  badge: {padding: 9, borderRadius: 20},
+  divider: {marginVertical: 4},
+});
+
+export default memo(SessionCard);

@@ -1,0 +1,61 @@
+import {StyleSheet, View} from 'react-native';
+import {Text} from 'react-native-paper';
+
+import DueLabel from '../../../components/due-label';
+import QuietText from '../../../components/quiet-text';
+import ShareBar from '../../../components/share-bar';
+import {useFormat} from '../../../context/language-provider';
+import type {Job} from '../../../domain/records';
+import {layout, typography} from '../../../styles';
+import {useJournalTheme} from '../../../themes/theme';
+
+interface Props {
+  job: Job;
+}
+
+/** Title, status, client, progress and deadline. */
+const JobOverview = ({job}: Props) => {
+  const {t} = useFormat();
+  const {accents} = useJournalTheme();
+  const done = job.status === 'done';
+  const {ink, tint} = done ? accents.money : accents.work;
+  return (
+    <>
+      <View style={styles.top}>
+        <View style={layout.fill}>
+          <Text variant="titleMedium" numberOfLines={2}>
+            {job.title}
+          </Text>
+          {job.client ? (
+            <QuietText numberOfLines={1}>{job.client}</QuietText>
+          ) : null}
+        </View>
+        <View style={[styles.status, {backgroundColor: tint}]}>
+          <Text variant="labelMedium" style={{color: ink}}>
+            {t(`work.job.status.${job.status}`)}
+          </Text>
+        </View>
+      </View>
+      <View style={layout.row}>
+        <View style={layout.fill}>
+          <ShareBar
+            share={job.progress / 100}
+            label={t('work.job.progress')}
+            color={ink}
+          />
+        </View>
+        <Text variant="labelLarge" style={typography.figure}>
+          {job.progress}%
+        </Text>
+      </View>
+      {job.deadline && <DueLabel deadline={job.deadline} done={done} />}
+    </>
+  );
+};
+
+const styles = StyleSheet.create({
+  top: {flexDirection: 'row', alignItems: 'flex-start', gap: 12},
+  status: {paddingHorizontal: 10, paddingVertical: 4, borderRadius: 12},
+});
+
+export default JobOverview;

@@ -1,0 +1,19 @@
+import {useFormat} from '../../context/language-provider';
+import {monthOf} from '../../domain/calendar';
+import {useWorkTotalsQuery} from '../../store/work';
+import type {Tile} from '../categories/category-view';
+
+export const useWorkTile = (): Tile | undefined => {
+  const {t, today, day, duration} = useFormat();
+  const {data} = useWorkTotalsQuery({month: monthOf(today), today});
+  if (!data) {
+    return undefined;
+  }
+  const {open, done, overdue, nextDeadline, durationSec} = data;
+  const line =
+    (overdue && t('work.tile.overdue', {count: overdue})) ||
+    (nextDeadline && t('work.tile.next', {day: day(nextDeadline)})) ||
+    (durationSec && t('work.tile.hours', {time: duration(durationSec)})) ||
+    (open ? t('work.tile.open', {count: open}) : t('work.tile.clear'));
+  return {count: open + done, line};
+};
