@@ -1,7 +1,12 @@
+import {newId} from './new-id';
+
 export const ATTACHMENTS_FOLDER = 'attachments';
 
 /** For exports and files just picked. It is emptied at every launch. */
 export const SCRATCH_FOLDER = 'scratch';
+
+/** An unused name in the scratch area, for a file or a folder. */
+export const newScratchPath = (): string => `${SCRATCH_FOLDER}/${newId()}`;
 
 /**
  * Paths are ASCII and relative to the journal's folder, such as

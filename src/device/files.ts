@@ -36,7 +36,11 @@ export const files: FileStore = {
     const bytes =
       typeof data === 'string'
         ? Buffer.from(data)
-        : Buffer.from(data.buffer, data.byteOffset, data.byteLength);
+        : Buffer.from(
+            data.buffer as ArrayBuffer,
+            data.byteOffset,
+            data.byteLength,
+          );
     await mkdir(journalPath(folderOf(path)));
     await appendFile(journalPath(path), bytes.toString('base64'), 'base64');
   },

@@ -7,7 +7,7 @@ import {
 } from 'react-native-image-picker';
 import NativeDocuments from '../../specs/NativeDocuments';
 import {MAX_ATTACHMENT_BYTES} from '../domain/limits';
-import {SCRATCH_FOLDER} from './file-store';
+import {newScratchPath, SCRATCH_FOLDER} from './file-store';
 import {files} from './files';
 import {journalPath} from './journal-path';
 import {
@@ -17,7 +17,6 @@ import {
   type PickedFile,
   type Picker,
 } from './picked-file';
-import {newScratchPath} from './scratch';
 
 const PHOTO_OPTIONS: OptionsCommon = {
   mediaType: 'photo',

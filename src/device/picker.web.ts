@@ -1,5 +1,6 @@
 import {MAX_ATTACHMENT_BYTES} from '../domain/limits';
 import {appendBlob} from './browser-disk.web';
+import {newScratchPath} from './file-store';
 import {
   MAX_READABLE_BYTES,
   PHOTO_QUALITY,
@@ -7,7 +8,6 @@ import {
   type PickedFile,
   type Picker,
 } from './picked-file';
-import {newScratchPath} from './scratch';
 
 const choose = (attributes: Record<string, string>): Promise<File[]> =>
   new Promise(resolve => {

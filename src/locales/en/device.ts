@@ -37,7 +37,6 @@ export default {
     },
     adding: 'Attaching the file',
     photo: 'Photo {{position}}',
-    open: 'Open {{name}}',
     remove: 'Remove {{name}}',
     missing: 'The file is not on this device',
     troubles: {

@@ -40,7 +40,6 @@ export default {
     },
     adding: 'Sto allegando il file',
     photo: 'Foto {{position}}',
-    open: 'Apri {{name}}',
     remove: 'Rimuovi {{name}}',
     missing: 'Il file non è su questo dispositivo',
     troubles: {

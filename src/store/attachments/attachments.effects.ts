@@ -8,12 +8,15 @@ import type {Journal} from '../journal';
 // PDF viewers go by the extension. Image decoders go by the bytes, but iOS wants one all the same.
 const EXTENSIONS = {image: 'jpg', pdf: 'pdf'};
 
+export const newAttachmentPath = (kind: StoredFile['kind']): string =>
+  `${ATTACHMENTS_FOLDER}/${newId()}.${EXTENSIONS[kind]}`;
+
 /** Moves a picked file among the attachments. It has no record until its form is saved. */
 export const keepPickedFile = async (
   journal: Journal,
   {kind, path, name, sizeBytes}: PickedFile & Pick<StoredFile, 'kind'>,
 ): Promise<StoredFile> => {
-  const localUri = `${ATTACHMENTS_FOLDER}/${newId()}.${EXTENSIONS[kind]}`;
+  const localUri = newAttachmentPath(kind);
   await journal.files.move(path, localUri);
   return {kind, localUri, fileName: name.slice(-MAX_NAME_LENGTH), sizeBytes};
 };

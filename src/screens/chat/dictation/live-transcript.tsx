@@ -14,7 +14,12 @@ const LiveTranscript = ({text}: Props) => {
   const {colors} = useJournalTheme();
   return (
     <View style={[layout.centred, layout.stack]}>
-      <Avatar.Icon aria-hidden icon="microphone" size={64} />
+      <Avatar.Icon
+        aria-hidden
+        icon="microphone"
+        size={64}
+        color={colors.onPrimary}
+      />
       {/* Not a live region: a screen reader's voice would be dictated too. */}
       <Text
         variant="bodyLarge"

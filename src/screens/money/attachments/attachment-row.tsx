@@ -35,7 +35,6 @@ const AttachmentRow = ({file, name, onOpenPdf, onRemove}: Props) => {
       style={[styles.card, {backgroundColor: colors.surfaceVariant}]}>
       <TouchableRipple
         role="button"
-        aria-label={missing ? undefined : t('device.attachments.open', {name})}
         disabled={!uri}
         onPress={photo ? () => setViewing(true) : onOpenPdf}
         style={layout.fill}>

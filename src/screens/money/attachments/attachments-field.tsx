@@ -42,6 +42,23 @@ const AttachmentsField = () => {
           />
         ))}
       </View>
+      {/* Above the buttons: beneath them it could fall off the end of the screen. */}
+      {trouble && (
+        <FieldError
+          message={t(`device.attachments.troubles.${trouble}`, {
+            limit: fileSize(MAX_ATTACHMENT_BYTES, format),
+          })}
+        />
+      )}
+      {trouble === 'denied' && (
+        <View style={layout.wrap}>
+          <Pill
+            icon="cog-outline"
+            label={t('device.openSettings')}
+            onPress={() => Linking.openSettings()}
+          />
+        </View>
+      )}
       <View style={layout.wrap}>
         {SOURCES.map(({source, icon}) => (
           <Pill
@@ -60,22 +77,6 @@ const AttachmentsField = () => {
           />
         )}
       </View>
-      {trouble && (
-        <FieldError
-          message={t(`device.attachments.troubles.${trouble}`, {
-            limit: fileSize(MAX_ATTACHMENT_BYTES, format),
-          })}
-        />
-      )}
-      {trouble === 'denied' && (
-        <View style={layout.wrap}>
-          <Pill
-            icon="cog-outline"
-            label={t('device.openSettings')}
-            onPress={() => Linking.openSettings()}
-          />
-        </View>
-      )}
     </FieldFrame>
   );
 };
