@@ -78,6 +78,11 @@ test('pinned notes and open reminders show in every month, and none twice', asyn
   expect(await linesOf(journal, 'note', {starred: true})).toEqual([
     'starred: old',
   ]);
+  expect(await readNoteSummary(journal, thisMonth())).toMatchObject({
+    notes: 2,
+    reminders: 4,
+    next: {text: 'late'},
+  });
 });
 
 test('an old reminder stays in view in the month it is ticked', async () => {

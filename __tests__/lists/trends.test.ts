@@ -33,6 +33,7 @@ test('blood pressure has two lines on one scale, spaced by date', () => {
     reading('2027-01-02', 130, 'mmHg'),
     reading('2027-01-01', 180, 'mmHg', 90),
   ]);
+  expect(trend.change).toBe(-60);
   expect(linesOf(trend)).toEqual([
     [
       {x: 0, y: 1},

@@ -30,6 +30,8 @@ const SCALES: Partial<Record<MeasureUnit, {factor: number; zero: number}>> = {
 };
 const UNSCALED = {factor: 1, zero: 0};
 
+const toTenths = (value: number): number => Math.round(value * 10) / 10;
+
 const convert = (value: number, from: MeasureUnit, to: MeasureUnit): number => {
   if (from === to) {
     return value;
@@ -37,7 +39,7 @@ const convert = (value: number, from: MeasureUnit, to: MeasureUnit): number => {
   const [source, target] = [SCALES[from] ?? UNSCALED, SCALES[to] ?? UNSCALED];
   const exact =
     ((value - source.zero) * source.factor) / target.factor + target.zero;
-  return Math.round(exact * 10) / 10;
+  return toTenths(exact);
 };
 
 export interface Reading
@@ -61,6 +63,8 @@ export interface Trend {
   readings: Reading[];
   first: Reading;
   latest: Reading;
+  /** From the first reading to the latest. */
+  change: number;
   lowest: number;
   highest: number;
 }
@@ -91,7 +95,8 @@ export const trendOf = (
     diastolic ?? measureValue,
   ]);
   const [lowest, highest] = [Math.min(...values), Math.max(...values)];
-  return {measure, readings, first, latest, lowest, highest};
+  const change = toTenths(latest.measureValue - first.measureValue);
+  return {measure, readings, first, latest, change, lowest, highest};
 };
 
 /** From 0 to 1, rightwards in time and upwards in value. */

@@ -12,6 +12,8 @@ export const LIST_SECTIONS = {
 /** A category whose list holds entries and no other record. */
 export type EntryCategory = keyof typeof LIST_SECTIONS;
 export type Section = (typeof LIST_SECTIONS)[EntryCategory][number] | 'starred';
+/** What can be read or counted: a section, or every open reminder, pinned or not. */
+export type Subset = Section | 'toDo';
 
 /** The days that a list covers. What is pinned, open or coming shows whatever they are. */
 export interface Span {

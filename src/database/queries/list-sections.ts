@@ -1,4 +1,4 @@
-import type {EntryCategory, Section, Span} from '../../domain/lists';
+import type {EntryCategory, Span, Subset} from '../../domain/lists';
 import type {SqlValue} from '../driver';
 
 /** `dueDay` in SQL, spelled as its index spells it. */
@@ -51,14 +51,17 @@ const narrow = (
   order,
 });
 
+const toDo = (): Selection => narrow(byDue('note'), `${DUE} > ''`);
+
 const ofKind = (selection: Selection, {healthKind}: Span): Selection =>
   healthKind ? narrow(selection, 'healthKind = ?', healthKind) : selection;
 
-export const SELECTIONS: Record<Section, (span: Span) => Selection> = {
+export const SELECTIONS: Record<Subset, (span: Span) => Selection> = {
   diary: span => byDay('life', span),
   pinned: () => marked('pinned'),
   starred: () => marked('starred'),
-  reminders: () => narrow(byDue('note'), `${DUE} > '' AND NOT pinned`),
+  toDo,
+  reminders: () => narrow(toDo(), 'NOT pinned'),
   notes: span =>
     narrow(
       byDay('note', span),

@@ -1,6 +1,6 @@
 import type {Day} from '../../domain/calendar';
 import type {Reading} from '../../domain/health';
-import type {EntryCategory, Section, Span} from '../../domain/lists';
+import type {EntryCategory, Span, Subset} from '../../domain/lists';
 import type {Slice} from '../../domain/paging';
 import type {Entry, Measure} from '../../domain/records';
 import type {Sql} from '../driver';
@@ -30,8 +30,8 @@ export interface HealthTotals {
 
 /** The lists of Life, Note, Goals and Health. */
 export interface ListQueries {
-  rows(section: Section, span: Span, slice: Slice): Promise<Entry[]>;
-  tally(section: Section, span: Span): Promise<Tally>;
+  rows(subset: Subset, span: Span, slice: Slice): Promise<Entry[]>;
+  tally(subset: Subset, span: Span): Promise<Tally>;
   search(
     category: EntryCategory,
     typed: string,
@@ -46,15 +46,15 @@ export interface ListQueries {
 export const listQueries = (sql: Sql): ListQueries => {
   const entries = entryRows(sql);
   return {
-    rows: (section, span, slice) => {
-      const {clauses, params, order} = SELECTIONS[section](span);
+    rows: (subset, span, slice) => {
+      const {clauses, params, order} = SELECTIONS[subset](span);
       return entries.select(
         `${clauses} ORDER BY ${order} ${limitTo(slice)}`,
         params,
       );
     },
-    tally: async (section, span) => {
-      const {clauses, params} = SELECTIONS[section](span);
+    tally: async (subset, span) => {
+      const {clauses, params} = SELECTIONS[subset](span);
       const [tally] = await sql<Tally>(
         `SELECT count(*) count,
            count(*) FILTER (WHERE doneOn IS NULL AND ${DUE} < ?) late

@@ -109,6 +109,7 @@ export default {
     visits: 'Visits',
     meanSleep: 'Average sleep',
     trends: 'Trends',
+    change: '{{change}} {{unit}} overall',
     chart: '{{measure}}, oldest reading first: {{readings}}',
   },
 };

@@ -111,6 +111,7 @@ export default {
     visits: 'Visite',
     meanSleep: 'Sonno medio',
     trends: 'Andamento',
+    change: '{{change}} {{unit}} nel periodo',
     chart: '{{measure}}, dalla misurazione più vecchia: {{readings}}',
   },
 } satisfies typeof english;

@@ -12,7 +12,7 @@ import type {Entry} from '../../domain/records';
 import {useAddGoalProgressMutation} from '../../store/lists';
 import {layout, TOUCH_SIZE} from '../../styles';
 import EntryPress from '../categories/entry-press';
-import {previewOf} from '../categories/preview-of';
+import {LINE_LENGTH, previewOf} from '../categories/preview-of';
 import AddProgress from './add-progress';
 import GoalBar from './goal-bar';
 import {useStanding} from './use-standing';
@@ -28,13 +28,12 @@ const GoalCard = ({entry}: Props) => {
   const {id: entryId, doneOn} = entry;
   const {kind, left, show} = standing;
   const due = dueDay(entry);
-  const text = previewOf(entry);
   return (
     <FilledCard flush testID="category-row">
       <EntryPress entryId={entryId} style={[styles.body, doneOn && styles.end]}>
         <View style={[layout.tight, styles.head]}>
           <Text variant="titleMedium" numberOfLines={3}>
-            {text}
+            {previewOf(entry)}
           </Text>
           {doneOn ? (
             <QuietText variant="labelMedium">
@@ -50,7 +49,9 @@ const GoalCard = ({entry}: Props) => {
         <View style={[layout.spread, styles.foot]}>
           <AddProgress
             standing={standing}
-            spoken={t('lists.goals.addTo', {text})}
+            spoken={t('lists.goals.addTo', {
+              text: previewOf(entry, LINE_LENGTH),
+            })}
             onAdd={async added => !(await addProgress({entryId, added})).error}
           />
           {kind !== 'percent' && left > 0 && (
@@ -71,7 +72,7 @@ const styles = StyleSheet.create({
   body: {paddingHorizontal: 16, paddingTop: 14, paddingBottom: 6, gap: 10},
   end: {paddingBottom: 16},
   head: {paddingRight: TOUCH_SIZE - 8},
-  foot: {paddingHorizontal: 16, paddingBottom: 8},
+  foot: {paddingHorizontal: 16, paddingBottom: 10},
   tick: {position: 'absolute', top: 4, right: 4},
 });
 

@@ -8,7 +8,7 @@ import {daysBetween} from '../../domain/calendar';
 import {dueDay} from '../../domain/lists';
 import type {Entry} from '../../domain/records';
 import {useJournalTheme} from '../../themes/theme';
-import {previewOf} from '../categories/preview-of';
+import {LINE_LENGTH, previewOf} from '../categories/preview-of';
 import {lookOf} from './health-looks';
 
 interface Props {
@@ -23,7 +23,7 @@ const HealthRow = ({entry, coming}: Props) => {
   const {ink, tint} = useJournalTheme().accents.health;
   const navigation = useNavigation();
   const {icon, name, figure} = lookOf(entry, format);
-  const text = previewOf(entry);
+  const text = previewOf(entry, LINE_LENGTH);
   const due = (coming && dueDay(entry)) || null;
   const left = due ? daysBetween(today, due) : 0;
   const when =
@@ -31,8 +31,9 @@ const HealthRow = ({entry, coming}: Props) => {
     (left > 1
       ? t('lists.health.inDays', {day: day(due), count: left})
       : day(due));
-  // Beside a figure, the sentence mostly repeats it, so the name leads.
-  const [title = '', ...rest] = (figure ? [name, text] : [text, name]).filter(
+  // The words of a reading or a sleep mostly repeat its figure, so its name leads.
+  const named = figure && (entry.measure || entry.healthKind === 'sleep');
+  const [title = '', ...rest] = (named ? [name, text] : [text, name]).filter(
     Boolean,
   );
   return (

@@ -3,7 +3,7 @@ import type {Format} from '../../locales/format';
 import {type HealthSummary, useHealthSummaryQuery} from '../../store/lists';
 import type {CategoryView, Tile} from '../categories/category-view';
 import {dueLine} from '../categories/due-line';
-import {previewOf} from '../categories/preview-of';
+import {LINE_LENGTH, previewOf} from '../categories/preview-of';
 import {useMonthView} from '../categories/use-month-view';
 import HealthFields from './health-fields';
 import HealthList from './health-list';
@@ -17,7 +17,7 @@ const lineOf = ({next, latest}: HealthSummary, format: Format): string => {
     return format.t('lists.health.none');
   }
   const {name, figure} = lookOf(latest, format);
-  return name && figure ? `${name} · ${figure}` : previewOf(latest);
+  return name && figure ? `${name}: ${figure}` : previewOf(latest, LINE_LENGTH);
 };
 
 const useTile = (): Tile | undefined => {

@@ -1,4 +1,4 @@
-import {memo} from 'react';
+import {memo, useEffect, useRef} from 'react';
 import {ScrollView, StyleSheet} from 'react-native';
 
 import Pill from '../../components/pill';
@@ -12,8 +12,16 @@ interface Props {
 
 const KindFilter = ({kind, onChange}: Props) => {
   const {t} = useFormat();
+  const strip = useRef<ScrollView>(null);
+  // A trend's card chooses this one too, when its pill may be out of sight.
+  useEffect(() => {
+    if (kind === 'measurement') {
+      strip.current?.scrollToEnd();
+    }
+  }, [kind]);
   return (
     <ScrollView
+      ref={strip}
       horizontal
       showsHorizontalScrollIndicator={false}
       style={styles.strip}

@@ -17,7 +17,7 @@ interface Props {
 
 const TrendCard = ({trend, onOpen}: Props) => {
   const {t, day, number, language} = useFormat();
-  const {measure, readings, first, latest, lowest, highest} = trend;
+  const {measure, readings, first, latest, change, lowest, highest} = trend;
   const figure = (
     <View>
       <QuietText variant="labelMedium">
@@ -42,7 +42,17 @@ const TrendCard = ({trend, onOpen}: Props) => {
   const days = readings.length > 1 ? [first.day, latest.day] : [latest.day];
   return (
     <FilledCard>
-      {figure}
+      <View style={layout.spread}>
+        {figure}
+        {change !== 0 && (
+          <QuietText variant="bodySmall" style={typography.figure}>
+            {t('lists.health.change', {
+              change: (change > 0 ? '+' : '−') + number(Math.abs(change), 1),
+              unit: latest.measureUnit,
+            })}
+          </QuietText>
+        )}
+      </View>
       <View style={styles.plot}>
         <View style={layout.fill}>
           <TrendLine detailed trend={trend} height={104} />

@@ -12,7 +12,7 @@ import {useLifeSummaryQuery} from '../../store/lists';
 import {TOUCH_SIZE, typography} from '../../styles';
 import {useJournalTheme} from '../../themes/theme';
 import {useMonthView} from '../categories/use-month-view';
-import {diaryLine} from './diary-line';
+import {diaryWords} from './diary-words';
 import {moodIcon, moodName} from './moods';
 
 interface Props {
@@ -65,7 +65,9 @@ const DiaryCalendar = ({month, chosen, onChoose}: Props) => {
       <QuietText
         testID="life-summary"
         style={[typography.centred, styles.line]}>
-        {summary?.count ? diaryLine(summary, t) : t('lists.life.tapADay')}
+        {summary?.count
+          ? diaryWords(summary, t).join(' · ')
+          : t('lists.life.tapADay')}
       </QuietText>
     </FilledCard>
   );

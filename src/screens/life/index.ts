@@ -2,7 +2,7 @@ import {useFormat} from '../../context/language-provider';
 import {useLifeSummaryQuery} from '../../store/lists';
 import type {CategoryView, Tile} from '../categories/category-view';
 import {useMonthView} from '../categories/use-month-view';
-import {diaryLine} from './diary-line';
+import {diaryWords} from './diary-words';
 import LifeFields from './life-fields';
 import LifeList from './life-list';
 
@@ -12,7 +12,7 @@ const useTile = (): Tile | undefined => {
   return (
     data && {
       count: data.count,
-      line: data.count ? diaryLine(data, t) : t('lists.life.none'),
+      line: data.count ? diaryWords(data, t).join('\n') : t('lists.life.none'),
     }
   );
 };

@@ -1,13 +1,19 @@
 import DayField from '../../components/fields/day-field';
+import TextField from '../../components/fields/text-field';
 import {useFormat} from '../../context/language-provider';
-import BodyField from '../categories/body-field';
 import MoodField from './mood-field';
 
 const LifeFields = () => {
   const {t} = useFormat();
   return (
     <>
-      <BodyField placeholder={t('lists.life.prompt')} />
+      <TextField
+        required
+        multiline
+        name="text"
+        label={t('common.fields.text')}
+        placeholder={t('lists.life.prompt')}
+      />
       <MoodField />
       <DayField name="date" />
     </>

@@ -14,7 +14,7 @@ import {useMonthView} from '../categories/use-month-view';
 import NoteCard from './note-card';
 import NoteRow from './note-row';
 
-const COUNTED = ['notes', 'reminders', 'ticked'] as const;
+const COUNTS = ['notes', 'reminders', 'ticked'] as const;
 
 const renderRow = ({entry}: ListedEntry) =>
   entry.pinned || isReminder(entry) ? (
@@ -38,9 +38,9 @@ const NoteList = ({month}: ListProps) => {
         <>
           {data && data.count > 0 && (
             <StatRow
-              stats={COUNTED.map(section => ({
-                label: t(`lists.sections.${section}`),
-                figure: number(data.sections[section]),
+              stats={COUNTS.map(count => ({
+                label: t(`lists.sections.${count}`),
+                figure: number(data[count]),
               }))}
             />
           )}

@@ -6,6 +6,7 @@ import {
   LIST_SECTIONS,
   type Section,
   type Span,
+  type Subset,
 } from '../../domain/lists';
 import type {Entry} from '../../domain/records';
 import type {Journal} from '../journal';
@@ -37,10 +38,10 @@ const talliesOf = async <Of extends EntryCategory>(
 
 const firstOf = async (
   {lists}: Tables,
-  section: Section,
+  subset: Subset,
   span: Span,
 ): Promise<Entry | null> =>
-  (await lists.rows(section, span, {limit: 1, offset: 0}))[0] ?? null;
+  (await lists.rows(subset, span, {limit: 1, offset: 0}))[0] ?? null;
 
 export interface LifeSummary {
   count: number;
@@ -73,18 +74,36 @@ interface WithNext {
 const summaryOf = async <Of extends EntryCategory>(
   tables: Tables,
   category: Of,
-  due: SectionOf<Of>,
+  due: Subset,
   view: MonthView,
 ): Promise<Tallies<Of> & WithNext> => ({
   ...(await talliesOf(tables, category, spanOf(view))),
   next: await firstOf(tables, due, spanOf(view)),
 });
 
+export interface NoteSummary extends WithNext {
+  count: number;
+  /** These three add up to the count, a pinned note being among the first or the second. */
+  notes: number;
+  reminders: number;
+  ticked: number;
+}
+
 export const readNoteSummary = (
   journal: Journal,
   view: MonthView,
-): Promise<Tallies<'note'> & WithNext> =>
-  journal.read(tables => summaryOf(tables, 'note', 'reminders', view));
+): Promise<NoteSummary> =>
+  journal.read(async tables => {
+    const {count, next, sections} = await summaryOf(
+      tables,
+      'note',
+      'toDo',
+      view,
+    );
+    const {count: reminders} = await tables.lists.tally('toDo', spanOf(view));
+    const {ticked} = sections;
+    return {count, next, reminders, ticked, notes: count - reminders - ticked};
+  });
 
 export const readGoalSummary = (
   journal: Journal,
