@@ -9,7 +9,7 @@ export default {
     training: 'Nuova sessione',
     goals: 'Nuovo obiettivo',
     work: 'Nuova attività',
-    health: 'Nuova voce di salute',
+    health: 'Nuova voce',
   },
   category: 'Categoria',
   changeCategory: 'Categoria: {{category}}. Cambia',

@@ -1,6 +1,7 @@
 import type {PillLook} from '../../components/pill';
 import {exerciseName} from '../../domain/catalogue';
 import type {Draft} from '../../domain/draft';
+import {formatReading} from '../../domain/health';
 import {formatSets, runsOf} from '../../domain/measures';
 import {groupName, subcategoryName} from '../../domain/money-groups';
 import {type Purse, walletById, walletsInUse} from '../../domain/wallet-choice';
@@ -53,17 +54,6 @@ const setPills = (
     return {label: name + formatSets(sets, language), icon: 'weight-lifter'};
   });
 
-const measurement = (
-  {measureValue, diastolic, measureUnit}: Draft,
-  {number}: Format,
-): Maybe =>
-  measureValue !== null && {
-    label: `${number(measureValue, 2)}${diastolic ? `/${diastolic}` : ''} ${
-      measureUnit ?? ''
-    }`.trim(),
-    icon: 'gauge',
-  };
-
 /** The chips of a bubble, and of the composer's preview. */
 export const detailPills = (
   described: Described,
@@ -71,7 +61,14 @@ export const detailPills = (
   purse: Purse,
 ): PillLook[] => {
   const {draft, dated} = described;
-  const {category, amountCents, durationSec, distanceM, deadline} = draft;
+  const {
+    category,
+    amountCents,
+    durationSec,
+    distanceM,
+    deadline,
+    measureValue,
+  } = draft;
   const wallet =
     category === 'money' ? walletById(purse, draft.walletId) : null;
   const currency = wallet?.currency ?? draft.currency ?? purse.baseCurrency;
@@ -87,7 +84,11 @@ export const detailPills = (
       icon: 'timer-outline',
     },
     ...(category === 'training' ? setPills(described, format) : []),
-    category === 'health' && measurement(draft, format),
+    category === 'health' &&
+      measureValue !== null && {
+        label: formatReading({...draft, measureValue}, format.language),
+        icon: 'gauge',
+      },
     category === 'work' &&
       draft.client && {label: draft.client, icon: 'account-outline'},
     dated && {label: format.day(draft.date), icon: 'calendar-blank-outline'},
