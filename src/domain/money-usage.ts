@@ -58,6 +58,15 @@ export const rankPurposes = (
   return [...used, ...builtIn];
 };
 
+/** The categories that a subcategory is known under, likeliest first. "Other" says nothing. */
+export const homesOf = (
+  purposes: Purpose[],
+  subcategory: string | null,
+): string[] =>
+  purposes
+    .filter(it => it.subcategory === subcategory && it.categoryName !== 'other')
+    .map(({categoryName}) => categoryName);
+
 /** A typed name is the subcategory that already goes by it, whatever the case and accents. */
 export const readSubcategory = (
   typed: string,

@@ -12,6 +12,7 @@ import {calculate, withOperator} from '../../../domain/calculator';
 import {checkAmount} from '../../../domain/inputs';
 import {formatPlainAmount} from '../../../domain/money';
 import {layout, typography} from '../../../styles';
+import {useJournalTheme} from '../../../themes/theme';
 
 interface Props {
   /** The amount to go on from. */
@@ -30,6 +31,7 @@ const KEYS = [
 
 const CalculatorSheet = ({cents, currency, onInsert, onClose}: Props) => {
   const {t, language, money, problem} = useFormat();
+  const {colors} = useJournalTheme();
   const input = useRef<TextInput>(null);
   const [text, setText] = useState(
     cents === null ? '' : formatPlainAmount(cents, language),
@@ -76,6 +78,8 @@ const CalculatorSheet = ({cents, currency, onInsert, onClose}: Props) => {
               key={name}
               mode="contained-tonal"
               icon={icon}
+              color={colors.onSecondaryContainer}
+              background={colors.secondaryContainer}
               label={t(`money.calculator.${name}`)}
               onPress={() => {
                 setText(withOperator(text, operator));

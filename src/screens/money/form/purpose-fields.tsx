@@ -5,34 +5,33 @@ import SelectField from '../../../components/fields/select-field';
 import {useFormat} from '../../../context/language-provider';
 import type {Draft} from '../../../domain/draft';
 import {groupName} from '../../../domain/money-groups';
-import {rankGroups, rankPurposes} from '../../../domain/money-usage';
+import {homesOf, rankGroups, rankPurposes} from '../../../domain/money-usage';
 import {useMoneyUsageQuery} from '../../../store/money';
 import {groupIcon} from '../group-icons';
 import SubcategoryField from './subcategory-field';
 
 const EDIT = {shouldDirty: true};
 
-/** The category and the subcategory. Choosing either keeps the other in step. */
+/** The category and the subcategory. A category chosen by hand stays; any other follows the subcategory. */
 const PurposeFields = () => {
   const {t, language} = useFormat();
   const {control, getValues, setValue} = useFormContext<Draft>();
   const [type, group] = useWatch({control, name: ['type', 'categoryName']});
   const {data: usage = []} = useMoneyUsageQuery();
+  const purposes = rankPurposes(usage, type);
   // Typing "Bookshelf" passes through "Books", and must end in the category it began in.
-  const [beforeFollowing, setBeforeFollowing] = useState<string | null>(null);
+  const [own, setOwn] = useState({group, byHand: false});
 
-  const followSubcategory = (home: string | null): void => {
-    const own = beforeFollowing ?? group;
-    setBeforeFollowing(home === null ? null : own);
-    setValue('categoryName', home ?? own, EDIT);
+  const followSubcategory = (subcategory: string | null): void => {
+    const homes = homesOf(purposes, subcategory);
+    const stays = own.byHand || homes.includes(own.group);
+    setValue('categoryName', stays ? own.group : homes[0] ?? own.group, EDIT);
   };
 
   const followGroup = (chosen: string): void => {
-    setBeforeFollowing(null);
-    const homes = rankPurposes(usage, type).filter(
-      ({subcategory}) => subcategory === getValues('subcategory'),
-    );
-    if (homes.length > 0 && !homes.some(it => it.categoryName === chosen)) {
+    setOwn({group: chosen, byHand: chosen !== 'other'});
+    const homes = homesOf(purposes, getValues('subcategory'));
+    if (homes.length > 0 && !homes.includes(chosen)) {
       setValue('subcategory', null, EDIT);
     }
   };

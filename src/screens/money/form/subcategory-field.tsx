@@ -21,8 +21,8 @@ interface Props {
   type: TransactionType;
   /** The category whose subcategories are on offer. Typing looks in them all. */
   group: string | null;
-  /** Told the category that the chosen subcategory is known under, if any. */
-  onChange?(group: string | null): void;
+  /** After the user has chosen or typed. */
+  onChange?(subcategory: string | null): void;
 }
 
 const MOST_OFFERED = 8;
@@ -52,12 +52,9 @@ const SubcategoryField = ({type, group, onChange}: Props) => {
   const offered = new Set(purposes.filter(offers).map(it => it.subcategory));
 
   const choose = (chosen: string | null, text?: string): void => {
-    const homes = purposes
-      .filter(({subcategory}) => subcategory === chosen)
-      .map(({categoryName}) => categoryName);
     setTyped(text === undefined ? undefined : {text, value: chosen});
     field.onChange(chosen);
-    onChange?.(homes.find(home => home === group) ?? homes[0] ?? null);
+    onChange?.(chosen);
   };
 
   return (
