@@ -8,6 +8,8 @@ import {LANGUAGES, type Names} from '../../domain/language';
 import {useStoreDispatch, useStoreSelector} from '../../store/hooks';
 import {APPEARANCES, settingsChanged} from '../../store/settings';
 import {layout} from '../../styles';
+import BaseCurrencyRow from '../money/wallets/base-currency-row';
+import BackupRows from './backup/backup-rows';
 import ResetLearningRow from './reset-learning-row';
 import SettingsSection from './settings-section';
 
@@ -42,6 +44,12 @@ const Settings = () => {
               testID={`theme-${appearance}`}
             />
           ))}
+        </SettingsSection>
+        <SettingsSection title={t('common.tabs.Money')}>
+          <BaseCurrencyRow />
+        </SettingsSection>
+        <SettingsSection title={t('settings.backup')}>
+          <BackupRows />
         </SettingsSection>
         <SettingsSection title={t('common.tabs.Chat')}>
           <ResetLearningRow />

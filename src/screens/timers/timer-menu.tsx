@@ -1,4 +1,5 @@
 import OverflowMenu, {type MenuAction} from '../../components/overflow-menu';
+import {useConfirmDelete} from '../../components/use-confirm-delete';
 import {useAsk} from '../../context/ask';
 import {useFormat} from '../../context/language-provider';
 import type {Timer} from '../../domain/records';
@@ -14,38 +15,44 @@ interface Props {
 const TimerMenu = ({timer: {id, name, state}}: Props) => {
   const {t} = useFormat();
   const ask = useAsk();
+  const confirmDelete = useConfirmDelete();
   const [changeTimer] = useChangeTimerMutation();
   const [deleteTimer] = useDeleteTimerMutation();
   const hasTime = state !== 'idle';
+  const message = hasTime ? t('timers.timeLost') : '';
 
-  const asking = (
-    action: 'reset' | 'delete',
-    label: string,
-    icon: string,
-    act: () => void,
-  ): MenuAction => ({
-    label,
-    icon,
-    testID: `timer-${action}`,
+  const reset: MenuAction = {
+    label: t('timers.reset'),
+    icon: 'restore',
+    testID: 'timer-reset',
     onPress: async () => {
       const agreed = await ask({
-        title: t(`timers.${action}Title`, {name}),
-        message: hasTime ? t('timers.timeLost') : undefined,
+        title: t('timers.resetTitle', {name}),
+        message,
         choices: [
-          {value: true, label, destructive: true, testID: 'timer-confirm'},
+          {
+            value: true,
+            label: t('timers.reset'),
+            destructive: true,
+            testID: 'timer-reset-confirm',
+          },
         ],
       });
       if (agreed) {
-        act();
+        changeTimer({id, action: 'reset'});
       }
     },
-  });
-  const reset = asking('reset', t('timers.reset'), 'restore', () =>
-    changeTimer({id, action: 'reset'}),
-  );
-  const remove = asking('delete', t('common.delete'), 'delete-outline', () =>
-    deleteTimer(id),
-  );
+  };
+  const remove: MenuAction = {
+    label: t('common.delete'),
+    icon: 'delete-outline',
+    testID: 'timer-delete',
+    onPress: async () => {
+      if (await confirmDelete(t('timers.deleteTitle', {name}), message)) {
+        deleteTimer(id);
+      }
+    },
+  };
   return <OverflowMenu actions={hasTime ? [reset, remove] : [remove]} />;
 };
 

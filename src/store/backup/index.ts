@@ -1,0 +1,3 @@
+export type {Exported} from './backup.export';
+export type {Inspected} from './backup.inspect';
+export {type Progress, useBackup} from './use-backup';
