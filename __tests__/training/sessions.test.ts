@@ -1,6 +1,7 @@
+import {draftOfEntry} from '../../src/domain/draft';
 import {FIRST_PAGE, PAGE_SIZE} from '../../src/domain/paging';
 import {tempoOf} from '../../src/domain/workouts';
-import {deleteFiled} from '../../src/store/filing/filing.effects';
+import {deleteFiled, saveDraft} from '../../src/store/filing/filing.effects';
 import {
   readLastSets,
   readSessions,
@@ -69,6 +70,15 @@ test('a search looks in every month, by note and by exercise in either language'
   expect(await notesIn(journal, 'bench')).toEqual(['Push day']);
   expect(await notesIn(journal, 'velocita')).toEqual(['Velocità in pista']);
   expect(await notesIn(journal, '%"')).toEqual([]);
+});
+
+test('a session whose note was rewritten is still found by its sentence', async () => {
+  const entry = await say(journal, '40-minute run in the park');
+  await saveDraft(journal, {
+    ref: {entryId: entry.id},
+    draft: {...draftOfEntry(entry), text: 'Easy'},
+  });
+  expect(await notesIn(journal, 'park')).toEqual(['Easy']);
 });
 
 test('last time is the latest earlier session with that exercise, never the edited one', async () => {

@@ -5,7 +5,7 @@ import type {SessionPlace} from '../../domain/workouts';
 import type {Sql} from '../driver';
 import {ANY_OF, limitTo} from '../table';
 import {sessionRows} from '../tables/sessions';
-import {matching, searchText} from '../text-search';
+import {searchText} from '../text-search';
 
 export interface TrainingTotals {
   sessions: number;
@@ -39,16 +39,16 @@ export const trainingQueries = (sql: Sql): TrainingQueries => {
         boundsOf(month),
       ),
 
-    search: (typed, exerciseIds, slice) => {
-      const {query, param} = matching('entry_search', typed);
-      return sessions.select(
+    // A note that was never edited is its sentence, so only the edited ones need a second look.
+    search: (typed, exerciseIds, slice) =>
+      sessions.select(
         `WHERE instr(searchText, ?)
            OR id IN (SELECT sessionId FROM sets WHERE exerciseId IN ${ANY_OF})
-           OR entryId IN (SELECT id FROM entries WHERE seq IN (${query}))
+           OR entryId IN (SELECT id FROM entries
+             WHERE category = 'training' AND body IS NOT NULL AND instr(searchText, ?))
          ${NEWEST_FIRST} ${limitTo(slice)}`,
-        [searchText(typed), JSON.stringify(exerciseIds), param],
-      );
-    },
+        [searchText(typed), JSON.stringify(exerciseIds), searchText(typed)],
+      ),
 
     totals: async month => {
       const [totals] = await sql<TrainingTotals>(

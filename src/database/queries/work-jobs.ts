@@ -25,7 +25,8 @@ export const jobQueries = (sql: Sql): JobQueries => {
       jobIds.length === 0
         ? []
         : transactionRows(sql).select(
-            `WHERE jobId IN ${ANY_OF} AND type = 'income' ORDER BY date DESC, seq DESC`,
+            `INDEXED BY transactions_by_jobId WHERE jobId IS NOT NULL AND jobId IN ${ANY_OF}
+             AND type = 'income' ORDER BY date DESC, seq DESC`,
             [JSON.stringify(jobIds)],
           ),
 
@@ -39,7 +40,10 @@ export const jobQueries = (sql: Sql): JobQueries => {
 
     secondsSpentOn: async jobId => {
       const [row] = await sql<{seconds: number}>(
-        `SELECT total(durationSec) seconds FROM entries WHERE jobId = ? OR (${ORIGIN})`,
+        `SELECT total(durationSec) seconds FROM (
+           SELECT durationSec FROM entries WHERE jobId = ?
+           UNION ALL SELECT durationSec FROM entries WHERE ${ORIGIN}
+         )`,
         [jobId, jobId],
       );
       return row?.seconds ?? 0;

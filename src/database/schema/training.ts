@@ -27,6 +27,8 @@ export const TRAINING_SCHEMA = [
   'CREATE INDEX sessions_by_day ON sessions (date)',
   'CREATE INDEX sessions_by_entry ON sessions (entryId)',
   'CREATE INDEX sessions_by_routine ON sessions (routineId) WHERE routineId IS NOT NULL',
+  `CREATE INDEX entries_with_session_note ON entries (id)
+    WHERE category = 'training' AND body IS NOT NULL`,
   `CREATE TABLE sets (
     seq INTEGER PRIMARY KEY,
     id TEXT NOT NULL UNIQUE,

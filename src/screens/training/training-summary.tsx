@@ -5,6 +5,7 @@ import Pill from '../../components/pill';
 import StatRow from '../../components/stat-row';
 import {useFormat} from '../../context/language-provider';
 import type {Month} from '../../domain/calendar';
+import {formatTotalTime} from '../../domain/total-time';
 import {useTrainingTotalsQuery} from '../../store/training';
 import {layout} from '../../styles';
 import {kilosText} from './figures';
@@ -20,7 +21,7 @@ const TrainingSummary = ({month}: Props) => {
   const {data} = useTrainingTotalsQuery(month);
   const figures = data && [
     ['sessions', format.number(data.sessions)] as const,
-    ['time', format.duration(Math.round(data.durationSec / 60) * 60)] as const,
+    ['time', formatTotalTime(data.durationSec)] as const,
     ['distance', format.distance(data.distanceM)] as const,
     ['volume', kilosText(data.volumeKg, format)] as const,
   ];

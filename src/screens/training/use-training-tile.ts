@@ -1,5 +1,6 @@
 import {useFormat} from '../../context/language-provider';
 import {monthOf} from '../../domain/calendar';
+import {formatTotalTime} from '../../domain/total-time';
 import {useTrainingTotalsQuery} from '../../store/training';
 import type {Tile} from '../categories/category-view';
 import {kilosText} from './figures';
@@ -18,7 +19,7 @@ export const useTrainingTile = (): Tile | undefined => {
     (volumeKg &&
       t('training.tile.volume', {volume: kilosText(volumeKg, format)})) ||
     (durationSec &&
-      t('training.tile.time', {time: format.duration(durationSec)})) ||
+      t('training.tile.time', {time: formatTotalTime(durationSec)})) ||
     (count ? t('training.tile.sessions', {count}) : t('training.empty'));
   return {count, line};
 };

@@ -1,10 +1,11 @@
 import {useFormat} from '../../context/language-provider';
 import {monthOf} from '../../domain/calendar';
+import {formatTotalTime} from '../../domain/total-time';
 import {useWorkTotalsQuery} from '../../store/work';
 import type {Tile} from '../categories/category-view';
 
 export const useWorkTile = (): Tile | undefined => {
-  const {t, today, day, duration} = useFormat();
+  const {t, today, day} = useFormat();
   const {data} = useWorkTotalsQuery({month: monthOf(today), today});
   if (!data) {
     return undefined;
@@ -13,7 +14,8 @@ export const useWorkTile = (): Tile | undefined => {
   const line =
     (overdue && t('work.tile.overdue', {count: overdue})) ||
     (nextDeadline && t('work.tile.next', {day: day(nextDeadline)})) ||
-    (durationSec && t('work.tile.hours', {time: duration(durationSec)})) ||
+    (durationSec &&
+      t('work.tile.hours', {time: formatTotalTime(durationSec)})) ||
     (open ? t('work.tile.open', {count: open}) : t('work.tile.clear'));
   return {count: open + done, line};
 };

@@ -6,6 +6,7 @@ import StatRow, {type Stat} from '../../components/stat-row';
 import {useFormat} from '../../context/language-provider';
 import {usePurse} from '../../context/purse';
 import type {Month} from '../../domain/calendar';
+import {formatTotalTime} from '../../domain/total-time';
 import {useWorkTotalsQuery} from '../../store/work';
 import {layout} from '../../styles';
 
@@ -14,7 +15,7 @@ interface Props {
 }
 
 const WorkSummary = ({month}: Props) => {
-  const {t, today, number, money, duration} = useFormat();
+  const {t, today, number, money} = useFormat();
   const {baseCurrency} = usePurse();
   const navigation = useNavigation();
   const {data} = useWorkTotalsQuery({month, today});
@@ -31,7 +32,7 @@ const WorkSummary = ({month}: Props) => {
       {data && (
         <StatRow
           stats={[
-            stat('hours', duration(data.durationSec)),
+            stat('hours', formatTotalTime(data.durationSec)),
             stat('received', money(data.received, baseCurrency)),
             stat('open', number(data.open)),
             stat('overdue', number(data.overdue)),
