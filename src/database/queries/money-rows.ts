@@ -60,9 +60,10 @@ const within = ({month, filter}: MonthScope): [string, SqlValue[]] => {
   ];
 };
 
+// Walking back through the days stops at a full page, where sorting would read every match.
 const holding = (typed: string): [string, SqlValue[]] => {
   const {query, param} = matching('transaction_search', typed);
-  return [`NOT INDEXED WHERE seq IN (${query})`, [param]];
+  return [`INDEXED BY transactions_by_day WHERE +seq IN (${query})`, [param]];
 };
 
 type MatchRow = FlowRow &
@@ -98,7 +99,7 @@ export const moneyRowQueries = (sql: Sql): MoneyRowQueries => {
       return new Map(rows.map(row => [row.date, flowOf(row)]));
     },
     matches: async typed => {
-      const [clauses, params] = holding(typed);
+      const {query, param} = matching('transaction_search', typed);
       const [row] = await sql<MatchRow>(
         `SELECT ${FLOW},
            count(*) ${only('income')} incomeCount, min(date) ${only(
@@ -107,8 +108,8 @@ export const moneyRowQueries = (sql: Sql): MoneyRowQueries => {
            count(*) ${only('expense')} expenseCount, min(date) ${only(
           'expense',
         )} expenseFirst
-         FROM transactions ${clauses}`,
-        params,
+         FROM (${query}) hit CROSS JOIN transactions ON seq = hit.rowid`,
+        [param],
       );
       const of = (direction: Direction): Matches => ({
         cents: flowOf(row)[direction],

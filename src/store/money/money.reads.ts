@@ -1,6 +1,7 @@
 import type {Part} from '../../database/queries/money-totals';
 import {
   type Day,
+  firstDayOf,
   lastDayOf,
   type Month,
   monthOf,
@@ -14,6 +15,7 @@ import {
   balanceOf,
   type Direction,
   type Flow,
+  NO_FLOW,
   sumOf,
 } from '../../domain/money-figures';
 import type {Usage} from '../../domain/money-usage';
@@ -26,8 +28,8 @@ export interface Overview {
   flow: Flow;
   /** Since the month before. */
   change: Flow;
-  /** The last day of the month before that the change counts. */
-  comparedUntil: Day;
+  /** A day of the month before: the last one counted, if this is the current month. */
+  comparedWith: Day;
   groups: Part<string>[];
   /** Without even a transfer. */
   empty: boolean;
@@ -40,26 +42,29 @@ export const readOverview = (
 ): Promise<Overview> =>
   journal.read(async ({money}) => {
     const running = month === monthOf(today);
-    const comparedUntil = running
-      ? shiftDay(today, -1, 'months')
-      : lastDayOf(shiftMonth(month, -1));
-    const [flow, before, soFar, groups] = await Promise.all([
-      money.flowUntil(lastDayOf(month)),
-      money.flowUntil(comparedUntil),
-      running ? money.flowUntil(today) : null,
-      money.groups(month, 'expense'),
+    const comparedWith = shiftDay(
+      running ? today : firstDayOf(month),
+      -1,
+      'months',
+    );
+    const [last = NO_FLOW, flow = NO_FLOW] = await money.flows([
+      monthOf(comparedWith),
+      month,
     ]);
-    const {income, expense} = soFar ?? flow;
+    const [before, after] = running
+      ? [await money.flowUntil(comparedWith), await money.flowUntil(today)]
+      : [last, flow];
+    const groups = await money.groups(month, 'expense');
     return {
       month,
-      flow,
-      groups,
-      comparedUntil,
-      empty: groups.length === 0 && (await money.countInMonth(month)) === 0,
+      flow: {income: flow.income, expense: flow.expense},
       change: {
-        income: income - before.income,
-        expense: expense - before.expense,
+        income: after.income - before.income,
+        expense: after.expense - before.expense,
       },
+      comparedWith,
+      groups,
+      empty: groups.length === 0 && (await money.countInMonth(month)) === 0,
     };
   });
 

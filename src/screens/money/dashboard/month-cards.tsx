@@ -21,7 +21,7 @@ const MonthCards = ({overview}: Props) => {
   const {t, money, language, today} = useFormat();
   const {baseCurrency} = usePurse();
   const {colors} = useJournalTheme();
-  const {month, flow, change, comparedUntil} = overview;
+  const {month, flow, change, comparedWith} = overview;
   const open = useOpenList(month);
   return (
     <View style={styles.cards}>
@@ -59,10 +59,10 @@ const MonthCards = ({overview}: Props) => {
         style={[layout.shrink, typography.centred]}>
         {month === monthOf(today)
           ? t('money.change.sinceDay', {
-              day: formatDate(comparedUntil, 'dayAndMonth', language),
+              day: formatDate(comparedWith, 'dayAndMonth', language),
             })
           : t('money.change.sinceMonth', {
-              month: formatDate(comparedUntil, 'month', language),
+              month: formatDate(comparedWith, 'month', language),
             })}
       </QuietText>
     </View>
