@@ -15,6 +15,7 @@ export type TabRoutes = {
 
 export interface BlankForm {
   category: Category;
+  text?: string;
   date?: Day;
   durationSec?: number;
   timerId?: string;

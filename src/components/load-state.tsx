@@ -1,9 +1,9 @@
-import {View} from 'react-native';
-import {ActivityIndicator} from 'react-native-paper';
+import {ActivityIndicator, View} from 'react-native';
 
 import {useFormat} from '../context/language-provider';
 import {isProblem} from '../domain/refusal';
 import {layout} from '../styles';
+import {useJournalTheme} from '../themes/theme';
 import ActionButton from './action-button';
 import EmptyState from './empty-state';
 
@@ -21,6 +21,7 @@ interface Props {
 /** Stands in for what a query has not given yet, or could not. */
 const LoadState = ({query: {error, refetch}, failed}: Props) => {
   const {t, problem} = useFormat();
+  const {colors} = useJournalTheme();
   return error ? (
     <EmptyState
       testID="load-failed"
@@ -35,7 +36,10 @@ const LoadState = ({query: {error, refetch}, failed}: Props) => {
     </EmptyState>
   ) : (
     <View style={layout.centred}>
-      <ActivityIndicator accessibilityLabel={t('common.loading')} />
+      <ActivityIndicator
+        aria-label={t('common.loading')}
+        color={colors.primary}
+      />
     </View>
   );
 };

@@ -23,6 +23,8 @@ export interface PagedListProps<Row> {
   empty: ReactElement;
   /** The first row at the bottom, as in a chat. */
   inverted?: boolean;
+  /** How many rows fill the screen, and so are drawn before it first shows. */
+  firstRows?: number;
   listRef?: Ref<FlatList<Row>>;
 }
 
@@ -34,6 +36,7 @@ const PagedList = <Row,>({
   header,
   empty,
   inverted,
+  firstRows = 7,
   listRef,
 }: PagedListProps<Row>) => {
   const {data, hasNextPage, isFetching, fetchNextPage} = pages;
@@ -47,6 +50,7 @@ const PagedList = <Row,>({
       // An empty list is upright, and React Native cannot turn one over in place.
       key={String(upsideDown)}
       ref={listRef}
+      testID="paged-list"
       data={rows}
       inverted={upsideDown}
       keyExtractor={keyOf}
@@ -61,7 +65,7 @@ const PagedList = <Row,>({
       ListEmptyComponent={data ? empty : <LoadState query={pages} />}
       onEndReached={() => hasNextPage && !isFetching && fetchNextPage()}
       onEndReachedThreshold={2}
-      initialNumToRender={8}
+      initialNumToRender={firstRows}
       maxToRenderPerBatch={6}
       windowSize={7}
       keyboardShouldPersistTaps="handled"

@@ -29,7 +29,14 @@ const SearchField = ({
   const {colors, fonts} = useJournalTheme();
   const label = placeholder ?? t('common.search');
   return (
-    <View style={[styles.bar, {backgroundColor: colors.surfaceVariant}]}>
+    <View
+      style={[
+        styles.bar,
+        {
+          backgroundColor: colors.surfaceVariant,
+          borderColor: colors.outlineVariant,
+        },
+      ]}>
       <Icon source="magnify" size={22} color={colors.onSurfaceVariant} />
       <TextInput
         value={value}
@@ -70,6 +77,7 @@ const styles = StyleSheet.create({
     paddingLeft: 14,
     paddingRight: 2,
     borderRadius: 24,
+    borderWidth: 1,
   },
   input: {minHeight: TOUCH_SIZE + 4, paddingHorizontal: 10},
 });
