@@ -51,6 +51,7 @@ test.each([
     'wallets[0].rateToBase cannot be "0.0"',
     withValue('wallets', 'rateToBase', '0.0'),
   ],
+  ['rateToBase cannot be "100001"', withPayment({rateToBase: '100001'})],
   ['amountCents cannot be "200"', withPayment({amountCents: '200'})],
   ['amountCents cannot be 2.5', withPayment({amountCents: 2.5})],
   ['amountCents cannot be 0', withPayment({amountCents: 0})],

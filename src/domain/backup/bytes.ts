@@ -24,6 +24,10 @@ export const pour = async (
   }
 };
 
+/** On Hermes, `subarray` gives a bare Uint8Array, without a Buffer's methods. */
+export const restOf = (bytes: Buffer, start: number): Buffer =>
+  bytes.slice(start);
+
 const isContinuation = (byte = 0): boolean => byte >= 0x80 && byte < 0xc0;
 
 /** Reads as UTF-8 all that `fill` pours. */
@@ -31,7 +35,7 @@ export const textOf = async (
   fill: (sink: ByteSink) => Promise<void>,
 ): Promise<string> => {
   const parts: string[] = [];
-  let held = Buffer.alloc(0);
+  let held: Buffer = Buffer.alloc(0);
   await fill(piece => {
     const bytes = Buffer.concat([held, piece]);
     // The last character may go on in the next piece.
@@ -45,7 +49,7 @@ export const textOf = async (
       throw new Refusal('backupNotText');
     }
     parts.push(text);
-    held = bytes.subarray(end);
+    held = restOf(bytes, end);
   });
   return [...parts, held.toString()].join('');
 };

@@ -66,10 +66,11 @@ const checkShapes = async (json: Json, pace: Pace): Promise<Backup> => {
   });
   const next = stages(pace, sumOf(lists.map(([, list]) => list.length)));
   for (const [table, list] of lists) {
+    const shape = z.compile<z.ZodType>(SHAPES[table]);
     await inPieces(list.length, next(list.length), (start, end) => {
       // In place, so that a large file is not in memory twice.
       for (let index = start; index < end; index++) {
-        list[index] = checked<unknown>(SHAPES[table], list[index], path =>
+        list[index] = checked(shape, list[index], path =>
           placeOf(table, index, ...path),
         );
       }
@@ -80,6 +81,7 @@ const checkShapes = async (json: Json, pace: Pace): Promise<Backup> => {
 
 /** Gives a backup that the database will take, or refuses with the first fault. */
 export const readBackup = async (text: string, pace: Pace): Promise<Backup> => {
+  await pace(0);
   const json = ofThisVersion(parseJson(text));
   const backup = await checkShapes(json, stage(pace, 0.2, 0.8));
   await checkReferences(backup, stage(pace, 0.8, 1));

@@ -1,6 +1,7 @@
 import {z} from 'zod';
 
 import {type Day, dayOf} from '../calendar';
+import {readRate} from '../inputs';
 import {MAX_AMOUNT_CENTS, MAX_BODY_LENGTH} from '../limits';
 import {divideHalfEven, RATE_DECIMALS, rateFromScaled} from '../money';
 import type {Rate} from '../records';
@@ -49,4 +50,4 @@ export const rate = z
   .string()
   .regex(/^\d{1,20}(\.\d{1,30})?$/)
   .transform(roundedRate)
-  .refine(value => value !== '0');
+  .refine(rounded => 'value' in readRate(rounded));

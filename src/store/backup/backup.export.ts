@@ -1,5 +1,3 @@
-import {Buffer} from 'buffer';
-
 import type {Tables} from '../../database/repository';
 import {
   ATTACHMENTS_FOLDER,
@@ -48,7 +46,7 @@ const exportRecords = async (
       list: (name, slice) => tables[name].list(slice),
     },
     async text => {
-      const bytes = Buffer.from(text);
+      const bytes = new TextEncoder().encode(text);
       written += bytes.length;
       if (written > MAX_BACKUP_BYTES) {
         throw new Refusal('exportTooLarge');

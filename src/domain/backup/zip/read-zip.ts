@@ -2,7 +2,7 @@ import {Buffer} from 'buffer';
 import CRC32 from 'crc-32';
 
 import {Refusal} from '../../refusal';
-import {type ByteSink, type ByteSource, pour} from '../bytes';
+import {type ByteSink, type ByteSource, pour, restOf} from '../bytes';
 import type {Pace} from '../pace';
 import {quote} from '../quote';
 import {inflating, unchanged} from './codec';
@@ -52,7 +52,7 @@ const readDirectoryEnd = async (zip: ByteSource): Promise<Buffer> => {
     at--;
   }
   expectIntact(at >= 0);
-  return tail.subarray(at);
+  return restOf(tail, at);
 };
 
 const entryAt = (header: Buffer): {entry: ZipEntry; length: number} => {
@@ -96,7 +96,7 @@ export const listZip = async (zip: ByteSource): Promise<ZipEntry[]> => {
   const directory = await bytesAt(zip, start, size);
   const entries: ZipEntry[] = [];
   for (let at = 0; at < size; ) {
-    const {entry, length} = entryAt(directory.subarray(at));
+    const {entry, length} = entryAt(restOf(directory, at));
     entries.push(entry);
     at += length;
   }

@@ -12,6 +12,9 @@ const BackupRows = () => {
   const flow = useBackupFlow();
   return (
     <>
+      {flow.outcome && !flow.inspected && (
+        <OutcomeNote inset outcome={flow.outcome} />
+      )}
       <ListRow
         icon="export-variant"
         title={t('backup.export')}
@@ -33,9 +36,6 @@ const BackupRows = () => {
         onPress={flow.pick}
         testID="backup-import"
       />
-      {flow.outcome && !flow.inspected && (
-        <OutcomeNote inset outcome={flow.outcome} />
-      )}
       <BackupSheet flow={flow} />
     </>
   );

@@ -1,3 +1,5 @@
+import {StyleSheet} from 'react-native';
+
 import ActionButton from '../../../components/action-button';
 import QuietText from '../../../components/quiet-text';
 import ShareBar from '../../../components/share-bar';
@@ -21,7 +23,7 @@ const BackupSheet = ({flow}: Props) => {
     return (
       <Sheet title={title}>
         <ShareBar share={progress.share} label={title} />
-        <QuietText>{t('backup.keepOpen')}</QuietText>
+        <QuietText style={styles.last}>{t('backup.keepOpen')}</QuietText>
       </Sheet>
     );
   }
@@ -67,5 +69,7 @@ const BackupSheet = ({flow}: Props) => {
     </Sheet>
   );
 };
+
+const styles = StyleSheet.create({last: {paddingBottom: 12}});
 
 export default BackupSheet;

@@ -43,6 +43,6 @@ const OutcomeNote = ({
   );
 };
 
-const styles = StyleSheet.create({inset: {padding: 16, paddingTop: 8}});
+const styles = StyleSheet.create({inset: {padding: 16, paddingBottom: 8}});
 
 export default OutcomeNote;
