@@ -1,4 +1,3 @@
-import type {Day} from '../domain/calendar';
 import type {Category} from '../domain/categories';
 import {
   HEALTH_KINDS,
@@ -11,7 +10,7 @@ import {purposeOf} from './money/purpose';
 import {readClient} from './readers/client';
 import {resolveDates} from './readers/dates';
 import type {Measurement} from './readers/measurements';
-import type {Reading} from './reading';
+import type {Reading, ReadingContext} from './reading';
 import {isNegated, type Sentence} from './text/token';
 
 type Details = Omit<Reading, 'category' | 'confidence' | 'choices'>;
@@ -35,7 +34,11 @@ const NO_MEASUREMENT: Measurement = {
   diastolic: null,
 };
 
-const moneyDetails = (findings: Findings, category: Category): MoneyDetails => {
+const moneyDetails = (
+  findings: Findings,
+  category: Category,
+  isAnswered: boolean,
+): MoneyDetails => {
   const {
     sentence,
     movement: {state, direction},
@@ -44,7 +47,9 @@ const moneyDetails = (findings: Findings, category: Category): MoneyDetails => {
   } = findings;
   const isMoney = category === 'money';
   const amount =
-    isMoney || findings.support === 'sure' ? findings.amount : null;
+    (isMoney && isAnswered) || findings.support === 'sure'
+      ? findings.amount
+      : null;
   const unpaid = isMoney && state === 'owed';
   return {
     amountCents: amount?.cents ?? null,
@@ -122,10 +127,14 @@ export const detailsUnder = (
   category: Category,
   findings: Findings,
   text: string,
-  today: Day,
+  context: ReadingContext,
 ): Details => {
   const {sentence, dates, durationSec} = findings;
-  const money = moneyDetails(findings, category);
+  const money = moneyDetails(
+    findings,
+    category,
+    context.category !== undefined,
+  );
   const isSport = category === 'training' || category === 'goals';
   const distanceM = findings.distanceM ?? (isSport ? findings.raceM : null);
   return {
@@ -133,7 +142,7 @@ export const detailsUnder = (
     ...resolveDates(
       dates,
       sentence,
-      today,
+      context.today,
       isRecord(findings, category, money),
     ),
     ...((category === 'health' && findings.measurement) || NO_MEASUREMENT),

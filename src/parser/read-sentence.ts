@@ -31,6 +31,6 @@ export const readSentence = (
     category,
     confidence: context.category ? 1 : verdict.confidence,
     choices: [...new Set([category, ...verdict.choices])].slice(0, 3),
-    ...detailsUnder(category, findings, text, context.today),
+    ...detailsUnder(category, findings, text, context),
   };
 };

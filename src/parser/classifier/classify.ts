@@ -7,7 +7,7 @@ import type {Findings} from '../findings';
 import type {Reading} from '../reading';
 import {type Cue, cueIf} from './cue';
 import {moneyCues} from './money-cues';
-import {detailCues, shapeCues} from './shape-cues';
+import {detailCues, isMereTalk, shapeCues} from './shape-cues';
 import {wordCues} from './word-cues';
 
 type Verdict = Pick<Reading, 'category' | 'confidence' | 'choices'>;
@@ -86,13 +86,15 @@ const confidenceOf = (score: number, lead: number): number => {
 };
 
 export const classify = (findings: Findings): Verdict => {
-  const cues = [
-    ...wordCues(findings),
-    ...shapeCues(findings),
-    ...detailCues(findings),
-    ...moneyCues(findings),
-    ...lessonCues(findings),
-  ];
+  const cues = isMereTalk(findings)
+    ? []
+    : [
+        ...wordCues(findings),
+        ...shapeCues(findings),
+        ...detailCues(findings),
+        ...moneyCues(findings),
+        ...lessonCues(findings),
+      ];
   const ranked = CATEGORIES.map(category => ({
     category,
     score: scoreOf(category, cues),
@@ -104,6 +106,7 @@ export const classify = (findings: Findings): Verdict => {
   const isGuess =
     category === 'money' &&
     !!amount &&
+    movement.state !== 'owed' &&
     (amount.doubtful || movement.doubtful || findings.support !== 'sure');
   return {
     category,

@@ -1,5 +1,6 @@
 import type {Findings} from '../findings';
 
+import {isPaidByAnother} from '../money/direction';
 import {isMoneyVerb} from '../readers/setting';
 import {plays, type Sentence} from '../text/token';
 import {type Cue, cueIf} from './cue';
@@ -19,12 +20,19 @@ const withoutAmount = ({
   const {tokens, has} = sentence;
   const isJotting = tokens.length <= LONGEST_JOTTING && !has.mood;
   const isPaid = tokens.some(
-    token => isMoneyVerb(token) && plays(token, 'give', 'receive'),
+    token =>
+      isMoneyVerb(token) &&
+      !isPaidByAnother(token) &&
+      plays(token, 'give', 'receive'),
   );
   const isPayment =
     isPaid &&
     !durationSec &&
-    (has.bill ?? has.expense ?? has.income ?? has.wallet ?? tokens.length <= 3);
+    (has.bill ??
+      (has.give && has.expense) ??
+      has.income ??
+      has.wallet ??
+      tokens.length <= 3);
   return [
     ...cueIf(isPayment, 'money', isJotting ? 4.5 : 2),
     ...cueIf(
@@ -34,14 +42,16 @@ const withoutAmount = ({
     ),
     ...cueIf(
       movement.state === 'owed' &&
-        (has.bill ?? (has.owed === 'out' && has.expense)),
+        (has.owed === 'out'
+          ? has.bill ?? (!has.person && has.expense)
+          : has.bill && !has.task),
       'money',
       4,
     ),
     ...cueIf(
       has.income && !has.expense,
       'money',
-      isJotting && has.receive ? 3.5 : 1,
+      isJotting && has.receive ? 4 : 1,
     ),
     ...cueIf(has.bill ?? has.money, 'money', 1.2),
     ...cueIf(movement.direction === 'transfer', 'money', isJotting ? 3.5 : 1),
@@ -50,7 +60,7 @@ const withoutAmount = ({
 };
 
 const isTarget = ({sentence: {has}, hasDeadline}: Findings): boolean =>
-  Number(has.intention) >= 3 ||
+  Number(has.intention) >= 2 ||
   has.heading === 'goals' ||
   (!!has.goals && hasDeadline && !has.bill && !has.owed);
 
@@ -68,7 +78,7 @@ const isBusiness = ({sentence, setting, movement}: Findings): boolean => {
     !has.income &&
     (movement.state === 'owed'
       ? !(has.expense ?? has.shop)
-      : isOfWork(sentence));
+      : isOfWork(sentence) || (movement.state === 'unspent' && !!has.payer));
   return (
     has.paperwork === 'quote' ||
     (!!has.paperwork && !isOwnBill) ||

@@ -1,7 +1,7 @@
 import type {Findings} from '../findings';
 import {ENDINGS} from '../lexicon/endings';
 import {isGrammar} from '../lexicon/vocabulary';
-import {after, isTerse, type Sentence, type Token} from '../text/token';
+import {after, isTerse, plays, type Sentence, type Token} from '../text/token';
 import {type Cue, cueIf} from './cue';
 
 /** From this many words, a line is a sentence and not a label. */
@@ -37,6 +37,24 @@ const opensWithTask = ({tokens, language}: Sentence): boolean => {
   );
 };
 
+/** "Learn Spanish", "run a marathon next year". */
+const isResolution = ({tokens, has}: Sentence): boolean => {
+  const [first] = tokens;
+  const isYearly = tokens.some(
+    token =>
+      token.is.period === 'years' &&
+      token.prev.is.which &&
+      token.prev.is.which !== 'last',
+  );
+  return (
+    Number(first?.is.goals) >= 3 ||
+    (isYearly &&
+      !has.self &&
+      !!first &&
+      plays(first, 'task', 'sport', 'goals', 'negation'))
+  );
+};
+
 const isList = ({tokens}: Sentence): boolean => {
   const commas = tokens.filter(token => token.text === ',').length;
   const goods = tokens.filter(token => token.is.expense).length;
@@ -54,7 +72,9 @@ const statesFact = ({tokens}: Sentence): boolean =>
     return (
       token.is.copula &&
       !token.is.self &&
-      (next.is.place || next.numeral || next.is.currency)
+      (next.is.place ||
+        (next.numeral && !next.next.is.period) ||
+        next.is.currency)
     );
   });
 
@@ -70,6 +90,26 @@ const hasLooseNumber = ({tokens}: Sentence): boolean =>
             token.glued))),
   );
 
+/** "Um, hang on", "ah sure look": words that only fill a silence. */
+export const isMereTalk = ({
+  sentence: {tokens, has},
+  lessons,
+}: Findings): boolean => {
+  const said = tokens.filter(token =>
+    token.kind === 'mark'
+      ? token.listed && !isGrammar(token.is)
+      : token.claimed || !plays(token, 'stop', 'filler'),
+  );
+  const isSlight =
+    said.length === 1 &&
+    tokens.length <= SENTENCE_WORDS &&
+    has.filler &&
+    said[0]?.kind === 'word' &&
+    !said[0].claimed &&
+    !plays(said[0], 'healthKind', 'sport', 'mood');
+  return (said.length === 0 || !!isSlight) && lessons.words.length === 0;
+};
+
 /** What the build of a sentence says, whatever its words are about. */
 export const shapeCues = ({
   sentence,
@@ -79,14 +119,6 @@ export const shapeCues = ({
   hasClockTime,
 }: Findings): Cue[] => {
   const {tokens, has} = sentence;
-  const saysSomething = tokens.some(
-    token =>
-      token.kind === 'word' &&
-      (!isGrammar(token.is) || (token.is.tense === 'past' && !token.is.stop)),
-  );
-  if (!saysSomething) {
-    return [];
-  }
   const words = wordsIn(tokens);
   const isTask = opensWithTask(sentence) && !(setting.past && has.mood);
   const isDated = dates.some(date => !date.isDeadline) || hasClockTime;
@@ -95,9 +127,9 @@ export const shapeCues = ({
     setting.past || isDated || !!(has.self ?? has.mood ?? has.person);
   const isSentence = words >= SENTENCE_WORDS;
   const telling = isSentence
-    ? (setting.past ? 1.1 : 0.4) +
+    ? (setting.past ? 1.1 : 0.5) +
       (has.self ? 0.3 : 0) +
-      (words >= LONG_WORDS && isPersonal ? 0.5 : 0)
+      (words >= LONG_WORDS && isPersonal ? 0.25 : 0)
     : setting.past
     ? 0.6
     : 0;
@@ -112,6 +144,7 @@ export const shapeCues = ({
       1,
     ),
     ...cueIf(isTask, 'note', 2.2),
+    ...cueIf(!setting.past && isResolution(sentence), 'goals', 5.5),
     ...cueIf(hasDeadline, 'note', has.person || has.expense ? 1.8 : 1),
     ...cueIf(isImpersonal && isList(sentence), 'note', 2.2),
     ...cueIf(isImpersonal && !isDated && statesFact(sentence), 'note', 2),
@@ -140,7 +173,7 @@ export const detailCues = ({
   ...cueIf(
     distanceM,
     'training',
-    setting.sport ? 3 : isTerse(sentence) ? 2.2 : 1.5,
+    setting.sport ? 3 : isTerse(sentence) && !sentence.has.person ? 2.2 : 1.5,
   ),
   ...cueIf(distanceM && durationSec, 'training', 2.5),
   ...cueIf(
@@ -159,7 +192,9 @@ export const detailCues = ({
   ),
   ...cueIf(durationSec && sentence.has.healthKind === 'sleep', 'health', 5),
   ...cueIf(
-    Number(durationSec) >= LONG_STINT && !sentence.has.mood,
+    Number(durationSec) >= LONG_STINT &&
+      !sentence.has.mood &&
+      !sentence.has.person,
     'work',
     1.9,
   ),

@@ -1,7 +1,7 @@
 import {CATEGORIES, type Category} from '../../domain/categories';
 import type {Findings} from '../findings';
 import type {Senses} from '../lexicon/vocabulary';
-import {before, isNegated, type Token} from '../text/token';
+import {before, isNegated, isTerse, nearby, type Token} from '../text/token';
 import {type Cue, cueIf} from './cue';
 
 /** Roles that weigh for a category by themselves. */
@@ -14,6 +14,17 @@ const IMPLIED: [keyof Senses, Category, number][] = [
   ['mood', 'life', 1.5],
   ['person', 'life', 1],
 ];
+/** A thing that can be bought says something of a line even with no price. */
+const BY_PURCHASE: Partial<Record<NonNullable<Senses['expense']>, Cue>> = {
+  sport: ['training', 2],
+  health: ['health', 2],
+  pharmacy: ['health', 2],
+  events: ['life', 1],
+  restaurant: ['life', 1],
+  toys: ['life', 1],
+  travel: ['life', 1],
+  materials: ['work', 1],
+};
 const HEADING = 6;
 /** What is left of a sport that is watched, skipped or someone else's. */
 const SECOND_HAND = 0.35;
@@ -55,8 +66,21 @@ const cuesOf = (token: Token): Cue[] => {
       cues.push([category, weight]);
     }
   }
-  if (is.intention && !isNegated(token, 2)) {
-    cues.push(['goals', Number(is.intention)]);
+  const byPurchase = is.expense && cues.length === 0 && BY_PURCHASE[is.expense];
+  if (byPurchase) {
+    cues.push(byPurchase);
+  }
+  if (is.intention && !isNegated(token)) {
+    // Deep in a sentence, a wish is seldom its point: "told her that I want to go".
+    const isAside =
+      Number(is.intention) < HEADING &&
+      !!nearby(
+        token,
+        'prev',
+        12,
+        it => it.is.tense === 'past' && !it.is.auxiliary,
+      );
+    cues.push(['goals', Number(is.intention) * (isAside ? RECOUNTED : 1)]);
   }
   if (is.heading && opensSentence(token)) {
     const isTitle = /^[:-]$/.test(token.next.text);
@@ -89,7 +113,10 @@ const worthOf = ([category, weight]: Cue, findings: Findings): number => {
   ) {
     return weight * SECOND_HAND;
   }
-  return category === 'note' && weight < HEADING && setting.past && has.self
+  return category === 'note' &&
+    weight < HEADING &&
+    (has.mood ||
+      (setting.past && (has.self || has.day || !isTerse(findings.sentence))))
     ? weight * RECOUNTED
     : weight;
 };
@@ -102,6 +129,7 @@ export const wordCues = (findings: Findings): Cue[] => {
     .flatMap(token => {
       const counts =
         token.listed &&
+        !token.claimed &&
         !seen.has(token.text) &&
         !(isOverruled && lessons.tokens.has(token));
       seen.add(token.text);

@@ -2,7 +2,7 @@ import {MAX_AMOUNT_CENTS} from '../../domain/limits';
 import {isWhole, nearby, plays, type Sentence, type Token} from '../text/token';
 import type {Figure} from './figures';
 import {isLabelled} from './other-numbers';
-import {isNoun, isRate, pricesAmong} from './prices';
+import {isNoun, isRate, isSetAside, pricesAmong} from './prices';
 
 export interface Amount {
   cents: number;
@@ -123,6 +123,7 @@ export const amountOf = (
       prices.length < all.length ||
       figures.length > MOST_FIGURES ||
       maySpanSpace(largest) ||
+      isSetAside(largest) ||
       (prices.length > 1 && !!sentence.has.contrast),
   };
 };

@@ -17,6 +17,17 @@ const isWeight = (
       tokens.some(token => token !== unit && token.is.currency)
     );
   }
+  // "A 5 pound bass", but "a 5 pound note".
+  if (
+    !unit.text.endsWith('s') &&
+    unit.prev.prev.is.article &&
+    !setting.money &&
+    !namesPurchase(unit.next) &&
+    unit.next.kind === 'word' &&
+    !unit.next.is.stop
+  ) {
+    return true;
+  }
   const isOfBody =
     !!has.measure ||
     !!has.exercise ||

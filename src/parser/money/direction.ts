@@ -32,7 +32,9 @@ const isByAnother = (verb: Token): boolean => {
   const isNamed =
     prev.kind === 'word' &&
     (!!prev.is.wallet ||
-      (!prev.listed && plays(verb.next, 'article', 'possessive')));
+      (!prev.listed &&
+        prev.index === 0 &&
+        plays(verb.next, 'article', 'possessive')));
   return (
     !!subjectOf(verb) ||
     isNamed ||
@@ -42,6 +44,8 @@ const isByAnother = (verb: Token): boolean => {
 
 const settlesInvoice = (verb: Token): boolean =>
   !!subjectOf(verb)?.is.payer ||
+  ((!!verb.next.is.from || verb.next.is.deadline === 'by') &&
+    !!after(verb.next, 'article', 'possessive').is.payer) ||
   (isByAnother(verb) &&
     !!nearby(verb, 'next', 6, it => it.is.paperwork ?? it.is.income));
 
@@ -77,7 +81,7 @@ export const isFigure = (token: Token): boolean =>
 /** "Got 50", "the money came in", but not "got a coffee" or "the bill arrived". */
 const arrives = (token: Token, {tokens, has}: Sentence): boolean =>
   token.is.receive === 'perhaps' &&
-  !has.bill &&
+  !(has.bill && (token.is.take || !isFigure(after(token, 'article')))) &&
   !subjectOf(token) &&
   !token.prev.is.expense &&
   !tokens.some(it => it.is.from && it.next.is.toMe) &&
@@ -90,7 +94,7 @@ const isTakenIn = (token: Token, {tokens}: Sentence): boolean =>
   !!token.is.take &&
   !token.is.receive &&
   isFigure(token.next) &&
-  !tokens.some(it => it.is.expense ?? it.is.of);
+  !tokens.some(it => it.is.expense ?? (it.is.of && it.prev.claimed));
 
 const isFromSomeone = (token: Token): boolean =>
   !!token.is.from &&
@@ -130,8 +134,8 @@ export const isIncome = (
     token =>
       bringsIn(token) || (takesOut(token) && outweighsIncome(token, sentence)),
   );
-  if (has.owed === 'in' || verb) {
-    return has.owed === 'in' || (!!verb && bringsIn(verb));
+  if (verb || has.owed === 'in') {
+    return !verb || bringsIn(verb);
   }
   if (has.owed === 'out' && !has.income) {
     return false;

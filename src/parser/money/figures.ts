@@ -128,13 +128,14 @@ const figureAt = (
   setting: Setting,
 ): Figure | null => {
   const {next} = number;
-  const numeral =
-    meansOne(number) && !isNegated(number, 4) ? ONE : number.numeral;
+  const numeral = meansOne(number) && !isNegated(number) ? ONE : number.numeral;
   // "Size 43 euro 79", "numero trentuno trentanove euro".
   if (
     !numeral ||
     (isLabelled(number) &&
-      (next.numeral || (next.is.currency && next.next.kind === 'digits')))
+      (next.numeral ||
+        next.is.and ||
+        (next.is.currency && next.next.kind === 'digits')))
   ) {
     return null;
   }
@@ -149,8 +150,13 @@ const figureAt = (
     rest && !trailing ? currencyAfter(rest.last, sentence, setting) : null;
   const currency = currencyOf(trailing ?? leading ?? closing ?? number);
   const isPriced = scaled !== number || rest || numeral.fraction.length === 2;
+  // No bill comes to 1.60: "one sixty" is then a hundred and sixty.
+  const isHundreds =
+    !currency && rest?.last === next && number.value < 10 && sentence.has.bill;
   return {
-    cents: centsOf(numeral, scaled.is.scale) + (rest?.value ?? 0),
+    cents:
+      (centsOf(numeral, scaled.is.scale) + (rest?.value ?? 0)) *
+      (isHundreds ? 100 : 1),
     currency,
     form: currency ? 'named' : isPriced ? 'priced' : 'bare',
     first: leading ?? number,

@@ -29,7 +29,7 @@ export interface Movement {
 
 /** "Haven't paid", "must be paid", "va versato". */
 const isUndone = (verb: Token): boolean =>
-  isNegated(verb, 4) || !!nearby(verb, 'prev', 2, it => it.is.modal);
+  isNegated(verb) || !!nearby(verb, 'prev', 2, it => it.is.modal);
 
 /** By the verbs that can only be about money. */
 const stateByVerbs = (verbs: Token[], {has}: Sentence): Movement['state'] => {
@@ -40,9 +40,7 @@ const stateByVerbs = (verbs: Token[], {has}: Sentence): Movement['state'] => {
   if (done.length > 0) {
     return has.unspent === 'surely' && isOnlyCost ? 'unspent' : 'stated';
   }
-  return verbs.some(
-    verb => plays(verb, 'give', 'receive') || !isNegated(verb, 4),
-  )
+  return verbs.some(verb => plays(verb, 'give', 'receive') || !isNegated(verb))
     ? 'owed'
     : 'unspent';
 };
@@ -97,26 +95,40 @@ const stateByHints = (
   if (done.length > 0) {
     return has.paperwork && direction === 'expense' ? 'implied' : 'stated';
   }
-  if (has.modal) {
+  if (
+    tokens.some(
+      token =>
+        token.is.modal &&
+        (nearby(token, 'next', 12, isFigure) ??
+          nearby(token, 'prev', 12, isFigure) ??
+          has.bill),
+    ) ||
+    tokens.some(token => token.is.income && isNegated(token))
+  ) {
     return direction === 'income' || has.bill ? 'owed' : 'unspent';
   }
   return has.unspent && direction === 'expense' ? 'unspent' : 'implied';
 };
 
 /** With no verb, a figure needs a thing that it plainly is the price of, or a short line. */
-const isUnexplained = (sentence: Sentence): boolean =>
-  sentence.tokens.some(token => token.is.income && token.is.expense) ||
-  (!isTerse(sentence) &&
-    !sentence.has.income &&
-    !sentence.tokens.some(
-      token =>
-        namesPurchase(token) &&
-        !!(
-          nearby(token, 'next', 5, isFigure) ??
-          nearby(token, 'prev', 3, isFigure) ??
-          token.next.is.pause
-        ),
-    ));
+const isUnexplained = (sentence: Sentence): boolean => {
+  const {tokens, has} = sentence;
+  if (has.income) {
+    return tokens.some(token => token.is.income && token.is.expense);
+  }
+  const isJotting =
+    isTerse(sentence) &&
+    (tokens.some(namesPurchase) ||
+      !(has.self ?? has.copula ?? has.tense === 'past'));
+  const isByFigure = (token: Token): unknown =>
+    nearby(token, 'next', 6, isFigure) ??
+    nearby(token, 'prev', 4, isFigure) ??
+    token.next.is.pause;
+  return (
+    !isJotting &&
+    !tokens.some(token => namesPurchase(token) && isByFigure(token))
+  );
+};
 
 export const readMovement = (
   sentence: Sentence,
@@ -144,6 +156,8 @@ export const readMovement = (
       goesBothWays ||
       verbs.some(isPaidByAnother) ||
       (!!has.shared && !has.total) ||
-      (state === 'implied' && isUnexplained(sentence)),
+      (state === 'implied' &&
+        direction !== 'transfer' &&
+        isUnexplained(sentence)),
   };
 };

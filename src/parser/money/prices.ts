@@ -1,5 +1,5 @@
-import {isGrammar} from '../lexicon/vocabulary';
-import {isMoneyWord} from '../readers/setting';
+import {isGrammar, type Senses} from '../lexicon/vocabulary';
+import {isMoneyVerb} from '../readers/setting';
 import {
   after,
   before,
@@ -13,6 +13,13 @@ import {namesPurchase} from './purpose';
 
 /** Few things are bought in greater numbers, and few cost less. */
 const MOST_OF_A_THING = 4;
+
+const COUNTABLE: Senses['expense'][] = [
+  'groceries',
+  'drinks',
+  'snacks',
+  'coffee',
+];
 
 export const isNoun = (token: Token): boolean =>
   token.kind === 'word' &&
@@ -33,18 +40,21 @@ const isCount = ({first, last}: Figure, isAlone: boolean): boolean => {
   const closesItem =
     namesPurchase(prev) &&
     (isAlone ? !(prev.is.expense && next.is.expense) : !!prev.is.expense);
+  const isSingular = !next.text.endsWith('s');
   const followsPayment =
     isAlone &&
-    (isMoneyWord(prev) || plays(prev, 'toMe', 'give')) &&
-    prev.is.spend !== 'bought';
+    (prev.is.spend === 'paid' ||
+      (isSingular && plays(prev, 'income', 'bill', 'money', 'paperwork')));
   const opensItem =
     isAlone &&
-    prev.kind === 'edge' &&
+    isSingular &&
+    prev.kind !== 'word' &&
     namesPurchase(next) &&
-    !/[si]$/.test(next.text);
+    !COUNTABLE.includes(next.is.expense);
+  const isTooMany = !isAlone && first.value > 24 && isNoun(prev) && isSingular;
   return !(
     first.value > MOST_OF_A_THING &&
-    (closesItem || followsPayment || opensItem)
+    (closesItem || followsPayment || opensItem || isTooMany)
   );
 };
 
@@ -61,21 +71,26 @@ const isItemised = ({first, last}: Figure): boolean => {
   const {prev} = first;
   const {next} = last;
   const endsItem =
-    endsClause(next) || plays(next, 'and', 'expense', 'of', 'for', 'on');
+    endsClause(next) ||
+    namesPurchase(next) ||
+    plays(next, 'and', 'of', 'for', 'on') ||
+    (isNoun(next) && !!next.next.numeral);
   const followsItem =
     namesPurchase(before(first, 'copula')) ||
     prev.is.spend === 'paid' ||
     (prev.kind === 'word' && !prev.listed) ||
-    (!!prev.is.for && namesPurchase(prev.prev) && first.kind === 'digits');
+    (!!prev.is.for &&
+      namesPurchase(prev.prev) &&
+      first.value > MOST_OF_A_THING);
   return (
     (followsItem && endsItem) ||
     prev.text === '+' ||
     next.text === '+' ||
-    (!!prev.is.and && plays(next, 'of', 'for', 'on'))
+    (!!prev.is.and && plays(next, 'of', 'for', 'on', 'money'))
   );
 };
 
-const isSetAside = ({first, last}: Figure): boolean =>
+export const isSetAside = ({first, last}: Figure): boolean =>
   !!(
     first.prev.is.asideNext ??
     before(first, 'of', 'article', 'about', 'copula').is.asideNext ??
@@ -113,7 +128,7 @@ export const pricesAmong = (
         !leadsToPrice(figure, figures) &&
         ((!hasSurer && figure === figures[figures.length - 1]) ||
           isItemised(figure) ||
-          (!hasSurer && isMoneyWord(before(figure.first, 'toMe', 'article'))) ||
+          (!hasSurer && isMoneyVerb(before(figure.first, 'toMe', 'article'))) ||
           (!hasSurer &&
             figures.every(
               other => other === figure || isCount(other, false),

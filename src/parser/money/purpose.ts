@@ -96,8 +96,9 @@ const incomeOf = ({tokens, has}: Sentence): string => {
   const guesses: [unknown, string][] = [
     [isOccasion, 'gifts'],
     [isWork, 'work'],
-    [has.person, 'gifts'],
+    [has.person && !has.shop && !has.expense, 'gifts'],
     [isWage, 'work'],
+    [has.person, 'gifts'],
   ];
   const guess = guesses.find(([holds]) => holds)?.[1] ?? 'other';
   return named.find(id => id === 'refund') ?? named[0] ?? guess;

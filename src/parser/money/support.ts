@@ -102,7 +102,19 @@ const standsAsPrice = (
   const {tokens, has} = sentence;
   const isAtEnd =
     last.next.kind !== 'word' ||
-    plays(last.next, 'of', 'for', 'day', 'weekday', 'wallet', 'mood', 'filler');
+    plays(
+      last.next,
+      'of',
+      'for',
+      'day',
+      'weekday',
+      'wallet',
+      'mood',
+      'filler',
+      'total',
+      'per',
+      'each',
+    );
   if (
     namesThing(before(first, 'pause', 'copula', 'about', 'for')) &&
     (isAtEnd || !first.prev.is.stop)
@@ -115,16 +127,19 @@ const standsAsPrice = (
   // A place or a person named in passing makes no price of a number far from it.
   const isBought =
     isTaughtWord ||
-    tokens.some(
-      token =>
-        namesThing(token) &&
-        (!!token.is.expense || token.index === 0 || isTerse(sentence)),
-    );
+    (isTerse(sentence)
+      ? tokens.some(namesThing)
+      : tokens.some(
+          token => token.is.expense || (token.index === 0 && namesThing(token)),
+        ));
   const isIntroduced =
-    first.prev.is.stop && !plays(first.prev, 'for', 'copula', 'toMe', 'tense');
+    first.prev.is.stop &&
+    !first.prev.claimed &&
+    !plays(first.prev, 'for', 'copula', 'toMe', 'tense', 'article');
   const isPlaced = isAtEnd
-    ? isTerse(sentence) || (last.next.kind === 'edge' && !first.prev.is.stop)
-    : first.prev.kind === 'edge';
+    ? isTerse(sentence) ||
+      (last.next.kind === 'edge' && !first.prev.is.stop && first.value < 1000)
+    : first.prev.kind !== 'word';
   return (
     isBought &&
     ((isHandedOver(figure) && !(first.prev.is.take && last.next.is.in)) ||
@@ -132,17 +147,26 @@ const standsAsPrice = (
   );
 };
 
+/** "Gave Tom 20", "got 50 from gran", "dato 20 a Marco". */
+const changesHands = (figure: Figure, sentence: Sentence): boolean => {
+  const {has} = sentence;
+  const isDose =
+    has.measure ?? (has.healthKind === 'medicine' && has.toMe !== 'before');
+  const hasParty = has.person ?? has.toMe ?? has.payer ?? isTerse(sentence);
+  const isPassed = has.give ?? (has.receive && figure.last.next.is.from);
+  return (
+    isHandedOver(figure) &&
+    figure.first.value > 2 &&
+    !!isPassed &&
+    !!hasParty &&
+    !isDose
+  );
+};
+
 const bareSupport = (figure: Figure, surroundings: Surroundings): Support => {
   const {sentence, setting, movement, lessons} = surroundings;
   const {has} = sentence;
-  if (
-    isHandedOver(figure) &&
-    has.give &&
-    (has.person ?? has.toMe ?? has.payer) &&
-    figure.first.value > 2 &&
-    !has.measure &&
-    (has.person === undefined || has.healthKind !== 'medicine')
-  ) {
+  if (changesHands(figure, sentence)) {
     return 'sure';
   }
   if (isDoseOrTally(figure, surroundings)) {
@@ -160,7 +184,7 @@ const bareSupport = (figure: Figure, surroundings: Surroundings): Support => {
   );
   const isPrice = standsAsPrice(figure, sentence, isTaught(lessons));
   const isPerThing =
-    plays(figure.last.next, 'each', 'total') &&
+    plays(figure.last.next, 'each', 'per', 'total') &&
     sentence.tokens.some(namesThing);
 
   if (
@@ -171,7 +195,13 @@ const bareSupport = (figure: Figure, surroundings: Surroundings): Support => {
     return 'sure';
   }
   const {first, last} = figure;
-  if (!isTerse(sentence) || !endsClause(last.next) || first.prev.is.stop) {
+  if (
+    !isTerse(sentence) ||
+    !endsClause(last.next) ||
+    first.prev.kind === 'edge' ||
+    first.prev.text === '-' ||
+    first.prev.is.stop
+  ) {
     return 'none';
   }
   const isGrouped =

@@ -99,6 +99,9 @@ const isSpan = (
   {has}: Sentence,
   setting: Setting,
 ): boolean => {
+  if (start.first.prev.is.label) {
+    return false;
+  }
   if (start.certain || end.certain || start.last.next.is.deadline === 'until') {
     return true;
   }
@@ -107,7 +110,6 @@ const isSpan = (
         has.healthKind !== 'medicine' &&
         (!setting.money || !!start.first.prev.is.clock)
     : (setting.work || has.healthKind === 'sleep') &&
-        !start.first.prev.is.label &&
         start.first.numeral !== null;
 };
 

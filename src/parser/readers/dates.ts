@@ -1,5 +1,6 @@
 import {
   type Day,
+  daysBetween,
   isDay,
   lastDayOf,
   monthOf,
@@ -7,12 +8,18 @@ import {
   shiftMonth,
   weekdayOf,
 } from '../../domain/calendar';
+import type {Senses} from '../lexicon/vocabulary';
 import type {Reading} from '../reading';
 import {before, nearby, type Sentence, type Token} from '../text/token';
 import type {DateMention, DayPhrase, Period} from './date-mentions';
 
 /** From one 29 February to the next can take this many years. */
 const LONGEST_WAIT = 8;
+
+/** In days: nobody jots down what happened longer ago without saying that it is past. */
+const LONGEST_DELAY = 240;
+/** In tokens: how far from a date its verb may be. */
+const REACH = 12;
 
 const twoDigits = (value: number): string => String(value).padStart(2, '0');
 
@@ -98,20 +105,44 @@ const hasTense = ({is}: Token): boolean =>
   is.tense === 'past' || is.tense === 'future';
 
 /** By the nearest verb of the date's own clause, else of the sentence. */
-const isPast = (
+const statedTense = (
   {first, last}: DateMention,
   {tokens}: Sentence,
-  pastByDefault: boolean,
-): boolean => {
+): Senses['tense'] => {
   const lead = before(first, 'article', 'which');
   if (lead.is.for || (lead.is.to && !lead.is.on)) {
-    return false;
+    return 'future';
   }
   const verb =
-    nearby(first, 'prev', 12, hasTense) ??
-    nearby(last, 'next', 12, hasTense) ??
+    nearby(first, 'prev', REACH, hasTense) ??
+    nearby(last, 'next', REACH, hasTense) ??
     tokens.find(hasTense);
-  return verb ? verb.is.tense === 'past' : pastByDefault;
+  // "Getting it done on Friday".
+  const isGoverned =
+    verb &&
+    !verb.prev.is.self &&
+    nearby(verb, 'prev', 3, hasTense)?.is.tense === 'future';
+  return isGoverned ? 'future' : verb?.is.tense;
+};
+
+const dayMentioned = (
+  mention: DateMention,
+  sentence: Sentence,
+  today: Day,
+  pastByDefault: boolean,
+): Day | null => {
+  const tense = statedTense(mention, sentence);
+  const day = resolve(
+    mention.phrase,
+    today,
+    tense ? tense === 'past' : pastByDefault,
+  );
+  const isStale =
+    !tense &&
+    day &&
+    mention.phrase.kind === 'calendar' &&
+    daysBetween(day, today) > LONGEST_DELAY;
+  return isStale ? resolve(mention.phrase, today, false) : day;
 };
 
 export const resolveDates = (
@@ -125,9 +156,7 @@ export const resolveDates = (
   // "Moved from Monday to Friday" is about Friday.
   const on = sentence.has.rescheduled ? dated[dated.length - 1] : dated[0];
   return {
-    date: on
-      ? resolve(on.phrase, today, isPast(on, sentence, pastByDefault))
-      : null,
+    date: on ? dayMentioned(on, sentence, today, pastByDefault) : null,
     deadline: due ? resolve(due.phrase, today, false) : null,
   };
 };

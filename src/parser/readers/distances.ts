@@ -1,6 +1,7 @@
 import {
   after,
   claim,
+  endsClause,
   gather,
   isMeasured,
   isWhole,
@@ -75,7 +76,7 @@ const isLength = (
   return (
     Number(unit.is.metres) > 1 ||
     setting.sport ||
-    first.value >= FEWEST_METRES ||
+    (first.value >= FEWEST_METRES && !setting.work) ||
     first.prev.claimed
   );
 };
@@ -89,8 +90,13 @@ const remainderAfter = (unit: Token): Quantity | null => {
       : {...fraction, value: fraction.value * Number(unit.is.metres)};
   }
   const rest = unit.next.next;
-  return unit.next.is.and && isWhole(rest, 100, 999) && !isMeasured(rest)
-    ? {value: rest.value, last: rest}
+  const isRest =
+    unit.is.metres === '1000' &&
+    unit.next.is.beforeCents &&
+    isWhole(rest, 1, 999) &&
+    (endsClause(rest.next) || !!rest.next.is.in);
+  return isRest
+    ? {value: Number(`${rest.value}`.padEnd(3, '0')), last: rest}
     : null;
 };
 

@@ -72,11 +72,10 @@ const remainderAfter = (unit: Token, seconds: number): Quantity | null => {
 const isTimeSpent = (first: Token, last: Token, setting: Setting): boolean => {
   const lead = before(first, 'about');
   const isAhead =
-    lead.is.hence && !(lead.is.in && (setting.past || setting.sport));
+    lead.is.hence &&
+    !(lead.is.in && (setting.past || setting.sport || lead.prev.claimed));
   const isRate =
-    first.is.article &&
-    (plays(lead, 'currency', 'metres') || lead.numeral) &&
-    !lead.is.clock;
+    first.is.article && (lead.is.currency || lead.numeral) && !lead.is.clock;
   const isClockTime =
     lead.is.clock && !plays(lead, 'seconds', 'at', 'of', 'from');
   return !(

@@ -18,11 +18,7 @@ class Tally {
       const value = Number(number);
       this.current += value;
       this.room =
-        value >= 100
-          ? Math.min(value, 1000)
-          : value >= 20 && value % 10 === 0
-          ? 10
-          : 0;
+        [1000, 100, 10].find(unit => value % unit === 0 && value > 10) ?? 0;
       return true;
     }
     if (scale === '100' && this.current < 100) {
@@ -102,7 +98,9 @@ export const joinNumberWords = (tokens: Token[]): Token[] => {
     const tally = new Tally();
     for (;;) {
       const bridged =
-        at > start && tally.takesAnd && tokens[at]?.text === 'and' ? 1 : 0;
+        at > start && tally.takesAnd && sensesAt(at).and && sensesAt(at).stop
+          ? 1
+          : 0;
       const senses = sensesAt(at + bridged);
       if (
         (at > start && senses.scale && senses.ambiguous) ||

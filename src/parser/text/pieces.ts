@@ -34,15 +34,13 @@ export const splitPieces = (text: string): Piece[] => {
       pieces.push({text: digits, kind: 'digits', glued});
     } else {
       // No numeral has these marks: it is a date or a list, "12.03.27" or "12,10,8".
-      digits
-        .split(/(\D)/)
-        .forEach((part, at) =>
-          pieces.push({
-            text: part,
-            kind: at % 2 ? 'mark' : 'digits',
-            glued: glued || at > 0,
-          }),
-        );
+      digits.split(/(\D)/).forEach((part, at) =>
+        pieces.push({
+          text: part,
+          kind: at % 2 ? 'mark' : 'digits',
+          glued: glued || at > 0,
+        }),
+      );
     }
   }
   return pieces;

@@ -116,9 +116,16 @@ export const nearby = (
   return undefined;
 };
 
-export const isNegated = (token: Token, reach = 3): boolean =>
-  nearby(token, 'prev', reach, it => it.is.negation || it.is.and)?.is
-    .negation === true;
+/** Only small words may part a negation from what it denies: "non l'ho ancora pagato". */
+export const isNegated = (token: Token): boolean =>
+  nearby(
+    token,
+    'prev',
+    4,
+    it =>
+      plays(it, 'negation', 'and', 'contrast') ||
+      !plays(it, 'stop', 'about', 'auxiliary', 'modal', 'spend'),
+  )?.is.negation === true;
 
 /** In words that carry meaning: a line this short is a jotting, which leaves out what a sentence would say. */
 const TERSE = 6;

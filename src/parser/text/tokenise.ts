@@ -158,6 +158,7 @@ const tenseByEnding = (token: Token, language: Language): Senses['tense'] => {
     const isVerb =
       before(token, 'about').is.auxiliary ||
       (word.endsWith('o') &&
+        !plays(token.prev, 'article', 'of', 'in', 'to', 'possessive') &&
         !token.is.expense &&
         !token.is.shop &&
         !token.is.person &&

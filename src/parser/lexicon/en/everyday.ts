@@ -82,26 +82,26 @@ export const EVERYDAY: Vocabulary = {
     simple simply sing single sink sir situation skill sky slide slight slip
     slow slowly small smart smell smoke smooth snake social society soft
     soldier solid solution solve somehow somewhere soul sound source south
-    space speak special speech speed spell spirit splash spoil spoon spot
-    spread spring square stable stage stair stairs stamp stand standard star
-    stare start started state station stay stayed steady steal steam steel
-    steep stick sting stir stone stop stopped story stove straight stream
-    street strength stress strict strike string strip stroke strong struggle
-    study stuff stupid style subject succeed success successful sudden
-    suddenly suffer suggest suit summer supply support suppose surface
-    surround survive suspect swallow swear sweep swing switch system tail tale
-    talent talk tall taste teach tear tease telephone temper tent term terror
-    thank thanks thick thief thin think thinking thirsty though thread threat
-    throw thumb tide tight tiny title toast together tomb tone tongue tool top
-    topic total touch tough tour tower toy trade tradition train trap travel
-    tray treasure treat tree trial triangle trick trouble true trust truth
-    tunnel turn twist typical ugly unable understand uniform union unique
-    universe unknown unless unlike unusual upper upstairs urge urgent useful
-    useless valley value variety various vast vehicle verse victory view
-    violent violet voice volume vote wage waiter wake wall wander want war
-    warm warn warning waste wave way weak wealth weapon wear weed weigh
-    welcome west wet wheel whether whisper whistle white wide wild willing win
-    wind window wing winner winter wipe wire wise wish witness woman women
-    wonder wood wooden wool world worry worse worth wrap wreck write writer
-    writing wrong yell yellow young youth`,
+    space speak special speech speed spell spirit splash spoil spoon spread
+    spring square stable stage stair stairs stamp stand standard star stare
+    start started state station stay stayed steady steal steam steel steep
+    stick sting stir stone stop stopped story stove straight stream street
+    strength stress strict strike string strip stroke strong struggle study
+    stuff stupid style subject succeed success successful sudden suddenly
+    suffer suggest suit summer supply support suppose surface surround survive
+    suspect swallow swear sweep swing switch system tail tale talent talk tall
+    taste teach tear tease telephone temper tent term terror thank thanks
+    thick thief thin think thinking thirsty though thread threat throw thumb
+    tide tight tiny title toast together tomb tone tongue tool top topic total
+    touch tough tour tower toy trade tradition train trap travel tray treasure
+    treat tree trial triangle trick trouble true trust truth tunnel turn twist
+    typical ugly unable understand uniform union unique universe unknown
+    unless unlike unusual upper upstairs urge urgent useful useless valley
+    value variety various vast vehicle verse victory view violent violet voice
+    volume vote wage waiter wake wall wander want war warm warn warning waste
+    wave way weak wealth weapon wear weed weigh welcome west wet wheel whether
+    whisper whistle white wide wild willing win wind window wing winner winter
+    wipe wire wise wish witness woman women wonder wood wooden wool world
+    worry worse worth wrap wreck write writer writing wrong yell yellow young
+    youth spot`,
 };

@@ -12,7 +12,8 @@ export const GOODS: Vocabulary = {
       metro_card metro_ticket bus_fare train_fare day_pass rail_pass
       travel_pass shuttle streetcar light_rail cable_car water_taxi
       autorickshaw tuk_tuk e_scooter bike_share deutschlandticket off_peak
-      keke okada danfo matatu boda jeepney auto_fare metro_fare`,
+      keke okada danfo matatu boda jeepney auto_fare metro_fare hop_card
+      go_card myki_card travel_card orca clipper navigo suica month_ticket`,
     taxi: `taxi cab minicab rideshare`,
     parking: `parking car_park parking_meter valet parking_permit`,
     tolls: `toll tolls congestion_charge ulez`,
@@ -23,11 +24,11 @@ export const GOODS: Vocabulary = {
       car_insurance motor_tax road_tax car_tax rego breakdown_cover tow
       servicing wheel_alignment alignment battery_replacement spark_plugs
       coolant antifreeze engine_oil screenwash adblue headlight bumper gearbox
-      transmission alternator radiator timing_belt cambelt smog_check
-      emissions_test car_inspection car_registration car_loan car_lease
-      bike_chain bike_lock bike_lights helmet van_insurance truck_wash
-      detailing roadside_assistance driving_licence drivers_license wiper
-      wiper_blades jumper_cables def_fluid`,
+      transmission alternator timing_belt cambelt smog_check emissions_test
+      car_inspection car_registration car_loan car_lease bike_chain bike_lock
+      bike_lights helmet van_insurance truck_wash detailing
+      roadside_assistance driving_licence drivers_license wiper wiper_blades
+      jumper_cables def_fluid`,
     rent: `
       rent landlord landlady lodging_fee student_residence dorm digs room_rent
       security_deposit ground_rent lease storage_unit`,
@@ -37,8 +38,8 @@ export const GOODS: Vocabulary = {
       bookshelf bookcase shelves shelf lamp rug curtains blinds cushion mirror
       drawers bed_frame duvet pillow bedding sheets towels dresser nightstand
       bedside_table sideboard cabinet stool ottoman futon bunk_bed
-      crib_mattress headboard bed coffee_table picture_frame frames vase throw
-      blanket quilt doormat carpet flooring wallpaper lampshade shelving`,
+      crib_mattress bed coffee_table picture_frame frames vase throw blanket
+      quilt doormat carpet flooring wallpaper lampshade shelving`,
     repairs: `
       plumber electrician roofer handyman builder locksmith boiler boiler_man
       carpenter decorator painter repair repairs paint plaster tiles gutter
@@ -54,14 +55,14 @@ export const GOODS: Vocabulary = {
       washing_up_liquid dish_soap sponges lightbulb light_bulb batteries
       candles laundry launderette laundromat dry_cleaning dry_cleaner kettle
       toaster microwave fridge freezer oven dishwasher washing_machine dryer
-      hoover vacuum air_fryer blender pan frying_pan saucepan plates mug
-      teapot iron heater fan coffee_machine coffee_maker dry_cleaners cleaners
-      housekeeper ironing fabric_softener washing_powder laundry_pods
-      dishwasher_tablets disinfectant polish mop broom bucket cling_film
-      tissues napkins air_freshener matches hangers storage_boxes tupperware
-      cutlery crockery bowls glassware wok baking_tray slow_cooker rice_cooker
-      mixer food_processor dehumidifier humidifier extension_lead light_bulbs
-      dyson water_filter maid sharpening`,
+      hoover vacuum air_fryer pan frying_pan saucepan plates mug iron heater
+      fan coffee_machine coffee_maker dry_cleaners cleaners housekeeper
+      ironing fabric_softener washing_powder laundry_pods dishwasher_tablets
+      disinfectant polish mop bucket cling_film tissues napkins air_freshener
+      matches hangers storage_boxes tupperware cutlery crockery bowls
+      glassware wok baking_tray slow_cooker rice_cooker mixer food_processor
+      dehumidifier humidifier extension_lead light_bulbs dyson water_filter
+      maid sharpening`,
     garden: `
       compost bulbs seeds plant plants gardener lawnmower mower mulch
       fertiliser soil houseplant seedlings shrubs saplings topsoil bark
@@ -73,7 +74,7 @@ export const GOODS: Vocabulary = {
       electricity_bill energy_bill meter_top_up`,
     heating: `
       gas_bill heating heating_oil firewood propane gas_cylinder lpg_cylinder
-      cylinder coal logs kerosene`,
+      cylinder coal logs kerosene briquettes turf peat`,
     water: `water_bill water_rates sewer`,
     phone: `
       phone_bill mobile_bill cell_bill phone_plan phone_credit phone_contract
@@ -132,7 +133,8 @@ export const GOODS: Vocabulary = {
       trunks jersey polo tank_top tops saree sari kurta overalls loafers
       flip_flops crocs cleats walking_boots hiking_boots beanie mittens tote
       rucksack wristwatch alterations tailor cobbler shoe_repair lace ankara
-      agbada clogs apron`,
+      agbada clogs apron
+      (winter|ankle|leather|new|snow|rain|football|ski)_boots pair_of_boots`,
     electronics: `
       laptop computer pc phone smartphone tablet monitor keyboard mouse
       headphones earbuds earphones speaker charger cable hdmi usb tv
@@ -172,7 +174,7 @@ export const GOODS: Vocabulary = {
       game games video_game board_game dlc puzzle jigsaw lottery lotto
       scratchcard scratch_card bet poker casino slots powerball euromillions
       in_app_purchase battle_pass robux v_bucks vbucks fifa_points minecoins
-      skins`,
+      skins on_a_horse on_the_horses bookies bookie flutter accumulator`,
     hobbies: `
       yarn wool fabric paints canvas guitar guitar_strings vinyl record craft
       art_supplies fishing_gear camping_gear tent knitting_needles thread
@@ -191,11 +193,13 @@ export const GOODS: Vocabulary = {
       car_hire rental_car car_rental passport visa_fee travel_insurance
       souvenir cruise suitcase tour excursion luggage checked_bag
       seat_selection airport_transfer lounge_pass tourist_tax city_tax
-      guidebook safari sightseeing boat_trip package_holiday`,
+      guidebook safari sightseeing boat_trip package_holiday e_visa evisa esta
+      border_fee`,
     courses: `
       course tuition tutor lessons workshop seminar exam_fee driving_lesson
       evening_class certification ielts toefl masterclass language_class
-      piano_lessons music_lessons tutoring webinar_fee`,
+      piano_lessons music_lessons tutoring webinar_fee irish_dancing
+      dance_lessons swim_lessons swimming_lessons guitar_lessons grinds`,
     school: `
       textbook school_trip school_fees school_dinners uniform school_supplies
       student_loan semester semester_fee semester_contribution enrolment
@@ -233,7 +237,8 @@ export const GOODS: Vocabulary = {
     presents: `
       gift gifts present presents birthday_card gift_card flowers bouquet
       tulips roses wrapping_paper whip_round anniversary_card christmas_cards
-      greeting_card voucher hamper secret_santa registry`,
+      greeting_card voucher hamper secret_santa registry mass_card wreath
+      mothers_day mother_s_day fathers_day father_s_day valentines`,
     charity: `
       charity donation donated fundraiser sponsored gofundme tithe
       church_collection food_bank homeless collection_plate offering zakat

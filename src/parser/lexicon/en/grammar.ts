@@ -25,7 +25,7 @@ export const GRAMMAR: Vocabulary = {
     nevermind nvm misc miscellaneous hello hi hey testing you_know i_mean
     kind_of sort_of as_before same_again as_above ditto please fine sure
     alright whatnot later we_ll_see let_me_think where_was_i not_sure tbd tbc
-    one_sec forget_it scratch_that`,
+    one_sec forget_it scratch_that ah_sure grand_so go_on yous oops huh whoa`,
   self: `i me my mine we us our im ive myself ourselves weve`,
   possessive: `my our his her their own`,
   article: {
@@ -61,13 +61,13 @@ export const GRAMMAR: Vocabulary = {
       wrote sang sat stood fell forgot heard held knew began became chose drew
       grew hung lent threw wore understood done gone seen taken given eaten
       written ridden swum spoke didnt wasnt werent hadnt couldnt ve ive weve
-      hid dug fed led lit shot stuck blew bit froze`,
+      hid dug fed led lit shot stuck blew bit froze sended buyed goed costed`,
     future: `
       will ll gonna going_to shall wont must should need_to needs_to have_to
       has_to got_to gotta to_be must_be will_be should_be booked booking
       scheduled planned arranged fixed_for rescheduled postponed moved_to
       upcoming cant_wait looking_forward coming going starts heading leaving
-      flying having signed_up remind is_on are_on`,
+      flying having signed_up remind can getting due_for is_on are_on`,
     none: `
       tired bored excited red bed need speed feed seed indeed hundred shed
       sacred naked wicked iced married stressed worried scared interested

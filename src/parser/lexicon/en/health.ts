@@ -33,7 +33,7 @@ export const HEALTH: Vocabulary = {
       splint sling knee_replacement hip_replacement immunisation immunization
       tetanus mmr hpv ent gastro ortho neuro consultant diagnosis diagnosed
       referral dot_physical my_physical a_physical medical_exam sleep_study
-      drug_test`,
+      drug_test rabies jabs braces aligners invisalign`,
     medicine: `
       medicine medication meds pill pills tablets capsule antibiotic
       antihistamine painkiller inhaler prescription prescribed dose dosage
@@ -79,8 +79,8 @@ export const HEALTH: Vocabulary = {
       night_sweats clammy woozy light_headed vertigo_spell blackout fainting
       tremor shaky twitch twitching pins_and_needles throbbing stinging
       burning_eyes eyes_are_burning dry_eyes eye_strain blurry blurred_vision
-      floaters stye pink_eye ringing_in blocked_ear ear_infection earwax
-      hoarse lost_my_voice phlegm mucus sniffles snotty sniffly strep man_flu
+      floaters pink_eye ringing_in blocked_ear ear_infection earwax hoarse
+      lost_my_voice phlegm mucus sniffles snotty sniffly strep man_flu
       norovirus gastroenteritis the_runs wind_pain gassy acid_reflux piles
       haemorrhoids hemorrhoids cystitis thrush kidney_stone gallstones hernia
       slipped_disc trapped_nerve pinched_nerve frozen_shoulder tennis_elbow
@@ -101,18 +101,43 @@ export const HEALTH: Vocabulary = {
       tuberculosis hepatitis meningitis lyme mono glandular_fever rsv
       whooping_cough scabies ringworm impetigo catarrh body_pain body_aches
       my_back_s back_is_(gone|killing|sore|out|bad) back_went pulled_my
-      threw_my_back frostbite hypertension high_blood_pressure angina
-      heart_attack loose_motions giddiness giddy acidity gastric
-      burning_sensation weakness stiffness soreness tiredness breathlessness
-      puffy swollen_ankles heartbeat braxton_hicks nauseas retching
-      dry_heaving hot_and_cold achey splitting_head banging_head pounding_head
+      threw_my_back frostbite hypertension high_blood_pressure heart_attack
+      loose_motions giddiness giddy acidity gastric burning_sensation weakness
+      stiffness soreness tiredness breathlessness puffy swollen_ankles
+      heartbeat braxton_hicks nauseas retching dry_heaving hot_and_cold achey
+      splitting_head banging_head pounding_head
       head_is_(pounding|splitting|killing|banging) voice_is_gone tummy_bug
       dodgy_(stomach|tummy|knee|back)
       bad_(knee|hip|stomach|chest|cough|cold|head) came_down_with
       coming_down_with caught_a_cold off_sick called_in_sick been_sick
       was_sick feel_sick feeling_sick felt_sick seasick carsick jet_lag jetlag
       altitude_sickness sunburnt sunburned chafing calluses splinter sprains
-      pulled_(hamstring|calf|groin)`,
+      pulled_(hamstring|calf|groin) abdominal_pain abrasion ached acid_stomach
+      agony allergic_reaction amnesia anaphylaxis aneurysm angina arthritic
+      back_spasm bedridden belching bellyache black_eye bleed bled
+      blocked_sinuses blood_clot bloodshot bowel_trouble brain_zaps bronchial
+      bruising burping cellulitis chapped charley_horse chesty choking
+      cluster_headache cold_sweat coughed coughing_fit cracked_rib cradle_cap
+      crick dead_leg delirious dermatitis disoriented double_vision dry_cough
+      dry_mouth dry_skin dyspepsia earaches edema oedema exhaustion
+      eye_infection faintness fatigued feeling_rough fevers flatulence
+      flu_like frozen_toes fungal gagging gastritis gingivitis glaucoma
+      gum_disease hacking_cough hangnail headachy hearing_loss heart_murmur
+      heat_rash hiccups high_temperature hoarseness hypothermia incontinence
+      infected insect_bites irregular_heartbeat irritable_bowel itch itchiness
+      jaundice jitters jittery joint_pain kidney_infection laryngitis
+      leg_cramps lightheadedness lockjaw loss_of_(smell|taste|appetite)
+      low_iron lumbago malaise migraines mosquito_bites muscle_ache nasal_drip
+      neuralgia neuropathy night_terrors nose_bleed numbed out_of_breath
+      overheated palsy phlegmy plantar pleurisy poison_ivy poison_oak
+      postnasal psoriatic puking puked pus raw_throat red_eye rheumatism
+      rosacea scald scalded scratchy_throat seizures shortness_of_breath
+      shooting_pain sickly sinus_headache skin_tag sleep_paralysis sneezed
+      sneezy sore_back spasms sprained_ankle stiff_back stomach_cramps stubbed
+      stuffed_up stye sun_stroke swollen_glands tendinopathy throbs
+      thumping_head tickly_cough tired_all_the_time tmj tremors tummy_trouble
+      ulcers upset_tummy varicose vomit watery_eyes welts wheezed wobbly_legs
+      yeast_infection`,
     sleep: `
       slept sleep insomnia nap napped sleepless apnea apnoea kip hours_sleep
       bad_night broken_night awake_since couldnt_sleep cant_sleep lay_awake
@@ -142,25 +167,37 @@ export const HEALTH: Vocabulary = {
       teeth gums toenail thumb sinuses lungs liver kidney thyroid bowel
       bladder hamstring achilles joints mole wound stiff anxiety depression
       period ovulation pregnant pregnancy weight scales temperature calories
-      fasting hydration health mental_health recovery healing iced meditated
+      hydration health mental_health recovery healing iced meditated
       meditation blood medical cataract hearing_aid immune virus sober
       wisdom_tooth pharmacy pharmacist referral guts gut belly abdomen
-      chest_feels ribs groin pelvis thigh shin heel toe toes finger fingers
-      knuckle jaw scalp eyelid eyesight vision hearing tonsils glands lymph
-      prostate ovary ovaries uterus womb cervix breast colon pancreas
-      gallbladder appendix artery veins nerve nerves muscle muscles tendon
-      ligament cartilage meniscus acl rotator_cuff disc vertebra bone bones
-      my_back lower_back upper_back sugar_levels carbs appetite breathing
-      breath wheeze scar bandage dressing crutches wheelchair walking_stick
-      injection_site all_clear benign chronic acute condition treatment
-      medically hormones cycle_day trimester weeks_pregnant breastfeeding
-      fertility sobriety cravings withdrawal_symptoms mindfulness breathwork
-      panic depressive manic ocd ptsd glasses_of_water litres_of_water
-      water_intake stool bowel_movement pee urine tender sleep slept nap
-      napped kip dozed overslept tablet empty_stomach bump baby_kicks
-      gestational blood_group allergy_season pollen weightloss waistline
-      nutrition macros kcal intermittent_fasting alcohol_free smoke_free
-      days_sober`,
+      chest_feels ribs pelvis thigh shin heel toe toes finger fingers knuckle
+      jaw scalp eyelid eyesight vision hearing tonsils glands lymph prostate
+      ovary ovaries uterus cervix breast colon pancreas gallbladder appendix
+      veins nerve nerves muscle muscles tendon ligament cartilage meniscus acl
+      rotator_cuff disc vertebra bone bones my_back lower_back upper_back
+      sugar_levels carbs appetite breathing breath wheeze scar bandage
+      dressing crutches wheelchair walking_stick injection_site all_clear
+      benign chronic acute condition treatment medically hormones cycle_day
+      trimester weeks_pregnant breastfeeding fertility sobriety cravings
+      withdrawal_symptoms mindfulness breathwork panic depressive manic ocd
+      ptsd glasses_of_water litres_of_water water_intake stool bowel_movement
+      pee urine tender sleep slept nap napped kip dozed overslept tablet
+      empty_stomach bump baby_kicks gestational blood_group allergy_season
+      pollen weightloss waistline nutrition macros kcal intermittent_fasting
+      alcohol_free smoke_free days_sober ow ouch fasting cm_tall height
+      adrenal airway ankles antibodies armpit artery backside blisters
+      blood_cells blood_type bowels brain_scan breathing_exercises bunions
+      carb_counting cervical cheekbone circulation clot collarbone cornea
+      dose_increase eardrum elbows enzyme eyeball femur fingernail forearm
+      forehead gland groin hairline heart_beat heartbeat hips hormone
+      immune_system incision intestine iron_levels jawline kneecap knees
+      lesion ligaments lower_leg lung lymph_node mammary menstrual metabolism
+      molar nasal nostril nutrient ovarian oxygen_levels palate pelvic
+      pelvic_floor pores posture rectum remission retina rib rotator sciatic
+      shins shoulder_blade sinus_pressure skull smoker spinal spleen sternum
+      stitches_out swallowing thumbs tibia toenails tonsil torso trachea
+      urinary uterine vaginal vein vertebrae viral vocal_cords wellbeing
+      windpipe womb wrists collapsed flushed discharge deaf agony exhaustion`,
     1: `
       appointment appt tired exhausted energy eye eyes ear ears foot feet leg
       arm head skin nose heart diet test results woke bed rest hurt mg protein

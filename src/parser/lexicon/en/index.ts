@@ -8,7 +8,9 @@ import {HEALTH} from './health';
 import {LIFE} from './life';
 import {NOTES} from './notes';
 import {NUMBERS} from './numbers';
+import {OCCUPATIONS} from './occupations';
 import {PAYMENTS} from './payments';
+import {THINGS} from './things';
 import {TIME} from './time';
 import {TRADES} from './trades';
 import {TRAINING} from './training';
@@ -24,7 +26,9 @@ export const ENGLISH: Vocabulary[] = [
   LIFE,
   NOTES,
   NUMBERS,
+  OCCUPATIONS,
   PAYMENTS,
+  THINGS,
   TIME,
   TRADES,
   TRAINING,

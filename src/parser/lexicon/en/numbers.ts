@@ -92,8 +92,9 @@ export const NUMBERS: Vocabulary = {
     out_of_ten pack packs microgram(|s) kilowatt(|s) watts volts amps acres
     hectares square_(feet|metres|meters) sq_ft sqft sqm bedrooms beds covers
     students attendees breaths beats_per_minute teaspoons tablespoons slices
-    servings portions stitches characters lines slides emails calls messages`,
-  sets: `rounds_of`,
+    servings portions stitches characters lines slides emails calls messages
+    goes leaves stops departs arrives`,
+  sets: `rounds_of series`,
   reps: `repetitions`,
   label: `
     number no_. room level floor bay gate seat row platform flight route line

@@ -37,7 +37,7 @@ export const PAYMENTS: Vocabulary = {
     a_(litre|liter|gallon|kilo|night|bottle|pint|ticket)`,
   total: `
     total in_total altogether all_in all_together in_all came_to comes_to
-    totalling my_share my_half my_part`,
+    totalling my_share my_half my_part one_way round_trip`,
   asideNext: `
     instead_of reduced_from down_from rrp usually normally saved saving
     discount originally marked_down_from rather_than full_price including incl
@@ -54,18 +54,22 @@ export const PAYMENTS: Vocabulary = {
       zelled contributed chipped_in invested wasted deducted taken_out_for
       recharged shouted sprung_for stumped_up parted_with ran_(me|us)
       was_charged got_charged gone_on forked_over laid_out cashapped
-      e_transferred etransferred upi_d gpayed`,
+      e_transferred etransferred upi_d gpayed i_pay we_pay i_spend
+      had_to_(pay|spend|fork_out|shell_out) ended_up_(paying|spending|costing)
+      was_on_me`,
     bought: `
       bought purchased ordered picked_up grabbed snagged preordered rented
-      hired subscribed filled_up`,
+      hired subscribed filled_up i_buy buyed had_to_buy had_to_get
+      had_to_replace`,
     handed: `
       gave sent put dropped chucked tucked handed slipped transferred wired
-      took pulled left topped_up top_up booked filled threw stuck popped`,
+      took pulled left topped_up top_up booked filled threw stuck popped
+      sended lost`,
   },
   give: `
     paid payed gave given sent transferred wired handed slipped tipped lent
     loaned repaid venmo_d venmoed zelled gifted left settled bunged cashapped
-    e_transferred etransferred paypalled`,
+    e_transferred etransferred paypalled sended`,
   toMe: {
     after: `me us`,
   },
@@ -76,7 +80,8 @@ export const PAYMENTS: Vocabulary = {
       pocketed paid_(me|us)_back netted payday flogged paid_up raked_in
       pulled_in brought_in fetched resold
       loan_(dropped|landed|came_in|came_through) maintenance_loan
-      student_loan_(dropped|landed|came_in|came_through|is_in)`,
+      student_loan_(dropped|landed|came_in|came_through|is_in) give_me_back
+      gave_me_back gave_us_back took_in borrowed`,
     perhaps: `
       got won found made came_in come_in came_through come_through went_in
       gone_in landed arrived hit cleared deposited collected came back`,
@@ -106,8 +111,10 @@ export const PAYMENTS: Vocabulary = {
   owed: {
     out: `
       owe owing pay to_pay needs_paying need_paying payable have_to_pay
-      must_pay pay_back paying wants_paying`,
-    in: `owes_(me|us) owed owe_(me|us) still_owes owes to_be_refunded`,
+      must_pay pay_back paying wants_paying i_owed we_owed`,
+    in: `
+      owes_(me|us) owe_(me|us) still_owes owes to_be_refunded owed_(me|us)
+      am_owed m_owed re_owed still_owed is_owed_to_me`,
     either: `
       unpaid outstanding overdue due waiting_on waiting_for awaiting pending
       expecting not_yet yet_to iou`,
@@ -123,7 +130,9 @@ export const PAYMENTS: Vocabulary = {
       thinking_it_over left_it_there sells_for sell_for goes_for go_for
       listed_at quoted_me are_asking they_want just_to_note shop_window
       in_the_window would_set_(me|us)_back eyeing eyeing_up lusting
-      window_shopping cheaper_at cheapest`,
+      window_shopping cheaper_at cheapest looking_for_(about|around)
+      re_looking_for want_for i_want_is wanted_for raise reached balance_is
+      left_in remaining net_worth is_now went_up gone_up`,
     perhaps: `
       saw seen spotted noticed charges charge price buy on_sale on_offer
       offered offer wants budget balance limit says is are`,
@@ -132,7 +141,7 @@ export const PAYMENTS: Vocabulary = {
     2: `
       money payment expense expenses spending price funds fund debt loan
       finances budget turnover revenue profit save saved saving put_away
-      deposit fee fees`,
+      deposit fee fees tip`,
   },
   bill: `
     bill bills rent mortgage council_tax insurance tax taxes premium
@@ -149,7 +158,7 @@ export const PAYMENTS: Vocabulary = {
       retainer priced_up tendered waiting_on_an_answer offer_to sent_offer
       an_offer put_in_an_offer made_an_offer counteroffer counter_offer
       asking_price my_rate fee_proposal proposed costed_at ballpark
-      contract_worth deal_worth`,
+      contract_worth deal_worth pitched priced_a priced_the quoting`,
     invoice: `invoice invoiced invoices billed inv`,
   },
   dealing: `
@@ -164,11 +173,13 @@ export const PAYMENTS: Vocabulary = {
     pension: `
       pension benefit benefits child_benefit universal_credit social_security
       allowance_payment unemployment dole pip jobseekers tax_credit(|s)
-      annuity winter_fuel maternity_pay disability`,
+      annuity winter_fuel maternity_pay disability children_s_allowance
+      childrens_allowance family_allowance carer_s_allowance centrelink dwp
+      ssi ssdi ei_payment`,
     refund: `
       refund refunded reimbursed reimbursement rebate cashback cash_back
       money_back returned compensation paid_(me|us)_back tax_return back_from
-      deposit_back`,
+      deposit_back give_me_back gave_me_back gave_us_back got_back`,
     sales: `sold payout garage_sale yard_sale car_boot flogged fetched resold`,
     interest: `interest`,
     dividends: `dividend dividends distribution`,
@@ -178,7 +189,7 @@ export const PAYMENTS: Vocabulary = {
     work: `
       freelance royalties royalty earned earnings takings side_gig side_hustle
       sponsors sponsorship_money gig_money gig_fee ad_revenue adsense busking
-      tutoring_money day_s_takings retainer_paid`,
+      tutoring_money day_s_takings retainer_paid took_in`,
     gifts: `birthday_money christmas_money inheritance inherited`,
     other: `
       winnings prize prize_money scholarship grant bursary income
@@ -186,5 +197,5 @@ export const PAYMENTS: Vocabulary = {
       scratchcard_win student_loan_(dropped|landed|came_in|came_through|is_in)`,
   },
   take: `took pulled drew got grabbed`,
-  plain: `motel_6 super_8`,
+  plain: `motel_6 super_8 worth_it worth_every well_worth`,
 };

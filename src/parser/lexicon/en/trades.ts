@@ -33,37 +33,37 @@ export const TRADES: Vocabulary = {
       lab_meeting lab_report experiment dataset postdoc phd viva defence_date
       assignments midterm semester_project group_project deposition litigation
       affidavit court_filing hearing_prep paralegal solicitor barrister
-      counsel conveyancing due_diligence nda sow rfp rfq procurement
-      reconciliation reconciled month_end_close year_end_accounts bookkeeping
-      ledger balance_sheet p_&_l vat_return expense_report underwriting claims
-      policyholder viewing viewings listing listings open_house escrow
-      valuation cold_call cold_calls cold_calling pipeline quota upsell
-      renewal_call account_manager discovery_call qbr outreach linkedin
-      networking trade_show keynote investor investors fundraising pitch_deck
-      cofounder co_founder startup headcount reorg restructure kpi_review
-      board_pack minutes_typed secretary receptionist exec executive vp
-      leadership management teammate teammates workmate workplace employer
-      employee employees mentor mentee probation notice_period resigned
-      resignation pay_rise pay_raise payrise new_job first_day_at
-      business_trip work_trip team_lead team_building training_course
-      compliance_training induction standup scrum sprint_goal ticket_queue
-      tickets_closed helpdesk incident outage postmortem post_mortem pager
-      production prod staging rollback merge merged commit commits repo branch
-      unit_tests test_suite regression qa endpoint backend frontend devops
-      kubernetes docker terraform ci_pipeline codebase coding programming
-      pair_programming debugged shipped architecture schema query dashboard
-      analytics machine_learning training_the_model the_model ux ui figma_file
-      usability user_research user_testing design_review style_guide
-      brand_guidelines moodboard storyboard illustration illustrations
-      typesetting layout artwork copy_edit copyedit subtitles transcription
-      transcript voiceover voice_over mixdown mastering shoot client_gallery
-      headshots wedding_shoot colour_grade rough_cut final_cut press_release
-      seo ad_copy social_posts content_calendar blog_post white_paper
-      case_study word_count translated translating glossary principal
-      headteacher head_teacher my_class my_students parent_conferences
-      parent_teacher dock shipper bill_of_lading weigh_station deadhead reefer
-      eld detention_pay on_the_bar bar_shift on_the_till on_reception
-      apprentices my_customer orders_due fittings bridal_order showings
+      counsel conveyancing nda sow rfp rfq reconciliation reconciled
+      month_end_close year_end_accounts bookkeeping ledger balance_sheet p_&_l
+      vat_return expense_report underwriting claims policyholder viewing
+      viewings listing listings open_house escrow valuation cold_call
+      cold_calls cold_calling pipeline quota upsell renewal_call
+      account_manager discovery_call qbr outreach linkedin networking
+      trade_show keynote investor investors fundraising pitch_deck cofounder
+      co_founder startup headcount reorg restructure kpi_review board_pack
+      minutes_typed secretary receptionist exec executive vp leadership
+      management teammate teammates workmate workplace employer employee
+      employees mentor mentee probation notice_period resigned resignation
+      pay_rise pay_raise payrise new_job first_day_at business_trip work_trip
+      team_lead team_building training_course compliance_training induction
+      standup scrum sprint_goal ticket_queue tickets_closed helpdesk incident
+      outage postmortem post_mortem pager production prod staging rollback
+      merge merged commit commits repo branch unit_tests test_suite regression
+      qa endpoint backend frontend devops kubernetes docker terraform
+      ci_pipeline coding programming pair_programming debugged shipped
+      architecture schema query dashboard analytics machine_learning
+      training_the_model the_model ux ui figma_file usability user_research
+      user_testing design_review style_guide brand_guidelines moodboard
+      storyboard illustration illustrations typesetting layout artwork
+      copy_edit copyedit subtitles transcription transcript voiceover
+      voice_over mixdown mastering shoot client_gallery headshots
+      wedding_shoot colour_grade rough_cut final_cut press_release seo ad_copy
+      social_posts content_calendar blog_post white_paper case_study
+      word_count translated translating glossary principal headteacher
+      head_teacher my_class my_students parent_conferences parent_teacher dock
+      shipper bill_of_lading weigh_station deadhead reefer eld detention_pay
+      on_the_bar bar_shift on_the_till on_reception apprentices my_customer
+      orders_due fittings bridal_order showings
       showed_(the|a)_(house|condo|property|flat|unit) buyers sellers
       closing_date mls appraiser realtor estate_agent tenancy lettings gig_fee
       setlist load_in load_out session_work recording_session studio_session
@@ -73,9 +73,9 @@ export const TRADES: Vocabulary = {
       debrief patrol incident_report witness_statement custody duty_officer
       sergeant platoon barracks drill_weekend guard_duty watch_duty sermon
       homily parish_council vestry funeral_service byline copy_deadline
-      filed_copy subeditor interviewee fact_check newsroom fieldwork
-      field_survey assay pcr_run cell_culture microscope specimens reagents
-      poster_session lab_work site_survey elevations floor_plan floor_plans
+      filed_copy subeditor interviewee fact_check newsroom field_survey assay
+      pcr_run cell_culture microscope specimens reagents poster_session
+      lab_work site_survey elevations floor_plan floor_plans
       planning_application cad_drawings renders revit autocad diagnostics
       brake_job mots tow_job postal_round mail_route sorting_office
       morning_bake wholesale_order custom_order cake_order market_stall
@@ -86,28 +86,22 @@ export const TRADES: Vocabulary = {
       rig_shift fifo swing_shift mine_site call_centre call_center
       support_tickets escalation escalations sla customer_complaint chargeback
       stream_schedule thumbnail sponsor_deal brand_deal media_kit
-      editing_video`,
+      editing_video airport_run wedding_job cleaning_job deep_clean
+      deep_cleaning`,
     2: `
       site tiling tiled plastering plastered grouting roofing decking cladding
       render rendering insulation skirting architrave studs trench paving
-      pergola extension renovation boiler_service fitted fitting wiring wired
-      plumbing sanding joinery cabinets carpentry lockup stage_two
-      handover_date landscaping mowing hedges estate contractor builder
-      builders council engineer surveyor architect technician mechanic_job
-      workshop_job repair_job callouts load loads unloaded loaded trailer
-      truck lorry rig yard plant_hire machinery paper papers publish published
-      lab model memo figures numbers stats metrics targets results_deck policy
-      procedure process training_module certificate application applications
-      applied apply form forms register records database_update filing
-      scanning survey proposal_draft outline summary spreadsheet_work
-      rehearsal soundcheck audition commissions stall stock supplies_order
-      shipment shipments packed_orders labels store shop_window appointments
-      court case hearing trial contract_review negotiations deal account
-      partner_call teaching showing showed condo condos property properties
-      closed_on samples tuition accounts hygiene sewed hemmed alterations
-      altered embroidered commissioned lecture_notes coursework revise
-      revising study_group uni_work volunteers fundraiser donors trustees
-      grant_report`,
+      pergola renovation boiler_service wiring plumbing sanding joinery
+      cabinets carpentry lockup stage_two handover_date landscaping contractor
+      builders engineer surveyor architect technician mechanic_job
+      workshop_job repair_job callouts unloaded lorry plant_hire machinery lab
+      memo stats metrics targets results_deck procedure training_module
+      database_update filing scanning proposal_draft spreadsheet_work
+      rehearsal soundcheck audition commissions supplies_order shipment
+      shipments packed_orders contract_review negotiations partner_call condo
+      condos closed_on tuition accounts sewed hemmed alterations embroidered
+      commissioned lecture_notes coursework revise revising study_group
+      uni_work donors trustees grant_report passenger edited`,
     2.5: `
       ewes lambing calving shearing sheared dipping drenching milking heifers
       livestock silage haylage baling baled harvested harvesting combine

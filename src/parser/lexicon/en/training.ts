@@ -33,7 +33,25 @@ export const TRAINING: Vocabulary = {
     line_dancing interval_training speed_work speedwork brick_session
     snowshoed snowshoe pole_class cross_country_skiing skate_ski xc_ski
     aerial_hoop silks hula_hoop cheer_practice boxercise boxfit circuits_class
-    pump_class abs_class ski_tour ski_touring skinning 18_holes 9_holes`,
+    pump_class abs_class ski_tour ski_touring skinning 18_holes 9_holes
+    abseiling ab_workout aerial_yoga agility_drills aqua_jogging
+    archery_practice arm_workout back_workout barre_class biathlon
+    bike_session bmx bodyboarding bouldering_session boxing_class cardio_class
+    chest_workout circuit_class core_session core_workout cricket_nets
+    cross_fit cycle_ride cycling_class cyclocross dance_workout dumbbells
+    ebike_ride endurance_ride fencing_practice fitness_class football_practice
+    football_training freediving group_ride group_run gym_class half_ironman
+    hill_walk home_workout hot_pilates hurdles indoor_cycling jiujitsu jogs
+    kettlebells kickbox krav_maga lane_swim leg_workout lifting_session
+    long_ride long_walk mat_pilates morning_run mountaineering night_run
+    nordic_ski obstacle_course park_run pilates_class power_yoga prehab
+    pull_session push_session race_pace recovery_ride road_run rope_skipping
+    rowing_session rugby_training scrambling shadowboxing skate_session
+    soccer_practice spartan_race speed_walk sprint_intervals stair_climb
+    stair_sprints steady_run strength_session stretch_session surf_session
+    swim_practice swim_squad tempo_ride tennis_match tough_mudder
+    trail_running tri_training water_workout weight_session weighted_vest
+    wrestling_practice yoga_flow`,
   training: {
     2.5: `ran trained training rode steps`,
     2: `
@@ -42,15 +60,18 @@ export const TRAINING: Vocabulary = {
       paddled paddleboarding canoeing climbing climbed dance_class
       ballet_class fencing archery wrestling stretch stretched lifted ride
       bike cycle pool sweat reps pace tempo race practice drills doubles
-      singles personal_best warmup cooldown wu quads hamstrings delts lats
-      sesh table_tennis frisbee rest_day deload superset footy kickabout
+      singles personal_best warmup wu quads hamstrings delts lats sesh
+      table_tennis frisbee rest_day deload superset footy kickabout
       pickup_game pick_up_game hoops lacrosse hurling gaa camogie bowls
       curling sailing windsurfing kitesurfing horse_riding riding dressage
       salsa ballroom tango lindy ballet rollerblading skateboarding
       snowshoeing paddle sup summit trail ascent hills runner runners swimmer
       trainer instructor spar sparred wrestled rounds_of_golf holes
       driving_range innings tournament heats medal finisher ski
-      cricket_practice nets batting bowling_practice`,
+      cricket_practice nets batting bowling_practice strength lineout tackling
+      dribbling volleys backhand forehand chipping birdie bogey handicap
+      wicket belay crag v_4 v_5 v_6 spotter interval cooldown lactate
+      heart_rate_zone taper tapering carb_loading bonked`,
     1: `
       legs chest shoulders arms track session class match league coach dance
       dancing sets miles`,
@@ -88,7 +109,7 @@ export const TRAINING: Vocabulary = {
     sleep_training ran_a_workshop ran_a_meeting run_by ran_over ran_away
     running_joke running_behind run_down run_off ran_off walk_in walked_in
     walked_into walk_through walkthrough exercise_book lifted_my_spirits
-    a_weight marathon_of marathon_session`,
+    a_weight marathon_of marathon_session runs`,
   work: {
     3: `
       marathon_meeting staff_training walkthrough ran_a_(workshop|meeting)

@@ -14,10 +14,10 @@ export const GOALS: Vocabulary = {
       aspiro_a ambisco puntiamo_a punto_(al|ai|alla)
       sono_(deciso|decisa|determinato|determinata|intenzionato|intenzionata)
       abbiamo_intenzione mio_desiderio il_sogno nuova_(abitudine|regola)
-      fioretto mi_sfido missione`,
+      fioretto mi_sfido`,
     5: `
       voglio vorrei vogliamo vorremmo desidero mi_piacerebbe spero_di conto_di
-      ho_deciso_di d_ora_in_poi da_oggi_in_poi prima_o_poi un_giorno_vorrei
+      ho_deciso_di d_ora_in_poi da_oggi_in_poi un_giorno_vorrei
       devo_(riuscire|smettere|dimagrire|perdere|imparare|risparmiare)
       cerchero_di provero_a sto_cercando_di mai_piu da_ora_in_(poi|avanti)
       d_ora_in_avanti da_adesso_in_poi
@@ -25,16 +25,19 @@ export const GOALS: Vocabulary = {
       sogniamo ci_tengo_a provo_a cerco_di
       devo_(assolutamente|tornare_a|ricominciare|riprendere|arrivare_a|scendere|iniziare_a|cominciare_a|ridurre|darmi)
       smettero imparero riusciro ce_la_devo_fare un_giorno_(voglio|andro|avro)
-      prima_di_morire e_ora_di basta_con deciso_che`,
+      prima_di_morire e_ora_di basta_con ho_deciso_che vorei vojo`,
     3: `promesso ci_provo ce_la_faro`,
+    2: `prima_o_poi`,
   },
   goals: {
     2: `
-      sfida abitudine smettere imparare risparmiare accantonare
-      mettere_(via|da_parte) perdere dimagrire migliorare raggiungere
-      arrivare_a riuscire diventare ogni_giorno tutti_i_giorni almeno basta
-      ridurre scendere_a tornare_a eliminare riprendere ricominciare costanza
-      costante limitare dimezzare raddoppiare estinguere laurearmi`,
+      sfida abitudine migliorare raggiungere arrivare_a riuscire diventare
+      ogni_giorno tutti_i_giorni almeno basta ridurre scendere_a tornare_a
+      eliminare riprendere ricominciare costanza costante limitare dimezzare
+      raddoppiare estinguere laurearmi`,
+    3: `
+      imparare smettere risparmiare perdere dimagrire accantonare
+      mettere_(via|da_parte) entro_l_estate prima_dell_estate per_l_estate`,
   },
   heading: {
     goals: `obiettivo goal target sfida proposito meta sogno`,

@@ -10,7 +10,7 @@ export const GOODS: Vocabulary = {
       regionale intercity freccia vaporetto mezzi navetta funivia monopattino
       aliscafo carnet abbonamento_(bus|treno|metro|mezzi|autobus|atm)
       biglietto_atm circumvesuviana cotral filobus funicolare battello
-      bike_sharing car_sharing corsa_semplice`,
+      bike_sharing car_sharing corsa_semplice metrebus`,
     taxi: `taxi ncc tassi tassista`,
     parking: `
       parcheggio sosta parchimetro strisce_blu posteggio garagista garage
@@ -26,7 +26,7 @@ export const GOODS: Vocabulary = {
       candele_auto liquido_lavavetri antigelo catene_da_neve carrozzeria
       passaggio_di_proprieta patente rinnovo_patente casco copertone copertoni
       foratura ciclista leasing rata_(auto|macchina) lavaggio aspiratore`,
-    rent: `affitto pigione padrone_di_casa`,
+    rent: `affitto pigione padrone_di_casa camera stanza posto_letto singola`,
     mortgage: `mutuo`,
     furniture: `
       mobile mobili divano poltrona sedia tavolo scrivania materasso armadio
@@ -144,7 +144,7 @@ export const GOODS: Vocabulary = {
       filati merceria tele acquerelli creta perline modellismo rullino esche
       canna_da_pesca licenza_di_pesca corde spartiti disco cd bacchette ance
       amplificatore pedale plettri violino spartito miniature dadi binocolo
-      mulinello lenza`,
+      mulinello lenza locomotiva vagoni plastico`,
     flights: `volo voli aereo bagaglio`,
     lodging: `
       hotel albergo ostello b_&_b campeggio pernottamento residence
@@ -160,10 +160,11 @@ export const GOODS: Vocabulary = {
     school: `
       retta tasse_universitarie universita gita_scolastica
       libri_(di_scuola|scolastici|delle_medie) fotocopie dispense quaderni
-      astuccio grembiule mensa unibo manuale tassa_universitaria tasse_uni
+      astuccio grembiule unibo manuale tassa_universitaria tasse_uni
       immatricolazione rilegatura stampa_tesi copisteria diario_scolastico
       zaino_scuola contributo_scolastico scuolabus buoni_mensa fondo_cassa
-      pennarelli matite evidenziatori libro_di_testo`,
+      pennarelli matite evidenziatori libro_di_testo
+      mensa_(scolastica|scuola|dei_bambini|dei_bimbi|bimbi|bambini)`,
     childcare: `
       baby_sitter babysitter tata nido asilo centro_estivo doposcuola`,
     toys: `
@@ -194,8 +195,8 @@ export const GOODS: Vocabulary = {
     work: `commercialista coworking biglietti_da_visita`,
     presents: `
       regalo regali regalino pensierino fiori mazzo crisantemi rose colletta
-      bomboniere busta_(per|matrimonio) regalat(o|i) bouquet orchidea cesto
-      lista_nozze buono_regalo biglietto_d_auguri pensionamento`,
+      busta_(per|matrimonio) regalat(o|i) bouquet orchidea cesto lista_nozze
+      buono_regalo biglietto_d_auguri pensionamento`,
     charity: `
       beneficenza donazione donato offerta elemosina telethon caritas
       parrocchia questua candela_in_chiesa adozione_a_distanza airc emergency
@@ -206,7 +207,7 @@ export const GOODS: Vocabulary = {
       cedolare_secca acconto_(irpef|iva|imu) gestione_separata
       diritti_di_segreteria permesso_di_soggiorno dogana notaio
       carta_d_identita rottamazione marche_da_bollo bolli contributo_unificato
-      diritti_di_cancelleria`,
+      diritti_di_cancelleria consolato`,
     fines: `
       multa contravvenzione sanzione autovelox verbale_vigili divieto_di_sosta
       ztl`,
@@ -216,6 +217,8 @@ export const GOODS: Vocabulary = {
       erboristeria strisce_reattive`,
     other: `avvocato funerale`,
     doctor: `ticket_(visita|analisi|esami|sanitario|ospedale|asl)`,
+    groceries: `carbonella`,
+    restaurant: `mensa`,
   },
   shop: {
     fuel: `benzinaio distributore`,
@@ -239,6 +242,7 @@ export const GOODS: Vocabulary = {
     other: `mancia`,
     groceries: `crocchette`,
     doctor: `ticket`,
+    tools: `scala`,
   },
   destined: {
     pets: `

@@ -38,7 +38,8 @@ export const GRAMMAR: Vocabulary = {
   auxiliary: `
     ho hai ha abbiamo avete hanno sono siamo e avevo aveva stato stata stati
     state mi_ha mi_hanno ci_ha ci_hanno`,
-  negation: `non nn mai senza nessun nessuna neanche nemmeno mica non_ancora`,
+  negation: `
+    non nn mai senza nessun nessuna neanche nemmeno mica non_ancora ancora_no`,
   and: `e ed piu`,
   of: `di d del dello della dei degli delle dell`,
   from: `da dal dallo dalla dai dagli dalle dall`,
@@ -67,22 +68,27 @@ export const GRAMMAR: Vocabulary = {
       rivisto raggiunto risolto raccolto dipinto`,
     future: `
       devo deve dobbiamo devono dovro dovra bisogna va vanno andro andra saro
-      sara avro avra faro fara verra ci_sara prenotato prenotata fissato
-      fissata spostato_a spostata_a rimandato rimandata programmato
-      programmata previsto prevista vado andiamo parto partiamo viene vengono
-      inizia inizio comincia ricordami non_vedo_l_ora tornero tornera iniziera
-      arrivera tengo ricomincio`,
+      avro avra faro fara verra ci_sara prenotato prenotata fissato fissata
+      spostato_a spostata_a rimandato rimandata programmato programmata
+      previsto prevista andiamo parto partiamo viene vengono inizia inizio
+      comincia ricordami non_vedo_l_ora tornero tornera iniziera arrivera
+      tengo ricomincio torno vado ho_appuntamento`,
     none: `
       sabato minuto marito vestito gelato mercato aiuto saluto appetito
       partito dito sito prato lato subito tessuto istituto contributo debito
       credito deposito proposito prestito gratuito risultato certificato
-      campionato comitato fatturato avvocato privato bucato significato palato
-      fiato passato_di invito udito infinito preferito delicato complicato
-      ottovolante zero numero pensiero sentiero cimitero`,
+      campionato comitato fatturato avvocato privato significato palato
+      passato_di invito infinito preferito delicato complicato ottovolante
+      zero numero pensiero sentiero cimitero pugilato rogito dottorato
+      tutorato consolato sindacato patronato volontariato bucato impiegato
+      delegato allegato attestato comunicato estratto quesito circuito
+      transito udito prurito gomito vomito battito fiato iodato cognato
+      fidanzato neonato invitato soldato magistrato artigianato apprendistato
+      affettato frullato macinato cioccolato`,
   },
   modal: `
     devo deve dobbiamo devono dovro dovra dovrei dovrebbe dovrebbero bisogna
-    va vanno andra sara saranno verra verranno aspetto`,
+    va vanno andra saranno verra verranno aspetto`,
   beforeCents: `e`,
   between: `tra fra`,
   correction: {

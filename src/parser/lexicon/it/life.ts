@@ -53,7 +53,24 @@ export const LIFE: Vocabulary = {
       spavento complimento complimenti gentile gentilezza inaspettato
       per_fortuna meno_male prima_volta dopo_tanto da_anni da_tanto
       cuore_pieno voglio_bene mi_piace mi_sembra mi_sono_(sentito|sentita)
-      riso_tanto abbiamo_riso ho_riso credo penso_che mi_chiedo mi_accorgo`,
+      riso_tanto abbiamo_riso ho_riso credo penso_che mi_chiedo mi_accorgo
+      stanco stanca stufo stufa voglia affetto agitato agitata allegra
+      amarezza amareggiato amareggiata angoscia annoiato annoiata ansioso
+      ansiosa appagato appagata arrabbiatura avvilito batticuore beato beata
+      benissimo buffo buonumore commuovere confuso confusa consolato
+      contentezza delusione dispiace dispiaciuto dispiaciuta dispiacere
+      divertirsi divertiamo dolcezza emozioni emozionata esausto esausta
+      euforia euforico fierezza frustrante frustrazione furiosa geloso gelosa
+      gioioso groppo imbarazzato imbarazzata impaurito incantato incantata
+      incazzato incazzata incredulo indimenticabile infelice innervosito
+      inquieto invidia irritato lacrima magone malinconica malumore
+      meravigliato mortificato offeso offesa paure pentito pentita perplesso
+      piacevolmente pianti preoccupazione rammarico rassegnato rido ridendo
+      rimorso scocciato sconforto sconvolto sconvolta scoraggiato sfinito
+      sfinita sorpreso sorridente spaventato spaventata speranza
+      spensieratezza straziante stupito stupita stupore svuotato svuotata
+      tenerissimo terrorizzato toccante turbato turbata umiliato vergognato
+      volentieri`,
   },
   life: {
     3: `
@@ -89,11 +106,32 @@ export const LIFE: Vocabulary = {
       votato elezioni sfornato impastato fatto_in_casa tortellini ragu
       conserva bevuto brindisi brindato auguri maestrale scirocco tramontana
       bora libeccio mareggiata nevicata acquazzone parto partiamo partenza
-      sposalizio compagni_di_(universita|scuola|classe)`,
+      sposalizio compagni_di_(universita|scuola|classe) pescare caccia paesani
+      abita abbracci abbracciato addobbi addobbato aneddoti anniversari
+      aperitivo applausi aquilone bagno_al_mare bagno_in_mare balli bancarelle
+      barca barzelletta befana bicchierata bomboniera borghi brace bufera
+      buonanotte caminetto campeggio candeline canti canzoni capanna carri
+      castagnata cattedrale cenetta cerimonia chiacchierato chiacchierare
+      coccolato cocomerata comitiva commedia compleanni condoglianze confidato
+      confidenze congratulazioni conoscenza coriandoli cortile crepuscolo
+      cucciolo cucinare dediche diluvio domenicale duomo emigrato epifania
+      falo famigliare favola favole fiaba fiaccolata fidanzati filastrocca
+      fioritura focolare fontana fotografie fuochi_d_artificio girotondo gite
+      grandinato imbarazzante infiorata laghetto lampi lanterne lucciole
+      luminarie lungolago maschere matrimoni mercatino molo musicisti nascita
+      nascondino neonata nevica nipotini ninna_nanna nuvole ombrellone onde
+      oratorio ospitato paesaggio paesino pagella palio parrocchia passeggio
+      patrono pellegrinaggio pettegolezzi pianerottolo piazzetta pigiama_party
+      pineta pizzata poesia pranzetto pranzone pupazzo_di_neve racconti raduno
+      regalino ricorrenza riva rimpatriate romantico romantica ruscello
+      scherzo scogli scoglio serenata sfilate siesta spettacolo spiaggetta
+      sposini stella_cadente suocere tavolata telefonata terrazza terrazzo
+      tramonti trasloco tuoni vacanzina vicolo vigilia villeggiatura`,
     1: `
       cane gatto giardino parco casa cena pranzo divano tv libro musica
       canzone piazza paese fiume fiori scuola maestra vita balcone chiamato
       scritto parlato mangiato carte finale lettera torta regalo vinto coda
-      opera patente funghi`,
+      opera patente funghi albero estate inverno primavera autunno cielo foto
+      disegno giochi orto prato sabbia storie foglie merenda ricevimento`,
   },
 };

@@ -71,7 +71,7 @@ export const NUMBERS: Vocabulary = {
     giri piani battiti notti pollici posti pezzi unita quintali metri_quadri
     e_lode crediti cfu microgrammi watt volt ettari coperti alunni studenti
     partecipanti invitati fette porzioni righe cartelle battute giornate buche
-    round riprese`,
+    round riprese passa ferma`,
   sets: `serie`,
   reps: `ripetizioni rip ripetute colpi`,
   label: `

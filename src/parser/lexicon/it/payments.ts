@@ -4,7 +4,7 @@ export const PAYMENTS: Vocabulary = {
   currency: {
     USD: `dollaro dollari`,
     GBP: `sterlina sterline`,
-    CHF: `franco franchi franchi_svizzeri`,
+    CHF: `franco franchi franchi_svizzeri fr_.`,
     EUR: `eurini euretti`,
     INR: `rupie`,
     CAD: `dollari_canadesi`,
@@ -27,7 +27,7 @@ export const PAYMENTS: Vocabulary = {
     a_(notte|lezione|seduta|bottiglia)`,
   total: `
     totale in_tutto in_totale complessivi complessivamente la_mia_parte
-    la_mia_quota totali`,
+    la_mia_quota totali andata_e_ritorno a_/_r`,
   asideNext: `
     invece_(di|che) anziche al_posto_di scontat(o|a|i|e)_da sconto risparmiato
     risparmiati resto costava costavano di_cui listino saldo_residuo`,
@@ -41,9 +41,11 @@ export const PAYMENTS: Vocabulary = {
       mi_hanno_preso ha_voluto cacciato partiti volati buttati investit(o|i)
       anticipati trattenuti versat(a|e) liquidat(o|a) scucito sputtanato
       andati se_ne_sono_andati spillato usciti pago shoppato shottato droppato
-      contribuito si_e_pigliat(o|a)`,
+      contribuito si_e_pigliat(o|a)
+      (dovuto|toccato)_(pagare|sborsare|spendere)`,
     bought: `
-      comprat(o|a|i|e) acquistat(o|a|i|e) ordinat(o|a|i|e) noleggiat(o|a)`,
+      comprat(o|a|i|e) acquistat(o|a|i|e) ordinat(o|a|i|e) noleggiat(o|a)
+      (dovuto|toccato)_(comprare|ricomprare|cambiare)`,
     handed: `
       dat(o|i) mandat(o|i) mess(o|i) pres(o|a|i|e) lasciat(o|i) regalat(o|i)
       versat(o|a|i) versando inviat(o|i) girat(o|i) bonifico ricaricat(o|a)
@@ -65,7 +67,8 @@ export const PAYMENTS: Vocabulary = {
       percepito ereditato entrat(i|e)
       (mi_ha|mi_hanno)_(restituito|ridato|reso) stornato fruttato
       portato_a_casa dato_via piazzato rivenduto ricavat(o|i) racimolato
-      tirato_su fatto_di_incasso`,
+      tirato_su fatto_di_incasso cedut(o|a|i|e) preso_in_prestito
+      fatto_prestare`,
     perhaps: `
       arrivat(o|a|i|e) vint(o|i) trovat(o|i) entrato entrata recuperat(o|i)
       tornati`,
@@ -115,7 +118,8 @@ export const PAYMENTS: Vocabulary = {
       lo_mettono la_mettono viene_sui si_aggira parte_da partono_da ho_chiesto
       abbiamo_chiesto che_mi_piace in_vendita me_lo_sogno non_me_l(o|a)_posso
       se_accetta proposto ci_vogliono ci_vorrebbero gli_ho_chiesto
-      le_ho_chiesto`,
+      le_ho_chiesto aumento saldo_(del_conto|attuale|disponibile) sul_conto_ho
+      mi_restano`,
     perhaps: `
       vist(o|a|i|e) notato adocchiato in_offerta prezzo viene comprare aspetto
       budget chiede vuole sta_a`,
@@ -123,7 +127,8 @@ export const PAYMENTS: Vocabulary = {
   money: {
     2: `
       soldi denaro pagamento spese budget fatturato risparmiare accantonare
-      mettere_via debiti prestito acconto caparra importo quota`,
+      mettere_via debiti prestito acconto caparra importo quota western_union
+      moneygram money_transfer rimessa mancia`,
   },
   bill: `
     bolletta bollette bollettino affitto mutuo rata rate tassa tasse imposta
@@ -132,7 +137,8 @@ export const PAYMENTS: Vocabulary = {
   payer: `
     cliente clienti committente inquilino inquilina azienda ditta datore
     acquirente agenzia commerciante studio_legale paziente allievo cooperativa
-    comune editore societa signora proprietario`,
+    comune editore societa signora proprietario padrone principale titolare
+    capo`,
   client: `cliente committente sig signor signora ditta`,
   paperwork: {
     quote: `
@@ -147,8 +153,8 @@ export const PAYMENTS: Vocabulary = {
   income: {
     salary: `
       stipendio busta_paga paga salario tredicesima quattordicesima tfr
-      liquidazione cedolino mensilita`,
-    bonus: `premio_(di_produzione|produzione|aziendale) provvigion(e|i) bonus`,
+      liquidazione cedolino mensilita borsa_di_dottorato assegno_di_ricerca`,
+    bonus: `premio_(di_produzione|produzione|aziendale) bonus`,
     tips: `mance`,
     pension: `
       pensione assegno_unico assegni_familiari naspi disoccupazione sussidio
@@ -158,15 +164,25 @@ export const PAYMENTS: Vocabulary = {
       rimborso rimborsi rimborsat(o|a|i|e) reso cashback risarcimento storno
       indennizzo conguaglio_a_credito
       (mi_ha|mi_hanno)_(restituito|ridato|reso) stornato`,
-    sales: `vendut(o|a|i|e) vendita dato_via piazzato rivenduto ricavat(o|i)`,
+    sales: `
+      vendut(o|a|i|e) vendita dato_via piazzato rivenduto ricavat(o|i)
+      cedut(o|a|i|e)`,
     interest: `interessi cedola cedole`,
     dividends: `dividendo dividendi`,
-    investments: `btp plusvalenza inquilino inquilina rendita gse`,
+    investments: `
+      btp plusvalenza inquilino inquilina rendita gse buono_postale
+      buoni_postali buono_fruttifero
+      affitto_(del_monolocale|incassato|ricevuto) canone_di_locazione
+      obbligazioni`,
     work: `
       incasso incassat(o|a|i|e) guadagnat(o|i) diritti_d_autore
-      saldo_(lavori|fattura) in_nero`,
+      saldo_(lavori|fattura) in_nero provvigion(e|i) tutorato`,
     gifts: `eredita paghetta mancetta`,
-    other: `vincita borsa_di_studio`,
+    other: `vincita borsa_di_studio alimenti assegno_di_mantenimento`,
   },
   take: `pres(o|i) ritirat(o|i) tirato_fuori tolt(o|i)`,
+  plain: `pensione_(del|per_il)_(cane|gatto)`,
+  expense: {
+    pets: `pensione_(del|per_il)_(cane|gatto)`,
+  },
 };

@@ -43,54 +43,51 @@ export const TRADES: Vocabulary = {
       consiglio_di_amministrazione assemblea_dei_soci gara_d_appalto delibera
       determina protocollo sportello_utenti segreteria ordine_del_giorno
       circolare audit certificazione_iso trattativa offerta_tecnica
-      provvigioni agente portafoglio_clienti lead acquisizione immobile
-      planimetria visura catasto polizze sinistro sinistri filiale sede
-      manager hr recruiter promozione aumento licenziato licenziamento
-      periodo_di_prova preavviso nuovo_lavoro team_building corso_sicurezza
-      datore standup retro ticket_aperti rilasciato merge pull_request backend
-      frontend refactoring sviluppo sviluppatore collaudato test_automatici
-      migrazione backup_server wireframe prototipo restyling rebranding
-      brochure volantini locandina catalogo montaggio_video post_produzione
-      servizio_fotografico piano_editoriale copy seo social_media pitch
-      kickoff brainstorming workshop comparsa comparsa_conclusionale appello
-      termine_per parere ricorrente sentenza precetto pignoramento mediazione
-      procura arringa cassazione tar depositata depositare volantinaggio
-      shampista pieghe salone tratta autotrasporto cronotachigrafo dispatcher
-      verbalizzare consiglio_comunale giunta assessore ufficio_tecnico
-      anagrafe ragioneria prefettura questura pattuglia caserma comandante
-      maresciallo piantone servizio_di_(notte|guardia) omelia catechismo
-      consiglio_pastorale caporedattrice conferenza_stampa reagenti colture
-      microscopio scavo_archeologico planimetrie prospetti rendering
-      progetto_esecutivo computo_metrico tagliandi giro_posta recapiti
-      infornata impasti ordinazioni torte_su_ordinazione check_in check_out
-      cambio_biancheria recensioni assistita assistito toelettature
-      schede_clienti lezioni_individuali pescato peschereccio equipaggio
-      call_center ticket_clienti reclamo reclami soundcheck scaletta ingaggio
-      sala_prove prove_generali mixaggio casting set_fotografico rammendo
-      cartamodello prova_abito messa_in_prova controllo_asl ispezione
-      ispettore linea_cucina lavapiatti maitre sala_piena guida_turistica
-      gruppo_di_turisti tour_guidato corse_taxi mercato_settimanale
-      banco_al_mercato fiera_di_settore pec`,
+      provvigioni agente portafoglio_clienti lead immobile planimetria visura
+      catasto polizze sinistro sinistri filiale sede hr recruiter promozione
+      aumento licenziato licenziamento periodo_di_prova preavviso nuovo_lavoro
+      team_building corso_sicurezza datore standup retro ticket_aperti
+      rilasciato merge pull_request backend frontend refactoring sviluppo
+      sviluppatore collaudato test_automatici migrazione backup_server
+      wireframe prototipo restyling rebranding brochure volantini locandina
+      catalogo montaggio_video post_produzione servizio_fotografico
+      piano_editoriale copy seo social_media pitch kickoff brainstorming
+      workshop comparsa comparsa_conclusionale appello termine_per parere
+      ricorrente sentenza precetto pignoramento mediazione procura arringa
+      cassazione tar depositata depositare volantinaggio shampista pieghe
+      salone tratta autotrasporto cronotachigrafo dispatcher verbalizzare
+      consiglio_comunale giunta assessore ufficio_tecnico anagrafe ragioneria
+      prefettura questura pattuglia caserma comandante maresciallo piantone
+      servizio_di_(notte|guardia) omelia catechismo consiglio_pastorale
+      caporedattrice conferenza_stampa reagenti colture microscopio
+      scavo_archeologico planimetrie prospetti rendering progetto_esecutivo
+      computo_metrico tagliandi giro_posta recapiti infornata impasti
+      ordinazioni torte_su_ordinazione check_in check_out cambio_biancheria
+      recensioni assistita assistito toelettature schede_clienti
+      lezioni_individuali peschereccio equipaggio call_center ticket_clienti
+      reclamo reclami soundcheck scaletta ingaggio sala_prove prove_generali
+      mixaggio casting set_fotografico rammendo cartamodello prova_abito
+      messa_in_prova controllo_asl ispezione ispettore linea_cucina lavapiatti
+      maitre sala_piena guida_turistica gruppo_di_turisti tour_guidato
+      corse_taxi mercato_settimanale banco_al_mercato fiera_di_settore pec
+      docenza acquisito acquisizione da_consegnare`,
     2.5: `
-      trattore vendemmia vendemmiato potatura potato potare raccolta raccolto
-      raccogliere semina seminato aratura arato trebbiatura mietitura
-      fienagione fieno balle mungitura munto stalla vacche mucche vitelli
-      pecore capi bestiame mangime agronomo vigneto vigna uliveto oliveto
-      frutteto filari ettari serra serre irrigazione concimato diserbo
-      trattamento trattamenti fresato trinciato motozappa frantoio molitura
-      imbottigliato imbottigliamento cantina_sociale consorzio braccianti
-      biologico pac coldiretti arnie innesti`,
+      trattore vendemmia vendemmiato potatura potato potare semina seminato
+      aratura arato trebbiatura mietitura fienagione fieno balle mungitura
+      munto stalla vacche mucche vitelli pecore bestiame mangime agronomo
+      vigneto vigna uliveto oliveto frutteto filari ettari serre irrigazione
+      concimato diserbo trattamenti fresato trinciato motozappa frantoio
+      molitura imbottigliato imbottigliamento cantina_sociale consorzio
+      braccianti pac coldiretti arnie innesti`,
     2: `
-      squadra domanda modulo moduli registro schede scheda_tecnica grammatica
-      lezioni classe programma ricerca dati tabella excel foglio file_excel
-      documento risposta sollecito richiesta scadenze agenda appuntamenti
-      giro_clienti furgone camion attrezzatura macchinario macchinari guasto
-      riparato riparazione sostituito smontato verniciato tubi tubo pannelli
-      villetta appartamento bottega banco bancone prove provino stampa stampe
-      tavole disegni rilievo rilievi misurazioni scarico titolare dogana
-      scaricato balayage rogito registro_elettronico regione tavoli brigata
-      cucito rammendato accorciato campioni orli`,
-    1: `appuntamento signora sposa`,
+      modulo moduli registro schede scheda_tecnica grammatica tabella excel
+      file_excel sollecito scadenze appuntamenti giro_clienti camion
+      attrezzatura macchinario macchinari riparazione verniciato tubi pannelli
+      villetta bottega bancone provino tavole rilievo rilievi misurazioni
+      scarico scaricato balayage rogito registro_elettronico brigata
+      rammendato accorciato orli piastrelle attico trilocale bilocale
+      monolocale`,
+    1: `appuntamento signora sposa studio`,
   },
   expense: {
     materials: `
@@ -103,14 +100,14 @@ export const TRADES: Vocabulary = {
     tools: `
       smerigliatrice levigatrice seghetto motosega decespugliatore motozappa
       compressore saldatrice livella cazzuola badile zappa carriola tester
-      chiavi_inglesi forbici cesoie lame dischi scala tuta_da_lavoro
+      chiavi_inglesi forbici cesoie lame dischi tuta_da_lavoro
       scarpe_antinfortunistiche divisa camice zoccoli fonendoscopio
       guanti_da_lavoro coltelli`,
     work: `
       operai braccianti manovale albo ordine_professionale quota_(albo|ordine)
       opi enpam inarcassa cassa_forense sindacato pubblicita sponsorizzata
       consulente consulente_del_lavoro affitto_(ufficio|studio|negozio)
-      plateatico molitura ecm desk`,
+      plateatico molitura ecm desk annunci idealista immobiliare_._it`,
   },
   shop: {
     work: `consorzio fornitore rivendita rappresentante`,

@@ -25,7 +25,23 @@ export const TRAINING: Vocabulary = {
     istruttrice alzate superserie addominale scalini saluto_al_sole vasca
     cooper salto_corda fatto_fondo fondo_classico skating sci_alpinismo roller
     partita_di_(calcio|pallavolo|basket|tennis|padel|calcetto|pallone|rugby)
-    amichevole rifinitura diciotto_buche nove_buche 18_buche 9_buche`,
+    amichevole rifinitura diciotto_buche nove_buche 18_buche 9_buche
+    functional pelli_di_foca scalette skialp sci_di_discesa acquabike
+    acquajogging allenamento_funzionale alpinistica arti_marziali
+    attivita_fisica badminton balli_latini biathlon bicicletta_da_corsa
+    biciclettata bmx body_building camminata_(sportiva|nordica) camminatina
+    cardiofitness ciclocross cicloturistica
+    corsa_(campestre|in_salita|su_strada) corsettina corso_di_(spinning|zumba)
+    danza_(classica|moderna|del_ventre) difesa_personale discesa_libera
+    esercizi_(a_corpo_libero|posturali|di_respirazione) fit_boxe fondo_medio
+    ginnastica_in_acqua giro_di_corsa idrospinning kick_boxing krav_maga
+    marcialonga nuoto_(libero|master|in_mare) pallamano palleggi
+    passeggiata_(veloce|lunga) pedalatina pesi_liberi pilates_reformer
+    potenziamento preparazione_atletica rampichino rollerblade scalata
+    scialpinistica seduta_di_(allenamento|pesi|forza)
+    sessione_di_(allenamento|pesi|yoga) skiroll spinbike staffetta
+    tennistavolo tiro_con_l_arco tonificazione trail_running
+    uscita_(lunga|in_mtb|di_corsa) walking yoga_nidra`,
   training: {
     2.5: `camminato camminare percorso`,
     2: `

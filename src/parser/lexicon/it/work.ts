@@ -20,19 +20,23 @@ export const WORK: Vocabulary = {
       startup webinar prestato_servizio soci dichiarazioni affiancamento
       reperibilita dottore_commercialista`,
     2: `
-      lavoro lavori lavorare lavorando progetto consegna consegnare consegnato
-      azienda ditta studio team squadra_di mail email documentazione documenti
-      sito logo grafica revisione_del modifiche ordine ordini spedire
-      installato installazione montato montata montaggio posa manutenzione
-      intervento_da capannone officina amministratore fiera convegno
-      formazione corso_di_aggiornamento traduzione articolo capitolo archivio
-      reception teams zoom negozio commercialista avvocato notaio cooperativa
-      patronato caf sollecitare correggere corretto compiti studiato studiare
-      esame server database codice_sorgente marketing vendite quadro
-      fotovoltaico`,
+      lavoro lavori lavorare lavorando consegna consegnare consegnato team
+      squadra_di mail email documentazione documenti sito logo grafica
+      revisione_del modifiche ordini spedire installato installazione montato
+      montata montaggio posa manutenzione intervento_da capannone officina
+      amministratore convegno formazione corso_di_aggiornamento traduzione
+      archivio reception teams zoom commercialista avvocato notaio cooperativa
+      patronato caf sollecitare correggere compiti studiato studiare esame
+      server database codice_sorgente marketing vendite fotovoltaico`,
     1: `
       mandare inviare inviato preparare finire finito aggiornare controllare
-      chiudere richiamare firmato file`,
+      chiudere richiamare firmato file domanda risposta richiesta programma
+      classe lezioni squadra dati foglio documento agenda guasto riparato
+      sostituito smontato tubo appartamento banco prove stampa stampe disegni
+      signori negozio quadro articolo capitolo ordine corretto fiera ricerca
+      raccolta raccolto raccogliere trattamento capi biologico serra regione
+      tavoli campioni cucito dogana titolare furgone`,
+    2.5: `progetto azienda ditta`,
   },
   heading: {
     work: `lavoro`,
