@@ -110,4 +110,9 @@ test('appointments lead the log, and a trend speaks its figures in one unit', as
     /28 Dec 2026, 74\.8 kg; 11 Jan 2027, 72\.5 kg/,
   );
   await expectAccessible(app.page);
+
+  await app.tap('filter-all');
+  await app.tap('list-month-previous');
+  await app.tap('category-add');
+  await expect(app.id('field-date')).toHaveValue('01/12/2026');
 });

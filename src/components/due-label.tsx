@@ -12,6 +12,9 @@ interface Props {
   done: boolean;
 }
 
+// Beyond this, a date says more than a count of days.
+const LONG_LATE_DAYS = 60;
+
 const DueLabel = ({deadline, done}: Props) => {
   const {t, day, today} = useFormat();
   const {colors} = useJournalTheme();
@@ -23,7 +26,14 @@ const DueLabel = ({deadline, done}: Props) => {
     near: ['clock-outline', colors.primary],
     ahead: ['calendar-clock-outline', colors.onSurfaceVariant],
   }[state];
-  const words = state === 'near' ? (left ? 'tomorrow' : 'today') : state;
+  const words = (
+    {
+      past: 'past',
+      late: left < -LONG_LATE_DAYS ? 'lateSince' : 'late',
+      near: left === 0 ? 'today' : 'tomorrow',
+      ahead: 'ahead',
+    } as const
+  )[state];
   return (
     <View style={styles.label}>
       <Icon source={icon} size={16} color={color} />

@@ -6,6 +6,7 @@ export default {
     past: 'Deadline: {{day}}',
     late_one: '{{count}} day overdue',
     late_other: '{{count}} days overdue',
+    lateSince: 'Overdue · {{day}}',
     today: 'Due today',
     tomorrow: 'Due tomorrow',
     ahead: '{{count}} days left · {{day}}',

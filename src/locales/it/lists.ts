@@ -8,6 +8,7 @@ export default {
     past: 'Scadenza: {{day}}',
     late_one: 'In ritardo di {{count}} giorno',
     late_other: 'In ritardo di {{count}} giorni',
+    lateSince: 'In ritardo · {{day}}',
     today: 'Scade oggi',
     tomorrow: 'Scade domani',
     ahead: 'Tra {{count}} giorni · {{day}}',

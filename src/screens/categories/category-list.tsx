@@ -1,8 +1,6 @@
-import {useNavigation} from '@react-navigation/native';
-import type {ReactNode} from 'react';
+import {memo, type ReactNode} from 'react';
 
 import EmptyState from '../../components/empty-state';
-import IconAction from '../../components/icon-action';
 import MonthPicker from '../../components/month-picker';
 import NoMatches from '../../components/no-matches';
 import OverflowMenu, {type MenuAction} from '../../components/overflow-menu';
@@ -10,10 +8,11 @@ import PagedList, {type PagedListProps} from '../../components/paged-list';
 import Screen from '../../components/screen';
 import SearchField from '../../components/search-field';
 import {useFormat} from '../../context/language-provider';
-import type {Day} from '../../domain/calendar';
+import {type Day, firstDayOf, monthOf} from '../../domain/calendar';
 import type {Category} from '../../domain/categories';
 import {CATEGORY_ICONS} from '../../themes/icons';
 import {useJournalTheme} from '../../themes/theme';
+import ListActions from './list-actions';
 import type {ListScope} from './use-list-scope';
 
 export interface CategoryListProps<Row>
@@ -26,9 +25,12 @@ export interface CategoryListProps<Row>
   /** A sentence that the chat would file here. */
   example: string;
   menu?: MenuAction[];
-  /** The date that + starts from, in place of today. */
+  /** The date that + starts from. Without it, today, or the first day of a past month on show. */
   addOn?: Day | null;
 }
+
+// The frame renders again at each step of loading, and what stands above the rows need not.
+const SteadyMonthPicker = memo(MonthPicker);
 
 /** The frame that the seven lists share. */
 const CategoryList = <Row,>({
@@ -41,35 +43,25 @@ const CategoryList = <Row,>({
   addOn,
   ...list
 }: CategoryListProps<Row>) => {
-  const {t} = useFormat();
+  const {t, today} = useFormat();
   const {accents} = useJournalTheme();
-  const navigation = useNavigation();
+  const past = scope.month < monthOf(today) && scope.typed === null;
   return (
     <Screen
       title={t(`common.categories.${category}`)}
       actions={
         <>
-          <IconAction
-            icon="magnify"
-            label={t('common.search')}
-            onPress={() => scope.setTyped(scope.typed === null ? '' : null)}
-            testID="category-search"
-          />
-          <IconAction
-            icon="plus"
-            label={t('common.add')}
-            onPress={() =>
-              navigation.navigate('Editor', {
-                blank: {category, ...(addOn && {date: addOn})},
-              })
-            }
-            testID="category-add"
+          <ListActions
+            category={category}
+            searching={scope.typed !== null}
+            setTyped={scope.setTyped}
+            addOn={addOn ?? (past ? firstDayOf(scope.month) : null)}
           />
           {menu && <OverflowMenu actions={menu} />}
         </>
       }>
       {scope.typed === null ? (
-        <MonthPicker
+        <SteadyMonthPicker
           month={scope.month}
           onChange={scope.setMonth}
           testPrefix="list-month"

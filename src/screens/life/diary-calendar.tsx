@@ -10,10 +10,10 @@ import {useFormat} from '../../context/language-provider';
 import type {Day, Month} from '../../domain/calendar';
 import {useLifeSummaryQuery} from '../../store/lists';
 import {TOUCH_SIZE, typography} from '../../styles';
-import {useJournalTheme} from '../../themes/theme';
+import {type Accent, useJournalTheme} from '../../themes/theme';
 import {useMonthView} from '../categories/use-month-view';
 import {diaryWords} from './diary-words';
-import {moodIcon, moodName} from './moods';
+import {MIDDLE_MOOD, moodIcon, moodName} from './moods';
 
 interface Props {
   month: Month;
@@ -27,7 +27,7 @@ const WEEK_WIDTH = 7 * TOUCH_SIZE;
 /** A written day leads to its entries, and any other to a blank page of that date. */
 const DiaryCalendar = ({month, chosen, onChoose}: Props) => {
   const {t} = useFormat();
-  const {ink, tint} = useJournalTheme().accents.life;
+  const {colors, accents} = useJournalTheme();
   const navigation = useNavigation();
   const {currentData: summary} = useLifeSummaryQuery(useMonthView(month));
   // On a narrow phone the card reaches into the list's margins, to keep its days thumb-sized.
@@ -38,12 +38,23 @@ const DiaryCalendar = ({month, chosen, onChoose}: Props) => {
   };
   const written = new Map(summary?.days.map(it => [it.day, it]));
 
+  // Low days are grey and good ones rosy, so that a month can be read at a glance.
+  const accentOf = (day: Day, mood: number): Accent => {
+    const {ink, tint} = accents.life;
+    if (day === chosen) {
+      return {ink: tint, tint: ink};
+    }
+    return mood < MIDDLE_MOOD
+      ? {ink: colors.onSurface, tint: colors.outlineVariant}
+      : {ink, tint: mood > MIDDLE_MOOD ? tint : colors.background};
+  };
+
   const markOf = (day: Day): DayMark | undefined => {
     const {count, mood} = written.get(day) ?? {};
     if (!count) {
       return undefined;
     }
-    const accent = day === chosen ? {ink: tint, tint: ink} : {ink, tint};
+    const accent = accentOf(day, mood ?? MIDDLE_MOOD);
     const icon = mood ? moodIcon(mood) : 'circle-medium';
     return {
       accent,

@@ -9,6 +9,7 @@ const STEPS = [
 ] as const;
 
 export const MOODS = STEPS.map((_, index) => index + 1);
+export const MIDDLE_MOOD = 3;
 
 const stepOf = (mood: number): (typeof STEPS)[number] =>
   STEPS[mood - 1] ?? STEPS[2];
