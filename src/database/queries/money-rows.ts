@@ -108,7 +108,8 @@ export const moneyRowQueries = (sql: Sql): MoneyRowQueries => {
            count(*) ${only('expense')} expenseCount, min(date) ${only(
           'expense',
         )} expenseFirst
-         FROM (${query}) hit CROSS JOIN transactions ON seq = hit.rowid`,
+         FROM (${query}) hit
+         CROSS JOIN transactions INDEXED BY transactions_found ON seq = hit.rowid`,
         [param],
       );
       const of = (direction: Direction): Matches => ({

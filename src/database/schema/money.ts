@@ -60,6 +60,8 @@ export const MONEY_SCHEMA = [
   'CREATE INDEX transactions_by_day ON transactions (date)',
   `CREATE INDEX transactions_by_month
     ON transactions (month, type, categoryName, subcategory, date, baseCents)`,
+  // A search adds up its matches here, on a fraction of the pages that the table has.
+  'CREATE INDEX transactions_found ON transactions (seq, type, date, baseCents)',
   'CREATE INDEX transactions_by_purpose ON transactions (type, categoryName, subcategory)',
   `CREATE INDEX entries_unpaid ON entries (deadline)
     WHERE category = 'money' AND status = 'confirmed' AND linkedId IS NULL`,

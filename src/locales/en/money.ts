@@ -102,7 +102,7 @@ export default {
   subscriptions: {
     title: 'Subscriptions',
     add: 'New subscription',
-    edit: 'Edit subscription',
+    form: 'Subscription',
     none: 'No subscriptions yet',
     noneHint:
       'Enter a recurring payment once, and it is added on each due date.',

@@ -104,7 +104,7 @@ export default {
   subscriptions: {
     title: 'Abbonamenti',
     add: 'Nuovo abbonamento',
-    edit: 'Abbonamento',
+    form: 'Abbonamento',
     none: 'Ancora nessun abbonamento',
     noneHint:
       'Inserisci una volta un pagamento ricorrente: sarà aggiunto a ogni scadenza.',

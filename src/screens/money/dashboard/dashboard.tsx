@@ -1,47 +1,48 @@
-import {useState} from 'react';
-import {ScrollView} from 'react-native';
+import {useNavigation} from '@react-navigation/native';
 
-import LoadState from '../../../components/load-state';
-import MonthPicker from '../../../components/month-picker';
+import IconAction from '../../../components/icon-action';
 import Screen from '../../../components/screen';
 import {useFormat} from '../../../context/language-provider';
-import {type Month, monthOf} from '../../../domain/calendar';
-import {
-  useMoneyForecastQuery,
-  useMoneyOverviewQuery,
-} from '../../../store/money';
-import {layout} from '../../../styles';
-import Breakdown from './breakdown';
-import DashboardActions from './dashboard-actions';
-import ForecastCard from './forecast-card';
-import MonthCards from './month-cards';
-import NoTransactions from './no-transactions';
-import TrendCard from './trend-card';
+import MonthView from './month-view';
 
 const Dashboard = () => {
-  const {t, today} = useFormat();
-  // Until a month is chosen, the dashboard moves on with the calendar.
-  const [chosen, setChosen] = useState<Month | null>(null);
-  const month = chosen ?? monthOf(today);
-  const query = useMoneyOverviewQuery({month, today});
-  const {data: forecast} = useMoneyForecastQuery(today);
-  const overview = query.isError ? undefined : query.data;
+  const {t} = useFormat();
+  const navigation = useNavigation();
   return (
-    <Screen tab title={t('common.tabs.Money')} actions={<DashboardActions />}>
-      <MonthPicker month={month} onChange={setChosen} testPrefix="month" />
-      {overview ? (
-        <ScrollView contentContainerStyle={layout.page}>
-          <MonthCards overview={overview} />
-          {overview.empty && <NoTransactions month={overview.month} />}
-          <TrendCard month={overview.month} onChoose={setChosen} />
-          <Breakdown overview={overview} />
-          {forecast && overview.month === monthOf(today) && (
-            <ForecastCard forecast={forecast} />
-          )}
-        </ScrollView>
-      ) : (
-        <LoadState query={query} />
-      )}
+    <Screen
+      tab
+      title={t('common.tabs.Money')}
+      actions={
+        <>
+          <IconAction
+            icon="magnify"
+            label={t('common.search')}
+            onPress={() => navigation.navigate('MoneySearch')}
+            testID="open-search"
+          />
+          <IconAction
+            icon="wallet-bifold-outline"
+            label={t('money.wallets.title')}
+            onPress={() => navigation.navigate('Wallets')}
+            testID="open-wallets"
+          />
+          <IconAction
+            icon="calendar-sync-outline"
+            label={t('money.subscriptions.title')}
+            onPress={() => navigation.navigate('Subscriptions')}
+            testID="open-subscriptions"
+          />
+          <IconAction
+            icon="plus"
+            label={t('money.add')}
+            onPress={() =>
+              navigation.navigate('Editor', {blank: {category: 'money'}})
+            }
+            testID="money-add"
+          />
+        </>
+      }>
+      <MonthView />
     </Screen>
   );
 };

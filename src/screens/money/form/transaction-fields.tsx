@@ -17,11 +17,6 @@ import PurposeFields from './purpose-fields';
 import SumField from './sum-field';
 import TransferFields from './transfer-fields';
 
-const TYPE_ICONS = {
-  expense: 'minus',
-  income: 'plus',
-  transfer: 'swap-horizontal',
-};
 const EDIT = {shouldDirty: true};
 
 /** The Transaction Form. */
@@ -75,7 +70,6 @@ const TransactionFields = () => {
         options={TRANSACTION_TYPES.map(value => ({
           value,
           label: t(`common.types.${value}`),
-          icon: TYPE_ICONS[value],
           testID: `type-${value}`,
         }))}
         onChange={followType}

@@ -43,7 +43,7 @@ const TransactionRow = ({transaction, attached, testID}: Props) => {
             <Text variant="bodyLarge" numberOfLines={2}>
               {title}
             </Text>
-            <View style={layout.wrap}>
+            <View style={styles.detail}>
               {detail ? (
                 <QuietText variant="bodySmall" style={layout.shrink}>
                   {detail}
@@ -73,6 +73,7 @@ const TransactionRow = ({transaction, attached, testID}: Props) => {
 const styles = StyleSheet.create({
   row: {minHeight: 60, paddingLeft: 12, paddingRight: 16, paddingVertical: 8},
   words: {flexGrow: 1, flexShrink: 1, flexBasis: 90},
+  detail: {flexDirection: 'row', alignItems: 'center', gap: 4},
   figures: {alignItems: 'flex-end', marginLeft: 'auto', maxWidth: '100%'},
 });
 

@@ -1,16 +1,19 @@
-import {useState} from 'react';
+import {useDeferredValue, useState} from 'react';
 import {ScrollView} from 'react-native';
 
 import EmptyState from '../../../components/empty-state';
 import Screen from '../../../components/screen';
 import SearchField from '../../../components/search-field';
 import {useFormat} from '../../../context/language-provider';
-import SearchResults from './search-results';
+import SearchRows from './search-rows';
+import SearchSummary from './search-summary';
 
 const MoneySearch = () => {
   const {t} = useFormat();
   const [typed, setTyped] = useState('');
   const search = typed.trim();
+  // The keystroke and the figures are drawn before the rows.
+  const listed = useDeferredValue(search);
   return (
     <Screen title={t('common.search')}>
       <SearchField
@@ -19,8 +22,9 @@ const MoneySearch = () => {
         placeholder={t('money.search.placeholder')}
         testID="search-input"
       />
-      {search ? (
-        <SearchResults search={search} />
+      {search ? <SearchSummary search={search} /> : null}
+      {listed ? (
+        <SearchRows search={listed} />
       ) : (
         <ScrollView keyboardShouldPersistTaps="handled">
           <EmptyState

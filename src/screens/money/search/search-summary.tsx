@@ -1,22 +1,26 @@
-import {memo} from 'react';
+import {StyleSheet, View} from 'react-native';
 
 import QuietText from '../../../components/quiet-text';
 import StatRow from '../../../components/stat-row';
 import {useFormat} from '../../../context/language-provider';
 import {usePurse} from '../../../context/purse';
-import type {SearchFigures} from '../../../store/money';
+import {useMoneySearchFiguresQuery} from '../../../store/money';
 import {typography} from '../../../styles';
 
 interface Props {
-  figures: SearchFigures;
+  search: string;
 }
 
-const SearchSummary = ({figures}: Props) => {
-  const {t, money, number} = useFormat();
+const SearchSummary = ({search}: Props) => {
+  const {t, money, number, today} = useFormat();
   const {baseCurrency} = usePurse();
+  const {data: figures, isError} = useMoneySearchFiguresQuery({search, today});
+  if (!figures || isError) {
+    return null;
+  }
   const {direction, total, count, monthlyAverage, otherIncome} = figures;
   return (
-    <>
+    <View style={styles.summary}>
       <StatRow
         stats={[
           {
@@ -44,8 +48,12 @@ const SearchSummary = ({figures}: Props) => {
           })}
         </QuietText>
       )}
-    </>
+    </View>
   );
 };
 
-export default memo(SearchSummary);
+const styles = StyleSheet.create({
+  summary: {paddingHorizontal: 16, paddingBottom: 4, gap: 4},
+});
+
+export default SearchSummary;

@@ -11,7 +11,7 @@ const SubscriptionForm = ({route}: Props) => {
   const {t} = useFormat();
   const query = useSubscriptionQuery(route.params?.subscriptionId ?? null);
   return query.data === undefined ? (
-    <Screen title={t('money.subscriptions.title')}>
+    <Screen title={t('money.subscriptions.form')}>
       <LoadState query={query} />
     </Screen>
   ) : (
