@@ -1,6 +1,7 @@
 import type {ExerciseSet} from '../domain/records';
 import {type Lessons, recall} from './learning';
 import {type Amount, amountOf} from './money/amount';
+import {isGuesswork} from './money/doubts';
 import {readFigures} from './money/figures';
 import {type Movement, readMovement} from './money/movement';
 import {type Support, supportFor} from './money/support';
@@ -31,6 +32,8 @@ export interface Findings {
   durationSec: number | null;
   amount: Amount | null;
   support: Support;
+  /** A transaction made of the amount would be a guess. */
+  isGuess: boolean;
   wallets: WalletUse;
   movement: Movement;
 }
@@ -55,16 +58,16 @@ export const findAll = (
   const hasDeadline = dates.some(date => date.isDeadline);
   const wallets = readWallets(sentence);
   const movement = readMovement(sentence, wallets, lessons.words, hasDeadline);
-  const support = supportFor(amount, {
-    sentence,
-    setting,
-    movement,
-    lessons: lessons.words,
-  });
+  const isTaught = lessons.words.some(lesson => lesson.category === 'money');
+  const support = supportFor(amount, {sentence, setting, movement, isTaught});
+  const isGuess =
+    !!amount &&
+    (support !== 'sure' || isGuesswork({sentence, amount, movement, isTaught}));
   return {
     sentence,
     setting,
     support,
+    isGuess,
     lessons,
     dates,
     hasDeadline,

@@ -102,12 +102,7 @@ export const classify = (findings: Findings): Verdict => {
   const {category = 'note', score = 0} = ranked[0] ?? {};
   const confidence = confidenceOf(score, score - (ranked[1]?.score ?? 0));
 
-  const {amount, movement} = findings;
-  const isGuess =
-    category === 'money' &&
-    !!amount &&
-    movement.state !== 'owed' &&
-    (amount.doubtful || movement.doubtful || findings.support !== 'sure');
+  const isGuess = category === 'money' && findings.isGuess;
   return {
     category,
     confidence:

@@ -1,6 +1,6 @@
 import type {Findings} from '../findings';
 
-import {isPaidByAnother} from '../money/direction';
+import {isPaidByAnother} from '../money/verbs';
 import {isMoneyVerb} from '../readers/setting';
 import {plays, type Sentence} from '../text/token';
 import {type Cue, cueIf} from './cue';
@@ -78,7 +78,7 @@ const isBusiness = ({sentence, setting, movement}: Findings): boolean => {
     !has.income &&
     (movement.state === 'owed'
       ? !(has.expense ?? has.shop)
-      : isOfWork(sentence) || (movement.state === 'unspent' && !!has.payer));
+      : isOfWork(sentence) || (movement.state !== 'implied' && !!has.payer));
   return (
     has.paperwork === 'quote' ||
     (!!has.paperwork && !isOwnBill) ||

@@ -107,7 +107,13 @@ export const isMereTalk = ({
     said[0]?.kind === 'word' &&
     !said[0].claimed &&
     !plays(said[0], 'healthKind', 'sport', 'mood');
-  return (said.length === 0 || !!isSlight) && lessons.words.length === 0;
+  const isSigh = tokens.length === 1 && has.mood === '0';
+  const isCounting =
+    said.every(token => token.numeral && token.value < 10) && has.filler;
+  return (
+    (said.length === 0 || !!isSlight || isSigh || !!isCounting) &&
+    lessons.words.length === 0
+  );
 };
 
 /** What the build of a sentence says, whatever its words are about. */

@@ -130,6 +130,8 @@ interface GrammarRoles {
   seconds: `${number}`;
   metres: `${number}`;
   kilos: `${number}`;
+  /** A whole duration in one word, in seconds. */
+  lasts: `${number}`;
   /** Any other unit or counted thing, whose number is no price. */
   unit: true;
   sets: true;

@@ -46,7 +46,7 @@ const isCounting = (token: Token, price: Figure): boolean => {
   return (
     token.numeral.fraction === '' &&
     token.value >= 2 &&
-    token.value <= 1000 &&
+    token.value <= (price.last.next.is.each ? 1000 : 60) &&
     isNamed &&
     !isSize
   );

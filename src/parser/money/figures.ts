@@ -176,5 +176,8 @@ export const readFigures = (sentence: Sentence, setting: Setting): Figure[] =>
       return null;
     }
     claim(figure.first, figure.last);
+    sentence.tokens
+      .slice(figure.first.index, figure.last.index + 1)
+      .forEach(part => (part.inFigure = true));
     return figure;
   });

@@ -2,20 +2,13 @@ import type {LearnedWord, TransactionType} from '../../domain/records';
 import {
   after,
   isNegated,
-  isTerse,
   nearby,
   plays,
   type Sentence,
   type Token,
 } from '../text/token';
-import {
-  bringsIn,
-  isFigure,
-  isIncome,
-  isPaidByAnother,
-  takesOut,
-} from './direction';
-import {namesPurchase} from './purpose';
+import {isIncome} from './direction';
+import {bringsIn, isUndone, takesOut} from './verbs';
 import type {WalletUse} from './wallets';
 
 /** What the sentence says became of the money. */
@@ -23,111 +16,119 @@ export interface Movement {
   /** Stated: a verb says that it moved. Implied: nothing says that it has not. */
   state: 'stated' | 'implied' | 'owed' | 'unspent';
   direction: TransactionType;
-  /** The cues disagree about whose money it was, or which way it went. */
-  doubtful: boolean;
+  /** The verbs that can only be about money. */
+  verbs: Token[];
 }
 
-/** "Haven't paid", "must be paid", "va versato". */
-const isUndone = (verb: Token): boolean =>
-  isNegated(verb) || !!nearby(verb, 'prev', 2, it => it.is.modal);
+type State = Movement['state'];
 
-/** By the verbs that can only be about money. */
-const stateByVerbs = (verbs: Token[], {has}: Sentence): Movement['state'] => {
+const stateByVerbs = (verbs: Token[], {tokens, has}: Sentence): State => {
   const done = verbs.filter(verb => !isUndone(verb));
+  if (done.length === 0) {
+    // "Not paid" is a debt, and "didn't buy" is nothing.
+    return verbs.some(
+      verb => plays(verb, 'give', 'receive') || !isNegated(verb),
+    )
+      ? 'owed'
+      : 'unspent';
+  }
+  // "Has yet to repay the 100 I lent him" is about the debt that opens it.
+  const opening = tokens.find(
+    token =>
+      token.is.owed === 'in' || token.is.owed === 'out' || done.includes(token),
+  );
+  if (
+    opening?.is.owed &&
+    !done.includes(opening) &&
+    !done.some(verb => nearby(verb, 'next', 5, it => it.inFigure))
+  ) {
+    return 'owed';
+  }
   const isOnlyCost = done.every(
     verb => !plays(verb, 'give', 'receive') && verb.is.spend !== 'bought',
   );
-  if (done.length > 0) {
-    return has.unspent === 'surely' && isOnlyCost ? 'unspent' : 'stated';
-  }
-  return verbs.some(verb => plays(verb, 'give', 'receive') || !isNegated(verb))
-    ? 'owed'
-    : 'unspent';
+  return has.unspent === 'surely' && isOnlyCost ? 'unspent' : 'stated';
 };
 
-/** "Took the tablet", "put in an offer": an everyday verb with no figure or thing bought after it. */
-const isIdle = (verb: Token, tokens: Token[]): boolean =>
+/** "Took the tablet", "put in an offer": an everyday verb with no figure or purchase to go with it. */
+const isIdle = (verb: Token, {has}: Sentence): boolean =>
   verb.is.spend === 'handed' &&
   !verb.is.transfer &&
-  !tokens.some(
-    token =>
-      plays(token, 'expense', 'bill', 'wallet', 'walletId', 'toMe') ||
-      (token.is.person && verb.is.give),
+  !(
+    has.expense ??
+    has.bill ??
+    has.wallet ??
+    has.walletId ??
+    has.toMe ??
+    (verb.is.give && has.person)
   ) &&
-  ![after(verb, 'about', 'article', 'self', 'stop'), verb.next, verb.prev].some(
-    token => token.claimed,
-  );
+  ![
+    verb.prev,
+    verb.next,
+    after(verb, 'stop', 'about'),
+    verb.is.give ? verb.next.next : verb,
+  ].some(token => token.inFigure);
 
-/** By everything else: "due", "saw", "took", "arrived". */
-const stateByHints = (
+const isOwed = (
   {tokens, has}: Sentence,
+  done: Token[],
   direction: TransactionType,
   isDue: boolean,
-): Movement['state'] => {
+): boolean => {
+  const isSaidOwed =
+    has.owed === 'either'
+      ? done.length === 0
+      : has.owed && !done.some(hint => plays(hint, 'give', 'transfer'));
+  const isBillIn =
+    has.bill && has.receive && !has.spend && direction === 'expense';
+  const isPromised = tokens.some(
+    token => token.is.modal && token.next.inFigure,
+  );
+  return (
+    !!isSaidOwed || !!isBillIn || isPromised || (isDue && done.length === 0)
+  );
+};
+
+/** "Might get one for 40", "the refund hasn't come". */
+const isInProspect = ({tokens, has}: Sentence): boolean =>
+  tokens.some(
+    token =>
+      token.is.modal &&
+      (has.bill ??
+        nearby(token, 'next', 12, it => it.inFigure) ??
+        nearby(token, 'prev', 12, it => it.inFigure)),
+  ) || !!(has.income && has.negation);
+
+/** With no verb of money, by everything else: "due", "saw", "took", "arrived". */
+const stateByHints = (
+  sentence: Sentence,
+  direction: TransactionType,
+  isDue: boolean,
+): State => {
+  const {tokens, has} = sentence;
   const hints = tokens.filter(
     token =>
-      plays(token, 'spend', 'receive', 'transfer') && !isIdle(token, tokens),
+      plays(token, 'spend', 'receive', 'transfer') && !isIdle(token, sentence),
   );
   const done = hints.filter(
     hint => !isUndone(hint) && (hint.is.spend || direction !== 'expense'),
   );
   if (
     has.unspent === 'surely' &&
-    !done.some(hint => hint.is.give || hint.is.transfer)
+    !done.some(hint => plays(hint, 'give', 'transfer'))
   ) {
     return 'unspent';
   }
-  const isOwed =
-    has.owed === 'either'
-      ? done.length === 0
-      : !!has.owed && !done.some(hint => plays(hint, 'give', 'transfer'));
-  const isBillIn =
-    has.bill && has.receive && !has.spend && direction === 'expense';
-  const isPromised = tokens.some(
-    token => token.is.modal && token.next.claimed && token.next.numeral,
-  );
-  if (isOwed || isBillIn || isPromised || (isDue && done.length === 0)) {
+  if (isOwed(sentence, done, direction, isDue)) {
     return 'owed';
-  }
-  if (hints.some(isUndone) && done.length === 0) {
-    return has.give || direction === 'income' ? 'owed' : 'unspent';
   }
   if (done.length > 0) {
     return has.paperwork && direction === 'expense' ? 'implied' : 'stated';
   }
-  if (
-    tokens.some(
-      token =>
-        token.is.modal &&
-        (nearby(token, 'next', 12, isFigure) ??
-          nearby(token, 'prev', 12, isFigure) ??
-          has.bill),
-    ) ||
-    tokens.some(token => token.is.income && isNegated(token))
-  ) {
-    return direction === 'income' || has.bill ? 'owed' : 'unspent';
+  if (hints.some(isUndone) || isInProspect(sentence)) {
+    return direction === 'income' || has.bill || has.give ? 'owed' : 'unspent';
   }
   return has.unspent && direction === 'expense' ? 'unspent' : 'implied';
-};
-
-/** With no verb, a figure needs a thing that it plainly is the price of, or a short line. */
-const isUnexplained = (sentence: Sentence): boolean => {
-  const {tokens, has} = sentence;
-  if (has.income) {
-    return tokens.some(token => token.is.income && token.is.expense);
-  }
-  const isJotting =
-    isTerse(sentence) &&
-    (tokens.some(namesPurchase) ||
-      !(has.self ?? has.copula ?? has.tense === 'past'));
-  const isByFigure = (token: Token): unknown =>
-    nearby(token, 'next', 6, isFigure) ??
-    nearby(token, 'prev', 4, isFigure) ??
-    token.next.is.pause;
-  return (
-    !isJotting &&
-    !tokens.some(token => namesPurchase(token) && isByFigure(token))
-  );
 };
 
 export const readMovement = (
@@ -136,28 +137,14 @@ export const readMovement = (
   lessons: LearnedWord[],
   isDue: boolean,
 ): Movement => {
-  const {tokens, has} = sentence;
-  const verbs = tokens.filter(token => bringsIn(token) || takesOut(token));
-  const direction = wallets.isTransfer
-    ? 'transfer'
-    : isIncome(sentence, lessons)
-    ? 'income'
-    : 'expense';
-  const goesBothWays =
-    verbs.some(bringsIn) && verbs.some(takesOut) && has.income !== 'refund';
+  const verbs = sentence.tokens.filter(
+    token => bringsIn(token) || takesOut(token),
+  );
+  const flow = isIncome(sentence, lessons) ? 'income' : 'expense';
+  const direction = wallets.isTransfer ? 'transfer' : flow;
   const state =
     verbs.length > 0
       ? stateByVerbs(verbs, sentence)
       : stateByHints(sentence, direction, isDue);
-  return {
-    state,
-    direction,
-    doubtful:
-      goesBothWays ||
-      verbs.some(isPaidByAnother) ||
-      (!!has.shared && !has.total) ||
-      (state === 'implied' &&
-        direction !== 'transfer' &&
-        isUnexplained(sentence)),
-  };
+  return {state, direction, verbs};
 };

@@ -8,6 +8,7 @@ export const isLabelled = (token: Token): boolean => {
     : before(token, 'copula', 'article');
   const isParted =
     lead.text === ':' ||
+    lead.text === '=' ||
     lead.text === '.' ||
     (!lead.listed && lead.text.length <= 2);
   return (
@@ -44,6 +45,7 @@ const isSerial = (token: Token): boolean =>
   /^0\d|^\d{6}/.test(token.text) ||
   (!!yearAt(token) && plays(token.prev, 'in', 'of', 'month', 'from', 'on')) ||
   (token.prev.kind === token.kind &&
+    !isMultiplier(token.prev) &&
     !isLabelled(token.prev) &&
     !token.prev.claimed) ||
   (token.next.kind === token.kind &&

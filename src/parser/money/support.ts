@@ -1,4 +1,4 @@
-import type {LearnedWord} from '../../domain/records';
+import type {Role} from '../lexicon/vocabulary';
 import {isMoneyVerb, isMoneyWord, type Setting} from '../readers/setting';
 import {
   before,
@@ -21,11 +21,24 @@ interface Surroundings {
   sentence: Sentence;
   setting: Setting;
   movement: Movement;
-  lessons: LearnedWord[];
+  /** The user has taught one of its words as money. */
+  isTaught: boolean;
 }
 
-/** Nobody notes a price below this without its currency. */
+/** Nobody notes a price below this without its currency or its thing. */
 const LEAST_NOTED = 200;
+const AFTER_PRICE: Role[] = [
+  'of',
+  'for',
+  'day',
+  'weekday',
+  'wallet',
+  'mood',
+  'filler',
+  'total',
+  'per',
+  'each',
+];
 
 const isNear = (
   {first, last}: Figure,
@@ -41,111 +54,51 @@ const isHandedOver = (figure: Figure): boolean =>
 const namesThing = (token: Token): boolean =>
   namesPurchase(token) && (!token.is.sport || plays(token, 'expense', 'shop'));
 
-const isTaught = (lessons: LearnedWord[]): boolean =>
-  lessons.some(lesson => lesson.category === 'money');
+/** Nothing else in the line would have a number: no sport, body or note. */
+const isPlainJotting = ({sentence, setting}: Surroundings): boolean =>
+  isTerse(sentence) && !setting.sport && !setting.body && !sentence.has.note;
 
 /** A number with cents or a "k" is money unless something else is being measured. */
-const pricedSupport = (
-  figure: Figure,
-  {sentence, setting, movement, lessons}: Surroundings,
-): Support => {
-  const isPlainJotting =
-    isTerse(sentence) &&
-    !figure.last.is.scale &&
-    !setting.sport &&
-    !setting.body &&
-    !sentence.has.note;
-  const isBought = isTaught(lessons) || sentence.tokens.some(namesPurchase);
-  const isTargeted =
-    !!figure.last.is.scale &&
-    (setting.work ||
-      !!(sentence.has.intention ?? sentence.has.goals ?? sentence.has.heading));
-  return setting.money ||
-    isTargeted ||
+const isPricedMoney = (figure: Figure, surroundings: Surroundings): boolean => {
+  const {
+    sentence: {tokens, has},
+    setting,
+    movement,
+    isTaught,
+  } = surroundings;
+  const isTarget =
+    setting.work || !!(has.intention ?? has.goals ?? has.heading);
+  return (
+    setting.money ||
+    isTaught ||
     movement.direction !== 'expense' ||
-    isBought ||
+    tokens.some(namesPurchase) ||
     isHandedOver(figure) ||
-    isPlainJotting
-    ? 'sure'
-    : 'possible';
+    (figure.last.is.scale ? isTarget : isPlainJotting(surroundings))
+  );
 };
 
-/** A reading or a dose is named, or the number has the one decimal of a test result. */
-const isAboutBody = (number: Token, tokens: Token[]): boolean =>
-  tokens.some(
-    ({is}) =>
-      is.measure ||
-      is.healthKind === 'measurement' ||
+/** "Brufen 600", "LDL is 131", "emoglobina 15,1". */
+const isDoseOrResult = ({first}: Figure, {tokens, has}: Sentence): boolean => {
+  const isOfBody = ({is}: Token): unknown =>
+    is.measure ??
+    (is.healthKind === 'measurement' ||
       is.healthKind === 'medicine' ||
-      (is.healthKind && number.numeral?.fraction.length === 1),
+      (is.healthKind && first.numeral?.fraction.length === 1));
+  const isResult = first.prev.is.copula && first.prev.prev.is.health;
+  return (
+    !!isResult ||
+    (tokens.some(isOfBody) &&
+      !tokens.some(isMoneyVerb) &&
+      !has.shop &&
+      has.expense !== 'pharmacy')
   );
+};
 
-/** "Brufen 600", "one of them", "the 3". */
-const isDoseOrTally = (
-  {first}: Figure,
-  {sentence: {tokens, has}, setting}: Surroundings,
-): boolean =>
-  (isAboutBody(first, tokens) &&
-    !tokens.some(isMoneyVerb) &&
-    !has.shop &&
-    has.expense !== 'pharmacy') ||
+/** "One of them", "the 3". */
+const isTally = ({first}: Figure, setting: Setting): boolean =>
   (first.kind === 'spelled' && first.value < 3 && !first.prev.is.expense) ||
   (plays(first.prev, 'of', 'article') && !setting.money);
-
-/** Where a price stands: at an end of the line, or by the thing or the verb. */
-const standsAsPrice = (
-  figure: Figure,
-  sentence: Sentence,
-  isTaughtWord: boolean,
-): boolean => {
-  const {first, last} = figure;
-  const {tokens, has} = sentence;
-  const isAtEnd =
-    last.next.kind !== 'word' ||
-    plays(
-      last.next,
-      'of',
-      'for',
-      'day',
-      'weekday',
-      'wallet',
-      'mood',
-      'filler',
-      'total',
-      'per',
-      'each',
-    );
-  if (
-    namesThing(before(first, 'pause', 'copula', 'about', 'for')) &&
-    (isAtEnd || !first.prev.is.stop)
-  ) {
-    return true;
-  }
-  if (has.unspent && plays(first.prev, 'at', 'copula', 'for', 'unspent')) {
-    return tokens.some(namesThing) || first.value >= LEAST_NOTED;
-  }
-  // A place or a person named in passing makes no price of a number far from it.
-  const isBought =
-    isTaughtWord ||
-    (isTerse(sentence)
-      ? tokens.some(namesThing)
-      : tokens.some(
-          token => token.is.expense || (token.index === 0 && namesThing(token)),
-        ));
-  const isIntroduced =
-    first.prev.is.stop &&
-    !first.prev.claimed &&
-    !plays(first.prev, 'for', 'copula', 'toMe', 'tense', 'article');
-  const isPlaced = isAtEnd
-    ? isTerse(sentence) ||
-      (last.next.kind === 'edge' && !first.prev.is.stop && first.value < 1000)
-    : first.prev.kind !== 'word';
-  return (
-    isBought &&
-    ((isHandedOver(figure) && !(first.prev.is.take && last.next.is.in)) ||
-      (!isIntroduced && isPlaced))
-  );
-};
 
 /** "Gave Tom 20", "got 50 from gran", "dato 20 a Marco". */
 const changesHands = (figure: Figure, sentence: Sentence): boolean => {
@@ -163,34 +116,77 @@ const changesHands = (figure: Figure, sentence: Sentence): boolean => {
   );
 };
 
+const isInMoneyTalk = (
+  figure: Figure,
+  {sentence, setting, movement}: Surroundings,
+): boolean =>
+  (setting.money ||
+    movement.direction === 'transfer' ||
+    !!sentence.has.wallet) &&
+  (isTerse(sentence) ||
+    isNear(
+      figure,
+      5,
+      token =>
+        isMoneyWord(token) ||
+        namesPurchase(token) ||
+        plays(token, 'transfer', 'wallet'),
+    ));
+
+/** A place or a person named in passing makes no price of a number far from it. */
+const namesAnything = ({sentence, isTaught}: Surroundings): boolean =>
+  isTaught ||
+  sentence.tokens.some(
+    token =>
+      namesThing(token) &&
+      (!!token.is.expense || token.index === 0 || isTerse(sentence)),
+  );
+
+/** Where a price stands: by its thing, by its verb, or at an end of the line. */
+const standsAsPrice = (figure: Figure, surroundings: Surroundings): boolean => {
+  const {sentence} = surroundings;
+  const {
+    first: {prev, value},
+    last: {next},
+  } = figure;
+  const isAtEnd = next.kind !== 'word' || plays(next, ...AFTER_PRICE);
+  if (
+    namesThing(before(figure.first, 'pause', 'copula', 'about', 'for')) &&
+    (isAtEnd || !prev.is.stop)
+  ) {
+    return true;
+  }
+  if (sentence.has.unspent && plays(prev, 'at', 'copula', 'for', 'unspent')) {
+    return value >= LEAST_NOTED || sentence.tokens.some(namesThing);
+  }
+  const isLedElsewhere =
+    prev.is.stop &&
+    !prev.claimed &&
+    !plays(prev, 'for', 'copula', 'toMe', 'tense');
+  const closesLine =
+    isTerse(sentence) ||
+    (next.kind === 'edge' && !prev.is.stop && value < 1000);
+  const isPlaced =
+    !isLedElsewhere && (isAtEnd ? closesLine : prev.kind !== 'word');
+  // "Preso 4 in fisica" is a mark.
+  const isTaken = isHandedOver(figure) && !(prev.is.take && next.is.in);
+  return (
+    namesAnything(surroundings) &&
+    (isPlaced || isTaken || plays(next, 'each', 'per', 'total'))
+  );
+};
+
 const bareSupport = (figure: Figure, surroundings: Surroundings): Support => {
-  const {sentence, setting, movement, lessons} = surroundings;
-  const {has} = sentence;
+  const {sentence, setting} = surroundings;
   if (changesHands(figure, sentence)) {
     return 'sure';
   }
-  if (isDoseOrTally(figure, surroundings)) {
+  if (isDoseOrResult(figure, sentence) || isTally(figure, setting)) {
     return 'none';
   }
-  const isMoneyTalk =
-    setting.money || movement.direction === 'transfer' || !!has.wallet;
-  const isBesideMoney = isNear(
-    figure,
-    5,
-    token =>
-      isMoneyWord(token) ||
-      namesPurchase(token) ||
-      plays(token, 'transfer', 'wallet'),
-  );
-  const isPrice = standsAsPrice(figure, sentence, isTaught(lessons));
-  const isPerThing =
-    plays(figure.last.next, 'each', 'per', 'total') &&
-    sentence.tokens.some(namesThing);
-
   if (
-    (isMoneyTalk && (isTerse(sentence) || isBesideMoney)) ||
-    isPrice ||
-    isPerThing
+    isInMoneyTalk(figure, surroundings) ||
+    standsAsPrice(figure, surroundings)
   ) {
     return 'sure';
   }
@@ -198,18 +194,13 @@ const bareSupport = (figure: Figure, surroundings: Surroundings): Support => {
   if (
     !isTerse(sentence) ||
     !endsClause(last.next) ||
-    first.prev.kind === 'edge' ||
-    first.prev.text === '-' ||
+    first.prev.kind !== 'word' ||
     first.prev.is.stop
   ) {
     return 'none';
   }
-  const isGrouped =
-    /\d[.,']\d{3}$/.test(first.text) &&
-    !has.note &&
-    !setting.sport &&
-    !setting.body;
-  return isGrouped ? 'sure' : 'possible';
+  const groupsThousands = /\d[.,']\d{3}$/.test(first.text);
+  return groupsThousands && isPlainJotting(surroundings) ? 'sure' : 'possible';
 };
 
 export const supportFor = (
@@ -220,7 +211,7 @@ export const supportFor = (
     case 'named':
       return 'sure';
     case 'priced':
-      return pricedSupport(amount.largest, surroundings);
+      return isPricedMoney(amount.largest, surroundings) ? 'sure' : 'possible';
     case 'bare':
       return bareSupport(amount.largest, surroundings);
     default:

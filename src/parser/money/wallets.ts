@@ -24,7 +24,7 @@ const mentionAt = (token: Token | undefined): WalletMention | null => {
 };
 
 const leadOf = (token: Token): Token =>
-  before(token, 'article', 'possessive', 'about');
+  before(token, 'article', 'possessive', 'about', 'of');
 const isSource = (token: Token): boolean => leadOf(token).is.from === true;
 
 /** "In cash" and "on the card" say how something was paid, unless money is being moved. */

@@ -23,7 +23,7 @@ interface DayNumber {
 }
 
 export const yearAt = (token: Token): number | null =>
-  /^(19[5-9]|20[0-5])\d$/.test(token.text) && !isMeasured(token)
+  isWhole(token, 1950, 2059) && !/[.,']/.test(token.text) && !isMeasured(token)
     ? token.value
     : null;
 
@@ -136,11 +136,14 @@ const isDayAlone = (first: Token, {last, ordinal}: DayNumber): boolean => {
   const lead = before(first, 'article');
   const isIntroduced = ordinal
     ? plays(lead, 'on', 'deadline', 'weekday', 'copula', 'for')
-    : !!first.prev.is.on || !!lead.is.deadline;
+    : !!lead.is.deadline || (!!first.prev.is.on && !lead.is.auxiliary);
   return (
     first.prev.is.article === 'definite' &&
     isIntroduced &&
-    (endsClause(last.next) || plays(last.next, 'clock', 'and', 'for', 'self'))
+    (endsClause(last.next) ||
+      plays(last.next, 'clock', 'and', 'for', 'self') ||
+      (!!last.next.is.of &&
+        after(last.next, 'article', 'which').is.period === 'months'))
   );
 };
 

@@ -138,6 +138,7 @@ export const readClockSpans = (
 const isUnitPrice = ({first, last}: ClockTime): boolean =>
   !!first.prev.is.at &&
   (plays(last.next, 'each', 'per') ||
+    isWhole(first.prev.prev, 2, 99) ||
     (!!first.numeral?.fraction &&
       !!nearby(first, 'prev', 6, it => isWhole(it, 2, 99))));
 

@@ -38,7 +38,7 @@ export const isDeadline = (
   if (cue?.is.deadline === 'until') {
     // "Away until Friday" sets no deadline, and "I have until Friday" does.
     return (
-      !!(has.owed ?? has.bill ?? has.intention) ||
+      !!(has.owed ?? has.bill ?? (has.intention && cue.next.is.endOf)) ||
       plays(cue.prev, 'auxiliary', 'deadline') ||
       cue.prev.prev.is.auxiliary === true
     );

@@ -39,7 +39,7 @@ const meansKilometres = (
 ): boolean =>
   first.value <= LONGEST_K &&
   !first.prev.is.currency &&
-  !plays(first.next.next, 'currency', 'unit') &&
+  !(plays(first.next.next, 'currency', 'unit') && isMeasured(first.next)) &&
   !setting.money &&
   (setting.sport || (!setting.work && isTimed(sentence)));
 

@@ -108,6 +108,12 @@ const countedTimeAt = (first: Token, setting: Setting): number | null => {
     : null;
 };
 
+/** A time that is one word: "mezzora". */
+const namedTimeAt = (token: Token, setting: Setting): number | null =>
+  token.is.lasts && isTimeSpent(token, token, setting)
+    ? Number(token.is.lasts)
+    : null;
+
 const isPace = (first: Token, last: Token): boolean =>
   last.next.text === '/' ||
   plays(last.next, 'per', 'pace') ||
@@ -177,6 +183,7 @@ export const readDuration = (
     token =>
       stopwatchTimeAt(token, sentence, setting, metres) ??
       countedTimeAt(token, setting) ??
+      namedTimeAt(token, setting) ??
       elidedTimeAt(token, sentence, setting),
   );
   // "8 hours, from 9 to 5" says the same thing twice.

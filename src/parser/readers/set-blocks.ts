@@ -49,7 +49,7 @@ const crossed = (first: Token): Block | null => {
   const isRepsByLoad =
     second.next.is.kilos ||
     (first.value > 5 &&
-      second.value >= 35 &&
+      second.value > 20 &&
       !second.next.is.times &&
       !isMeasured(second));
   if (

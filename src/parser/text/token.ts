@@ -13,6 +13,8 @@ export class Token {
   value = NaN;
   /** A reader has used it, and no other may. */
   claimed = false;
+  /** Part of a figure that may be money. */
+  inFigure = false;
 
   constructor(
     /** Folded, with `_` between the words of a phrase. */

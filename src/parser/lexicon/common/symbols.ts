@@ -8,7 +8,7 @@ export const SYMBOLS: Vocabulary = {
   to: `-_> > → =_>`,
   times: `x × *`,
   over: `/`,
-  total: `= tot`,
+  total: `tot`,
   unit: `
     % ° °_c °_f ml cl dl l lt g gr mg mcg ug iu ui cm mm kw kwh w v mah gb tb
     mb hz px dpi kcal cal bpm mmhg mmol mg_/_dl oz ft mq mmq mph kmh km_/_h
@@ -60,7 +60,7 @@ export const SYMBOLS: Vocabulary = {
   cent: {
     any: `cent cents c ct ¢`,
   },
-  ambiguous: `c s k`,
+  ambiguous: `c s k v w l g`,
   filler: `
     ok okay lol hmm hm mm mmm eh ah oh uh boh meh bla blah etc xd asdf test
     random`,

@@ -23,17 +23,17 @@ export const HEALTH: Vocabulary = {
       post_op operation anaesthetic anesthesia transfusion infusion iv_drip
       dexa bone_density echocardiogram stress_test spirometry urine_test
       urine_sample stool_sample swab pcr lateral_flow covid_test
-      pregnancy_test glucose_test allergy_test antenatal prenatal postnatal
-      doula lactation ivf fertility_clinic radiotherapy radiation rehab
-      occupational_therapy speech_therapy cbt emdr psych shrink optometry
-      periodontist endodontist extraction wisdom_tooth wisdom_teeth filling
-      fillings dentures scale_and_polish teeth_cleaning dental_cleaning
-      mouthguard pharmacist practice_nurse district_nurse walk_in_centre
-      ambulance paramedics admitted discharged icu er_visit cast plaster_cast
-      splint sling knee_replacement hip_replacement immunisation immunization
-      tetanus mmr hpv ent gastro ortho neuro consultant diagnosis diagnosed
-      referral dot_physical my_physical a_physical medical_exam sleep_study
-      drug_test rabies jabs braces aligners invisalign`,
+      pregnancy_test glucose_test allergy_test doula lactation ivf
+      fertility_clinic radiotherapy radiation rehab occupational_therapy
+      speech_therapy cbt emdr psych shrink optometry periodontist endodontist
+      extraction wisdom_tooth wisdom_teeth filling fillings dentures
+      scale_and_polish teeth_cleaning dental_cleaning mouthguard pharmacist
+      practice_nurse district_nurse walk_in_centre ambulance paramedics
+      admitted discharged icu er_visit cast plaster_cast splint sling
+      knee_replacement hip_replacement immunisation immunization tetanus mmr
+      hpv ent gastro ortho neuro consultant diagnosis diagnosed referral
+      dot_physical my_physical a_physical medical_exam sleep_study drug_test
+      rabies jabs braces aligners invisalign`,
     medicine: `
       medicine medication meds pill pills tablets capsule antibiotic
       antihistamine painkiller inhaler prescription prescribed dose dosage
@@ -53,7 +53,8 @@ export const HEALTH: Vocabulary = {
       quetiapine propranolol spironolactone accutane tretinoin estrogen
       oestrogen progesterone testosterone morphine oxycodone diclofenac
       allopurinol montelukast fexofenadine dolo crocin insulin_pen
-      prenatal_vitamins prenatals nicorette kadha`,
+      prenatal_vitamins prenatals nicorette kadha disprin panado gripe_water
+      infacol bonjela sudocrem teething_gel`,
     symptom: `
       headache migraine fever feverish cough coughing sore_throat runny_nose
       blocked_nose stuffy congested congestion sneezing flu a_cold head_cold
@@ -148,7 +149,7 @@ export const HEALTH: Vocabulary = {
       haemoglobin hemoglobin triglycerides oxygen sats waist peak_flow inr
       creatinine egfr platelets blood_count vitamin_d_level ketones spo
       body_temperature systolic diastolic fasting_sugar sugar_was sugar_is
-      sugar_level sugar_reading fasting_glucose`,
+      sugar_level sugar_reading fasting_glucose ldl hdl a_1_c hba_1_c tsh psa`,
   },
   measure: {
     weight: `
@@ -162,11 +163,11 @@ export const HEALTH: Vocabulary = {
   },
   health: {
     2: `
-      sick nurse consultant specialist operation diagnosed diagnosis knee
-      ankle wrist elbow hip shoulder neck spine throat stomach tummy tooth
-      teeth gums toenail thumb sinuses lungs liver kidney thyroid bowel
-      bladder hamstring achilles joints mole wound stiff anxiety depression
-      period ovulation pregnant pregnancy weight scales temperature calories
+      sick nurse consultant specialist operation diagnosed diagnosis ankle
+      wrist elbow hip shoulder neck spine throat stomach tummy tooth teeth
+      gums toenail thumb sinuses lungs liver kidney thyroid bowel bladder
+      hamstring achilles joints mole wound stiff anxiety depression period
+      ovulation pregnant pregnancy weight scales temperature calories
       hydration health mental_health recovery healing iced meditated
       meditation blood medical cataract hearing_aid immune virus sober
       wisdom_tooth pharmacy pharmacist referral guts gut belly abdomen
@@ -197,7 +198,9 @@ export const HEALTH: Vocabulary = {
       shins shoulder_blade sinus_pressure skull smoker spinal spleen sternum
       stitches_out swallowing thumbs tibia toenails tonsil torso trachea
       urinary uterine vaginal vein vertebrae viral vocal_cords wellbeing
-      windpipe womb wrists collapsed flushed discharge deaf agony exhaustion`,
+      windpipe womb wrists collapsed flushed discharge deaf agony exhaustion
+      postnatal antenatal prenatal lie_down my_knee knee_is left_knee
+      right_knee knee`,
     1: `
       appointment appt tired exhausted energy eye eyes ear ears foot feet leg
       arm head skin nose heart diet test results woke bed rest hurt mg protein

@@ -8,7 +8,7 @@ export const NOTES: Vocabulary = {
       wish_list wishlist idea_for gift_idea gift_ideas for_reference fyi
       so_i_remember make_a_note note_that worth_keeping occurs_to_me things_to
       just_to_note stuff_to items_to places_to books_to films_to movies_to
-      questions_for to_pack to_bring`,
+      questions_for`,
     3: `
       idea ideas password passcode pin_is code combo combination recipe rec
       recs recommendation recommended to_buy to_read to_watch to_try
@@ -54,7 +54,7 @@ export const NOTES: Vocabulary = {
       router_password seat_number serial_no should_(try|read|watch|check)
       spare_keys substitute synonym take_the_exit tax_id tel to_do_today
       todo_list top_tip vin voucher_code wattage word_of_the_day works_best
-      worth_(a_look|trying|reading|a_visit)`,
+      worth_(a_look|trying|reading|a_visit) to_pack`,
     2: `
       remember note notes list need needs need_to have_to must gotta should
       size fact means definition word quote_of link url login username key
@@ -71,7 +71,7 @@ export const NOTES: Vocabulary = {
   heading: {
     note: `
       note notes idea ideas reminder remember todo list memo fact quote recipe
-      nb ps pack thought question to_do tip`,
+      nb ps pack thought question to_do tip get buy need`,
   },
   task: `
     buy get call ring phone text email message book pick_up collect drop_off

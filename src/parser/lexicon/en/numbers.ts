@@ -74,7 +74,7 @@ export const NUMBERS: Vocabulary = {
   },
   metres: {
     1: `metre metres meter meters`,
-    1000: `kilomet(re|er)(|s) kay klicks`,
+    1000: `kilomet(re|er)(|s) kay klicks kays kms clicks`,
     1609.344: `mile miles mi miler`,
     0.9144: `yard yards yd yds`,
   },
@@ -88,12 +88,13 @@ export const NUMBERS: Vocabulary = {
     foot feet centimet(re|er)(|s) millimet(re|er)(|s) calories steps times
     people pages words points stars units stone st tablets pills drops puffs
     cups tbsp tsp laps lengths floors flights_of_stairs rounds year_old
-    years_old yo nights guests kids followers likes views votes goals marks
+    years_old yo nights kids followers likes views votes goals marks
     out_of_ten pack packs microgram(|s) kilowatt(|s) watts volts amps acres
     hectares square_(feet|metres|meters) sq_ft sqft sqm bedrooms beds covers
     students attendees breaths beats_per_minute teaspoons tablespoons slices
     servings portions stitches characters lines slides emails calls messages
-    goes leaves stops departs arrives`,
+    goes leaves stops departs arrives follower subscribers listeners downloads
+    members guests`,
   sets: `rounds_of series`,
   reps: `repetitions`,
   label: `

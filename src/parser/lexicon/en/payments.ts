@@ -56,7 +56,7 @@ export const PAYMENTS: Vocabulary = {
       was_charged got_charged gone_on forked_over laid_out cashapped
       e_transferred etransferred upi_d gpayed i_pay we_pay i_spend
       had_to_(pay|spend|fork_out|shell_out) ended_up_(paying|spending|costing)
-      was_on_me`,
+      was_on_me debit_went_off went_off debit_order`,
     bought: `
       bought purchased ordered picked_up grabbed snagged preordered rented
       hired subscribed filled_up i_buy buyed had_to_buy had_to_get
@@ -93,28 +93,30 @@ export const PAYMENTS: Vocabulary = {
     withdraw: `
       withdrew withdrawal withdrawn withdraw cashpoint cash_machine cash_point
       took_out drew_out got_out cash_out hole_in_the_wall`,
-    deposit: `deposited topped_up top_up topup loaded lodged banked`,
+    deposit: `deposited topped_up top_up topup loaded lodged banked ricarica`,
   },
   wallet: {
     account: `
       account acct bank current current_account checking chequing bank_account
       joint_account main_account chase wells_fargo brokerage salary_account
-      everyday_account business_account personal_account`,
+      everyday_account business_account personal_account joint_acct main_acct
+      current_acct`,
     savings: `
       savings saving_account isa emergency_fund piggy_bank rainy_day_fund
       savings_pot pot vault roth ira hysa credit_union holiday_fund tfsa
       t_f_s_a rrsp 401_k money_market fixed_deposit pillar pillar_3_a
-      pension_pot sipp ppf investment_account high_yield`,
+      pension_pot sipp ppf investment_account high_yield savings_acct`,
     card: `card credit_card debit_card debit cc`,
     cash: `wallet purse petty_cash`,
   },
   owed: {
     out: `
       owe owing pay to_pay needs_paying need_paying payable have_to_pay
-      must_pay pay_back paying wants_paying i_owed we_owed`,
+      must_pay pay_back paying wants_paying i_owed we_owed repay`,
     in: `
       owes_(me|us) owe_(me|us) still_owes owes to_be_refunded owed_(me|us)
-      am_owed m_owed re_owed still_owed is_owed_to_me`,
+      am_owed m_owed re_owed still_owed is_owed_to_me
+      yet_to_(repay|pay_me|refund) repay_me`,
     either: `
       unpaid outstanding overdue due waiting_on waiting_for awaiting pending
       expecting not_yet yet_to iou`,
@@ -132,7 +134,7 @@ export const PAYMENTS: Vocabulary = {
       in_the_window would_set_(me|us)_back eyeing eyeing_up lusting
       window_shopping cheaper_at cheapest looking_for_(about|around)
       re_looking_for want_for i_want_is wanted_for raise reached balance_is
-      left_in remaining net_worth is_now went_up gone_up`,
+      left_in remaining net_worth is_now went_up gone_up asked`,
     perhaps: `
       saw seen spotted noticed charges charge price buy on_sale on_offer
       offered offer wants budget balance limit says is are`,
@@ -167,7 +169,7 @@ export const PAYMENTS: Vocabulary = {
   income: {
     salary: `
       salary wages wage paycheck paycheque pay_check payslip payroll payday
-      my_pay overtime_pay stipend back_pay holiday_pay got_paid`,
+      my_pay overtime_pay stipend back_pay holiday_pay`,
     bonus: `bonus commission`,
     tips: `tips`,
     pension: `
@@ -175,7 +177,7 @@ export const PAYMENTS: Vocabulary = {
       allowance_payment unemployment dole pip jobseekers tax_credit(|s)
       annuity winter_fuel maternity_pay disability children_s_allowance
       childrens_allowance family_allowance carer_s_allowance centrelink dwp
-      ssi ssdi ei_payment`,
+      ssi ssdi ei_payment mat_pay maternity_allowance paternity_pay sick_pay`,
     refund: `
       refund refunded reimbursed reimbursement rebate cashback cash_back
       money_back returned compensation paid_(me|us)_back tax_return back_from
@@ -185,7 +187,8 @@ export const PAYMENTS: Vocabulary = {
     dividends: `dividend dividends distribution`,
     investments: `
       premium_bonds rental_income capital_gains tenant lodger coupon_payment
-      coupon staking rent_received airbnb_payout`,
+      coupon staking rent_received airbnb_payout treasury t_bill gilts
+      treasury_bond savings_bond`,
     work: `
       freelance royalties royalty earned earnings takings side_gig side_hustle
       sponsors sponsorship_money gig_money gig_fee ad_revenue adsense busking
@@ -198,4 +201,5 @@ export const PAYMENTS: Vocabulary = {
   },
   take: `took pulled drew got grabbed`,
   plain: `motel_6 super_8 worth_it worth_every well_worth`,
+  person: `mil fil`,
 };

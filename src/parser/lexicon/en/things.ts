@@ -140,7 +140,11 @@ export const THINGS: Vocabulary = {
     family: `
       baby_food baby_wipes child_maintenance christening_gown elder_care
       home_help kids_clothes maternity_clothes nappy nursing_home remittance
-      school_shoes sippy_cup teether`,
+      school_shoes sippy_cup teether white_noise_machine muslins swaddle
+      breast_pump bibs`,
+    streaming: `d_s_t_v`,
+    snacks: `biltong choc`,
+    tolls: `congestion`,
   },
   shop: {
     charity: `church temple mosque`,

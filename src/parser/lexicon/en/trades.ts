@@ -60,8 +60,8 @@ export const TRADES: Vocabulary = {
       wedding_shoot colour_grade rough_cut final_cut press_release seo ad_copy
       social_posts content_calendar blog_post white_paper case_study
       word_count translated translating glossary principal headteacher
-      head_teacher my_class my_students parent_conferences parent_teacher dock
-      shipper bill_of_lading weigh_station deadhead reefer eld detention_pay
+      head_teacher my_class parent_conferences parent_teacher dock shipper
+      bill_of_lading weigh_station deadhead reefer eld detention_pay
       on_the_bar bar_shift on_the_till on_reception apprentices my_customer
       orders_due fittings bridal_order showings
       showed_(the|a)_(house|condo|property|flat|unit) buyers sellers
@@ -87,7 +87,8 @@ export const TRADES: Vocabulary = {
       support_tickets escalation escalations sla customer_complaint chargeback
       stream_schedule thumbnail sponsor_deal brand_deal media_kit
       editing_video airport_run wedding_job cleaning_job deep_clean
-      deep_cleaning`,
+      deep_cleaning discovery_responses subpoena pleading pleadings guided
+      game_drive my_students bar_association`,
     2: `
       site tiling tiled plastering plastered grouting roofing decking cladding
       render rendering insulation skirting architrave studs trench paving
@@ -139,7 +140,8 @@ export const TRADES: Vocabulary = {
       advertising ads liability_insurance office_rent desk_rent hot_desk
       studio_rent stall_fee shearer labourer subbie apprentice conference_fee
       printing adverts advert facebook_ads google_ads boosted_post cat_scale
-      weigh_ticket lumper`,
+      weigh_ticket lumper bar_association association_dues professional_dues
+      licence_renewal malpractice cle`,
     household: `snow_shovel de_icer rock_salt`,
   },
   shop: {

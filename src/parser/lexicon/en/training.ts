@@ -51,7 +51,7 @@ export const TRAINING: Vocabulary = {
     stair_sprints steady_run strength_session stretch_session surf_session
     swim_practice swim_squad tempo_ride tennis_match tough_mudder
     trail_running tri_training water_workout weight_session weighted_vest
-    wrestling_practice yoga_flow`,
+    wrestling_practice yoga_flow buggy_fit buggyfit mountain_biked fit_class`,
   training: {
     2.5: `ran trained training rode steps`,
     2: `

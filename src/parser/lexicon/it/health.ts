@@ -32,7 +32,8 @@ export const HEALTH: Vocabulary = {
       geriatra angiologo diagnosi diagnosticato esami_di_controllo
       certificato_medico centro_prelievi callista podologa operazione
       audiometrico esame_(audiometrico|della_vista|dell_udito|istologico)
-      visite`,
+      visite esavalente trivalente rotavirus meningococco pneumococco
+      papilloma tbe richiamo_(contro|del_vaccino|vaccino) bilancio_di_salute`,
     medicine: `
       medicina medicine medicinale farmaco farmaci pastiglia pastiglie pillola
       compressa compresse bustina gocce sciroppo antibiotico antistaminico
@@ -164,6 +165,8 @@ export const HEALTH: Vocabulary = {
     3: `
       apnee apnee_notturne circonferenza circonferenza_addominale apparecchio
       positivo_al positiva_al negativo_al percentile urinare minzione
-      occhio_(rosso|gonfio) in_occhio nell_occhio`,
+      occhio_(rosso|gonfio) in_occhio nell_occhio perdo_capelli
+      perdo_i_capelli caduta_capelli allattare poppata poppate`,
   },
+  plain: `calle`,
 };

@@ -51,7 +51,6 @@ export const NUMBERS: Vocabulary = {
   times: `per`,
   seconds: {
     3600: `ora ore oretta orette`,
-    1800: `mezzora mezzoretta`,
     60: `minuto minuti minutini`,
     1: `secondo secondi`,
   },
@@ -71,16 +70,16 @@ export const NUMBERS: Vocabulary = {
     giri piani battiti notti pollici posti pezzi unita quintali metri_quadri
     e_lode crediti cfu microgrammi watt volt ettari coperti alunni studenti
     partecipanti invitati fette porzioni righe cartelle battute giornate buche
-    round riprese passa ferma`,
+    round riprese passa ferma follower iscritti visualizzazioni reel`,
   sets: `serie`,
   reps: `ripetizioni rip ripetute colpi`,
   label: `
     numero num stanza camera piano posto binario fila volo linea taglia misura
     capitolo pagina pag puntata episodio stagione classe zona codice
     combinazione password armadietto interno civico scala versione livello
-    tavolo canale uscita aula sala lotto_n voto media modello targa matricola
-    fatt passo ritmo settore lettura carrozza modulo preso_un compie compiuto
-    vol volume`,
+    tavolo uscita aula sala lotto_n voto media modello targa matricola fatt
+    passo ritmo settore lettura carrozza modulo preso_un compie compiuto vol
+    volume canale frequenza`,
   dimension: `
     cavo filo corda tubo stoffa tessuto largo larga alto alta lungo lunga
     profondo dislivello altezza larghezza lunghezza quota prolunga canalina
@@ -88,4 +87,7 @@ export const NUMBERS: Vocabulary = {
   plain: `
     mille_miglia grazie_mille cinque_terre quattro_formaggi quattro_stagioni
     due_chiacchiere quattro_chiacchiere due_risate settecentotrenta`,
+  lasts: {
+    1800: `mezzora mezzoretta`,
+  },
 };

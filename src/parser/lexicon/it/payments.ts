@@ -68,7 +68,7 @@ export const PAYMENTS: Vocabulary = {
       (mi_ha|mi_hanno)_(restituito|ridato|reso) stornato fruttato
       portato_a_casa dato_via piazzato rivenduto ricavat(o|i) racimolato
       tirato_su fatto_di_incasso cedut(o|a|i|e) preso_in_prestito
-      fatto_prestare`,
+      fatto_prestare riaccreditat(o|i)`,
     perhaps: `
       arrivat(o|a|i|e) vint(o|i) trovat(o|i) entrato entrata recuperat(o|i)
       tornati`,
@@ -82,10 +82,12 @@ export const PAYMENTS: Vocabulary = {
       ritirato_contanti`,
     deposit: `
       versat(o|i) versamento depositat(o|i) ricaricat(o|a) ricarica
-      caricat(o|i)`,
+      caricat(o|i) alimentato rimpinguato`,
   },
   wallet: {
-    account: `conto conto_corrente banca cc c_/_c sportello`,
+    account: `
+      conto conto_corrente banca cc c_/_c sportello cointestato
+      conto_cointestato`,
     savings: `
       risparmi risparmio libretto salvadanaio conto_deposito deposito
       fondo_emergenz(a|e) gruzzolo buoni_postali`,
@@ -99,7 +101,8 @@ export const PAYMENTS: Vocabulary = {
       pagare da_pagare da_versare versare saldare da_saldare ridare
       devo_(dare|ridare|restituire|rendere) debito gli_devo le_devo debiti
       devo_ancora_(dare|ridare|restituire|rendere) dobbiamo_dare da_dare
-      da_restituire da_ridare mi_tocca_pagare`,
+      da_restituire da_ridare mi_tocca_pagare bonificare da_bonificare
+      aspettano_da_me aspetta_da_me da_corrispondere aspetta_ancora_da_me`,
     in: `
       mi_deve mi_devono ci_deve ci_devono da_incassare da_ricevere avanzo
       da_riscuotere deve_(darmi|ridarmi|restituirmi|pagarmi)
@@ -138,13 +141,14 @@ export const PAYMENTS: Vocabulary = {
     cliente clienti committente inquilino inquilina azienda ditta datore
     acquirente agenzia commerciante studio_legale paziente allievo cooperativa
     comune editore societa signora proprietario padrone principale titolare
-    capo`,
+    capo provincia regione`,
   client: `cliente committente sig signor signora ditta`,
   paperwork: {
     quote: `
       preventivo preventivi preventivato compenso offerta_commerciale
       quotazione stima stimato offerta_(per|a|al|alla|da)_(cliente|lavoro)
-      tariffa ho_detto_che_(ci_vogliono|viene|costa|sono) quote`,
+      tariffa ho_detto_che_(ci_vogliono|viene|costa|sono) quote
+      offerta_del_fornitore proposta collab`,
     invoice: `fattura fatture fatt parcella notula proforma`,
   },
   dealing: `
@@ -153,17 +157,19 @@ export const PAYMENTS: Vocabulary = {
   income: {
     salary: `
       stipendio busta_paga paga salario tredicesima quattordicesima tfr
-      liquidazione cedolino mensilita borsa_di_dottorato assegno_di_ricerca`,
+      liquidazione cedolino mensilita borsa_di_dottorato assegno_di_ricerca
+      retribuzione netto_in_busta emolumenti`,
     bonus: `premio_(di_produzione|produzione|aziendale) bonus`,
     tips: `mance`,
     pension: `
       pensione assegno_unico assegni_familiari naspi disoccupazione sussidio
       arretrati indennita accompagnamento invalidita cassa_integrazione
-      reversibilita bonus_(nido|bebe) invalidita_civile`,
+      reversibilita bonus_(nido|bebe) invalidita_civile maternita
+      assegno_familiare congedo bonus_mamme`,
     refund: `
       rimborso rimborsi rimborsat(o|a|i|e) reso cashback risarcimento storno
       indennizzo conguaglio_a_credito
-      (mi_ha|mi_hanno)_(restituito|ridato|reso) stornato`,
+      (mi_ha|mi_hanno)_(restituito|ridato|reso) stornato riaccreditat(o|i)`,
     sales: `
       vendut(o|a|i|e) vendita dato_via piazzato rivenduto ricavat(o|i)
       cedut(o|a|i|e)`,
@@ -173,7 +179,7 @@ export const PAYMENTS: Vocabulary = {
       btp plusvalenza inquilino inquilina rendita gse buono_postale
       buoni_postali buono_fruttifero
       affitto_(del_monolocale|incassato|ricevuto) canone_di_locazione
-      obbligazioni`,
+      obbligazioni gain plusvalenze`,
     work: `
       incasso incassat(o|a|i|e) guadagnat(o|i) diritti_d_autore
       saldo_(lavori|fattura) in_nero provvigion(e|i) tutorato`,

@@ -69,7 +69,8 @@ export const THINGS: Vocabulary = {
       acrilici aghi album bottoni cartoncini cavalletto cerniera colori_a_olio
       cotone das esca fisarmonica fili galleggianti macchina_da_cucire
       mattoncini modellino pastelli pennello pianola ricamo sacco_a_pelo
-      scampoli sviluppo_foto tela tempere tenda_da_campeggio tessuto ukulele`,
+      scampoli sviluppo_foto tela tempere tenda_da_campeggio tessuto ukulele
+      stampa_foto`,
     events: `
       abbonamento_(teatro|stadio|cinema) acquapark autoscontro balera biennale
       biglietto_(cinema|teatro|concerto|museo|stadio) bioparco cinemino
@@ -121,6 +122,9 @@ export const THINGS: Vocabulary = {
       unicef`,
     family: `
       babysitting colonia grest latte_artificiale omogeneizzato pannolino
-      scuola_calcio seggiolino_auto tiralatte`,
+      scuola_calcio seggiolino_auto tiralatte sdraietta`,
+  },
+  destined: {
+    courses: `lezioni corso corsi`,
   },
 };

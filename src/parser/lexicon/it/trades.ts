@@ -10,14 +10,14 @@ export const TRADES: Vocabulary = {
       salvavita cablaggio citofono differenziale canaline tracce impianti
       caldaie termoidraulica saldatura tornio fresa pressa_piegatrice
       linea_di_produzione produzione capoturno caporeparto controllo_qualita
-      bolla bolle ddt scarico_merci carico consegne corriere spedizioni
-      tachigrafo bilico rimorchio autista rider colli deposito_mezzi
-      rapportino rapportini commesse lavorazione lavorazioni posato
-      posa_in_opera serramenti infissi piastrellato tinteggiato rasatura
-      cappotto_termico ristrutturazione pronto_intervento chiamata_urgente
-      assistenza coperti servizio_(pranzo|cena|serale) mise_en_place chef
-      camerieri comande haccp chiusura_cassa scontrini corrispettivi
-      registratore_di_cassa rappresentante campionario riassortimento
+      bolla bolle ddt scarico_merci consegne corriere spedizioni tachigrafo
+      bilico rimorchio autista rider colli deposito_mezzi rapportino
+      rapportini commesse lavorazione lavorazioni posato posa_in_opera
+      serramenti infissi piastrellato tinteggiato rasatura cappotto_termico
+      ristrutturazione pronto_intervento chiamata_urgente assistenza coperti
+      servizio_(pranzo|cena|serale) mise_en_place chef camerieri comande haccp
+      chiusura_cassa scontrini corrispettivi registratore_di_cassa
+      rappresentante campionario riassortimento
       ordine_(al_fornitore|fornitore) merce vetrine allestimento allestito
       prenotazioni catering banchetto doppio_turno smonto smontante turnazione
       notturno di_guardia reperibile cambio_turno piano_ferie
@@ -78,7 +78,8 @@ export const TRADES: Vocabulary = {
       vigneto vigna uliveto oliveto frutteto filari ettari serre irrigazione
       concimato diserbo trattamenti fresato trinciato motozappa frantoio
       molitura imbottigliato imbottigliamento cantina_sociale consorzio
-      braccianti pac coldiretti arnie innesti`,
+      braccianti pac coldiretti arnie innesti calate ormeggio
+      giornale_di_pesca concessione tariffare trasmesso trasmettere`,
     2: `
       modulo moduli registro schede scheda_tecnica grammatica tabella excel
       file_excel sollecito scadenze appuntamenti giro_clienti camion
@@ -87,7 +88,7 @@ export const TRADES: Vocabulary = {
       scarico scaricato balayage rogito registro_elettronico brigata
       rammendato accorciato orli piastrelle attico trilocale bilocale
       monolocale`,
-    1: `appuntamento signora sposa studio`,
+    1: `appuntamento signora sposa studio carico reti bordo`,
   },
   expense: {
     materials: `
@@ -107,7 +108,8 @@ export const TRADES: Vocabulary = {
       operai braccianti manovale albo ordine_professionale quota_(albo|ordine)
       opi enpam inarcassa cassa_forense sindacato pubblicita sponsorizzata
       consulente consulente_del_lavoro affitto_(ufficio|studio|negozio)
-      plateatico molitura ecm desk annunci idealista immobiliare_._it`,
+      plateatico molitura ecm desk annunci idealista immobiliare_._it ormeggio
+      matasse`,
   },
   shop: {
     work: `consorzio fornitore rivendita rappresentante`,

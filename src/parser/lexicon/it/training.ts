@@ -41,7 +41,8 @@ export const TRAINING: Vocabulary = {
     scialpinistica seduta_di_(allenamento|pesi|forza)
     sessione_di_(allenamento|pesi|yoga) skiroll spinbike staffetta
     tennistavolo tiro_con_l_arco tonificazione trail_running
-    uscita_(lunga|in_mtb|di_corsa) walking yoga_nidra`,
+    uscita_(lunga|in_mtb|di_corsa) walking yoga_nidra regata fit vogata
+    voga_alla_veneta`,
   training: {
     2.5: `camminato camminare percorso`,
     2: `
