@@ -4,7 +4,7 @@ import {MAX_NAME_LENGTH} from '../domain/limits';
 import type {Entry} from '../domain/records';
 import {useMarkEntryMutation} from '../store/lists';
 import {useJournalTheme} from '../themes/theme';
-import IconToggle from './icon-toggle';
+import IconAction from './icon-action';
 
 interface Props {
   entry: Entry;
@@ -15,17 +15,17 @@ const TickButton = ({entry}: Props) => {
   const {t, today} = useFormat();
   const {accents} = useJournalTheme();
   const [mark] = useMarkEntryMutation();
+  const done = entry.doneOn !== null;
   return (
-    <IconToggle
-      icon="check-circle"
-      offIcon="circle-outline"
+    <IconAction
+      icon={done ? 'check-circle' : 'circle-outline'}
       label={t('lists.tick', {
         text: entryText(entry).slice(0, MAX_NAME_LENGTH),
       })}
-      value={entry.doneOn !== null}
-      color={accents[entry.category].ink}
-      onChange={done =>
-        mark({entryId: entry.id, marks: {doneOn: done ? today : null}})
+      checked={done}
+      color={done ? accents[entry.category].ink : undefined}
+      onPress={() =>
+        mark({entryId: entry.id, marks: {doneOn: done ? null : today}})
       }
       testID="tick"
     />

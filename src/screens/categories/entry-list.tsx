@@ -9,7 +9,10 @@ import CategoryList, {type CategoryListProps} from './category-list';
 type Frame = CategoryListProps<ListedEntry>;
 
 interface Props
-  extends Pick<Frame, 'scope' | 'summary' | 'renderRow' | 'listRef'> {
+  extends Pick<
+    Frame,
+    'scope' | 'summary' | 'renderRow' | 'listRef' | 'firstRows'
+  > {
   category: EntryCategory;
   filter?: Pick<EntryListView, 'day' | 'starred' | 'healthKind'>;
   /** In place of the usual one, while a filter is on. */

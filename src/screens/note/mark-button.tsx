@@ -1,4 +1,4 @@
-import IconToggle from '../../components/icon-toggle';
+import IconAction from '../../components/icon-action';
 import {useFormat} from '../../context/language-provider';
 import type {Entry} from '../../domain/records';
 import {useMarkEntryMutation} from '../../store/lists';
@@ -15,13 +15,14 @@ const MarkButton = ({entry, mark}: Props) => {
   const {t} = useFormat();
   const {accents} = useJournalTheme();
   const [markEntry] = useMarkEntryMutation();
+  const on = entry[mark];
   return (
-    <IconToggle
-      icon={ICONS[mark]}
+    <IconAction
+      icon={on ? ICONS[mark] : `${ICONS[mark]}-outline`}
       label={t(`lists.note.${mark}`)}
-      value={entry[mark]}
-      color={accents.note.ink}
-      onChange={on => markEntry({entryId: entry.id, marks: {[mark]: on}})}
+      checked={on}
+      color={on ? accents.note.ink : undefined}
+      onPress={() => markEntry({entryId: entry.id, marks: {[mark]: !on}})}
       testID={`mark-${mark}`}
     />
   );
