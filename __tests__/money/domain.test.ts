@@ -27,7 +27,7 @@ describe('the calculator', () => {
     ['5 - 7', -200],
     ['', 0],
   ])('reads %j as %d cents', (text, value) => {
-    expect(calculate(text)).toEqual({value});
+    expect(calculate(text, 'en')).toEqual({value});
   });
 
   test.each([
@@ -40,7 +40,16 @@ describe('the calculator', () => {
     ['999999999 × 2', 'amountTooLarge'],
     ['1+'.repeat(1001), 'tooLong'],
   ])('refuses %.12s', (text, reason) => {
-    expect(calculate(text)).toMatchObject({problem: {reason}});
+    expect(calculate(text, 'en')).toMatchObject({problem: {reason}});
+  });
+
+  test.each([
+    ['1.859 × 30', 'en', 5577],
+    ['1,859 × 30', 'it', 5577],
+    ['1.200 × 2', 'it', 240000],
+    ['1,200.50 × 2', 'en', 240100],
+  ])('reads the factors of %s as %s does', (text, language, value) => {
+    expect(calculate(text, language)).toEqual({value});
   });
 
   test('takes one operator at a time, and none before a number', () => {

@@ -1,16 +1,22 @@
 import {checkAmount, type Input, readAmount} from './inputs';
+import type {Language} from './language';
 import {MAX_SENTENCE_LENGTH} from './limits';
 import {divideHalfEven} from './money';
-import {readNumeral} from './numerals';
+import {MARKS, type Numeral, readDecimal, readNumeral} from './numerals';
 
 const NOT_A_SUM = {problem: {reason: 'notASum'}} as const;
 
+/** A unit price can have three decimals, so here the language's own mark never groups thousands. */
+const readFactor = (text: string, language: Language): Numeral | null =>
+  (text.includes(MARKS[language].decimal) ? readDecimal(text) : null) ??
+  readNumeral(text);
+
 /** Exact, and then rounded to the cent as a till rounds each line. */
-const productOf = (factors: string[]): Input<bigint> => {
+const productOf = (factors: string[], language: Language): Input<bigint> => {
   let dividend = 100n;
   let divisor = 1n;
   for (const factor of factors) {
-    const numeral = readNumeral(factor.trim());
+    const numeral = readFactor(factor, language);
     if (!numeral) {
       return NOT_A_SUM;
     }
@@ -20,9 +26,9 @@ const productOf = (factors: string[]): Input<bigint> => {
   return {value: divideHalfEven(dividend, divisor)};
 };
 
-const centsOf = (term: string): Input<bigint> => {
+const centsOf = (term: string, language: Language): Input<bigint> => {
   if (term.includes('*')) {
-    return productOf(term.split('*'));
+    return productOf(term.split('*'), language);
   }
   const amount = readAmount(term, 'zeroOrMore');
   if ('value' in amount) {
@@ -35,7 +41,7 @@ const centsOf = (term: string): Input<bigint> => {
  * The running total in cents, which may be zero or less. Lines add up, and an
  * operator at the end is still waiting for its number.
  */
-export const calculate = (text: string): Input<number> => {
+export const calculate = (text: string, language: Language): Input<number> => {
   if (text.length > MAX_SENTENCE_LENGTH) {
     return {problem: {reason: 'tooLong', values: {most: MAX_SENTENCE_LENGTH}}};
   }
@@ -48,7 +54,7 @@ export const calculate = (text: string): Input<number> => {
     .replace(/\s*\n\s*/g, '+');
   let total = 0n;
   for (const signed of sum ? sum.split(/(?=[-+])/) : []) {
-    const term = centsOf(signed.replace(/^[-+]/, ''));
+    const term = centsOf(signed.replace(/^[-+]/, ''), language);
     if ('problem' in term) {
       return term;
     }

@@ -27,7 +27,7 @@ const BillRow = ({bill, testID}: Props) => {
         role="button"
         onPress={() => navigation.navigate('Editor', {ref: {entryId}})}
         testID={testID}
-        style={[layout.fill, layout.touchable, styles.words]}>
+        style={[layout.touchable, styles.words]}>
         <View style={layout.tight}>
           <Text variant="bodyLarge" numberOfLines={2}>
             {entryText(bill) || t('money.forecast.bill')}
@@ -51,8 +51,21 @@ const BillRow = ({bill, testID}: Props) => {
 };
 
 const styles = StyleSheet.create({
-  row: {flexDirection: 'row', alignItems: 'center', paddingRight: 16},
-  words: {paddingLeft: 16, paddingRight: 8, paddingVertical: 10},
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    alignItems: 'center',
+    paddingRight: 16,
+  },
+  words: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexBasis: 160,
+    paddingLeft: 16,
+    paddingRight: 8,
+    paddingVertical: 10,
+  },
 });
 
 export default memo(BillRow);

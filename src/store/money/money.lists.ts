@@ -11,7 +11,7 @@ import {
 import type {Entry, Transaction} from '../../domain/records';
 import type {Journal} from '../journal';
 
-export interface Movement {
+interface Movement {
   transaction: Transaction;
   attached: boolean;
   /** Of the whole day, whichever pages it spans. Null in a search, or with only transfers. */

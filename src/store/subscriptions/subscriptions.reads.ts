@@ -4,7 +4,7 @@ import {sumInBase} from '../../domain/money';
 import type {Subscription, Wallet} from '../../domain/records';
 import type {Journal} from '../journal';
 
-export interface Subscribed {
+interface Subscribed {
   subscription: Subscription;
   wallet: Wallet;
 }

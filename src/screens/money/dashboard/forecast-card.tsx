@@ -67,10 +67,10 @@ const ForecastCard = ({forecast}: Props) => {
       ))}
       {bills.length > 0 && (
         <View style={styles.heading}>
-          <Heading
-            title={t('money.forecast.bills')}
-            aside={t('money.forecast.billsApart')}
-          />
+          <Heading title={t('money.forecast.bills')} />
+          <QuietText variant="bodySmall" style={styles.apart}>
+            {t('money.forecast.billsApart')}
+          </QuietText>
         </View>
       )}
       {bills.map(bill => (
@@ -89,6 +89,7 @@ const ForecastCard = ({forecast}: Props) => {
 const styles = StyleSheet.create({
   card: {paddingBottom: 8},
   heading: {paddingHorizontal: 12, paddingTop: 4},
+  apart: {paddingHorizontal: 4},
   note: {paddingHorizontal: 4, paddingVertical: 8},
 });
 

@@ -8,7 +8,7 @@ import {usePurse} from '../../../context/purse';
 import type {Month} from '../../../domain/calendar';
 import {shareOf} from '../../../domain/money-figures';
 import {groupName} from '../../../domain/money-groups';
-import {layout, TOUCH_SIZE, typography} from '../../../styles';
+import {layout, typography} from '../../../styles';
 import GroupToggle from './group-toggle';
 import {percentOf} from './percent';
 import Subcategories from './subcategories';
@@ -63,7 +63,7 @@ const GroupRow = ({month, group, cents, spending, opened, onOpen}: Props) => {
 
 const styles = StyleSheet.create({
   row: {flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end'},
-  figure: {minHeight: TOUCH_SIZE + 12, paddingTop: 8, paddingHorizontal: 16},
+  figure: {paddingTop: 8, paddingBottom: 28, paddingHorizontal: 16},
   pressed: {opacity: 0.6},
   // Drawn over the lower part of the two buttons, which keep the touches.
   share: {

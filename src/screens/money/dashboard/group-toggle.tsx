@@ -25,7 +25,7 @@ const GroupToggle = ({group, opened, onOpen}: Props) => {
       aria-expanded={opened}
       onPress={() => onOpen(opened ? null : group)}
       testID={`breakdown-${group}`}
-      style={layout.fill}>
+      style={styles.toggle}>
       <View style={styles.content}>
         <IconBadge icon={groupIcon(group)} />
         <View style={styles.name}>
@@ -44,6 +44,7 @@ const GroupToggle = ({group, opened, onOpen}: Props) => {
 };
 
 const styles = StyleSheet.create({
+  toggle: {flexGrow: 1, maxWidth: '100%'},
   content: {
     flexDirection: 'row',
     alignItems: 'flex-start',
@@ -52,7 +53,7 @@ const styles = StyleSheet.create({
     paddingLeft: 16,
   },
   name: {
-    flex: 1,
+    flexShrink: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: 2,

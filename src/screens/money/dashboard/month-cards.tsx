@@ -7,7 +7,7 @@ import {usePurse} from '../../../context/purse';
 import {formatDate, monthOf} from '../../../domain/calendar';
 import {balanceOf} from '../../../domain/money-figures';
 import type {Overview} from '../../../store/money';
-import {layout, typography} from '../../../styles';
+import {typography} from '../../../styles';
 import {useJournalTheme} from '../../../themes/theme';
 import HeadlineCard from '../headline-card';
 import ChangeLine from './change-line';
@@ -54,9 +54,7 @@ const MonthCards = ({overview}: Props) => {
           <ChangeLine cents={change.expense} welcome="less" />
         </HeadlineCard>
       </View>
-      <QuietText
-        variant="bodySmall"
-        style={[layout.shrink, typography.centred]}>
+      <QuietText variant="bodySmall" style={typography.centred}>
         {month === monthOf(today)
           ? t('money.change.sinceDay', {
               day: formatDate(comparedWith, 'dayAndMonth', language),

@@ -37,7 +37,7 @@ const CalculatorSheet = ({cents, currency, onInsert, onClose}: Props) => {
     cents === null ? '' : formatPlainAmount(cents, language),
   );
   const [tried, setTried] = useState(false);
-  const total = calculate(text);
+  const total = calculate(text, language);
   const amount = 'value' in total ? checkAmount(BigInt(total.value)) : total;
   // A total of zero is only a fault once the user wants to insert it.
   const judged = tried ? amount : total;
