@@ -1,4 +1,6 @@
+import {SCRATCH_FOLDER} from '../../src/device/file-store';
 import {pacer} from '../../src/domain/backup/pace';
+import {sweepFiles} from '../../src/store/attachments/attachments.effects';
 import {exportBackup} from '../../src/store/backup/backup.export';
 import {freshJournal, say} from '../support/journal';
 import {nodeDriver} from '../support/node-driver';
@@ -64,7 +66,12 @@ test.each([
         break;
       }
       expect(await contentsOf(journal)).toEqual(before);
-      expect(stayBroken || filesOf(journal)).toEqual(stayBroken || filesBefore);
+      if (stayBroken) {
+        // As the next launch does.
+        await sweepFiles(journal, {});
+        await journal.files.remove([SCRATCH_FOLDER]);
+      }
+      expect(filesOf(journal)).toEqual(filesBefore);
     }
     expect(steps).toBeGreaterThan(40);
     expect(await contentsOf(journal)).toEqual(await contentsOf(source));

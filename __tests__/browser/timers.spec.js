@@ -16,6 +16,7 @@ const finishUnder = async (app, category) => {
   await app.tap('timer-finish');
   await app.tap(`choose-${category}`);
   await expect(app.id('field-durationSec')).toHaveValue(/^40 min/);
+  await expect(app.id('field-text')).toHaveValue('Run');
 };
 
 test('acceptance 8: a timer counts on while the app is closed', async ({

@@ -27,23 +27,40 @@ const INDEX_ALL_TEXT = [
   INDEX_ALL_TRANSACTIONS,
 ];
 
+/** In KiB. With the everyday cache, each index reads its table back from the disk. */
+const ROOMY_CACHE = 96_000;
+
 // Keeping the indexes current row by row takes twice as long as making them once, at the end.
+const remake = async (
+  sql: Sql,
+  fill: () => Promise<void>,
+  pace: Pace,
+): Promise<void> => {
+  const schema = await sql<SchemaObject>(SCHEMA);
+  const tables = schema.filter(({type}) => type === 'table');
+  const rest = schema.filter(({type}) => type !== 'table');
+  for (const {name} of [...tables].reverse()) {
+    await sql(`DROP TABLE ${name}`);
+  }
+  for (const {definition} of tables) {
+    await sql(definition);
+  }
+  await fill();
+  const indexing = [...rest.map(it => it.definition), ...INDEX_ALL_TEXT];
+  for (const [done, statement] of indexing.entries()) {
+    await pace(done / indexing.length);
+    await sql(statement);
+  }
+};
+
 export const bulkQueries = (sql: Sql): BulkQueries => ({
   refill: async (fill, pace) => {
-    const schema = await sql<SchemaObject>(SCHEMA);
-    const tables = schema.filter(({type}) => type === 'table');
-    const rest = schema.filter(({type}) => type !== 'table');
-    for (const {name} of [...tables].reverse()) {
-      await sql(`DROP TABLE ${name}`);
-    }
-    for (const {definition} of tables) {
-      await sql(definition);
-    }
-    await fill();
-    const indexing = [...rest.map(it => it.definition), ...INDEX_ALL_TEXT];
-    for (const [done, statement] of indexing.entries()) {
-      await pace(done / indexing.length);
-      await sql(statement);
+    const [usual] = await sql<{cache_size: number}>('PRAGMA cache_size');
+    await sql(`PRAGMA cache_size = -${ROOMY_CACHE}`);
+    try {
+      await remake(sql, fill, pace);
+    } finally {
+      await sql(`PRAGMA cache_size = ${usual?.cache_size}`);
     }
   },
 });

@@ -13,7 +13,7 @@ interface Props {
   timer: Timer;
 }
 
-const FinishButton = ({timer: {id, state}}: Props) => {
+const FinishButton = ({timer: {id, name, state}}: Props) => {
   const {t, duration} = useFormat();
   const navigation = useNavigation();
   const [changeTimer] = useChangeTimerMutation();
@@ -28,7 +28,12 @@ const FinishButton = ({timer: {id, state}}: Props) => {
     const {data} = await changeTimer({id, action: 'handOver'});
     if (data) {
       navigation.navigate('Editor', {
-        blank: {category, durationSec: data.handedOverSec, timerId: id},
+        blank: {
+          category,
+          text: name,
+          durationSec: data.handedOverSec,
+          timerId: id,
+        },
       });
     }
   });

@@ -1,3 +1,2 @@
-export type {Exported} from './backup.export';
 export type {Inspected} from './backup.inspect';
 export {type Progress, useBackup} from './use-backup';
