@@ -31,6 +31,8 @@ export interface Findings {
   raceM: number | null;
   durationSec: number | null;
   amount: Amount | null;
+  /** A figure has a currency, but is zero or beyond the limit. */
+  hasUnusableFigure: boolean;
   support: Support;
   /** A transaction made of the amount would be a guess. */
   isGuess: boolean;
@@ -54,7 +56,8 @@ export const findAll = (
   const raceM = raceDistance(sentence);
   const durationSec = readDuration(sentence, setting, distanceM ?? raceM);
   const hasClockTime = claimClockTimes(sentence, setting);
-  const amount = amountOf(sentence, readFigures(sentence, setting));
+  const figures = readFigures(sentence, setting);
+  const amount = amountOf(sentence, figures);
   const hasDeadline = dates.some(date => date.isDeadline);
   const wallets = readWallets(sentence);
   const movement = readMovement(sentence, wallets, lessons.words, hasDeadline);
@@ -66,6 +69,7 @@ export const findAll = (
   return {
     sentence,
     setting,
+    hasUnusableFigure: !amount && figures.some(figure => figure.currency),
     support,
     isGuess,
     lessons,

@@ -1,6 +1,6 @@
 import type {Language} from '../domain/language';
 import type {LearnedWord} from '../domain/records';
-import {isGrammar} from './lexicon/vocabulary';
+
 import {entryFor} from './text/pieces';
 import type {Sentence, Token} from './text/token';
 import {tokenise} from './text/tokenise';
@@ -15,25 +15,37 @@ export interface Lessons {
   /** The learned words of the sentence, latest first. */
   words: LearnedWord[];
   /** The tokens that agree with the latest. */
-  tokens: Set<Token>;
+  tokens: Token[];
   /** How much of what is distinctive in the sentence those are, from 0 to 1. */
   share: number;
 }
 
 const keyOf = (entry: string): string => entry.replace(/_/g, ' ');
 
-const isDistinctive = (token: Token): boolean =>
+const isContent = (token: Token): boolean =>
   token.kind === 'word' &&
   token.text.length >= SHORTEST_WORD &&
-  !isGrammar(token.is);
+  !token.term.isGrammar;
+
+/** "New", "went", "mum": words that turn up beside anything. */
+const isEveryday = ({is, tense}: Token): boolean =>
+  !!(is.plain ?? is.person ?? is.mood ?? tense === 'past') &&
+  !(is.expense ?? is.shop ?? is.sport ?? is.healthKind);
+
+/** Everyday words count only in a sentence that has no others. */
+const distinctive = (tokens: Token[]): Token[] => {
+  const content = tokens.filter(isContent);
+  const telling = content.filter(token => !isEveryday(token));
+  return telling.length > 0 ? telling : content;
+};
 
 export const lexiconKey = (name: string): string => keyOf(entryFor(name));
 
 export const teachableWords = (text: string): string[] => [
   ...new Set(
-    tokenise(text, TIE_BREAK)
-      .tokens.filter(isDistinctive)
-      .map(token => keyOf(token.text)),
+    distinctive(tokenise(text, TIE_BREAK).tokens).map(token =>
+      keyOf(token.text),
+    ),
   ),
 ];
 
@@ -41,11 +53,12 @@ export const recall = (
   {tokens}: Sentence,
   learned: ReadonlyMap<string, LearnedWord> | undefined,
 ): Lessons => {
-  const words = learned?.size
-    ? tokens.flatMap(token =>
-        token.text.split('_').map(text => ({text, token})),
-      )
-    : [];
+  if (!learned?.size) {
+    return {words: [], tokens: [], share: 0};
+  }
+  const words = tokens.flatMap(token =>
+    token.text.split('_').map(text => ({text, token})),
+  );
   const found: {lesson: LearnedWord; span: Token[]}[] = [];
   words.forEach((_, start) => {
     let key = '';
@@ -53,7 +66,7 @@ export const recall = (
     for (const {text, token} of words.slice(start, start + LONGEST_NAME)) {
       key = key ? `${key} ${text}` : text;
       span.push(token);
-      const lesson = learned?.get(key);
+      const lesson = learned.get(key);
       if (lesson) {
         found.push({lesson, span: [...span]});
       }
@@ -70,12 +83,10 @@ export const recall = (
       .filter(({lesson}) => lesson.category === found[0]?.lesson.category)
       .flatMap(({span}) => span),
   );
-  const distinctive = tokens.filter(
-    token => isDistinctive(token) || agreeing.has(token),
-  );
+  const counted = new Set([...agreeing, ...distinctive(tokens)]);
   return {
     words: found.map(({lesson}) => lesson),
-    tokens: agreeing,
-    share: agreeing.size / (distinctive.length || 1),
+    tokens: [...agreeing],
+    share: agreeing.size / (counted.size || 1),
   };
 };

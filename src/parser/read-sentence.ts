@@ -1,36 +1,93 @@
 import {classify} from './classifier/classify';
-import {detailsUnder} from './details';
+import {healthKindOf, isRecord, moodOf, targetKindOf} from './details';
 import {findAll} from './findings';
 import type {Senses} from './lexicon/vocabulary';
+import {purposeOf} from './money/purpose';
+import {readClient} from './readers/client';
+import {resolveDates} from './readers/dates';
 import type {Reading, ReadingContext} from './reading';
+import {remembering} from './text/memo';
 import {entryFor} from './text/pieces';
 import {tokenise} from './text/tokenise';
+
+type Name = [string, Senses];
+
+const entryForName = remembering(entryFor);
 
 const ownNames = ({
   wallets = [],
   customExercises = [],
-}: ReadingContext): Map<string, Senses> =>
-  new Map<string, Senses>([
-    ...customExercises.map(
-      ({id, name}) => [entryFor(name), {exercise: id}] as const,
-    ),
-    ...wallets.map(({id, name}) => [entryFor(name), {walletId: id}] as const),
-  ]);
+}: ReadingContext): Name[] =>
+  wallets
+    .map(({id, name}): Name => [entryForName(name), {walletId: id}])
+    .concat(
+      customExercises.map(({id, name}) => [entryForName(name), {exercise: id}]),
+    );
 
 export const readSentence = (
   text: string,
   context: ReadingContext,
 ): Reading => {
-  const findings = findAll(
-    tokenise(text, context.language, ownNames(context)),
-    context,
-  );
+  const sentence = tokenise(text, context.language, ownNames(context));
+  const findings = findAll(sentence, context);
   const verdict = classify(findings);
-  const category = context.category ?? verdict.category;
+  const answer = context.category;
+  const category = answer ?? verdict.category;
+
+  const {
+    movement: {state, direction},
+    wallets,
+    lessons,
+    durationSec,
+  } = findings;
+  const isMoney = category === 'money';
+  const amount =
+    answer === 'money' || findings.support === 'sure' ? findings.amount : null;
+  const amountCents = amount?.cents ?? null;
+  const unpaid = isMoney && state === 'owed';
+  const purpose = isMoney
+    ? purposeOf(sentence, direction, amount, lessons.words)
+    : null;
+  const {date, deadline} = resolveDates(
+    findings.dates,
+    sentence,
+    context.today,
+    isRecord(findings, category),
+  );
+  const isSport = category === 'training' || category === 'goals';
+  const distanceM = findings.distanceM ?? (isSport ? findings.raceM : null);
+  const measurement = category === 'health' ? findings.measurement : null;
+
   return {
     category,
-    confidence: context.category ? 1 : verdict.confidence,
-    choices: [...new Set([category, ...verdict.choices])].slice(0, 3),
-    ...detailsUnder(category, findings, text, context),
+    confidence: answer ? 1 : verdict.confidence,
+    choices: answer
+      ? [...new Set([answer, ...verdict.choices])].slice(0, 3)
+      : verdict.choices,
+    type: isMoney && amount && !unpaid ? direction : null,
+    direction,
+    unpaid,
+    amountCents,
+    currency: amount?.currency ?? null,
+    group: purpose?.group ?? null,
+    subcategory: purpose?.subcategory ?? null,
+    wallet: isMoney ? wallets.wallet : null,
+    toWallet: isMoney ? wallets.toWallet : null,
+    date,
+    deadline,
+    durationSec,
+    distanceM,
+    sets: category === 'training' ? findings.sets : [],
+    client: category === 'work' ? readClient(sentence, text) : null,
+    mood: category === 'life' ? moodOf(sentence) : null,
+    targetKind:
+      category === 'goals'
+        ? targetKindOf(amountCents, distanceM, durationSec)
+        : null,
+    healthKind: category === 'health' ? healthKindOf(findings) : null,
+    measure: measurement?.measure ?? null,
+    measureUnit: measurement?.measureUnit ?? null,
+    measureValue: measurement?.measureValue ?? null,
+    diastolic: measurement?.diastolic ?? null,
   };
 };

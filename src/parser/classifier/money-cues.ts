@@ -1,130 +1,152 @@
 import type {Findings} from '../findings';
-
 import {isPaidByAnother} from '../money/verbs';
 import {isMoneyVerb} from '../readers/setting';
 import {plays, type Sentence} from '../text/token';
-import {type Cue, cueIf} from './cue';
+import type {Evidence} from './evidence';
+import {DECLARING} from './word-cues';
 
 /** Money that has moved is Money, whatever it was for: no sum of other cues reaches this. */
 const MOVED = 40;
 /** In tokens. */
 const LONGEST_JOTTING = 7;
 
-/** "Paid the rent" is Money with its amount still to come; "bought a new bike" is a diary line. */
-const withoutAmount = ({
-  sentence,
+const isPayment = ({
+  sentence: {tokens, has},
   movement,
   durationSec,
-  support,
-}: Findings): Cue[] => {
-  const {tokens, has} = sentence;
-  const isJotting = tokens.length <= LONGEST_JOTTING && !has.mood;
-  const isPaid = tokens.some(
-    token =>
-      isMoneyVerb(token) &&
-      !isPaidByAnother(token) &&
-      plays(token, 'give', 'receive'),
+}: Findings): boolean =>
+  movement.verbs.some(
+    verb =>
+      isMoneyVerb(verb) &&
+      plays(verb, 'give', 'receive') &&
+      !isPaidByAnother(verb),
+  ) &&
+  !durationSec &&
+  !!(
+    has.bill ??
+    (has.give && has.expense) ??
+    has.income ??
+    has.wallet ??
+    tokens.length <= 3
   );
-  const isPayment =
-    isPaid &&
-    !durationSec &&
-    (has.bill ??
-      (has.give && has.expense) ??
-      has.income ??
-      has.wallet ??
-      tokens.length <= 3);
-  return [
-    ...cueIf(isPayment, 'money', isJotting ? 4.5 : 2),
-    ...cueIf(
-      has.spend === 'bought' && !has.self,
-      'money',
-      isJotting ? 1.6 : 0.5,
-    ),
-    ...cueIf(
-      movement.state === 'owed' &&
-        (has.owed === 'out'
-          ? has.bill ?? (!has.person && has.expense)
-          : has.bill && !has.task),
-      'money',
-      4,
-    ),
-    ...cueIf(
-      has.income && !has.expense,
-      'money',
-      isJotting && has.receive ? 4 : 1,
-    ),
-    ...cueIf(has.bill ?? has.money, 'money', 1.2),
-    ...cueIf(movement.direction === 'transfer', 'money', isJotting ? 3.5 : 1),
-    ...cueIf(support === 'possible', 'money', 1.6),
-  ];
+
+const isBillToPay = ({sentence: {has}, movement}: Findings): unknown =>
+  movement.state === 'owed' &&
+  (has.owed === 'out'
+    ? has.bill ?? (!has.person && has.expense)
+    : has.bill && !has.task);
+
+/** "Paid the rent" is Money with its amount still to come; "I bought a new bike" is a diary line. */
+const weighWithoutAmount = (findings: Findings, evidence: Evidence): void => {
+  const {
+    sentence: {tokens, has},
+    movement,
+    support,
+  } = findings;
+  const isJotting = tokens.length <= LONGEST_JOTTING && !has.mood;
+  evidence.addIf(isPayment(findings), 'money', isJotting ? 4.5 : 2);
+  evidence.addIf(isBillToPay(findings), 'money', 4);
+  evidence.addIf(
+    has.spend === 'bought' && !has.self,
+    'money',
+    isJotting ? 1.6 : 0.5,
+  );
+  evidence.addIf(
+    has.income && !has.expense,
+    'money',
+    isJotting && has.receive ? 4 : 1,
+  );
+  evidence.addIf(
+    movement.direction === 'transfer',
+    'money',
+    isJotting ? 3.5 : 1,
+  );
+  evidence.addIf(has.bill ?? has.money, 'money', 1.2);
+  evidence.addIf(support === 'possible', 'money', 1.6);
+  // "Spent 0 euros": money plainly moved, and how much has to be asked.
+  evidence.addIf(
+    findings.hasUnusableFigure && movement.state === 'stated',
+    'money',
+    MOVED,
+  );
 };
 
-const isTarget = ({sentence: {has}, hasDeadline}: Findings): boolean =>
-  Number(has.intention) >= 2 ||
-  has.heading === 'goals' ||
-  (!!has.goals && hasDeadline && !has.bill && !has.owed);
+/** A wish that comes before any verb of payment: "want to have 10k invested". */
+const isTarget = ({
+  sentence: {tokens, has},
+  movement,
+  hasDeadline,
+}: Findings): boolean => {
+  const isWished =
+    Number(has.intention) >= 2 ||
+    has.heading === 'goals' ||
+    (!!has.goals && hasDeadline && !has.bill && !has.owed);
+  const first = tokens.find(
+    token => token.is.intention ?? token.is.heading === 'goals',
+  );
+  const paid = movement.verbs.find(verb => verb.tense === 'past');
+  return (
+    isWished &&
+    (movement.state !== 'stated' ||
+      (!!first && !(paid && paid.index < first.index)))
+  );
+};
 
 /** Words of work, with nothing named that could have been bought. */
-const isOfWork = ({tokens}: Sentence): boolean =>
-  !tokens.some(token => plays(token, 'expense', 'shop')) &&
-  tokens.some(token => Number(token.is.work) >= 3 || token.is.payer);
+const isOfWork = ({tokens, has}: Sentence): boolean =>
+  !(has.expense ?? has.shop) &&
+  (!!has.payer || tokens.some(token => Number(token.is.work) >= 3));
 
 /** A quote, an invoice sent, or a figure from the day's work. */
-const isBusiness = ({sentence, setting, movement}: Findings): boolean => {
+const isBusiness = ({
+  sentence,
+  setting,
+  movement: {state},
+}: Findings): boolean => {
   const {has} = sentence;
-  const isOwnBill = has.bill ?? (has.owed === 'out' && !has.payer);
+  if (has.paperwork === 'quote') {
+    return true;
+  }
+  if (has.bill ?? (has.owed === 'out' && !has.payer)) {
+    return false;
+  }
   const isWorkFigure =
-    setting.work &&
-    !has.income &&
-    (movement.state === 'owed'
+    state === 'owed'
       ? !(has.expense ?? has.shop)
-      : isOfWork(sentence) || (movement.state !== 'implied' && !!has.payer));
+      : isOfWork(sentence) || (state === 'unspent' && !!has.payer);
   return (
-    has.paperwork === 'quote' ||
-    (!!has.paperwork && !isOwnBill) ||
-    (isWorkFigure && !isOwnBill && has.owed !== 'out')
+    !!has.paperwork ||
+    (isWorkFigure && setting.work && !has.income && has.owed !== 'out')
   );
 };
 
-export const moneyCues = (findings: Findings): Cue[] => {
+const declaresNote = ({tokens, has}: Sentence): boolean =>
+  has.heading === 'note' ||
+  tokens.some(token => Number(token.is.note) >= DECLARING);
+
+export const weighMoney = (findings: Findings, evidence: Evidence): void => {
   const {
     sentence,
     movement: {state},
     support,
   } = findings;
   if (support !== 'sure') {
-    return withoutAmount(findings);
+    weighWithoutAmount(findings, evidence);
+  } else if (isTarget(findings)) {
+    evidence.add('goals', 3);
+    evidence.add('money', 2);
+  } else if (state === 'stated') {
+    evidence.add('money', MOVED);
+  } else if (isBusiness(findings)) {
+    evidence.add('work', 4);
+    evidence.add('money', 3);
+  } else if (state === 'unspent') {
+    evidence.add('note', 4);
+    evidence.add('money', 1.5);
+  } else {
+    evidence.add(
+      'money',
+      state === 'implied' && declaresNote(sentence) ? DECLARING : MOVED / 2,
+    );
   }
-  const isSurelyMoved =
-    sentence.tokens.find(
-      token =>
-        token.is.intention || (isMoneyVerb(token) && token.is.tense === 'past'),
-    )?.is.intention === undefined;
-  if (isTarget(findings) && !(state === 'stated' && isSurelyMoved)) {
-    return [
-      ['goals', 3],
-      ['money', 2],
-    ];
-  }
-  if (state === 'stated') {
-    return [['money', MOVED]];
-  }
-  if (isBusiness(findings)) {
-    return [
-      ['work', 4],
-      ['money', 3],
-    ];
-  }
-  if (state === 'unspent') {
-    return [
-      ['note', 4],
-      ['money', 1.5],
-    ];
-  }
-  // A price beside a thing has moved too, unless the line declares itself a note.
-  const isDeclared =
-    state === 'implied' &&
-    (sentence.has.heading === 'note' ||
-      sentence.tokens.some(token => Number(token.is.note) >= 6));
-  return [['money', isDeclared ? 6 : MOVED / 2]];
 };

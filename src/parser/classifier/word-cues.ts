@@ -1,18 +1,22 @@
 import {CATEGORIES, type Category} from '../../domain/categories';
 import type {Findings} from '../findings';
-import type {Senses} from '../lexicon/vocabulary';
+import type {Role, Senses} from '../lexicon/vocabulary';
+import {remembering} from '../text/memo';
+import type {Term} from '../text/terms';
 import {before, isNegated, isTerse, nearby, type Token} from '../text/token';
-import {type Cue, cueIf} from './cue';
+import {type Evidence, STRONG} from './evidence';
 
-/** Roles that weigh for a category by themselves. */
-const IMPLIED: [keyof Senses, Category, number][] = [
-  ['healthKind', 'health', 3],
-  ['exercise', 'training', 3],
-  ['sport', 'training', 3],
-  ['race', 'training', 2.5],
-  ['paperwork', 'work', 3],
-  ['mood', 'life', 1.5],
-  ['person', 'life', 1],
+type Cue = readonly [Category, number];
+
+/** Roles that weigh for a category, unless the word has a weight of its own there. */
+const BY_ROLE: [Role, Cue][] = [
+  ['healthKind', ['health', 3]],
+  ['exercise', ['training', 3]],
+  ['sport', ['training', 3]],
+  ['race', ['training', 2.5]],
+  ['paperwork', ['work', 3]],
+  ['mood', ['life', 1.5]],
+  ['person', ['life', 1]],
 ];
 /** A thing that can be bought says something of a line even with no price. */
 const BY_PURCHASE: Partial<Record<NonNullable<Senses['expense']>, Cue>> = {
@@ -25,121 +29,122 @@ const BY_PURCHASE: Partial<Record<NonNullable<Senses['expense']>, Cue>> = {
   travel: ['life', 1],
   materials: ['work', 1],
 };
-const HEADING = 6;
-/** What is left of a sport that is watched, skipped or someone else's. */
-const SECOND_HAND = 0.35;
 
-/** What is left of a note's words in a sentence that tells what happened. */
+export const DECLARING = 6;
+/** What is left of a sport that is watched, or is someone else's. */
+const SECOND_HAND = 0.35;
+/** What is left of a note's or a wish's words in a sentence that tells what happened. */
 const RECOUNTED = 0.5;
 /** Of two strong topics, a sentence is about the one it names first. */
-const STRONG = 3;
 const FIRST_SAID = 0.6;
 
-const opensSentence = (token: Token): boolean =>
-  before(token, 'filler', 'pause').kind === 'edge';
+// Money is left out: it goes by figures and verbs, never by topic.
+const cuesOf = remembering(({is}: Term): Cue[] => {
+  const cues = [
+    ...CATEGORIES.filter(category => is[category] && category !== 'money').map(
+      (category): Cue => [category, Number(is[category])],
+    ),
+    ...BY_ROLE.filter(([role, [category]]) => is[role] && !is[category]).map(
+      ([, cue]) => cue,
+    ),
+  ];
+  const byPurchase = is.expense && BY_PURCHASE[is.expense];
+  return cues.length === 0 && byPurchase ? [byPurchase] : cues;
+});
 
-const isOthersSport = ({sentence: {tokens}}: Findings): boolean => {
-  const sport = tokens.find(({is}) => is.sport || is.training || is.race);
-  const lead = tokens.slice(0, sport?.index ?? 0);
+/** Deep in a sentence, a wish is seldom its point: "told her that I want to go". */
+const wishCue = (token: Token): Cue => {
+  const weight = Number(token.is.intention);
+  const isAside =
+    weight < DECLARING &&
+    nearby(token, 'prev', 12, it => it.tense === 'past' && !it.is.auxiliary);
+  return ['goals', isAside ? weight * RECOUNTED : weight];
+};
+
+/** "Work: ...", "idea for ...", "goal ...". */
+const headingCue = (token: Token, heading: Category): Cue | null => {
+  if (before(token, 'filler', 'pause').kind !== 'edge') {
+    return null;
+  }
+  if (/^[:-]$/.test(token.next.text)) {
+    return [heading, DECLARING * 2];
+  }
+  return heading === 'goals' || (heading === 'note' && token.is.note)
+    ? [heading, DECLARING]
+    : null;
+};
+
+const isSecondHand = ({
+  sentence: {tokens, has},
+  sets,
+  distanceM,
+  durationSec,
+}: Findings): boolean => {
+  if (sets.length > 0 || distanceM !== null) {
+    return false;
+  }
+  const lead = tokens.slice(
+    0,
+    tokens.find(({is}) => is.sport ?? is.training ?? is.race)?.index ?? 0,
+  );
   const person = lead.find(
     token => token.is.person && !before(token, 'possessive', 'article').is.with,
   );
-  return (
-    !!person &&
-    !lead.some(
-      token =>
-        token.index > person.index && token.is.self && !token.is.possessive,
-    )
-  );
+  const isOthers =
+    person &&
+    !lead.slice(person.index).some(({is}) => is.self && !is.possessive);
+  return !!isOthers || (!!has.spectator && !durationSec);
 };
 
-const cuesOf = (token: Token): Cue[] => {
-  const {is} = token;
-  const cues: Cue[] = [];
-  for (const category of CATEGORIES) {
-    if (is[category] && category !== 'money') {
-      cues.push([category, Number(is[category])]);
-    }
-  }
-  for (const [role, category, weight] of IMPLIED) {
-    if (is[role] && !is[category]) {
-      cues.push([category, weight]);
-    }
-  }
-  const byPurchase = is.expense && cues.length === 0 && BY_PURCHASE[is.expense];
-  if (byPurchase) {
-    cues.push(byPurchase);
-  }
-  if (is.intention && !isNegated(token)) {
-    // Deep in a sentence, a wish is seldom its point: "told her that I want to go".
-    const isAside =
-      Number(is.intention) < HEADING &&
-      !!nearby(
-        token,
-        'prev',
-        12,
-        it => it.is.tense === 'past' && !it.is.auxiliary,
-      );
-    cues.push(['goals', Number(is.intention) * (isAside ? RECOUNTED : 1)]);
-  }
-  if (is.heading && opensSentence(token)) {
-    const isTitle = /^[:-]$/.test(token.next.text);
-    const declares =
-      is.heading === 'goals' || (is.heading === 'note' && is.note);
-    cues.push(
-      ...cueIf(
-        isTitle || declares,
-        is.heading,
-        isTitle ? HEADING * 2 : HEADING,
-      ),
-    );
-  }
-  return cues;
-};
+const isRecounted = ({sentence, sentence: {has}}: Findings): boolean =>
+  !!has.mood ||
+  (sentence.past && (!!(has.self ?? has.day) || !isTerse(sentence)));
 
-/** How much a cue of this category is worth in this sentence. */
-const worthOf = ([category, weight]: Cue, findings: Findings): number => {
-  const {
-    sentence: {has},
-    setting,
-    sets,
-    distanceM,
-  } = findings;
-  if (
-    category === 'training' &&
-    sets.length === 0 &&
-    distanceM === null &&
-    ((has.spectator && !findings.durationSec) || isOthersSport(findings))
-  ) {
-    return weight * SECOND_HAND;
-  }
-  return category === 'note' &&
-    weight < HEADING &&
-    (has.mood ||
-      (setting.past && (has.self || has.day || !isTerse(findings.sentence))))
-    ? weight * RECOUNTED
-    : weight;
-};
-
-export const wordCues = (findings: Findings): Cue[] => {
+export const weighWords = (findings: Findings, evidence: Evidence): void => {
   const {sentence, lessons} = findings;
-  const isOverruled = lessons.words[0]?.category !== 'money';
-  const seen = new Set<string>();
-  const cues = sentence.tokens
-    .flatMap(token => {
-      const counts =
-        token.listed &&
-        !token.claimed &&
-        !seen.has(token.text) &&
-        !(isOverruled && lessons.tokens.has(token));
-      seen.add(token.text);
-      return counts ? cuesOf(token) : [];
-    })
-    .map((cue): Cue => [cue[0], worthOf(cue, findings)]);
+  const isOverruling =
+    lessons.words.length > 0 && lessons.words[0]?.category !== 'money';
+  let secondHand: boolean | undefined;
+  let recounted: boolean | undefined;
+  let bonus = FIRST_SAID;
 
-  const opening = cues.find(([, weight]) => weight >= STRONG);
-  if (opening) {
-    opening[1] += FIRST_SAID;
+  const weigh = (cue: Cue): void => {
+    const category = cue[0];
+    let weight = cue[1];
+    if (category === 'training' && (secondHand ??= isSecondHand(findings))) {
+      weight *= SECOND_HAND;
+    } else if (
+      category === 'note' &&
+      weight < DECLARING &&
+      (recounted ??= isRecounted(findings))
+    ) {
+      weight *= RECOUNTED;
+    }
+    evidence.add(category, weight >= STRONG ? weight + bonus : weight);
+    bonus = weight >= STRONG ? 0 : bonus;
+  };
+
+  const seen: string[] = [];
+  for (const token of sentence.tokens) {
+    const {is, term, text} = token;
+    const cues = token.claimed || !token.listed ? [] : cuesOf(term);
+    const saysSomething =
+      cues.length > 0 || (!token.claimed && (is.intention ?? is.heading));
+    if (
+      !saysSomething ||
+      seen.includes(text) ||
+      (isOverruling && lessons.tokens.includes(token))
+    ) {
+      continue;
+    }
+    seen.push(text);
+    cues.forEach(weigh);
+    if (is.intention && !isNegated(token)) {
+      weigh(wishCue(token));
+    }
+    const heading = is.heading && headingCue(token, is.heading);
+    if (heading) {
+      weigh(heading);
+    }
   }
-  return cues;
 };

@@ -17,7 +17,7 @@ interface Endings {
   infinitive: RegExp;
 }
 
-const NEVER = /^$/;
+const NEVER = /(?!)/;
 
 export const ENDINGS: Record<Language, Endings> = {
   en: {

@@ -9,6 +9,8 @@ export interface Lexicon
   extends Record<Language | 'common', Map<string, Senses>> {
   /** The first words of every phrase, so that matching knows when to read on. */
   openings: Set<string>;
+  /** Every role, with no value. */
+  blank: Senses;
 }
 
 const expand = (entry: string): string[] => {
@@ -24,7 +26,7 @@ const expand = (entry: string): string[] => {
     .flatMap(choice => tails.map(tail => entry.slice(0, open) + choice + tail));
 };
 
-export const addOpenings = (phrase: string, openings: Set<string>): void => {
+const addOpenings = (phrase: string, openings: Set<string>): void => {
   for (
     let end = phrase.indexOf('_');
     end > 0;
@@ -74,10 +76,15 @@ let loaded: Lexicon | undefined;
 export const lexicon = (): Lexicon => {
   if (!loaded) {
     const openings = new Set<string>();
+    const common = [referenceVocabulary(), ...COMMON];
+    const roles = [...ENGLISH, ...ITALIAN, ...common].flatMap(Object.keys);
     loaded = {
+      blank: Object.fromEntries(
+        [...roles, 'walletId'].map(role => [role, undefined]),
+      ),
       en: index(ENGLISH, openings),
       it: index(ITALIAN, openings),
-      common: index([referenceVocabulary(), ...COMMON], openings),
+      common: index(common, openings),
       openings,
     };
   }

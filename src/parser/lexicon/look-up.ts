@@ -28,7 +28,12 @@ const listedForm = (
   for (const [ending, replacements] of rules) {
     for (const replacement of ending.test(key) ? replacements : []) {
       const senses = listedIn(key.replace(ending, replacement), language);
-      if (senses && !isGrammar(senses)) {
+      // An everyday word is listed in one form only, so that "Rossi" stays a name.
+      if (
+        senses &&
+        !isGrammar(senses) &&
+        Object.keys(senses).some(role => role !== 'plain' || language === 'en')
+      ) {
         return senses;
       }
     }
@@ -90,11 +95,3 @@ export const lookUpWord = (
   conjugated(word, language) ??
   told(word, language) ??
   mended(word, language);
-
-/** The language with more words of its own in the sentence. */
-export const languageOf = (words: string[], preferred: Language): Language => {
-  const count = (language: Language): number =>
-    words.filter(word => lexicon()[language].has(word)).length;
-  const other = otherLanguage(preferred);
-  return count(other) > count(preferred) ? other : preferred;
-};

@@ -46,6 +46,8 @@ interface TopicRoles extends Record<Category, `${number}`> {
   pace: true;
   /** The pounds beside it are body weight. */
   slimming: true;
+  /** Comes before a client's name. */
+  client: true;
   /** What is done with a client, whose name may follow. */
   dealing: true;
   tense: 'past' | 'future' | 'none';
@@ -85,7 +87,7 @@ interface GrammarRoles {
   /** Ends a clause. */
   pause: true;
   correction: 'surely' | 'perhaps';
-  client: true;
+
   /** Weighs for Goals, and yields to a negation. */
   intention: `${number}`;
 
@@ -217,10 +219,11 @@ const TOPICS: Record<keyof TopicRoles, true> = {
   heading: true,
   label: true,
   dimension: true,
+  client: true,
   dealing: true,
   tense: true,
   plain: true,
 };
 
 export const isGrammar = (senses: Senses): boolean =>
-  Object.keys(senses).some(role => !(role in TOPICS) && role !== 'client');
+  Object.entries(senses).some(([role, value]) => value && !(role in TOPICS));

@@ -101,6 +101,9 @@ export const amountOf = (
   sentence: Sentence,
   figures: Figure[],
 ): Amount | null => {
+  if (figures.length === 0) {
+    return null;
+  }
   const all = pricesAmong(figures.slice(0, MOST_FIGURES), sentence);
   const currency = all.find(price => price.currency)?.currency ?? null;
   const prices = all.filter(price => (price.currency ?? currency) === currency);

@@ -63,7 +63,7 @@ export const currencyAfter = (
     unit.next.kind === 'digits';
   return (unit.is.currency || isMeantAsCurrency(unit, setting)) &&
     !belongsToNext &&
-    !unit.is.each &&
+    (!unit.is.each || unit.prev.prev.is.spend === 'paid') &&
     !isWeight(unit, sentence, setting)
     ? unit
     : null;

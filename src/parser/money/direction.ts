@@ -1,7 +1,7 @@
 import type {LearnedWord} from '../../domain/records';
 import {after, before, plays, type Sentence, type Token} from '../text/token';
 import {fitsDirection, groupTaught, namesPurchase} from './purpose';
-import {bringsIn, subjectOf, takesOut} from './verbs';
+import {bringsIn, subjectOf} from './verbs';
 
 /** "Salary paid today" and "storno addebito" are about the income that opens them. */
 const outweighsIncome = (verb: Token, {tokens}: Sentence): boolean => {
@@ -61,7 +61,7 @@ const isHandedOver = (verb: Token): boolean =>
   verb.is.spend === 'handed' &&
   !!verb.is.give &&
   (!!verb.prev.is.self ||
-    (verb.index === 0 && verb.is.tense === 'past' && !verb.next.is.income));
+    (verb.index === 0 && verb.tense === 'past' && !verb.next.is.income));
 
 const namesIncome = ({tokens, has}: Sentence): boolean =>
   tokens.some(token => token.is.income && (!token.is.expense || has.receive)) &&
@@ -70,12 +70,12 @@ const namesIncome = ({tokens, has}: Sentence): boolean =>
 /** Of money that is not a transfer: whether it comes in. */
 export const isIncome = (
   sentence: Sentence,
+  verbs: Token[],
   lessons: LearnedWord[],
 ): boolean => {
   const {tokens, has} = sentence;
-  const verb = tokens.find(
-    token =>
-      bringsIn(token) || (takesOut(token) && outweighsIncome(token, sentence)),
+  const verb = verbs.find(
+    token => bringsIn(token) || outweighsIncome(token, sentence),
   );
   if (verb) {
     return bringsIn(verb);

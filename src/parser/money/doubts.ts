@@ -1,5 +1,3 @@
-import {ENDINGS} from '../lexicon/endings';
-import {isGrammar} from '../lexicon/vocabulary';
 import {
   before,
   isTerse,
@@ -46,16 +44,23 @@ const isAnothersMoney: Doubt = ({
 const couldGoEitherWay: Doubt = ({sentence: {tokens}, isTaught}) =>
   !isTaught && tokens.some(token => token.is.income && token.is.expense);
 
+/** Not the "no" of a correction or of "no regrets". */
+const isDenial = ({is, claimed}: Token): unknown =>
+  is.negation && !is.correction && !claimed;
+
+/** "Next size nappies = 3". */
+const couldBeSize: Doubt = ({sentence: {tokens}, amount}) =>
+  amount.form === 'bare' &&
+  tokens.some(token => token.is.label && token.is.note && !token.next.numeral);
+
 const isDenied: Doubt = ({amount: {largest}}) =>
-  nearby(largest.first, 'prev', 8, token => token.is.negation) ??
-  nearby(largest.last, 'next', 4, token => token.is.negation) ??
-  (largest.last.next.is.pause &&
-    nearby(
-      largest.last.next,
-      'next',
-      4,
-      token => token.is.negation && token.next.is.plain,
-    ));
+  nearby(largest.first, 'prev', 8, isDenial) ??
+  nearby(
+    largest.last.next.is.pause ? largest.last.next : largest.last,
+    'next',
+    4,
+    isDenial,
+  );
 
 /** "Zia Franca 150 euro": who gave it to whom? */
 const opensWithPerson: Doubt = ({sentence: {tokens}, amount: {largest}}) =>
@@ -78,12 +83,12 @@ const landsInWallet: Doubt = ({sentence: {tokens}}) =>
   );
 
 /** "89€, cercarla usata": there is still something to do. */
-const leavesTask: Doubt = ({sentence: {tokens, language}}) =>
+const leavesTask: Doubt = ({sentence: {tokens}}) =>
   tokens.some(
     token =>
-      !isGrammar(token.is) &&
+      !token.term.isGrammar &&
       !namesPurchase(token) &&
-      ENDINGS[language].infinitive.test(token.text) &&
+      token.term.verbForm === 'infinitive' &&
       (token.is.task || !token.listed) &&
       (token.prev.is.pause ||
         token.prev.kind === 'edge' ||
@@ -111,8 +116,7 @@ const isUnexplained: Doubt = ({sentence, amount, isTaught}) => {
     return false;
   }
   const isPlain =
-    tokens.some(namesPurchase) ||
-    !(has.self ?? has.copula ?? has.tense === 'past');
+    tokens.some(namesPurchase) || !(has.self ?? has.copula ?? sentence.past);
   return (
     !isTerse(sentence) ||
     !isPlain ||
@@ -123,7 +127,7 @@ const isUnexplained: Doubt = ({sentence, amount, isTaught}) => {
 };
 
 const ALWAYS = [goesBothWays, isShared, isAnothersMoney];
-const WITHOUT_VERB = [couldGoEitherWay, isDenied];
+const WITHOUT_VERB = [couldGoEitherWay, couldBeSize, isDenied];
 const OF_EXPENSE_WITHOUT_VERB = [
   opensWithPerson,
   isDoneToWriter,

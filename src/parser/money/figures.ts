@@ -1,5 +1,9 @@
 import {type Numeral, toUnits} from '../../domain/numerals';
-import {fractionAfter, type Quantity} from '../readers/quantity';
+import {
+  fractionAfter,
+  mayOpenQuantity,
+  type Quantity,
+} from '../readers/quantity';
 import type {Setting} from '../readers/setting';
 import {
   claim,
@@ -165,19 +169,23 @@ const figureAt = (
 };
 
 export const readFigures = (sentence: Sentence, setting: Setting): Figure[] =>
-  gather(sentence, token => {
-    const figure =
-      smallChangeAt(token, setting) ?? figureAt(token, sentence, setting);
-    if (
-      !figure ||
-      (figure.form !== 'named' &&
-        isOtherNumber(figure.first, figure.last, figure.form === 'bare'))
-    ) {
-      return null;
-    }
-    claim(figure.first, figure.last);
-    sentence.tokens
-      .slice(figure.first.index, figure.last.index + 1)
-      .forEach(part => (part.inFigure = true));
-    return figure;
-  });
+  gather(
+    sentence,
+    token => mayOpenQuantity(token) || token.is.banknote,
+    token => {
+      const figure =
+        smallChangeAt(token, setting) ?? figureAt(token, sentence, setting);
+      if (
+        !figure ||
+        (figure.form !== 'named' &&
+          isOtherNumber(figure.first, figure.last, figure.form === 'bare'))
+      ) {
+        return null;
+      }
+      claim(figure.first, figure.last);
+      sentence.tokens
+        .slice(figure.first.index, figure.last.index + 1)
+        .forEach(part => (part.inFigure = true));
+      return figure;
+    },
+  );

@@ -108,7 +108,8 @@ const stateByHints = (
   const {tokens, has} = sentence;
   const hints = tokens.filter(
     token =>
-      plays(token, 'spend', 'receive', 'transfer') && !isIdle(token, sentence),
+      (token.is.spend ?? token.is.receive ?? token.is.transfer) &&
+      !isIdle(token, sentence),
   );
   const done = hints.filter(
     hint => !isUndone(hint) && (hint.is.spend || direction !== 'expense'),
@@ -137,10 +138,12 @@ export const readMovement = (
   lessons: LearnedWord[],
   isDue: boolean,
 ): Movement => {
-  const verbs = sentence.tokens.filter(
-    token => bringsIn(token) || takesOut(token),
-  );
-  const flow = isIncome(sentence, lessons) ? 'income' : 'expense';
+  const {tokens, has} = sentence;
+  const verbs =
+    has.spend ?? has.receive ?? has.give
+      ? tokens.filter(token => bringsIn(token) || takesOut(token))
+      : [];
+  const flow = isIncome(sentence, verbs, lessons) ? 'income' : 'expense';
   const direction = wallets.isTransfer ? 'transfer' : flow;
   const state =
     verbs.length > 0

@@ -59,7 +59,7 @@ export const isOtherNumber = (
   last: Token,
   isWholeNumber: boolean,
 ): boolean =>
-  isMeasured(last) ||
+  (isMeasured(last) && !last.next.is.each) ||
   isPartOfCode(first, last) ||
   (!!before(first, 'copula').is.dimension &&
     !before(first, 'copula').is.expense) ||

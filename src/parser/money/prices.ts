@@ -1,4 +1,4 @@
-import {isGrammar, type Senses} from '../lexicon/vocabulary';
+import type {Senses} from '../lexicon/vocabulary';
 import {isMoneyVerb} from '../readers/setting';
 import {
   after,
@@ -25,7 +25,7 @@ export const isNoun = (token: Token): boolean =>
   token.kind === 'word' &&
   !token.claimed &&
   !plays(token, 'paperwork', 'income', 'bill', 'money') &&
-  (!isGrammar(token.is) || plays(token, 'sets', 'reps'));
+  (!token.term.isGrammar || plays(token, 'sets', 'reps'));
 
 /** A whole number in front of a noun counts it: "2 cinema tickets", but not "wings 16 beers 21". */
 const isCount = ({first, last}: Figure, isAlone: boolean): boolean => {

@@ -46,8 +46,8 @@ const expenseAmong = (
   sentence: Sentence,
   tokens: Token[],
 ): string | undefined => {
-  const things = tokens.flatMap(token => thingBought(token) ?? []);
-  const hints = tokens.flatMap(token => placeOrHint(token) ?? []);
+  const things = tokens.map(thingBought).filter(id => id !== undefined);
+  const hints = tokens.map(placeOrHint).filter(id => id !== undefined);
   const destined = tokens.find(
     token =>
       token.is.destined && !token.prev.is.with && !token.prev.prev.is.with,
@@ -129,7 +129,7 @@ const wordsOfLargest = (
   at: number,
 ): Token[] => {
   const {first, last} = spans[at] ?? {};
-  if (!first || !last || spans.length < 2) {
+  if (!first || !last) {
     return [];
   }
   return plays(last.next, 'of', 'for', 'on') || spans[0]?.first.index === 0
@@ -159,15 +159,19 @@ export const purposeOf = (
   if (direction === 'income') {
     return purposeFrom(incomeOf(sentence));
   }
-  const ofLargest = amount
-    ? wordsOfLargest(
-        sentence,
-        amount.prices,
-        amount.prices.indexOf(amount.largest),
-      )
-    : [];
+  const ofLargest =
+    amount && amount.prices.length > 1
+      ? expenseAmong(
+          sentence,
+          wordsOfLargest(
+            sentence,
+            amount.prices,
+            amount.prices.indexOf(amount.largest),
+          ),
+        )
+      : undefined;
   return purposeFrom(
-    expenseAmong(sentence, ofLargest) ??
+    ofLargest ??
       expenseAmong(sentence, sentence.tokens) ??
       expenseByTopic(sentence),
   );

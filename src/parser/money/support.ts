@@ -162,7 +162,8 @@ const standsAsPrice = (figure: Figure, surroundings: Surroundings): boolean => {
   const isLedElsewhere =
     prev.is.stop &&
     !prev.claimed &&
-    !plays(prev, 'for', 'copula', 'toMe', 'tense');
+    !prev.tense &&
+    !plays(prev, 'for', 'copula', 'toMe');
   const closesLine =
     isTerse(sentence) ||
     (next.kind === 'edge' && !prev.is.stop && value < 1000);

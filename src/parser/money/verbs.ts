@@ -33,7 +33,7 @@ export const isByAnother = (verb: Token): boolean => {
     !prev.is.stop &&
     !prev.claimed &&
     !plays(prev, 'about', 'filler', 'expense', 'shop', 'sport') &&
-    !prev.is.tense;
+    !prev.tense;
   const isNamed =
     !!prev.is.wallet ||
     (hasOwnObject &&

@@ -44,14 +44,16 @@ const isWithdrawal = (
   if (has.transfer === 'withdraw') {
     return true;
   }
-  const isTaken =
-    (has.take || has.receive === 'perhaps') && !has.expense && !has.person;
+  if (has.expense ?? has.person) {
+    return false;
+  }
+  if (has.take && !has.receive) {
+    return !!(source ?? target);
+  }
+  // "Got 50 from the bank".
   const isIntoCash = !target || target.is.wallet === 'cash';
   return (
-    !!isTaken &&
-    (!!has.take
-      ? !!(source ?? target) && !has.receive
-      : !!source && isSource(source) && isIntoCash)
+    has.receive === 'perhaps' && !!source && isSource(source) && isIntoCash
   );
 };
 
@@ -91,6 +93,9 @@ const isBetweenWallets = (
 
 export const readWallets = (sentence: Sentence): WalletUse => {
   const {tokens, has} = sentence;
+  if (!(has.wallet ?? has.walletId ?? has.transfer)) {
+    return {isTransfer: false, wallet: null, toWallet: null};
+  }
   const mentions = tokens.filter(opensOwnWallet);
   const target = mentions.find(isTarget);
   const source =

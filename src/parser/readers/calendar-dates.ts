@@ -82,7 +82,10 @@ const numericDate = (first: Token): CalendarDate | null => {
 
 /** "By 31.03", "12.05. at 8": only a lead-in or a closing point tells it from a price. */
 const dottedDate = (token: Token): CalendarDate | null => {
-  const [, day, month] = /^(\d\d?)\.(\d\d)$/.exec(token.text) ?? [];
+  const {whole: day, fraction: month} = token.numeral ?? {};
+  if (month?.length !== 2 || !token.text.includes('.')) {
+    return null;
+  }
   const isClosed =
     token.next.text === '.' &&
     token.next.glued &&
@@ -90,8 +93,7 @@ const dottedDate = (token: Token): CalendarDate | null => {
   const isLedIn =
     before(token, 'article').is.deadline ||
     (token.prev.is.on && token.prev.is.article);
-  return day &&
-    (isLedIn || (isClosed && token.next.next.is.clock)) &&
+  return (isLedIn || (isClosed && token.next.next.is.clock)) &&
     !isMeasured(token)
     ? {day: Number(day), month: Number(month), year: null, last: token}
     : null;

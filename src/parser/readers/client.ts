@@ -7,7 +7,7 @@ const LONGEST_NAME = 3;
 const isName = (token: Token): boolean =>
   token.kind === 'word' &&
   !token.listed &&
-  !token.is.tense &&
+  !token.tense &&
   token.text.length > 2;
 
 const isIntroduced = (token: Token): boolean => {

@@ -51,6 +51,9 @@ const minutesAfter = (hour: Token): Quantity => {
     : {value: Number(hour.numeral?.fraction ?? 0), last: hour};
 };
 
+const mayOpenTime = ({numeral, is}: Token): unknown =>
+  numeral ?? is.hour ?? is.fraction;
+
 const clockTimeAt = (first: Token): ClockTime | null => {
   const isHalfPast = first.is.fraction === '0.5';
   const hour = isHalfPast ? after(first, 'offset') : first;
@@ -124,7 +127,7 @@ export const readClockSpans = (
   sentence: Sentence,
   setting: Setting,
 ): number[] =>
-  gather(sentence, first => {
+  gather(sentence, mayOpenTime, first => {
     const start = sentence.has.rescheduled ? null : clockTimeAt(first);
     const end = start && endOfSpan(start);
     if (!start || !end || !isSpan(start, end, sentence, setting)) {
@@ -157,7 +160,7 @@ export const claimClockTimes = (
   sentence: Sentence,
   setting: Setting,
 ): boolean =>
-  gather(sentence, first => {
+  gather(sentence, mayOpenTime, first => {
     const time = clockTimeAt(first);
     const isIntroduced =
       time &&

@@ -33,8 +33,10 @@ const figureBefore = (
 };
 
 /** "Twelve, no sorry, fourteen": claims the figure that was taken back. */
-export const dropCorrectedFigures = ({tokens}: Sentence): void => {
-  for (const correction of tokens.filter(token => token.is.correction)) {
+export const dropCorrectedFigures = ({tokens, has}: Sentence): void => {
+  for (const correction of has.correction
+    ? tokens.filter(token => token.is.correction)
+    : []) {
     const right = after(
       correction,
       'pause',

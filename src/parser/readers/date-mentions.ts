@@ -13,7 +13,7 @@ import {
 } from '../text/token';
 import {type CalendarDate, calendarDateAt, yearAt} from './calendar-dates';
 import {deadlineCue, isDeadline} from './deadlines';
-import {quantityAt} from './quantity';
+import {mayOpenQuantity, quantityAt} from './quantity';
 
 export type Period = NonNullable<Senses['period']>;
 
@@ -100,7 +100,7 @@ const liesAhead = (first: Token, unit: Token, past: boolean): boolean => {
       first,
       'prev',
       6,
-      it => it.is.tense === 'future' || it.is.deadline || it.is.copula,
+      it => it.tense === 'future' || it.is.deadline || it.is.copula,
     );
   return (
     (!!lead.is.hence && !isSpan) ||
@@ -162,11 +162,24 @@ const periodEnd = (token: Token): Match | null => {
   };
 };
 
+const mayOpenDate = (token: Token): unknown => {
+  const {is} = token;
+  return (
+    is.day ??
+    is.weekday ??
+    is.month ??
+    is.period ??
+    is.feast ??
+    is.ordinal ??
+    mayOpenQuantity(token)
+  );
+};
+
 export const findDateMentions = (
   sentence: Sentence,
   past: boolean,
 ): DateMention[] =>
-  gather(sentence, first => {
+  gather(sentence, mayOpenDate, first => {
     const match =
       namedDay(first) ??
       calendarDay(first) ??

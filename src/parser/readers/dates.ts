@@ -1,6 +1,5 @@
 import {
   type Day,
-  daysBetween,
   isDay,
   lastDayOf,
   monthOf,
@@ -8,8 +7,9 @@ import {
   shiftMonth,
   weekdayOf,
 } from '../../domain/calendar';
-import type {Senses} from '../lexicon/vocabulary';
+
 import type {Reading} from '../reading';
+import {remembering} from '../text/memo';
 import {before, nearby, type Sentence, type Token} from '../text/token';
 import type {DateMention, DayPhrase, Period} from './date-mentions';
 
@@ -21,28 +21,39 @@ const LONGEST_DELAY = 240;
 /** In tokens: how far from a date its verb may be. */
 const REACH = 12;
 
+const DAYS_IN = {days: 1, weeks: 7, fortnights: 14};
+
 const twoDigits = (value: number): string => String(value).padStart(2, '0');
 
+// The calendar is slow beside the rest of a reading, and today seldom changes.
+const aroundDay = remembering((today: Day) => ({
+  weekday: weekdayOf(today),
+  plus: remembering((days: number) => shiftDay(today, days)),
+}));
+const monthEnd = remembering(lastDayOf);
+const exists = remembering(isDay);
+
 const shift = (today: Day, count: number, period: Period): Day =>
-  period === 'fortnights'
-    ? shiftDay(today, count * 2, 'weeks')
-    : shiftDay(today, count, period);
+  period === 'months' || period === 'years'
+    ? shiftDay(today, count, period)
+    : aroundDay(today).plus(count * DAYS_IN[period]);
 
 const weekdayFrom = (
   today: Day,
   {weekday, which, weeks}: Extract<DayPhrase, {kind: 'weekday'}>,
   past: boolean,
 ): Day => {
-  const gap = weekday - weekdayOf(today);
+  const {plus, weekday: current} = aroundDay(today);
+  const gap = weekday - current;
   if (weeks !== undefined) {
-    return shiftDay(today, gap + 7 * weeks);
+    return plus(gap + 7 * weeks);
   }
   if (which === 'last') {
-    return shiftDay(today, gap < 0 ? gap : gap - 7);
+    return plus(gap < 0 ? gap : gap - 7);
   }
   return past && which !== 'next'
-    ? shiftDay(today, gap <= 0 ? gap : gap - 7)
-    : shiftDay(today, gap > 0 ? gap : gap + 7);
+    ? plus(gap <= 0 ? gap : gap - 7)
+    : plus(gap > 0 ? gap : gap + 7);
 };
 
 const calendarDayFrom = (
@@ -59,7 +70,7 @@ const calendarDayFrom = (
     const candidate = `${inMonth}-${twoDigits(day)}`;
     if (
       (year !== null || (past ? candidate <= today : candidate >= today)) &&
-      isDay(candidate)
+      exists(candidate)
     ) {
       return candidate;
     }
@@ -68,25 +79,23 @@ const calendarDayFrom = (
 };
 
 const periodEndFrom = (today: Day, period: Period, ahead: number): Day => {
-  const within = shift(today, ahead, period);
+  const within = ahead === 0 ? today : shift(today, ahead, period);
   switch (period) {
     case 'years':
       return `${within.slice(0, 4)}-12-31`;
     case 'months':
-      return lastDayOf(monthOf(within));
+      return monthEnd(monthOf(within));
     case 'days':
       return within;
     default:
-      return shiftDay(within, 7 - weekdayOf(within));
+      return aroundDay(within).plus(7 - aroundDay(within).weekday);
   }
 };
 
 const resolve = (phrase: DayPhrase, today: Day, past: boolean): Day | null => {
   switch (phrase.kind) {
     case 'shift':
-      return phrase.count === 0
-        ? today
-        : shift(today, phrase.count, phrase.period);
+      return shift(today, phrase.count, phrase.period);
     case 'weekday':
       return weekdayFrom(today, phrase, past);
     case 'calendar':
@@ -96,19 +105,18 @@ const resolve = (phrase: DayPhrase, today: Day, past: boolean): Day | null => {
     case 'monthEnd': {
       const isGone = phrase.month < Number(today.slice(5, 7));
       const year = phrase.year ?? Number(today.slice(0, 4)) + (isGone ? 1 : 0);
-      return lastDayOf(`${year}-${twoDigits(phrase.month)}`);
+      return monthEnd(`${year}-${twoDigits(phrase.month)}`);
     }
   }
 };
 
-const hasTense = ({is}: Token): boolean =>
-  is.tense === 'past' || is.tense === 'future';
+const hasTense = ({tense}: Token): boolean => tense !== undefined;
 
 /** By the nearest verb of the date's own clause, else of the sentence. */
 const statedTense = (
   {first, last}: DateMention,
   {tokens}: Sentence,
-): Senses['tense'] => {
+): Token['tense'] => {
   const lead = before(first, 'article', 'which');
   if (lead.is.for || (lead.is.to && !lead.is.on)) {
     return 'future';
@@ -121,8 +129,8 @@ const statedTense = (
   const isGoverned =
     verb &&
     !verb.prev.is.self &&
-    nearby(verb, 'prev', 3, hasTense)?.is.tense === 'future';
-  return isGoverned ? 'future' : verb?.is.tense;
+    nearby(verb, 'prev', 3, hasTense)?.tense === 'future';
+  return isGoverned ? 'future' : verb?.tense;
 };
 
 const dayMentioned = (
@@ -141,7 +149,7 @@ const dayMentioned = (
     !tense &&
     day &&
     mention.phrase.kind === 'calendar' &&
-    daysBetween(day, today) > LONGEST_DELAY;
+    day < aroundDay(today).plus(-LONGEST_DELAY);
   return isStale ? resolve(mention.phrase, today, false) : day;
 };
 

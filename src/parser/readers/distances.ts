@@ -13,6 +13,7 @@ import {
 import {afterColon} from './clock';
 import {
   fractionAfter,
+  mayOpenQuantity,
   type Quantity,
   quantityAt,
   repeatsBefore,
@@ -24,8 +25,11 @@ import type {Setting} from './setting';
 /** Below this, a bare "m" in a workout is minutes. */
 const FEWEST_METRES = 100;
 const LONGEST_K = 200;
+/** In tokens: only in a short line does a time belong to the length beside it. */
+const LONGEST_LOG = 40;
 
 const isTimed = ({tokens}: Sentence): boolean =>
+  tokens.length <= LONGEST_LOG &&
   tokens.some(
     token =>
       afterColon(token) || (token.is.seconds === '60' && !token.is.metres),
@@ -140,7 +144,13 @@ export const readDistance = (
   sentence: Sentence,
   setting: Setting,
 ): number | null =>
-  sumOrNone(gather(sentence, token => legAt(token, sentence, setting)));
+  sentence.has.metres
+    ? sumOrNone(
+        gather(sentence, mayOpenQuantity, token =>
+          legAt(token, sentence, setting),
+        ),
+      )
+    : null;
 
 /** The length of a race that is named, unless it is only being prepared for. */
 export const raceDistance = ({tokens}: Sentence): number | null => {

@@ -15,6 +15,7 @@ import {
 import {afterColon, readClockSpans} from './clock';
 import {
   fractionAfter,
+  mayOpenQuantity,
   type Quantity,
   quantityAt,
   repeatsBefore,
@@ -180,6 +181,7 @@ export const readDuration = (
   const spans = readClockSpans(sentence, setting);
   const timed = gather(
     sentence,
+    token => mayOpenQuantity(token) || token.is.lasts,
     token =>
       stopwatchTimeAt(token, sentence, setting, metres) ??
       countedTimeAt(token, setting) ??

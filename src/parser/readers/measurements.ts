@@ -152,16 +152,18 @@ export const readMeasurement = (
   sentence: Sentence,
   setting: Setting,
 ): Measurement | null => {
-  if (setting.money && sentence.has.currency) {
+  const {measure, over, kilos, currency} = sentence.has;
+  if (!(measure ?? over ?? kilos) || (setting.money && currency)) {
     return null;
   }
-  const found = gather(sentence, token =>
-    isFreeNumber(token)
-      ? pressureAt(token, sentence) ??
-        stonesAt(token) ??
-        weightAt(token, sentence, setting) ??
-        namedReadingAt(token, sentence)
-      : null,
+  const found = gather(
+    sentence,
+    isFreeNumber,
+    token =>
+      pressureAt(token, sentence) ??
+      stonesAt(token) ??
+      weightAt(token, sentence, setting) ??
+      namedReadingAt(token, sentence),
   );
   return found[0] ?? null;
 };

@@ -26,6 +26,12 @@ const fractionAt = (token: Token): Quantity | null => {
 export const fractionAfter = (token: Token): Quantity | null =>
   token.next.is.and ? fractionAt(after(token.next, 'article')) : null;
 
+/** A quick test, which spares most tokens the readers. */
+export const mayOpenQuantity = ({numeral, is, next}: Token): unknown =>
+  numeral ??
+  is.fraction ??
+  (is.article === 'indefinite' && next.term.isGrammar);
+
 /** How many of a unit: "3", "an", "half an", "two and a half", "10 1/2". */
 export const quantityAt = (token: Token): Quantity | null => {
   const fraction = fractionAt(token);

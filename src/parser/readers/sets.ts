@@ -10,6 +10,7 @@ import {
   type Sentence,
   type Token,
 } from '../text/token';
+import {mayOpenQuantity} from './quantity';
 import {type Block, blockAt, kilosAt} from './set-blocks';
 import type {Setting} from './setting';
 
@@ -53,11 +54,11 @@ export const readSets = (
   sentence: Sentence,
   setting: Setting,
 ): ExerciseSet[] => {
-  if (!mayHoldSets(sentence, setting)) {
+  if (!sentence.hasNumber || !mayHoldSets(sentence, setting)) {
     return [];
   }
   const {tokens} = sentence;
-  const blocks = gather(sentence, token => {
+  const blocks = gather(sentence, mayOpenQuantity, token => {
     const block = blockAt(token, sentence);
     if (block) {
       claim(block.first, block.last);

@@ -1,5 +1,5 @@
 import type {Category} from '../../domain/categories';
-import {plays, type Sentence, type Token} from '../text/token';
+import type {Sentence, Token} from '../text/token';
 
 /** What the words are about, which decides what "5k", "45m" or "ten pounds" is. */
 export interface Setting {
@@ -16,15 +16,21 @@ export const isMoneyVerb = ({is}: Token): boolean =>
 
 export const isMoneyWord = (token: Token): boolean =>
   isMoneyVerb(token) ||
-  plays(token, 'income', 'paperwork', 'money', 'bill') ||
+  !!(
+    token.is.income ??
+    token.is.paperwork ??
+    token.is.money ??
+    token.is.bill
+  ) ||
   (token.is.owed !== undefined && token.is.owed !== 'either');
 
 export const settingOf = (
-  {tokens, has}: Sentence,
+  {tokens, has, past}: Sentence,
   category?: Category,
 ): Setting => {
-  const isAbout = (topic: Category): boolean =>
-    category === topic || tokens.some(token => Number(token.is[topic]) >= 2);
+  const isAbout = (topic: 'training' | 'health' | 'work'): boolean =>
+    category === topic ||
+    (!!has[topic] && tokens.some(token => Number(token.is[topic]) >= 2));
   return {
     sport:
       category !== 'money' &&
@@ -35,6 +41,6 @@ export const settingOf = (
       category === 'money' ||
       (category !== 'training' && tokens.some(isMoneyWord)),
     work: isAbout('work'),
-    past: tokens.some(token => token.is.tense === 'past'),
+    past,
   };
 };

@@ -1,33 +1,43 @@
 import type {Language} from '../../domain/language';
 import type {Numeral} from '../../domain/numerals';
 import type {Role, Senses} from '../lexicon/vocabulary';
+import type {Term} from './terms';
 
-/** A word, phrase, number or mark, linked to its neighbours. */
+/** A term at its place in a sentence. */
 export class Token {
+  readonly term: Term;
+  readonly text: string;
+  readonly kind: Term['kind'];
+  readonly listed: boolean;
+  readonly numeral: Numeral | null;
+
+  /** No space parts it from the token before. */
+  readonly glued: boolean;
+  is: Senses;
   /** Past either end of the sentence lies an edge, whose neighbours are edges. */
   prev: Token = this;
   next: Token = this;
   index = -1;
-  numeral: Numeral | null = null;
-  /** NaN where the token is no number, so that every comparison fails. */
-  value = NaN;
+  tense: 'past' | 'future' | undefined = undefined;
   /** A reader has used it, and no other may. */
   claimed = false;
   /** Part of a figure that may be money. */
   inFigure = false;
 
-  constructor(
-    /** Folded, with `_` between the words of a phrase. */
-    public text: string,
-    public kind: 'word' | 'digits' | 'spelled' | 'mark' | 'edge',
-    public is: Senses,
-    public glued = false,
-    public listed = true,
-  ) {}
+  constructor(term: Term, glued = false) {
+    this.term = term;
+    this.text = term.text;
+    this.kind = term.kind;
+    this.listed = term.listed;
+    this.numeral = term.numeral;
 
-  setNumeral(numeral: Numeral): void {
-    this.numeral = numeral;
-    this.value = Number(`${numeral.whole}.${numeral.fraction}`);
+    this.glued = glued;
+    this.is = term.is;
+  }
+
+  /** NaN where the token is no number, so that every comparison fails. */
+  get value(): number {
+    return this.term.value;
   }
 }
 
@@ -36,16 +46,32 @@ export interface Sentence {
   language: Language;
   /** Every role that some token has, with the value of the first to have it. */
   has: Senses;
+  /** Some verb is in the past. */
+  past: boolean;
+  hasNumber: boolean;
 }
 
-export const plays = ({is}: Token, ...roles: Role[]): boolean => {
-  for (let at = 0; at < roles.length; at += 1) {
-    if (is[roles[at] as Role]) {
-      return true;
+/** In words that carry meaning: a line this short is a jotting, which leaves much unsaid. */
+const TERSE = 6;
+/** In tokens of any kind. */
+const LONGEST_TERSE = 40;
+/** So that a long run of small words costs no more than a short one. */
+const MOST_PASSED = 4;
+
+const playsAny = ({term}: Token, roles: Role[]): boolean => {
+  const own = term.roles;
+  for (let at = 0; at < own.length; at += 1) {
+    for (let wanted = 0; wanted < roles.length; wanted += 1) {
+      if (own[at] === roles[wanted]) {
+        return true;
+      }
     }
   }
   return false;
 };
+
+export const plays = (token: Token, ...roles: Role[]): boolean =>
+  playsAny(token, roles);
 
 export const isFreeNumber = (token: Token): boolean =>
   token.numeral !== null && !token.claimed;
@@ -57,21 +83,19 @@ export const isWhole = (token: Token, least: number, most: number): boolean =>
   token.numeral?.fraction === '';
 
 /** A unit follows, so the number is a measure of that and of nothing else. */
-export const isMeasured = ({next}: Token): boolean =>
-  plays(
-    next,
-    'currency',
-    'cent',
-    'metres',
-    'kilos',
-    'seconds',
-    'period',
-    'unit',
+export const isMeasured = ({next, next: {is}}: Token): boolean =>
+  !!(
+    is.currency ??
+    is.cent ??
+    is.metres ??
+    is.kilos ??
+    is.seconds ??
+    is.period ??
+    is.unit
   ) &&
-  !next.is.each &&
-  (!next.is.ambiguous || next.glued) &&
+  (!is.ambiguous || next.glued) &&
   // These belong to the number after them: "ore 8", "€ 12".
-  !(plays(next, 'clock', 'currency') && next.next.numeral);
+  !((is.clock ?? is.currency) && next.next.numeral);
 
 export const endsClause = (token: Token): boolean =>
   token.kind === 'edge' || token.is.pause === true;
@@ -86,11 +110,17 @@ export const claim = (first: Token, last: Token = first): void => {
   }
 };
 
-const walk = (from: Token, way: 'next' | 'prev', roles: Role[]): Token => {
-  let token = from[way];
-  // Bounded, so that a long run of such words costs no more than a short one.
-  for (let left = 4; left > 0 && plays(token, ...roles); left -= 1) {
-    token = token[way];
+const step = (token: Token, way: 'next' | 'prev'): Token =>
+  way === 'next' ? token.next : token.prev;
+
+const walk = (from: Token, way: 'next' | 'prev', passing: Role[]): Token => {
+  let token = step(from, way);
+  for (
+    let left = MOST_PASSED;
+    left > 0 && playsAny(token, passing);
+    left -= 1
+  ) {
+    token = step(token, way);
   }
   return token;
 };
@@ -108,46 +138,50 @@ export const nearby = (
   reach: number,
   test: (token: Token) => unknown,
 ): Token | undefined => {
-  let token = from[way];
+  let token = step(from, way);
   for (let left = reach; left > 0 && !endsClause(token); left -= 1) {
     if (test(token)) {
       return token;
     }
-    token = token[way];
+    token = step(token, way);
   }
   return undefined;
 };
 
+const endsDenial = ({is}: Token): unknown =>
+  is.negation ??
+  is.and ??
+  is.contrast ??
+  !(is.stop ?? is.about ?? is.auxiliary ?? is.modal ?? is.spend);
+
 /** Only small words may part a negation from what it denies: "non l'ho ancora pagato". */
 export const isNegated = (token: Token): boolean =>
-  nearby(
-    token,
-    'prev',
-    4,
-    it =>
-      plays(it, 'negation', 'and', 'contrast') ||
-      !plays(it, 'stop', 'about', 'auxiliary', 'modal', 'spend'),
-  )?.is.negation === true;
+  nearby(token, 'prev', MOST_PASSED, endsDenial)?.is.negation === true;
 
-/** In words that carry meaning: a line this short is a jotting, which leaves out what a sentence would say. */
-const TERSE = 6;
+export const countOf = (
+  tokens: Token[],
+  test: (token: Token) => unknown,
+): number =>
+  tokens.reduce((count, token) => (test(token) ? count + 1 : count), 0);
 
 export const isTerse = ({tokens}: Sentence): boolean =>
-  tokens.filter(
-    token =>
-      token.kind === 'word' &&
-      !token.claimed &&
-      !plays(token, 'stop', 'filler'),
-  ).length <= TERSE;
+  tokens.length <= TERSE ||
+  (tokens.length <= LONGEST_TERSE &&
+    countOf(
+      tokens,
+      ({kind, claimed, is}) =>
+        kind === 'word' && !claimed && !is.stop && !is.filler,
+    ) <= TERSE);
 
-/** Tries a reader at every unclaimed token, and gathers what it finds. */
+/** Tries a reader at every unclaimed token that could start its find. */
 export const gather = <Found>(
   {tokens}: Sentence,
+  couldStart: (token: Token) => unknown,
   readAt: (token: Token) => Found | null,
 ): Found[] => {
   const found: Found[] = [];
   for (const token of tokens) {
-    const one = token.claimed ? null : readAt(token);
+    const one = !token.claimed && couldStart(token) ? readAt(token) : null;
     if (one !== null) {
       found.push(one);
     }

@@ -1,205 +1,104 @@
 import type {Language} from '../../domain/language';
-import {readNumeral} from '../../domain/numerals';
-import {ENDINGS} from '../lexicon/endings';
-import {addOpenings, lexicon} from '../lexicon/lexicon';
-import {languageOf, lookUpPhrase, lookUpWord} from '../lexicon/look-up';
-import {isGrammar, type Senses} from '../lexicon/vocabulary';
-import {joinNumberWords, readCompoundNumber} from './number-words';
-import {type Piece, splitPieces} from './pieces';
-import {before, plays, type Sentence, Token} from './token';
+import {lexicon, otherLanguage} from '../lexicon/lexicon';
+import type {Senses} from '../lexicon/vocabulary';
+import {remembering} from './memo';
+import {joinNumberWords} from './number-words';
+import {joinNames, joinPhrases} from './phrases';
+import {cutUp, spell} from './pieces';
+import {tenseOf} from './tenses';
+import {blankSenses, makeTerm, type Term, TERMS} from './terms';
+import {type Sentence, Token} from './token';
 
-const NO_SENSES: Senses = {};
-
-interface Names {
-  senses: ReadonlyMap<string, Senses>;
-  openings: Set<string>;
+/** A piece of text in each language, and how far it speaks for each. */
+interface Piece {
+  glued: boolean;
+  terms: Partial<Record<Language, Term[]>>;
+  spelling: string[];
+  votes: Record<Language, number>;
 }
 
-const wordToken = (
-  {text, kind, glued}: Piece,
-  language: Language,
-  named?: Senses,
-): Token => {
-  const listed =
-    kind === 'digits'
-      ? NO_SENSES
-      : readCompoundNumber(text) ?? lookUpWord(text, language);
-  const senses = named && kind === 'word' ? {...listed, ...named} : listed;
-  const token = new Token(
-    text,
-    kind,
-    senses ?? NO_SENSES,
-    glued,
-    senses !== undefined,
-  );
-  const numeral = kind === 'digits' && readNumeral(text);
-  if (numeral) {
-    token.setNumeral(numeral);
-  }
-  return token;
+const pieceOf = remembering((written: string): Piece => {
+  const spelling = spell(written);
+  const voteOf = (language: Language): number =>
+    lexicon()[language].has(spelling[0] ?? '') ? 1 : 0;
+  return {
+    glued: !/^\s/.test(written),
+    terms: {en: undefined, it: undefined},
+    spelling,
+    votes: {en: voteOf('en'), it: voteOf('it')},
+  };
+});
+
+/** The language with more words of its own in the sentence. */
+const languageOf = (pieces: Piece[], preferred: Language): Language => {
+  const lead = pieces.reduce((sum, {votes}) => sum + votes.en - votes.it, 0);
+  const isOutvoted = preferred === 'en' ? lead < 0 : lead > 0;
+  return isOutvoted ? otherLanguage(preferred) : preferred;
 };
 
-interface Phrase {
-  length: number;
-  senses: Senses;
-}
-
-/** The longest phrase that starts here, so that "ran into" is not a run. */
-const phraseAt = (
-  pieces: Piece[],
-  start: number,
-  language: Language,
-  names: Names,
-): Phrase | undefined => {
-  const {openings} = lexicon();
-  let key = pieces[start]?.text ?? '';
-  let phrase: Phrase | undefined;
-  for (
-    let end = start + 1;
-    end < pieces.length && (openings.has(key) || names.openings.has(key));
-    end += 1
-  ) {
-    key += `_${pieces[end]?.text}`;
-    const senses =
-      lookUpPhrase(key, language) ??
-      (names.senses.has(key) ? NO_SENSES : undefined);
-    if (senses) {
-      phrase = {
-        length: end + 1 - start,
-        senses: {...senses, ...names.senses.get(key)},
-      };
+const wordsOf = (pieces: Piece[], language: Language): Token[] => {
+  const words: Token[] = [];
+  for (const piece of pieces) {
+    const terms = (piece.terms[language] ??= piece.spelling.map(text =>
+      TERMS[language](text),
+    ));
+    let glued = piece.glued && words.length > 0;
+    for (const term of terms) {
+      words.push(new Token(term, glued));
+      glued = true;
     }
   }
-  return phrase;
+  return words;
 };
 
-const isLinkWord = (token: Token): boolean =>
-  plays(
-    token,
-    'of',
-    'at',
-    'to',
-    'for',
-    'from',
-    'with',
-    'article',
-    'self',
-    'seconds',
-    'copula',
-  );
+const edgeTerm = remembering((language: Language) =>
+  makeTerm('', 'edge', {}, language),
+);
 
-/** One token for a phrase. A topic leaves the small words at its ends to the readers: "hours sleep". */
-const joinPhrase = (words: Token[], senses: Senses): Token[] => {
-  const isTopic = !isGrammar(senses) && !senses.exercise;
-  const inner = isTopic ? words.filter(word => !isLinkWord(word)) : [];
-  const start = inner[0] ? words.indexOf(inner[0]) : 0;
-  const end = inner[0]
-    ? words.lastIndexOf(inner[inner.length - 1] ?? inner[0]) + 1
-    : words.length;
-  const {
-    is: {tense},
-    glued,
-  } = words[start] ?? {is: NO_SENSES};
-  const {label} = words[end - 1]?.is ?? NO_SENSES;
-  const text = words
-    .slice(start, end)
-    .map(word => word.text)
-    .join('_');
-  return [
-    ...words.slice(0, start),
-    new Token(
-      text,
-      'word',
-      {...(tense && {tense}), ...(label && senses.note && {label}), ...senses},
-      glued,
-    ),
-    ...words.slice(end),
-  ];
-};
-
-const matchPhrases = (
-  pieces: Piece[],
-  language: Language,
-  ownNames: ReadonlyMap<string, Senses>,
-): Token[] => {
-  const names = {senses: ownNames, openings: new Set<string>()};
-  ownNames.forEach((_, name) => addOpenings(name, names.openings));
-  const words = pieces.map(piece =>
-    wordToken(piece, language, ownNames.get(piece.text)),
-  );
-
-  const tokens: Token[] = [];
-  for (let at = 0; at < words.length; ) {
-    const phrase = phraseAt(pieces, at, language, names);
-    const span = words.slice(at, at + (phrase?.length ?? 1));
-    tokens.push(...(phrase ? joinPhrase(span, phrase.senses) : span));
-    at += span.length;
-  }
-  return tokens;
-};
-
-const link = (tokens: Token[]): void => {
-  let previous = new Token('', 'edge', NO_SENSES);
-  tokens.forEach((token, index) => {
-    token.index = index;
+const link = (tokens: Token[], language: Language): void => {
+  const edge = new Token(edgeTerm(language));
+  let previous = edge;
+  for (const token of tokens) {
+    token.index = previous.index + 1;
     token.prev = previous;
-    if (index > 0) {
+    token.next = edge;
+    if (previous !== edge) {
       previous.next = token;
     }
     previous = token;
-  });
-  previous.next = new Token('', 'edge', NO_SENSES);
-};
-
-const tenseByEnding = (token: Token, language: Language): Senses['tense'] => {
-  const {past, participle, future} = ENDINGS[language];
-  const word = token.text.split('_', 1)[0] ?? '';
-  if (participle.test(word)) {
-    const isVerb =
-      before(token, 'about').is.auxiliary ||
-      (word.endsWith('o') &&
-        !plays(token.prev, 'article', 'of', 'in', 'to', 'possessive') &&
-        !token.is.expense &&
-        !token.is.shop &&
-        !token.is.person &&
-        !isGrammar(token.is));
-    return isVerb ? 'past' : undefined;
   }
-  return past.test(word)
-    ? 'past'
-    : future.test(word) && !token.listed
-    ? 'future'
-    : undefined;
 };
 
-/** A participle after a modal is still to come: "will be held", "va consegnata". */
-const tenseOf = (token: Token, language: Language): Senses['tense'] => {
-  const tense = token.is.tense ?? tenseByEnding(token, language);
-  return tense === 'past' && token.prev.is.modal ? 'future' : tense;
+const summarise = (tokens: Token[], language: Language): Sentence => {
+  const has: Record<string, unknown> = blankSenses();
+  let past = false;
+  let hasNumber = false;
+  for (const token of tokens) {
+    token.tense =
+      token.is.tense || token.term.verbForm ? tenseOf(token) : undefined;
+    past ||= token.tense === 'past';
+    hasNumber ||= token.numeral !== null;
+  }
+  // Backwards, so that the first token to have a role has the last word.
+  for (let at = tokens.length - 1; at >= 0; at -= 1) {
+    for (const {role, value} of tokens[at]?.term.fills ?? []) {
+      has[role] = value;
+    }
+  }
+  return {tokens, language, has, past, hasNumber};
 };
 
-/** `names` are the user's own: wallets and exercises. */
+/** `names` are the user's own, wallets and exercises, each with what it means. */
 export const tokenise = (
   text: string,
   preferred: Language,
-  names: ReadonlyMap<string, Senses> = new Map(),
+  names: [string, Senses][] = [],
 ): Sentence => {
-  const pieces = splitPieces(text);
-  const language = languageOf(
-    pieces.map(piece => piece.text),
-    preferred,
-  );
-  const tokens = joinNumberWords(matchPhrases(pieces, language, names));
-  link(tokens);
-  for (const token of tokens) {
-    const tense = token.kind === 'word' && tenseOf(token, language);
-    if (tense && tense !== token.is.tense) {
-      token.is = {...token.is, tense};
-    }
-  }
-  const has = tokens.reduceRight(
-    (all, token) => Object.assign(all, token.is),
-    {},
-  );
-  return {tokens, language, has};
+  const pieces = cutUp(text).map(piece => pieceOf(piece));
+  const language = languageOf(pieces, preferred);
+  const words = wordsOf(pieces, language);
+  const named = names.length > 0 ? joinNames(words, names, language) : words;
+  const tokens = joinNumberWords(joinPhrases(named, language));
+  link(tokens, language);
+  return summarise(tokens, language);
 };

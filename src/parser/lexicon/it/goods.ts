@@ -177,7 +177,8 @@ export const GOODS: Vocabulary = {
     vet: `veterinario veterinaria antipulci antiparassitario`,
     petfood: `
       croccantini scatolette cibo_(per_il|del|per)_(cane|gatto)
-      crocchette_(per|del)_(cane|gatto) umido_(gatto|cane) becchime`,
+      crocchette_(per|del)_(cane|gatto) umido_(gatto|cane) becchime
+      crocchette_(per_il|per_la|del)_(cane|gatto|gatta)`,
     pets: `
       lettiera toelettatura guinzaglio dog_sitter tiragraffi collare pettorina
       cuccia trasportino pensione_(cane|per_cani) sverminazione microchip

@@ -1,0 +1,116 @@
+import {FILING_CONFIDENCE} from '../../src/domain/categories';
+import {read} from './read';
+
+test.each([
+  ['affitto 1.240,50 €', 124050, 'EUR'],
+  ["laptop 1'180.40 euros", 118040, 'EUR'],
+  ['coffee 4,35', 435, null],
+  ['caffè 4.35', 435, null],
+  ['ramen 950 yen', 95000, 'JPY'],
+  ['lunch $20', 2000, 'USD'],
+  ['taxi 30 SEK', 3000, 'SEK'],
+  ['shower gel 3.50', 350, null],
+  ['mille e duecento euro di affitto', 120000, 'EUR'],
+  ['spent 20 on petrol and 15 on lunch', 3500, null],
+  ['40 litres of diesel at 1.859 a litre, 74.36 total', 7436, null],
+  ['spent twelve euros, no sorry, fourteen', 1400, 'EUR'],
+  ['spent 999,999,999.99 euros', 99_999_999_999, 'EUR'],
+])('%s', (text, amountCents, currency) => {
+  expect(read(text)).toMatchObject({
+    category: 'money',
+    type: 'expense',
+    amountCents,
+    currency,
+  });
+});
+
+test.each([
+  'spent 0 euros on lunch',
+  'spent 1,000,000,000 euros on lunch',
+  'paid the rent',
+])('%s has no amount, so the app asks for one', text => {
+  expect(read(text)).toMatchObject({
+    category: 'money',
+    amountCents: null,
+    type: null,
+    unpaid: false,
+  });
+});
+
+test.each([
+  ['coffee 2 euros', 'food', 'coffee'],
+  ['benzina 40', 'transport', 'fuel'],
+  ['coffee table 120', 'home', 'furniture'],
+  ['netflix 12.99', 'leisure', 'streaming'],
+  ['tesco 43.17', 'food', 'groceries'],
+  ['crocchette per il gatto 12 euro', 'pets', 'petfood'],
+  ['pizza 8 and a taxi 22', 'transport', 'taxi'],
+  ['salary 2500', 'salary', null],
+  ['dividend came in 31.77', 'investments', 'dividends'],
+  ['electricity bill 60 due Friday', 'bills', 'electricity'],
+])('%s is for %s, %s', (text, group, subcategory) => {
+  expect(read(text)).toMatchObject({group, subcategory});
+});
+
+test.each([
+  ['I owe Mark 20', 'expense'],
+  ['Luca mi deve 20 euro', 'income'],
+  ["haven't paid the rent yet, 900", 'expense'],
+  ['refund of 36 still not here', 'income'],
+])('%s has not moved', (text, direction) => {
+  expect(read(text)).toMatchObject({
+    category: 'money',
+    unpaid: true,
+    type: null,
+    direction,
+  });
+});
+
+test.each([
+  'dinner 60 euros, split with Anna',
+  'lunch 12 euros and a taxi 20 dollars',
+  'my wife paid 40 euros for dinner',
+  'paghetta 25',
+  'sold the bike for 100 and bought a helmet for 40',
+])('%s is not booked without a question', text => {
+  expect(read(text).confidence).toBeLessThan(FILING_CONFIDENCE);
+});
+
+describe('wallets', () => {
+  const wallets = [
+    {id: 'a', name: 'N26'},
+    {id: 'b', name: 'Fondo Università'},
+    {id: 'c', name: 'Zorb'},
+  ];
+
+  test.each([
+    ['lunch 12 cash', 'expense', {kind: 'cash'}, null],
+    ['spesa 40 con la carta', 'expense', {kind: 'card'}, null],
+    ['lunch 12 with N26', 'expense', {id: 'a'}, null],
+    ['salary 2000 into zorb', 'income', {id: 'c'}, null],
+    ['withdrew 200', 'transfer', null, {kind: 'cash'}],
+    ['prelevati 50 da N26', 'transfer', {id: 'a'}, {kind: 'cash'}],
+    [
+      'moved €200 from bank to cash',
+      'transfer',
+      {kind: 'account'},
+      {kind: 'cash'},
+    ],
+    ['put 300 into my savings account', 'transfer', null, {kind: 'savings'}],
+    [
+      'spostati 100 da zorb al fondo universita',
+      'transfer',
+      {id: 'c'},
+      {id: 'b'},
+    ],
+    ['deposited 200 cash', 'transfer', {kind: 'cash'}, null],
+    ['transferred 50 to my sister', 'expense', null, null],
+  ])('%s', (text, type, wallet, toWallet) => {
+    expect(read(text, {wallets})).toMatchObject({
+      category: 'money',
+      type,
+      wallet,
+      toWallet,
+    });
+  });
+});

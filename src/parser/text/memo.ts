@@ -1,0 +1,20 @@
+/** More than a person's whole vocabulary, and still little memory. */
+const MOST_KEPT = 30_000;
+
+/** Remembers the answers of a pure function. The chat reads its sentence again at every keystroke. */
+export const remembering = <Key, Value>(
+  work: (key: Key) => Value,
+): ((key: Key) => Value) => {
+  const kept = new Map<Key, Value>();
+  return key => {
+    let value = kept.get(key);
+    if (value === undefined) {
+      if (kept.size >= MOST_KEPT) {
+        kept.clear();
+      }
+      value = work(key);
+      kept.set(key, value);
+    }
+    return value;
+  };
+};

@@ -1,0 +1,92 @@
+import type {Language} from '../../domain/language';
+import {type Numeral, readNumeral} from '../../domain/numerals';
+import {ENDINGS} from '../lexicon/endings';
+import {lexicon} from '../lexicon/lexicon';
+import {lookUpPhrase, lookUpWord} from '../lexicon/look-up';
+import {isGrammar, type Role, type Senses} from '../lexicon/vocabulary';
+import {readCompoundNumber} from './compound-numbers';
+import {remembering} from './memo';
+
+/** All that is known of a word, phrase, number or mark, wherever it stands. */
+export interface Term {
+  /** Folded, with `_` between the words of a phrase. */
+  text: string;
+  kind: 'word' | 'digits' | 'spelled' | 'mark' | 'edge';
+  is: Senses;
+  /** The roles that `is` fills. */
+  roles: Role[];
+  fills: {role: Role; value: unknown}[];
+  listed: boolean;
+  isGrammar: boolean;
+  words: number;
+  numeral: Numeral | null;
+  value: number;
+  /** What its first word looks like, by its ending. */
+  verbForm: 'past' | 'participle' | 'future' | 'infinitive' | undefined;
+  /** Where a listed phrase begins with it: the term that it makes with the next word. */
+  extend: ((next: Term) => Term) | null;
+}
+
+const VERB_FORMS = ['participle', 'past', 'future', 'infinitive'] as const;
+
+/** Every role is a key, so that all senses have one shape, which engines read many times faster. */
+export const blankSenses = (): Senses => ({...lexicon().blank});
+
+export const valueOf = ({whole, fraction}: Numeral): number =>
+  Number(`${whole}.${fraction}`);
+
+export const makeTerm = (
+  text: string,
+  kind: Term['kind'],
+  senses: Senses | undefined,
+  language: Language,
+  numeral: Numeral | null = null,
+): Term => {
+  const words = kind === 'mark' ? [] : text.split('_');
+  const roles = (Object.keys(senses ?? {}) as Role[]).filter(
+    role => senses?.[role],
+  );
+  return {
+    text,
+    kind,
+    is: Object.assign(blankSenses(), senses),
+    roles,
+    fills: roles.map(role => ({role, value: senses?.[role]})),
+    listed: senses !== undefined,
+    isGrammar: isGrammar(senses ?? {}),
+    words: words.length,
+    numeral,
+    value: numeral ? valueOf(numeral) : NaN,
+    verbForm: VERB_FORMS.find(form =>
+      ENDINGS[language][form].test(words[0] ?? ''),
+    ),
+    extend: lexicon().openings.has(text)
+      ? remembering(next => TERMS[language](`${text}_${next.text}`))
+      : null,
+  };
+};
+
+/** Only the roles that a term fills, to build another term from. */
+export const sensesOf = ({is, roles}: Term): Senses =>
+  Object.fromEntries(roles.map(role => [role, is[role]]));
+
+const lookUp = (text: string, language: Language): Term => {
+  if (text.includes('_') && text.length > 1) {
+    return makeTerm(text, 'word', lookUpPhrase(text, language), language);
+  }
+  if (/\d/.test(text)) {
+    return makeTerm(text, 'digits', {}, language, readNumeral(text));
+  }
+  const kind = /\p{L}/u.test(text) ? 'word' : 'mark';
+  return makeTerm(
+    text,
+    kind,
+    readCompoundNumber(text) ?? lookUpWord(text, language),
+    language,
+  );
+};
+
+export const TERMS: Record<Language, (text: string) => Term> = {
+  en: remembering(text => lookUp(text, 'en')),
+  it: remembering(text => lookUp(text, 'it')),
+};
