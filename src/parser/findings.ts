@@ -8,7 +8,11 @@ import {type Support, supportFor} from './money/support';
 import {readWallets, type WalletUse} from './money/wallets';
 import {claimClockTimes} from './readers/clock';
 import {dropCorrectedFigures} from './readers/corrections';
-import {type DateMention, findDateMentions} from './readers/date-mentions';
+import {
+  type DateMention,
+  findDateMentions,
+  isToCome,
+} from './readers/date-mentions';
 import {raceDistance, readDistance} from './readers/distances';
 import {readDuration} from './readers/durations';
 import {type Measurement, readMeasurement} from './readers/measurements';
@@ -60,7 +64,12 @@ export const findAll = (
   const amount = amountOf(sentence, figures);
   const hasDeadline = dates.some(date => date.isDeadline);
   const wallets = readWallets(sentence);
-  const movement = readMovement(sentence, wallets, lessons.words, hasDeadline);
+  const movement = readMovement(
+    sentence,
+    wallets,
+    lessons.words,
+    hasDeadline || (!sentence.past && dates.some(isToCome)),
+  );
   const isTaught = lessons.words.some(lesson => lesson.category === 'money');
   const support = supportFor(amount, {sentence, setting, movement, isTaught});
   const isGuess =

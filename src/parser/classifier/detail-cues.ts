@@ -1,4 +1,5 @@
 import type {Findings} from '../findings';
+import type {DateMention} from '../readers/date-mentions';
 import {isTerse} from '../text/token';
 import type {Evidence} from './evidence';
 
@@ -35,10 +36,24 @@ const weighDuration = (
   evidence.addIf(has.healthKind === 'sleep', 'health', 5);
 };
 
+const isFarOff = ({phrase}: DateMention): boolean =>
+  phrase.kind === 'monthEnd' ||
+  (phrase.kind === 'periodEnd' && phrase.period === 'years');
+
 const weighDeadline = (
-  {sentence: {has}}: Findings,
+  {sentence: {has}, setting, dates}: Findings,
   evidence: Evidence,
 ): void => {
+  // What is months away, and neither work nor a bill, is an aim.
+  evidence.addIf(
+    !setting.work &&
+      !has.bill &&
+      !has.note &&
+      !has.expense &&
+      dates.some(isFarOff),
+    'goals',
+    setting.sport || setting.body ? 6.5 : 2.6,
+  );
   const isDomestic = has.person ?? has.expense;
   evidence.add('work', has.work ? 2.5 : isDomestic ? 0.8 : 1.9);
   evidence.addIf(has.intention ?? has.goals, 'goals', 3);

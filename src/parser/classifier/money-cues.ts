@@ -107,13 +107,21 @@ const isBusiness = ({
   if (has.paperwork === 'quote') {
     return true;
   }
-  if (has.bill ?? (has.owed === 'out' && !has.payer)) {
+  const isReceived = sentence.tokens.some(
+    token =>
+      token.is.paperwork &&
+      (token.next.is.from ||
+        (token.next.is.of && token.next.next.is.expense)) &&
+      !token.next.next.inFigure,
+  );
+  if (has.bill || isReceived || (has.owed === 'out' && !has.payer)) {
     return false;
   }
   const isWorkFigure =
     state === 'owed'
       ? !(has.expense ?? has.shop)
-      : isOfWork(sentence) || (state === 'unspent' && !!has.payer);
+      : isOfWork(sentence) ||
+        (!!has.payer && (state === 'unspent' || sentence.past));
   return (
     !!has.paperwork ||
     (isWorkFigure && setting.work && !has.income && has.owed !== 'out')

@@ -127,9 +127,14 @@ export const weighShape = (
   );
   evidence.addIf(has.with && tokens.some(isWithSomeone), 'life', 1);
   evidence.addIf(!past && isResolution(sentence), 'goals', 5.5);
+  evidence.addIf(!past && has.which && tokens.some(isYearAhead), 'goals', 2.4);
   evidence.addIf(hasDeadline, 'note', has.person || has.expense ? 1.8 : 1);
   evidence.addIf(words >= SENTENCE_WORDS && !isPersonal, 'note', 1.4);
-  if (!past && !has.mood) {
+  // "The good scissors are in the hall": with nobody in it, a mild word is no feeling.
+  if (
+    !past &&
+    (!has.mood || (has.mood === '0' && !has.self && !has.person && !!has.place))
+  ) {
     evidence.addIf(tokens.length > 2 && isList(sentence), 'note', 2.2);
     evidence.addIf(
       !isDated && has.copula && tokens.some(statesFact),

@@ -31,10 +31,12 @@ const BY_PURCHASE: Partial<Record<NonNullable<Senses['expense']>, Cue>> = {
 };
 
 export const DECLARING = 6;
-/** What is left of a sport that is watched, or is someone else's. */
+/** What is left of a sport that is watched or someone else's, and of a wish that is only reported. */
 const SECOND_HAND = 0.35;
-/** What is left of a note's or a wish's words in a sentence that tells what happened. */
+/** What is left of a note's words in a sentence that tells what happened. */
 const RECOUNTED = 0.5;
+/** What is left of a word that has everyday senses too, in the story of a day. */
+const IN_PASSING = 0.75;
 /** Of two strong topics, a sentence is about the one it names first. */
 const FIRST_SAID = 0.6;
 
@@ -55,10 +57,18 @@ const cuesOf = remembering(({is}: Term): Cue[] => {
 /** Deep in a sentence, a wish is seldom its point: "told her that I want to go". */
 const wishCue = (token: Token): Cue => {
   const weight = Number(token.is.intention);
-  const isAside =
-    weight < DECLARING &&
-    nearby(token, 'prev', 12, it => it.tense === 'past' && !it.is.auxiliary);
-  return ['goals', isAside ? weight * RECOUNTED : weight];
+  const isAside = nearby(
+    token,
+    'prev',
+    12,
+    it => it.tense === 'past' && !it.is.auxiliary,
+  );
+  return [
+    'goals',
+    isAside && !(weight >= DECLARING && token.tense === 'past')
+      ? weight * SECOND_HAND
+      : weight,
+  ];
 };
 
 /** "Work: ...", "idea for ...", "goal ...". */
@@ -107,6 +117,12 @@ export const weighWords = (findings: Findings, evidence: Evidence): void => {
   let secondHand: boolean | undefined;
   let recounted: boolean | undefined;
   let bonus = FIRST_SAID;
+  const isStory =
+    sentence.past &&
+    !!sentence.has.self &&
+    !findings.durationSec &&
+    !findings.distanceM &&
+    !findings.hasDeadline;
 
   const weigh = (cue: Cue): void => {
     const category = cue[0];
@@ -119,6 +135,8 @@ export const weighWords = (findings: Findings, evidence: Evidence): void => {
       (recounted ??= isRecounted(findings))
     ) {
       weight *= RECOUNTED;
+    } else if (category !== 'life' && weight < STRONG && isStory) {
+      weight *= IN_PASSING;
     }
     evidence.add(category, weight >= STRONG ? weight + bonus : weight);
     bonus = weight >= STRONG ? 0 : bonus;

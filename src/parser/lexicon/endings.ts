@@ -32,7 +32,10 @@ export const ENDINGS: Record<Language, Endings> = {
       [/(...)(?:ed|ing)$/, ['$1e', '$1', '$1ed', '$1ing']],
     ],
     telltales: [
-      [/..(?:itis|osis|algia|a?emia|opathy|rrho?ea)$/, {healthKind: 'symptom'}],
+      [
+        /..(?:itis|osis|algia|a?emia|opathy|rrho?ea|aches?)$|^hyp(?:er|o)(?:[a-z]{4,}(?:ia|ity|ion|ism))$/,
+        {healthKind: 'symptom'},
+      ],
       [
         /..(?:ectomy|oscopy|otomy|plasty|ologist|iatrist|ogram|therapy)$/,
         {healthKind: 'visit'},

@@ -2,8 +2,8 @@ import type {Language} from '../../domain/language';
 import {lexicon} from './lexicon';
 
 const SHORTEST = 5;
-/** In shorter words a changed letter too often makes another real word. */
-const SHORTEST_FOR_ANY_SLIP = 7;
+const LONG = 8;
+const KEYBOARD = 'qwertyuiop asdfghjkl zxcvbnm';
 
 const shelves: Partial<Record<Language, Map<string, string[]>>> = {};
 
@@ -24,6 +24,10 @@ const shelve = (language: Language): Map<string, string[]> => {
   return shelved;
 };
 
+const areNeighbours = (a = '', b = ''): boolean =>
+  KEYBOARD.includes(a + b) || KEYBOARD.includes(b + a);
+
+/** Only slips that fingers really make, since any other change too often gives a real word. */
 const isSlipOf = (typed: string, word: string): boolean => {
   let at = 1;
   while (at < typed.length && typed[at] === word[at]) {
@@ -31,19 +35,25 @@ const isSlipOf = (typed: string, word: string): boolean => {
   }
   const agreeFrom = (inTyped: number, inWord: number): boolean =>
     typed.slice(at + inTyped) === word.slice(at + inWord);
+  const isLong = word.length >= LONG;
 
   if (typed.length < word.length) {
-    return word.length >= SHORTEST_FOR_ANY_SLIP && agreeFrom(0, 1);
+    return (
+      agreeFrom(0, 1) &&
+      (isLong || (word.length > SHORTEST + 1 && word[at] === word[at - 1]))
+    );
   }
   if (typed.length > word.length) {
+    const isStray =
+      areNeighbours(typed[at], typed[at - 1]) ||
+      areNeighbours(typed[at], typed[at + 1]);
     return (
-      (word.length >= SHORTEST_FOR_ANY_SLIP || typed[at] === typed[at - 1]) &&
-      agreeFrom(1, 0)
+      agreeFrom(1, 0) && (typed[at] === typed[at - 1] || (isLong && isStray))
     );
   }
   return typed[at] === word[at + 1] && typed[at + 1] === word[at]
     ? agreeFrom(2, 2)
-    : word.length > SHORTEST_FOR_ANY_SLIP && agreeFrom(1, 1);
+    : isLong && areNeighbours(typed[at], word[at]) && agreeFrom(1, 1);
 };
 
 /** The listed word that is one slip of the finger away, else the word itself. */

@@ -155,7 +155,7 @@ interface GrammarRoles {
   asidePrevious: true;
   /** The figure may not be the writer's own share. */
   shared: true;
-  spend: 'paid' | 'bought' | 'handed';
+  spend: 'paid' | 'bought' | 'handed' | 'returned';
   receive: 'surely' | 'perhaps';
   /** A verb that brings money in when it is done to the writer. */
   give: true;

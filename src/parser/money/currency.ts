@@ -17,6 +17,10 @@ const isWeight = (
       tokens.some(token => token !== unit && token.is.currency)
     );
   }
+  // "7 pounds 2 ounces".
+  if (unit.next.numeral && unit.next.next.is.unit) {
+    return true;
+  }
   // "A 5 pound bass", but "a 5 pound note".
   if (
     !unit.text.endsWith('s') &&

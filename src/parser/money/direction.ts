@@ -46,8 +46,19 @@ const isFromSomeone = (token: Token): boolean =>
   token.prev.inFigure &&
   plays(after(token, 'possessive', 'article'), 'payer', 'person');
 
+/** "Mum sent 20", "bonifico da Acme". */
 const isGivenBySomeone = (token: Token): boolean =>
-  !!token.is.give && !!subjectOf(token);
+  !!token.is.give &&
+  (!!subjectOf(token) ||
+    (!!token.next.is.from &&
+      !token.tense &&
+      after(token.next, 'article', 'possessive').kind === 'word' &&
+      !plays(
+        after(token.next, 'article', 'possessive'),
+        'wallet',
+        'walletId',
+        'currency',
+      )));
 
 /** "+200", and not the plus of a sum. */
 const isSigned = (token: Token): boolean =>

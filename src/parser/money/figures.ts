@@ -144,7 +144,14 @@ const figureAt = (
     return null;
   }
   const leading = currencyBefore(number);
-  const scaled = next.is.scale ? next : number;
+  // "Two and a half grand".
+  const half = fractionAfter(number);
+  const scale = (half?.last ?? number).next;
+  const scaled = scale.is.scale ? scale : number;
+  const whole =
+    half && scaled !== number
+      ? {...numeral, fraction: `${half.value}`.slice(2)}
+      : numeral;
   const trailing =
     leading && next.next.numeral
       ? null
@@ -159,7 +166,7 @@ const figureAt = (
     !currency && rest?.last === next && number.value < 10 && sentence.has.bill;
   return {
     cents:
-      (centsOf(numeral, scaled.is.scale) + (rest?.value ?? 0)) *
+      (centsOf(whole, scaled.is.scale) + (rest?.value ?? 0)) *
       (isHundreds ? 100 : 1),
     currency,
     form: currency ? 'named' : isPriced ? 'priced' : 'bare',

@@ -22,8 +22,18 @@ export interface Movement {
 
 type State = Movement['state'];
 
-const stateByVerbs = (verbs: Token[], {tokens, has}: Sentence): State => {
-  const done = verbs.filter(verb => !isUndone(verb));
+const stateByVerbs = (
+  verbs: Token[],
+  {tokens, has}: Sentence,
+  isDue: boolean,
+): State => {
+  const done = verbs.filter(
+    verb =>
+      !isUndone(verb) &&
+      (verb.tense === 'past' ||
+        !(isDue || has.which === 'next') ||
+        !verb.is.give),
+  );
   if (done.length === 0) {
     // "Not paid" is a debt, and "didn't buy" is nothing.
     return verbs.some(
@@ -124,7 +134,10 @@ const stateByHints = (
     return 'owed';
   }
   if (done.length > 0) {
-    return has.paperwork && direction === 'expense' ? 'implied' : 'stated';
+    return has.paperwork === 'quote' ||
+      (has.paperwork && direction === 'expense')
+      ? 'implied'
+      : 'stated';
   }
   if (hints.some(isUndone) || isInProspect(sentence)) {
     return direction === 'income' || has.bill || has.give ? 'owed' : 'unspent';
@@ -147,7 +160,7 @@ export const readMovement = (
   const direction = wallets.isTransfer ? 'transfer' : flow;
   const state =
     verbs.length > 0
-      ? stateByVerbs(verbs, sentence)
+      ? stateByVerbs(verbs, sentence, isDue)
       : stateByHints(sentence, direction, isDue);
   return {state, direction, verbs};
 };

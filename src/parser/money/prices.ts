@@ -73,7 +73,7 @@ const isItemised = ({first, last}: Figure): boolean => {
   const endsItem =
     endsClause(next) ||
     namesPurchase(next) ||
-    plays(next, 'and', 'of', 'for', 'on') ||
+    plays(next, 'and', 'of', 'for', 'on', 'asideNext') ||
     (isNoun(next) && !!next.next.numeral);
   const followsItem =
     namesPurchase(before(first, 'copula')) ||
@@ -134,7 +134,12 @@ export const pricesAmong = (
               other => other === figure || isCount(other, false),
             )))),
   );
-  const paid = prefer(candidates, figure => !isSetAside(figure));
+  const isStated = candidates.some(({first}) => first.prev.is.give);
+  // "It was 100, paid 70".
+  const paid = prefer(
+    candidates,
+    figure => !isSetAside(figure) && !(isStated && figure.first.prev.is.copula),
+  );
   const last = paid[paid.length - 1];
   const total = paid.find(
     figure => isTotal(figure) && (figure === last || figure.last.next.is.total),

@@ -76,7 +76,7 @@ const expenseByTopic = ({tokens, has}: Sentence): string => {
     [has.paperwork ?? isAbout('work'), 'work'],
     [has.bill, 'bills'],
     [has.spend === 'bought', 'shopping'],
-    [has.person && has.give, 'gifts'],
+    [has.person && has.give && has.spend !== 'paid', 'gifts'],
     [isAbout('life'), 'leisure'],
   ];
   return topics.find(([holds]) => holds)?.[1] ?? 'other';

@@ -58,10 +58,16 @@ const paysEarnings = (verb: Token): boolean =>
   isByAnother(verb) &&
   !!nearby(verb, 'next', 6, it => it.is.paperwork ?? it.is.income);
 
+/** "Sent me a quote for 500" sends no money. */
+const sendsQuote = (verb: Token): boolean =>
+  verb.is.spend !== 'paid' && !!nearby(verb, 'next', 3, it => it.is.paperwork);
+
 export const bringsIn = (token: Token): boolean =>
-  token.is.receive === 'surely' ||
+  (token.is.receive === 'surely' &&
+    !(token.next.is.from && token.next.next.is.toMe)) ||
   (!!token.is.give &&
-    (isToMe(token) || isByPayer(token) || paysEarnings(token)));
+    (isToMe(token) || isByPayer(token) || paysEarnings(token)) &&
+    !sendsQuote(token));
 
 export const takesOut = (token: Token): boolean =>
   (token.is.spend === 'paid' || token.is.spend === 'bought') &&

@@ -24,7 +24,7 @@ const mentionAt = (token: Token | undefined): WalletMention | null => {
 };
 
 const leadOf = (token: Token): Token =>
-  before(token, 'article', 'possessive', 'about', 'of');
+  before(token, 'article', 'possessive', 'about', 'of', 'toMe', 'bill');
 const isSource = (token: Token): boolean => leadOf(token).is.from === true;
 
 /** "In cash" and "on the card" say how something was paid, unless money is being moved. */
@@ -37,11 +37,18 @@ const isTarget = (token: Token): boolean => {
 };
 
 const isWithdrawal = (
-  {has}: Sentence,
+  {has, tokens}: Sentence,
   source: Token | undefined,
   target: Token | undefined,
 ): boolean => {
-  if (has.transfer === 'withdraw') {
+  // "Ritirato" is also said of a parcel: it withdraws only a figure.
+  if (
+    tokens.some(
+      ({is, next}) =>
+        is.transfer === 'withdraw' &&
+        (!is.take || (next.inFigure && !has.expense)),
+    )
+  ) {
     return true;
   }
   if (has.expense ?? has.person) {
@@ -85,10 +92,13 @@ const isBetweenWallets = (
     (!has.give ||
       tokens.some(token => token.is.to && token.next.is.possessive));
   const isMoved =
-    !has.expense &&
+    !tokens.some(({is}) => is.expense && !is.transfer) &&
     (isPut ||
       (has.transfer && (target || source?.is.wallet === 'cash' || isKept)));
-  return target?.is.wallet === 'savings' || (!!isMoved && !goesToOthers);
+  return (
+    [target, target?.next].some(token => token?.is.wallet === 'savings') ||
+    (!!isMoved && !goesToOthers)
+  );
 };
 
 export const readWallets = (sentence: Sentence): WalletUse => {
@@ -108,7 +118,8 @@ export const readWallets = (sentence: Sentence): WalletUse => {
   const isPurchase = tokens.some(
     ({is}) =>
       is.spend === 'bought' ||
-      (is.spend === 'paid' && !(is.give && source && target)) ||
+      (is.spend === 'paid' &&
+        !(is.give && target && (source || target.is.wallet === 'savings'))) ||
       is.expense === 'fees',
   );
 

@@ -137,12 +137,23 @@ const withYear = (day: number, month: Token, last: Token): CalendarDate => {
 const isDayAlone = (first: Token, {last, ordinal}: DayNumber): boolean => {
   const lead = before(first, 'article');
   const isIntroduced = ordinal
-    ? plays(lead, 'on', 'deadline', 'weekday', 'copula', 'for')
+    ? plays(
+        lead,
+        'on',
+        'deadline',
+        'weekday',
+        'copula',
+        'for',
+        'to',
+        'rescheduled',
+      )
     : !!lead.is.deadline || (!!first.prev.is.on && !lead.is.auxiliary);
   return (
     first.prev.is.article === 'definite' &&
     isIntroduced &&
     (endsClause(last.next) ||
+      (ordinal && last.next.kind !== 'word') ||
+      (ordinal && !!last.next.numeral) ||
       plays(last.next, 'clock', 'and', 'for', 'self') ||
       (!!last.next.is.of &&
         after(last.next, 'article', 'which').is.period === 'months'))

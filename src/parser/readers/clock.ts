@@ -166,6 +166,7 @@ export const claimClockTimes = (
       time &&
       first.numeral &&
       before(first, 'about').is.clock &&
+      !first.prev.claimed &&
       !isUnitPrice(time);
     if (
       !time ||

@@ -162,6 +162,13 @@ const periodEnd = (token: Token): Match | null => {
   };
 };
 
+/** Said to be after today, and not just what something is for: "tickets for tomorrow". */
+export const isToCome = ({phrase, first}: DateMention): boolean =>
+  !before(first, 'which', 'hence').is.for &&
+  ((phrase.kind === 'shift' && phrase.count > 0) ||
+    (phrase.kind === 'weekday' &&
+      (phrase.which === 'next' || phrase.weeks === 1)));
+
 const mayOpenDate = (token: Token): unknown => {
   const {is} = token;
   return (

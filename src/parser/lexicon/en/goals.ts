@@ -5,8 +5,8 @@ export const GOALS: Vocabulary = {
     6: `
       my_goal new_goal goal_is goal_for goals_for our_goal my_aim aim_to
       aiming aim_is aim_for my_ambition ambition_is resolution resolutions
-      resolved_to resolve_to intend_to intention determined_to my_target
-      target_is new_target my_dream dream_is bucket_list objective commit_to
+      resolve_to intend_to intention determined_to my_target target_is
+      new_target my_dream dream_is bucket_list objective commit_to
       committing_to committed_to pledge vow_to promise_myself challenge_myself
       set_myself my_mission aspire_to working_towards ambition i_aim aim_at
       i_resolve resolve my_plan_is the_aim the_goal the_target the_dream
@@ -17,7 +17,7 @@ export const GOALS: Vocabulary = {
       shooting_for gunning_for working_toward work_towards work_up_to
       build_up_to new_habit new_rule personal_challenge day_challenge
       mission_is intent_on my_hope_is my_wish_is wish_to
-      mean_to_(give_up|quit|stop) i_mean_to`,
+      mean_to_(give_up|quit|stop) i_mean_to resolved_to`,
     5: `
       want_to wanna would_like_to d_like_to should_like_to would_love_to
       d_love_to id_love_to id_like_to hope_to hoping_to plan_to plan_is_to
@@ -39,10 +39,13 @@ export const GOALS: Vocabulary = {
       this_is_the_year the_year_i get_down_to get_back_into get_back_to
       before_i_(die|retire|am|m) one_day_we eventually_i from_here_on
       never_again like_us_to want_us_to fixing_to fixin_to finna plan_on
-      planning_on aim_on hoping_we bent_on made_myself_a_promise`,
+      planning_on aim_on hoping_we bent_on made_myself_a_promise
+      must_get_better get_better_at`,
     4: `want_my want_abs`,
     2: `want_a want_an want`,
-    3: `saving_for saving_up`,
+    3: `
+      saving_for saving_up
+      going_to_(read|write|run|walk|eat|drink|cook|do_more)`,
   },
   goals: {
     2: `

@@ -48,7 +48,7 @@ export const GOODS: Vocabulary = {
       appliance_repair roof drain drains tap faucet lock keys_cut key_cutting
       smoke_alarm thermostat fuse aircon air_conditioning movers removals
       pool_guy pool_service pool_cleaner maintenance society_maintenance
-      strata body_corporate condo_fee`,
+      strata body_corporate condo_fee furnace furnace_man`,
     household: `
       cleaner window_cleaner cleaning detergent bleach loo_roll toilet_paper
       toilet_roll kitchen_roll paper_towels bin_bags trash_bags tinfoil foil
@@ -68,7 +68,7 @@ export const GOODS: Vocabulary = {
       fertiliser soil houseplant seedlings shrubs saplings topsoil bark
       weedkiller hosepipe hose planter plant_pots secateurs rake bird_seed
       bird_feeder lawn lawn_care tree_surgeon allotment greenhouse shed
-      bedding_plants`,
+      bedding_plants mows mowed lawn_guy`,
     electricity: `
       electricity electric leccy power_bill energy hydro electric_bill
       electricity_bill energy_bill meter_top_up`,
@@ -79,7 +79,8 @@ export const GOODS: Vocabulary = {
     phone: `
       phone_bill mobile_bill cell_bill phone_plan phone_credit phone_contract
       sim data_plan mobile_plan recharge mobile airtime esim roaming
-      prepaid_plan landline data_bundle mobile_data data_pack data_top_up`,
+      prepaid_plan landline data_bundle mobile_data data_pack data_top_up
+      phone_load`,
     internet: `internet broadband wifi wi_fi fibre`,
     insurance: `
       insurance life_insurance home_insurance renters_insurance
@@ -296,6 +297,7 @@ export const GOODS: Vocabulary = {
       for_(her|his|our|their)_(birthday|anniversary) for_christmas`,
     vehicle: `car van ute motorbike motorcycle`,
     courses: `course`,
+    events: `for_the_(match|game|gig|concert|show)`,
   },
   generic: `
     ticket tickets tix seats subscription membership class lesson bill pass

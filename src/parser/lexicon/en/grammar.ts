@@ -25,7 +25,9 @@ export const GRAMMAR: Vocabulary = {
     nevermind nvm misc miscellaneous hello hi hey testing you_know i_mean
     kind_of sort_of as_before same_again as_above ditto please fine sure
     alright whatnot later we_ll_see let_me_think where_was_i not_sure tbd tbc
-    one_sec forget_it scratch_that ah_sure grand_so go_on yous oops huh whoa`,
+    one_sec forget_it scratch_that ah_sure grand_so go_on yous oops huh whoa
+    is_this_thing_(on|working) is_it_(on|working|recording) can_you_hear_me
+    is_this_(on|working|recording)`,
   self: `i me my mine we us our im ive myself ourselves weve`,
   possessive: `my our his her their own`,
   article: {

@@ -33,7 +33,7 @@ export const HEALTH: Vocabulary = {
       knee_replacement hip_replacement immunisation immunization tetanus mmr
       hpv ent gastro ortho neuro consultant diagnosis diagnosed referral
       dot_physical my_physical a_physical medical_exam sleep_study drug_test
-      rabies jabs braces aligners invisalign`,
+      rabies jabs braces aligners invisalign a_and_e`,
     medicine: `
       medicine medication meds pill pills tablets capsule antibiotic
       antihistamine painkiller inhaler prescription prescribed dose dosage
@@ -138,7 +138,8 @@ export const HEALTH: Vocabulary = {
       stuffed_up stye sun_stroke swollen_glands tendinopathy throbs
       thumping_head tickly_cough tired_all_the_time tmj tremors tummy_trouble
       ulcers upset_tummy varicose vomit watery_eyes welts wheezed wobbly_legs
-      yeast_infection`,
+      yeast_infection chest_tight chest_is_tight concussed redness paining
+      cracked_(rib|tooth|heel) back_is_sore dodgy_hip`,
     sleep: `
       slept sleep insomnia nap napped sleepless apnea apnoea kip hours_sleep
       bad_night broken_night awake_since couldnt_sleep cant_sleep lay_awake
@@ -186,21 +187,21 @@ export const HEALTH: Vocabulary = {
       empty_stomach bump baby_kicks gestational blood_group allergy_season
       pollen weightloss waistline nutrition macros kcal intermittent_fasting
       alcohol_free smoke_free days_sober ow ouch fasting cm_tall height
-      adrenal airway ankles antibodies armpit artery backside blisters
-      blood_cells blood_type bowels brain_scan breathing_exercises bunions
-      carb_counting cervical cheekbone circulation clot collarbone cornea
-      dose_increase eardrum elbows enzyme eyeball femur fingernail forearm
-      forehead gland groin hairline heart_beat heartbeat hips hormone
-      immune_system incision intestine iron_levels jawline kneecap knees
-      lesion ligaments lower_leg lung lymph_node mammary menstrual metabolism
-      molar nasal nostril nutrient ovarian oxygen_levels palate pelvic
-      pelvic_floor pores posture rectum remission retina rib rotator sciatic
-      shins shoulder_blade sinus_pressure skull smoker spinal spleen sternum
-      stitches_out swallowing thumbs tibia toenails tonsil torso trachea
-      urinary uterine vaginal vein vertebrae viral vocal_cords wellbeing
-      windpipe womb wrists collapsed flushed discharge deaf agony exhaustion
-      postnatal antenatal prenatal lie_down my_knee knee_is left_knee
-      right_knee knee`,
+      adrenal airway antibodies armpit artery backside blisters blood_cells
+      blood_type bowels brain_scan breathing_exercises bunions carb_counting
+      cervical cheekbone circulation clot collarbone cornea dose_increase
+      eardrum enzyme eyeball femur fingernail forearm forehead gland groin
+      hairline heart_beat heartbeat hormone immune_system incision intestine
+      iron_levels jawline kneecap lesion ligaments lower_leg lung lymph_node
+      mammary menstrual metabolism molar nasal nostril nutrient ovarian
+      oxygen_levels palate pelvic pelvic_floor pores posture rectum remission
+      retina rib rotator sciatic shoulder_blade sinus_pressure skull smoker
+      spinal spleen sternum stitches_out swallowing thumbs tibia toenails
+      tonsil torso trachea urinary uterine vaginal vein vertebrae viral
+      vocal_cords wellbeing windpipe womb collapsed flushed discharge deaf
+      agony exhaustion postnatal antenatal prenatal lie_down my_knee knee_is
+      left_knee right_knee knee in_(my|me)_eye drugs fitfully pranayama oura
+      whoop`,
     1: `
       appointment appt tired exhausted energy eye eyes ear ears foot feet leg
       arm head skin nose heart diet test results woke bed rest hurt mg protein
@@ -209,6 +210,7 @@ export const HEALTH: Vocabulary = {
     3: `
       cpap tested_positive tested_negative positive_for negative_for
       gained_weight lost_weight put_on_weight`,
+    2.5: `knees hips ankles wrists elbows shins`,
   },
   life: {
     3: `

@@ -158,7 +158,9 @@ export const LIFE: Vocabulary = {
       tantrum tea_party tent theme_park toasted tooth_fairy town_square
       treehouse trick_or_treat trivia_night twilight valentine valentines
       village_hall vows waves wedding_day wildflowers window_shopping
-      wine_night woodland`,
+      wine_night woodland ceilidh fiesta hummingbird giraffes swans sunflower
+      loch bothy jetty fog freshers thrift reconnected recited winery tailgate
+      communion godchild looking_forward board_game`,
     1: `
       dog cat puppy kitten garden park home house dinner lunch breakfast sofa
       couch telly tv book music song game pub town village river lake sea

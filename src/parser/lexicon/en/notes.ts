@@ -53,8 +53,9 @@ export const NOTES: Vocabulary = {
       pronunciation ref_no registration_number reminders room_number
       router_password seat_number serial_no should_(try|read|watch|check)
       spare_keys substitute synonym take_the_exit tax_id tel to_do_today
-      todo_list top_tip vin voucher_code wattage word_of_the_day works_best
-      worth_(a_look|trying|reading|a_visit) to_pack`,
+      todo_list top_tip vin voucher_code wattage word_of_the_day
+      worth_(a_look|trying|reading|a_visit) to_pack shuts_at shuts
+      works_better works_well works_best`,
     2: `
       remember note notes list need needs need_to have_to must gotta should
       size fact means definition word quote_of link url login username key

@@ -35,6 +35,8 @@ export const NUMBERS: Vocabulary = {
     100: `hundred`,
     1000: `thousand grand`,
     1000000: `million`,
+    100000: `lakh lakhs lac`,
+    10000000: `crore`,
   },
   ambiguous: `grand second mi p`,
   ordinal: {

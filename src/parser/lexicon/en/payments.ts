@@ -69,7 +69,7 @@ export const PAYMENTS: Vocabulary = {
   give: `
     paid payed gave given sent transferred wired handed slipped tipped lent
     loaned repaid venmo_d venmoed zelled gifted left settled bunged cashapped
-    e_transferred etransferred paypalled sended`,
+    e_transferred etransferred paypalled sended payment`,
   toMe: {
     after: `me us`,
   },
@@ -93,19 +93,22 @@ export const PAYMENTS: Vocabulary = {
     withdraw: `
       withdrew withdrawal withdrawn withdraw cashpoint cash_machine cash_point
       took_out drew_out got_out cash_out hole_in_the_wall`,
-    deposit: `deposited topped_up top_up topup loaded lodged banked ricarica`,
+    deposit: `
+      deposited topped_up top_up topup loaded lodged banked ricarica cash_in`,
   },
   wallet: {
     account: `
       account acct bank current current_account checking chequing bank_account
       joint_account main_account chase wells_fargo brokerage salary_account
       everyday_account business_account personal_account joint_acct main_acct
-      current_acct`,
+      current_acct acc business_acc personal_acc gcash mpesa m_pesa paytm
+      cash_app cashapp`,
     savings: `
       savings saving_account isa emergency_fund piggy_bank rainy_day_fund
       savings_pot pot vault roth ira hysa credit_union holiday_fund tfsa
       t_f_s_a rrsp 401_k money_market fixed_deposit pillar pillar_3_a
-      pension_pot sipp ppf investment_account high_yield savings_acct`,
+      pension_pot sipp ppf investment_account high_yield savings_acct
+      tax_savings tax_savings_account tax_pot`,
     card: `card credit_card debit_card debit cc`,
     cash: `wallet purse petty_cash`,
   },
@@ -119,7 +122,7 @@ export const PAYMENTS: Vocabulary = {
       yet_to_(repay|pay_me|refund) repay_me`,
     either: `
       unpaid outstanding overdue due waiting_on waiting_for awaiting pending
-      expecting not_yet yet_to iou`,
+      expecting not_yet yet_to iou renews will_renew`,
   },
   unspent: {
     surely: `
@@ -134,10 +137,14 @@ export const PAYMENTS: Vocabulary = {
       in_the_window would_set_(me|us)_back eyeing eyeing_up lusting
       window_shopping cheaper_at cheapest looking_for_(about|around)
       re_looking_for want_for i_want_is wanted_for raise reached balance_is
-      left_in remaining net_worth is_now went_up gone_up asked`,
+      left_in remaining net_worth is_now went_up gone_up asked almost_bought
+      nearly_bought nearly_spent almost_spent almost_got almost_paid
+      go_on_sale goes_on_sale could_get could_have would_have was_going_to_buy
+      was_about_to`,
     perhaps: `
       saw seen spotted noticed charges charge price buy on_sale on_offer
-      offered offer wants budget balance limit says is are`,
+      offered offer wants budget balance limit says is are maybe someday
+      one_day`,
   },
   money: {
     2: `
@@ -160,7 +167,8 @@ export const PAYMENTS: Vocabulary = {
       retainer priced_up tendered waiting_on_an_answer offer_to sent_offer
       an_offer put_in_an_offer made_an_offer counteroffer counter_offer
       asking_price my_rate fee_proposal proposed costed_at ballpark
-      contract_worth deal_worth pitched priced_a priced_the quoting`,
+      contract_worth deal_worth pitched priced_a priced_the quoting
+      told_the_(customer|client)`,
     invoice: `invoice invoiced invoices billed inv`,
   },
   dealing: `
@@ -169,7 +177,8 @@ export const PAYMENTS: Vocabulary = {
   income: {
     salary: `
       salary wages wage paycheck paycheque pay_check payslip payroll payday
-      my_pay overtime_pay stipend back_pay holiday_pay`,
+      my_pay overtime_pay stipend back_pay holiday_pay month_pay pay_received
+      net_pay take_home`,
     bonus: `bonus commission`,
     tips: `tips`,
     pension: `
@@ -182,13 +191,14 @@ export const PAYMENTS: Vocabulary = {
       refund refunded reimbursed reimbursement rebate cashback cash_back
       money_back returned compensation paid_(me|us)_back tax_return back_from
       deposit_back give_me_back gave_me_back gave_us_back got_back`,
-    sales: `sold payout garage_sale yard_sale car_boot flogged fetched resold`,
+    sales: `
+      sold payout garage_sale yard_sale car_boot flogged fetched resold scrap`,
     interest: `interest`,
     dividends: `dividend dividends distribution`,
     investments: `
-      premium_bonds rental_income capital_gains tenant lodger coupon_payment
-      coupon staking rent_received airbnb_payout treasury t_bill gilts
-      treasury_bond savings_bond`,
+      premium_bonds rental_income capital_gains tenant lodger coupon staking
+      rent_received airbnb_payout treasury t_bill gilts treasury_bond
+      savings_bond`,
     work: `
       freelance royalties royalty earned earnings takings side_gig side_hustle
       sponsors sponsorship_money gig_money gig_fee ad_revenue adsense busking
@@ -200,6 +210,9 @@ export const PAYMENTS: Vocabulary = {
       scratchcard_win student_loan_(dropped|landed|came_in|came_through|is_in)`,
   },
   take: `took pulled drew got grabbed`,
-  plain: `motel_6 super_8 worth_it worth_every well_worth`,
+  plain: `motel_6 super_8 worth_it worth_every well_worth coupons coupon`,
   person: `mil fil`,
+  tense: {
+    future: `teaching first_thing`,
+  },
 };

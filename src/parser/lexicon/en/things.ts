@@ -75,7 +75,7 @@ export const THINGS: Vocabulary = {
     hobbies: `
       acrylic_paint airbrush art_class balsa calligraphy camping camping_stove
       cardstock crochet crochet_hook cross_stitch easel felt figurine fishing
-      fishing_rod glaze guitar_lesson harmonica jigsaws kite lego_set loom
+      fishing_rod guitar_lesson harmonica jigsaws kite lego_set loom
       model_train oil_paints origami pastels pattern photo_prints
       pokemon_cards quilting record_player resin scrapbook sewing_machine
       sleeping_bag stamp_album tarot train_set vinyls woodworking`,
@@ -148,5 +148,6 @@ export const THINGS: Vocabulary = {
   },
   shop: {
     charity: `church temple mosque`,
+    lodging: `nights`,
   },
 };

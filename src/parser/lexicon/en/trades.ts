@@ -3,92 +3,78 @@ import type {Vocabulary} from '../vocabulary';
 export const TRADES: Vocabulary = {
   work: {
     3: `
-      jobsite job_site building_site worksite building_inspector inspector
-      inspection site_meeting toolbox_talk scaffold scaffolding formwork
-      framing drywall plasterboard sheetrock gyprock rough_in first_fix
-      second_fix fit_off fit_out fitout rewire rewiring consumer_unit
-      switchboard breaker_panel conduit trusses joists footings slab
-      concrete_pour excavator digger forklift sparky chippie brickie tradie
-      subbie subbies subcontractors labourer laborer crew gaffer reno
+      jobsite job_site building_site worksite building_inspector inspection
+      site_meeting toolbox_talk scaffold scaffolding formwork drywall
+      plasterboard sheetrock gyprock rough_in first_fix second_fix fit_off
+      fit_out fitout rewire rewiring consumer_unit switchboard breaker_panel
+      joists concrete_pour excavator digger forklift sparky chippie brickie
+      tradie subbie subbies subcontractors labourer laborer gaffer reno
       measure_up punch_list snag_list change_order work_order job_sheet
-      variation blueprints planning_permission building_regs
-      permit_application risk_assessment method_statement osha hvac ductwork
-      welding welded fabrication machining lathe cnc assembly_line
-      production_line shop_floor quality_control pallet pallets loading_dock
-      dispatch dispatcher freight haul tachograph logbook depot deliveries
-      drop_offs parcels_delivered fares passengers consignment manifest
-      route_done dashing rideshare_shift covers lunch_service dinner_service
+      planning_permission building_regs permit_application risk_assessment
+      method_statement osha hvac ductwork welded machining lathe cnc
+      assembly_line production_line shop_floor quality_control loading_dock
+      dispatcher tachograph logbook drop_offs parcels_delivered consignment
+      route_done dashing rideshare_shift lunch_service dinner_service
       mise_en_place prep_list front_of_house head_chef sous_chef
-      kitchen_porter waitstaff barista_shift cashing_up tills stock_take
-      stockroom restock restocked reorder wholesale wholesaler merchandising
-      shop_opening catering catered health_inspector food_safety bookings
-      reservations double_shift closing_shift opening_shift split_shift
-      on_call oncall night_duty day_shift early_shift late_shift on_an_early
-      on_a_late on_lates on_earlies on_nights twilight_shift rostered roster
-      clock_in clock_out clocked_in clocked_out graded grades_due report_cards
-      syllabus curriculum scheme_of_work ofsted staff_meeting staffroom
-      faculty professor lecturer supervisor_meeting office_hours tutoring
-      pupils classroom iep seminar_prep grant_application grant_proposal
-      peer_review reviewer abstract journal_submission literature_review
-      lab_meeting lab_report experiment dataset postdoc phd viva defence_date
-      assignments midterm semester_project group_project deposition litigation
-      affidavit court_filing hearing_prep paralegal solicitor barrister
-      counsel conveyancing nda sow rfp rfq reconciliation reconciled
-      month_end_close year_end_accounts bookkeeping ledger balance_sheet p_&_l
-      vat_return expense_report underwriting claims policyholder viewing
-      viewings listing listings open_house escrow valuation cold_call
-      cold_calls cold_calling pipeline quota upsell renewal_call
-      account_manager discovery_call qbr outreach linkedin networking
-      trade_show keynote investor investors fundraising pitch_deck cofounder
-      co_founder startup headcount reorg restructure kpi_review board_pack
-      minutes_typed secretary receptionist exec executive vp leadership
-      management teammate teammates workmate workplace employer employee
-      employees mentor mentee probation notice_period resigned resignation
-      pay_rise pay_raise payrise new_job first_day_at business_trip work_trip
-      team_lead team_building training_course compliance_training induction
-      standup scrum sprint_goal ticket_queue tickets_closed helpdesk incident
-      outage postmortem post_mortem pager production prod staging rollback
-      merge merged commit commits repo branch unit_tests test_suite regression
-      qa endpoint backend frontend devops kubernetes docker terraform
-      ci_pipeline coding programming pair_programming debugged shipped
-      architecture schema query dashboard analytics machine_learning
+      kitchen_porter waitstaff barista_shift cashing_up stock_take stockroom
+      restock restocked reorder wholesale wholesaler merchandising
+      shop_opening catered health_inspector food_safety double_shift
+      closing_shift opening_shift split_shift on_call oncall night_duty
+      day_shift early_shift late_shift on_an_early on_a_late on_lates
+      on_earlies on_nights twilight_shift rostered clock_in clock_out
+      clocked_in clocked_out grades_due report_cards syllabus scheme_of_work
+      ofsted staff_meeting staffroom lecturer supervisor_meeting office_hours
+      tutoring pupils iep seminar_prep grant_application grant_proposal
+      peer_review reviewer journal_submission literature_review lab_meeting
+      lab_report dataset postdoc phd viva defence_date semester_project
+      group_project deposition litigation affidavit court_filing hearing_prep
+      paralegal solicitor barrister conveyancing nda sow rfp rfq
+      reconciliation reconciled month_end_close year_end_accounts bookkeeping
+      ledger balance_sheet p_&_l vat_return expense_report underwriting
+      policyholder viewings open_house escrow valuation cold_call cold_calls
+      cold_calling upsell account_manager discovery_call qbr outreach linkedin
+      trade_show investor fundraising pitch_deck cofounder co_founder startup
+      headcount reorg restructure kpi_review board_pack minutes_typed
+      receptionist exec vp teammate teammates workmate workplace employer
+      employee employees mentee notice_period resigned resignation pay_rise
+      pay_raise payrise new_job first_day_at business_trip work_trip team_lead
+      team_building training_course compliance_training standup scrum
+      sprint_goal ticket_queue tickets_closed helpdesk outage postmortem
+      post_mortem pager prod rollback merged repo unit_tests test_suite qa
+      endpoint backend frontend devops kubernetes docker terraform ci_pipeline
+      coding programming pair_programming debugged analytics machine_learning
       training_the_model the_model ux ui figma_file usability user_research
       user_testing design_review style_guide brand_guidelines moodboard
-      storyboard illustration illustrations typesetting layout artwork
-      copy_edit copyedit subtitles transcription transcript voiceover
-      voice_over mixdown mastering shoot client_gallery headshots
+      storyboard typesetting copy_edit copyedit subtitles transcription
+      voiceover voice_over mixdown mastering client_gallery headshots
       wedding_shoot colour_grade rough_cut final_cut press_release seo ad_copy
       social_posts content_calendar blog_post white_paper case_study
-      word_count translated translating glossary principal headteacher
-      head_teacher my_class parent_conferences parent_teacher dock shipper
-      bill_of_lading weigh_station deadhead reefer eld detention_pay
-      on_the_bar bar_shift on_the_till on_reception apprentices my_customer
-      orders_due fittings bridal_order showings
-      showed_(the|a)_(house|condo|property|flat|unit) buyers sellers
+      word_count translated translating glossary headteacher head_teacher
+      my_class parent_conferences parent_teacher shipper bill_of_lading
+      weigh_station deadhead reefer eld detention_pay on_the_bar bar_shift
+      on_the_till on_reception apprentices my_customer orders_due fittings
+      bridal_order showings showed_(the|a)_(house|condo|property|flat|unit)
       closing_date mls appraiser realtor estate_agent tenancy lettings gig_fee
       setlist load_in load_out session_work recording_session studio_session
-      band_practice teaching_hours label_meeting tour_dates casting callback
-      self_tape table_read tech_rehearsal dress_rehearsal call_time call_sheet
-      standby_duty sim_check preflight cabin_crew flight_duty sectors briefing
-      debrief patrol incident_report witness_statement custody duty_officer
-      sergeant platoon barracks drill_weekend guard_duty watch_duty sermon
-      homily parish_council vestry funeral_service byline copy_deadline
+      band_practice teaching_hours label_meeting tour_dates self_tape
+      table_read tech_rehearsal dress_rehearsal call_time call_sheet
+      standby_duty sim_check preflight cabin_crew flight_duty incident_report
+      witness_statement duty_officer platoon drill_weekend guard_duty
+      watch_duty parish_council vestry funeral_service copy_deadline
       filed_copy subeditor interviewee fact_check newsroom field_survey assay
-      pcr_run cell_culture microscope specimens reagents poster_session
-      lab_work site_survey elevations floor_plan floor_plans
-      planning_application cad_drawings renders revit autocad diagnostics
+      pcr_run cell_culture reagents poster_session lab_work site_survey
+      floor_plan floor_plans planning_application cad_drawings revit autocad
       brake_job mots tow_job postal_round mail_route sorting_office
       morning_bake wholesale_order custom_order cake_order market_stall
-      craft_fair etsy_orders changeover check_ins housekeeping turnover_clean
-      night_audit care_visit care_visits service_user service_users residents
-      personal_care dog_walks grooms consults spays surgeries pt_clients
-      class_plan session_plans coaching_call skipper deckhand offshore
-      rig_shift fifo swing_shift mine_site call_centre call_center
-      support_tickets escalation escalations sla customer_complaint chargeback
-      stream_schedule thumbnail sponsor_deal brand_deal media_kit
-      editing_video airport_run wedding_job cleaning_job deep_clean
-      deep_cleaning discovery_responses subpoena pleading pleadings guided
-      game_drive my_students bar_association`,
+      craft_fair etsy_orders turnover_clean night_audit care_visit care_visits
+      service_user service_users personal_care dog_walks spays surgeries
+      pt_clients class_plan session_plans coaching_call deckhand rig_shift
+      fifo swing_shift mine_site call_centre call_center support_tickets
+      escalations sla customer_complaint chargeback stream_schedule
+      sponsor_deal brand_deal media_kit editing_video airport_run wedding_job
+      cleaning_job deep_clean deep_cleaning discovery_responses subpoena
+      pleading pleadings game_drive my_students bar_association webshop
+      product_photos certs gas_safe boiler_swap team_leader`,
     2: `
       site tiling tiled plastering plastered grouting roofing decking cladding
       render rendering insulation skirting architrave studs trench paving
@@ -102,7 +88,7 @@ export const TRADES: Vocabulary = {
       shipments packed_orders contract_review negotiations partner_call condo
       condos closed_on tuition accounts sewed hemmed alterations embroidered
       commissioned lecture_notes coursework revise revising study_group
-      uni_work donors trustees grant_report passenger edited`,
+      uni_work donors trustees grant_report passenger edited kiln firing`,
     2.5: `
       ewes lambing calving shearing sheared dipping drenching milking heifers
       livestock silage haylage baling baled harvested harvesting combine
@@ -141,7 +127,7 @@ export const TRADES: Vocabulary = {
       studio_rent stall_fee shearer labourer subbie apprentice conference_fee
       printing adverts advert facebook_ads google_ads boosted_post cat_scale
       weigh_ticket lumper bar_association association_dues professional_dues
-      licence_renewal malpractice cle`,
+      licence_renewal malpractice cle kiln glaze gas_safe`,
     household: `snow_shovel de_icer rock_salt`,
   },
   shop: {

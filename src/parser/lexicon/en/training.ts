@@ -51,7 +51,11 @@ export const TRAINING: Vocabulary = {
     stair_sprints steady_run strength_session stretch_session surf_session
     swim_practice swim_squad tempo_ride tennis_match tough_mudder
     trail_running tri_training water_workout weight_session weighted_vest
-    wrestling_practice yoga_flow buggy_fit buggyfit mountain_biked fit_class`,
+    wrestling_practice yoga_flow buggy_fit buggyfit mountain_biked fit_class
+    on_the_pads pads_session mitts korfball surya_namaskar kickflip trekked
+    canoe canoed orienteer bodysurfing hurling_training gaelic
+    netball_training shinty rounders dodgeball ultimate_frisbee disc_golf
+    water_ski wakeboarding`,
   training: {
     2.5: `ran trained training rode steps`,
     2: `
@@ -91,13 +95,15 @@ export const TRAINING: Vocabulary = {
     watched watching watch on_tv on_the_telly cheered cheering supporters fans
     binge binged episodes netflix movie movies film films tickets
     season_ticket lord_of_the_rings harry_potter star_wars series season sofa
-    couch telly tv pub bar highlights`,
+    couch telly tv pub bar highlights fantasy playoffs nba nfl mlb nhl
+    premier_league world_cup super_bowl olympics ipl champions_league
+    wimbledon wickets favourite_team favorite_team`,
   life: {
     2: `
       ran_into run_into bumped_into school_run ran_out ran_late running_late
       running_around ran_errands running_errands
-      (movie|film|tv|netflix)_marathon walked_the_dog dog_walk walk_the_dog
-      walked_my_dog stroll strolled in_the_long_run home_run`,
+      (movie|film|tv|netflix)_marathon dog_walk stroll strolled
+      in_the_long_run home_run`,
     3: `(my|our)_team_(won|lost) we_won we_lost`,
   },
   plain: `

@@ -45,5 +45,15 @@ export const EVERYDAY: Vocabulary = {
     tenere terra terrazzo tetto tirare toccare togliere tornare torre tratto
     trovare uccello uguale ultimo unico uomo uomini donna donne usare usato
     uscire utile valle valore vecchio veloce venire verde verita vero vetro
-    viale viola vincere vivere vivo voce voglia volare volere vuoto`,
+    viale viola vincere vivere vivo voce voglia volare volere vuoto nuovi
+    nuove buon alzato sola stava stavo andato tornato rifare diceva voluto
+    passare compreso iniziato tenuto sapevo aiutato risposto parlo fino
+    presentato sembrava sembra seguito prendo seduto avuto mostrato concluso
+    riposato fermata scelto vecchi vecchia ultima stessi vedi vedo vedono
+    sento conosco capito faceva prende dicendo dico facendo trovo guardo esce
+    riprendo terminato durata dedicato scendendo creativa racconto romano
+    pubblicata arrivano saltato sacchi telefonico italiano inglese francese
+    spagnolo tedesco mensile annuale serale pausa terza seconda bicchiere
+    bottiglie televisione macchie testo paio paia copie coppie motore gratis
+    automatico`,
 };

@@ -14,7 +14,8 @@ export const GOALS: Vocabulary = {
       aspiro_a ambisco puntiamo_a punto_(al|ai|alla)
       sono_(deciso|decisa|determinato|determinata|intenzionato|intenzionata)
       abbiamo_intenzione mio_desiderio il_sogno nuova_(abitudine|regola)
-      fioretto mi_sfido`,
+      fioretto mi_sfido ho_in_animo ho_in_mente_di ho_in_programma_di
+      mi_riservo_di aspirazione mi_ripropongo`,
     5: `
       voglio vorrei vogliamo vorremmo desidero mi_piacerebbe spero_di conto_di
       ho_deciso_di d_ora_in_poi da_oggi_in_poi un_giorno_vorrei
@@ -32,12 +33,13 @@ export const GOALS: Vocabulary = {
   goals: {
     2: `
       sfida abitudine migliorare raggiungere arrivare_a riuscire diventare
-      ogni_giorno tutti_i_giorni almeno basta ridurre scendere_a tornare_a
-      eliminare riprendere ricominciare costanza costante limitare dimezzare
-      raddoppiare estinguere laurearmi`,
+      ogni_giorno tutti_i_giorni almeno ridurre scendere_a tornare_a eliminare
+      riprendere ricominciare costanza costante limitare dimezzare raddoppiare
+      estinguere laurearmi`,
     3: `
       imparare smettere risparmiare perdere dimagrire accantonare
       mettere_(via|da_parte) entro_l_estate prima_dell_estate per_l_estate`,
+    2.5: `basta`,
   },
   heading: {
     goals: `obiettivo goal target sfida proposito meta sogno`,

@@ -25,7 +25,8 @@ export const GRAMMAR: Vocabulary = {
     robe faccenda questione vediamo come_si_chiama come_sopra come_prima
     solito solita forse chissa varie eventuali ciao pronto prova tipo comunque
     va_bene si no idem non_so non_lo_so lascia_stare lascia_perdere un_attimo
-    un_momento mo dai bah eccetera vedremo senti guarda diciamo affare`,
+    un_momento mo dai bah eccetera vedremo senti guarda diciamo affare
+    cosi_cosi mi_senti funziona sta_registrando si_sente`,
   self: `
     io mi me mio mia miei mie noi ci nostro nostra nostri nostre ho abbiamo
     siamo`,

@@ -50,7 +50,9 @@ export const HEALTH: Vocabulary = {
       froben benagol biochetasi plasil peridon lucen nexium pantorc cardicor
       triatec norvasc torvast lasitone xarelto lixiana sintrom okitask
       spidifen momendol dicloreum arcoxia tachidol en_gocce minias stilnox
-      cipralex daparox eparina clexane`,
+      cipralex daparox eparina clexane buscofen monuril mylicon foille
+      gentalyn connettivina reparil lasonil tachiflu vicks aspirinetta
+      cardioasa`,
     symptom: `
       mal_di mal_d male_(al|alla|ai|alle|all|il|la|le|i) fa_male fanno_male
       emicrania cefalea febbre febbricola tosse raffreddore raffreddato
@@ -114,7 +116,8 @@ export const HEALTH: Vocabulary = {
       singhiozzo slogata slogatura sonnolenza spasmi stanchezza_cronica
       starnutire stipsi stordito stordita strappo_muscolare sudorazione
       tachicardie tendiniti torpore tossire tosse_(secca|grassa) trauma
-      tremolio urticaria ustionato varicose vertigine vomitare`,
+      tremolio urticaria ustionato varicose vertigine vomitare bruxismo
+      mosche_volanti starnuto ustionata fischiano`,
     sleep: `
       dormito dormire dormo sonno insonnia pisolino pennichella
       notte_in_bianco dormita dormitina riposino chiuso_occhio nottataccia
@@ -145,18 +148,18 @@ export const HEALTH: Vocabulary = {
       cartilagine vertebre ossa articolazioni lombare cicatrice fasciatura
       stampelle respiro appetito digestione urine feci ormoni allattamento
       trimestre cronico benigno malattia in_malattia convalescenza guarigione
-      migliorata peggiorata panico bicchieri_d_acqua litri_d_acqua esito
-      farmacista dormito dormire dormo sonno pisolino pennichella corde_vocali
-      non_passa pancione scalcia senza_alcol senza_fumare senza_sigarette
-      astinenza adenoidi alito anticorpi aorta ascella avambraccio bacino
-      bronchi calcagno capillari caviglie cervello circolazione clavicola
-      coccige cornea coronarie cranio cuoio_capelluto diaframma
-      difese_immunitarie duodeno emoglobina esofago falange femore fianchi
-      ghiandole ginocchia gomiti intestinale labbro laringe legamenti mascella
-      metabolismo milza molare muscolare narice nervo_sciatico omero ormonale
-      orecchie osso palato pelvico perone polmone polsi postura renale retina
-      rotula scapola sciatico sistema_immunitario tibia timpano trachea unghia
-      vascolare vena vertebra virale zigomo`,
+      migliorata peggiorata panico esito farmacista dormito dormire dormo
+      sonno pisolino pennichella corde_vocali non_passa pancione scalcia
+      senza_alcol senza_fumare senza_sigarette astinenza adenoidi alito
+      anticorpi aorta ascella avambraccio bacino bronchi calcagno capillari
+      caviglie cervello circolazione clavicola coccige cornea coronarie cranio
+      cuoio_capelluto diaframma difese_immunitarie duodeno emoglobina esofago
+      falange femore fianchi ghiandole ginocchia gomiti intestinale labbro
+      laringe legamenti mascella metabolismo milza molare muscolare narice
+      nervo_sciatico omero ormonale orecchie osso palato pelvico perone
+      polmone polsi postura renale retina rotula scapola sciatico
+      sistema_immunitario tibia timpano trachea unghia vascolare vena vertebra
+      virale zigomo ahia peggiorato disinfettato ossigeno sanitario dx sx`,
     1: `
       controllo esami appuntamento seduta stanco stanchezza occhio occhi
       orecchio piede gamba braccio testa pelle naso cuore letto mg valori mano
@@ -166,7 +169,8 @@ export const HEALTH: Vocabulary = {
       apnee apnee_notturne circonferenza circonferenza_addominale apparecchio
       positivo_al positiva_al negativo_al percentile urinare minzione
       occhio_(rosso|gonfio) in_occhio nell_occhio perdo_capelli
-      perdo_i_capelli caduta_capelli allattare poppata poppate`,
+      perdo_i_capelli caduta_capelli allattare poppata poppate litri_d_acqua
+      bicchieri_d_acqua`,
   },
   plain: `calle`,
 };

@@ -10,6 +10,7 @@ import {NOTES} from './notes';
 import {NUMBERS} from './numbers';
 import {OCCUPATIONS} from './occupations';
 import {PAYMENTS} from './payments';
+import {SERVICES} from './services';
 import {THINGS} from './things';
 import {TIME} from './time';
 import {TRADES} from './trades';
@@ -28,6 +29,7 @@ export const ITALIAN: Vocabulary[] = [
   NUMBERS,
   OCCUPATIONS,
   PAYMENTS,
+  SERVICES,
   THINGS,
   TIME,
   TRADES,

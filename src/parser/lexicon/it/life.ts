@@ -126,12 +126,15 @@ export const LIFE: Vocabulary = {
       regalino ricorrenza riva rimpatriate romantico romantica ruscello
       scherzo scogli scoglio serenata sfilate siesta spettacolo spiaggetta
       sposini stella_cadente suocere tavolata telefonata terrazza terrazzo
-      tramonti trasloco tuoni vacanzina vicolo vigilia villeggiatura`,
+      tramonti trasloco tuoni vacanzina vicolo vigilia villeggiatura citta
+      arrabbiare fenicotteri delfini aurora_boreale parchetto battigia
+      santuario botti krampus dating assolo commilitoni coscritti`,
     1: `
       cane gatto giardino parco casa cena pranzo divano tv libro musica
       canzone piazza paese fiume fiori scuola maestra vita balcone chiamato
       scritto parlato mangiato carte finale lettera torta regalo vinto coda
       opera patente funghi albero estate inverno primavera autunno cielo foto
-      disegno giochi orto prato sabbia storie foglie merenda ricevimento`,
+      disegno giochi orto prato sabbia storie foglie merenda ricevimento
+      andremo a_vedere`,
   },
 };

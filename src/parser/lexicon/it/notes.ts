@@ -47,7 +47,8 @@ export const NOTES: Vocabulary = {
       significato sinonimo spunti suggerimento tel telaio tempo_di_cottura
       trucchetto ubicazione
       va_(messo|messa|tenuto|tenuta|lavato|lavata|cotto|cotta|annaffiato|annaffiata|potato)
-      vanno_(messi|tenuti|lavati) voltaggio`,
+      vanno_(messi|tenuti|lavati) voltaggio da_ricopiare
+      dimenticato_(nel|in|sul) oggetti_smarriti`,
     2: `
       nota bisogna devo serve misura taglia chiave chiavi cassetto armadio
       scaffale prestato prestata significa parola link podcast scade rinnovare

@@ -30,7 +30,7 @@ export const PAYMENTS: Vocabulary = {
     la_mia_quota totali andata_e_ritorno a_/_r`,
   asideNext: `
     invece_(di|che) anziche al_posto_di scontat(o|a|i|e)_da sconto risparmiato
-    risparmiati resto costava costavano di_cui listino saldo_residuo`,
+    risparmiati resto costava costavano di_cui saldo_residuo`,
   asidePrevious: `sconto resto risparmiati in_meno`,
   shared: `diviso divisi divisa alla_romana`,
   spend: {
@@ -42,21 +42,23 @@ export const PAYMENTS: Vocabulary = {
       anticipati trattenuti versat(a|e) liquidat(o|a) scucito sputtanato
       andati se_ne_sono_andati spillato usciti pago shoppato shottato droppato
       contribuito si_e_pigliat(o|a)
-      (dovuto|toccato)_(pagare|sborsare|spendere)`,
+      (dovuto|toccato)_(pagare|sborsare|spendere) spendendo pagando buttato`,
     bought: `
       comprat(o|a|i|e) acquistat(o|a|i|e) ordinat(o|a|i|e) noleggiat(o|a)
-      (dovuto|toccato)_(comprare|ricomprare|cambiare)`,
+      (dovuto|toccato)_(comprare|ricomprare|cambiare) comperat(o|a|i|e)`,
     handed: `
       dat(o|i) mandat(o|i) mess(o|i) pres(o|a|i|e) lasciat(o|i) regalat(o|i)
       versat(o|a|i) versando inviat(o|i) girat(o|i) bonifico ricaricat(o|a)
-      prenotat(o|a) restituit(o|i) ridat(o|i) venut(o|a|i|e) ritirat(o|i)
-      spedit(o|i) tolt(o|i)`,
+      prenotat(o|a) restituit(o|i) venut(o|a|i|e) ritirat(o|i) spedit(o|i)
+      tolt(o|i) bookato`,
+    returned: `restituit(o|i|a) ridat(o|i)`,
   },
   give: `
     pagat(o|a|i|e) dat(o|i) mandat(o|i) regalat(o|i) versat(o|a|i) inviat(o|i)
     girat(o|i) restituit(o|i) ridat(o|i) prestat(o|i) saldat(o|a) lasciat(o|i)
     bonificat(o|i) bonifico corrisposto allungato reso sganciat(o|i) mess(o|i)
-    passat(o|i) infilato accreditato liquidato scucito anticipato spedit(o|i)`,
+    passat(o|i) infilato accreditato liquidato scucito anticipato spedit(o|i)
+    pagamento pago restituita`,
   toMe: {
     before: `mi_ha mi_hanno ci_ha ci_hanno m_ha mi_e_stat(o|a) mi_sono_stati`,
   },
@@ -68,7 +70,8 @@ export const PAYMENTS: Vocabulary = {
       (mi_ha|mi_hanno)_(restituito|ridato|reso) stornato fruttato
       portato_a_casa dato_via piazzato rivenduto ricavat(o|i) racimolato
       tirato_su fatto_di_incasso cedut(o|a|i|e) preso_in_prestito
-      fatto_prestare riaccreditat(o|i)`,
+      fatto_prestare riaccreditat(o|i) caparra_restituita cauzione_restituita
+      mi_ha_liquidato`,
     perhaps: `
       arrivat(o|a|i|e) vint(o|i) trovat(o|i) entrato entrata recuperat(o|i)
       tornati`,
@@ -79,7 +82,7 @@ export const PAYMENTS: Vocabulary = {
       accantonat(o|i) mess(o|i)_(da_parte|via) travasato cambiat(i)`,
     withdraw: `
       prelevat(o|i) prelievo prelevamento ritiro_contanti postamat
-      ritirato_contanti`,
+      ritirato_contanti ritirat(o|i)`,
     deposit: `
       versat(o|i) versamento depositat(o|i) ricaricat(o|a) ricarica
       caricat(o|i) alimentato rimpinguato`,
@@ -122,16 +125,18 @@ export const PAYMENTS: Vocabulary = {
       abbiamo_chiesto che_mi_piace in_vendita me_lo_sogno non_me_l(o|a)_posso
       se_accetta proposto ci_vogliono ci_vorrebbero gli_ho_chiesto
       le_ho_chiesto aumento saldo_(del_conto|attuale|disponibile) sul_conto_ho
-      mi_restano`,
+      mi_restano stavo_per quasi_comprato per_poco_non avrei_speso
+      avrei_pagato chiesti aspetto_conferma`,
     perhaps: `
       vist(o|a|i|e) notato adocchiato in_offerta prezzo viene comprare aspetto
-      budget chiede vuole sta_a`,
+      budget chiede vuole sta_a magari un_giorno listino`,
   },
   money: {
     2: `
       soldi denaro pagamento spese budget fatturato risparmiare accantonare
       mettere_via debiti prestito acconto caparra importo quota western_union
-      moneygram money_transfer rimessa mancia`,
+      moneygram money_transfer rimessa mancia da_parte_(per|x) cauzione saldo
+      pagamenti conti`,
   },
   bill: `
     bolletta bollette bollettino affitto mutuo rata rate tassa tasse imposta
@@ -148,8 +153,8 @@ export const PAYMENTS: Vocabulary = {
       preventivo preventivi preventivato compenso offerta_commerciale
       quotazione stima stimato offerta_(per|a|al|alla|da)_(cliente|lavoro)
       tariffa ho_detto_che_(ci_vogliono|viene|costa|sono) quote
-      offerta_del_fornitore proposta collab`,
-    invoice: `fattura fatture fatt parcella notula proforma`,
+      offerta_del_fornitore proposta collab aspetto_conferma chiesti`,
+    invoice: `fattura fatture fatt parcella notula proforma fatturati`,
   },
   dealing: `
     riunione call incontro sopralluogo contratto progetto presentazione
@@ -169,7 +174,8 @@ export const PAYMENTS: Vocabulary = {
     refund: `
       rimborso rimborsi rimborsat(o|a|i|e) reso cashback risarcimento storno
       indennizzo conguaglio_a_credito
-      (mi_ha|mi_hanno)_(restituito|ridato|reso) stornato riaccreditat(o|i)`,
+      (mi_ha|mi_hanno)_(restituito|ridato|reso) stornato riaccreditat(o|i)
+      caparra_restituita cauzione_restituita mi_ha_liquidato`,
     sales: `
       vendut(o|a|i|e) vendita dato_via piazzato rivenduto ricavat(o|i)
       cedut(o|a|i|e)`,
@@ -179,7 +185,7 @@ export const PAYMENTS: Vocabulary = {
       btp plusvalenza inquilino inquilina rendita gse buono_postale
       buoni_postali buono_fruttifero
       affitto_(del_monolocale|incassato|ricevuto) canone_di_locazione
-      obbligazioni gain plusvalenze`,
+      obbligazioni gain plusvalenze interessi_maturati`,
     work: `
       incasso incassat(o|a|i|e) guadagnat(o|i) diritti_d_autore
       saldo_(lavori|fattura) in_nero provvigion(e|i) tutorato`,
@@ -190,5 +196,13 @@ export const PAYMENTS: Vocabulary = {
   plain: `pensione_(del|per_il)_(cane|gatto)`,
   expense: {
     pets: `pensione_(del|per_il)_(cane|gatto)`,
+  },
+  banknote: {
+    50: `cinquantino cinquantone`,
+    100: `centone`,
+    20: `ventino ventello`,
+  },
+  tense: {
+    past: `fatti fatte spendendo`,
   },
 };

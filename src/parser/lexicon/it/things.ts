@@ -123,8 +123,15 @@ export const THINGS: Vocabulary = {
     family: `
       babysitting colonia grest latte_artificiale omogeneizzato pannolino
       scuola_calcio seggiolino_auto tiralatte sdraietta`,
+    snacks: `cassata pastiera zeppole frittelle`,
+    restaurant: `piola bagna_cauda fraschetta bacaro`,
+    drinks: `pinta pinte`,
+    petfood: `sacco_di_crocchette`,
   },
   destined: {
     courses: `lezioni corso corsi`,
+  },
+  shop: {
+    lodging: `notti`,
   },
 };

@@ -50,7 +50,7 @@ export const TIME: Vocabulary = {
   },
   endOf: `fine`,
   deadline: {
-    by: `entro prima_(di|del|della|dell) non_oltre`,
+    by: `entro prima_(di|del|della|dell) non_oltre by`,
     due: `
       scade scadono scadenza scadra in_scadenza consegna deadline
       da_consegnare termine_ultimo scad due_entro`,

@@ -3,74 +3,64 @@ import type {Vocabulary} from '../vocabulary';
 export const TRADES: Vocabulary = {
   work: {
     3: `
-      ponteggio ponteggi massetto intonaco intonacato cartongesso getto
-      gettata armatura solaio scavo escavatore muletto carrello_elevatore
-      bancali capocantiere capomastro manovale operaio operai subappalto
-      direttore_lavori ingegnere perito cila sal durc quadro_elettrico
-      salvavita cablaggio citofono differenziale canaline tracce impianti
-      caldaie termoidraulica saldatura tornio fresa pressa_piegatrice
-      linea_di_produzione produzione capoturno caporeparto controllo_qualita
-      bolla bolle ddt scarico_merci consegne corriere spedizioni tachigrafo
-      bilico rimorchio autista rider colli deposito_mezzi rapportino
-      rapportini commesse lavorazione lavorazioni posato posa_in_opera
-      serramenti infissi piastrellato tinteggiato rasatura cappotto_termico
-      ristrutturazione pronto_intervento chiamata_urgente assistenza coperti
-      servizio_(pranzo|cena|serale) mise_en_place chef camerieri comande haccp
-      chiusura_cassa scontrini corrispettivi registratore_di_cassa
-      rappresentante campionario riassortimento
-      ordine_(al_fornitore|fornitore) merce vetrine allestimento allestito
-      prenotazioni catering banchetto doppio_turno smonto smontante turnazione
-      notturno di_guardia reperibile cambio_turno piano_ferie
-      permesso_retribuito badge cartellino timbratura mensa_aziendale
-      sindacato sciopero caposala coordinatrice coordinatore primario oss
+      ponteggio ponteggi massetto intonaco intonacato cartongesso gettata
+      solaio escavatore muletto carrello_elevatore bancali capocantiere
+      capomastro manovale operaio operai subappalto direttore_lavori ingegnere
+      perito cila sal durc quadro_elettrico salvavita cablaggio citofono
+      differenziale canaline impianti caldaie termoidraulica saldatura
+      pressa_piegatrice linea_di_produzione capoturno caporeparto
+      controllo_qualita ddt scarico_merci corriere spedizioni tachigrafo
+      bilico rimorchio autista rider deposito_mezzi rapportino rapportini
+      commesse lavorazione lavorazioni posa_in_opera serramenti piastrellato
+      tinteggiato rasatura cappotto_termico ristrutturazione pronto_intervento
+      chiamata_urgente servizio_(pranzo|cena|serale) mise_en_place camerieri
+      comande haccp chiusura_cassa scontrini corrispettivi
+      registratore_di_cassa campionario riassortimento
+      ordine_(al_fornitore|fornitore) allestimento allestito doppio_turno
+      smonto smontante turnazione di_guardia reperibile cambio_turno
+      piano_ferie permesso_retribuito cartellino timbratura mensa_aziendale
+      sindacato caposala coordinatrice coordinatore oss
       consegne_infermieristiche cartelle_cliniche giro_visite triage ecm
-      tirocinante specializzando dimissione ricoveri sala_operatoria utenti
-      assistiti allievo allievi allieva alunno alunna studenti
-      classe_(prima|seconda|terza|quarta|quinta) supplenza supplente cattedra
-      preside dirigente pagelle interrogazioni programmazione
-      ricevimento_genitori colloqui doposcuola dato_ripetizion(e|i) invalsi
-      pei dipartimento dottorato assegno_di_ricerca paper abstract revisori
-      laboratorio esperimento seminario tesina tesisti correlatore incarico
-      mandato_di collaborazione collaboratore collaboratrice editore
-      casa_editrice redazione caporedattore impaginazione impaginato
-      cartelle_tradotte revisione_bozze indice_analitico manoscritto
-      comunicato_stampa rassegna_stampa intervista atto tribunale cancelleria
-      memoria_difensiva controparte giudice decreto_ingiuntivo diffida
-      notifica deposito_telematico fascicolo fascicoli istanza contenzioso
-      prima_nota partita_iva fatturazione fatturare liquidazione_iva
-      dichiarazione_dei_redditi cedolini riconciliazione quadratura rendiconto
-      rendicontazione consuntivo budget_aziendale cda
+      tirocinante specializzando dimissione ricoveri sala_operatoria assistiti
+      allievo allievi allieva alunno alunna
+      classe_(prima|seconda|terza|quarta|quinta) supplenza supplente dirigente
+      interrogazioni programmazione ricevimento_genitori dato_ripetizion(e|i)
+      invalsi pei dottorato assegno_di_ricerca paper abstract revisori tesina
+      tesisti correlatore incarico mandato_di collaboratore collaboratrice
+      casa_editrice caporedattore impaginazione impaginato cartelle_tradotte
+      revisione_bozze indice_analitico manoscritto comunicato_stampa
+      rassegna_stampa cancelleria memoria_difensiva controparte
+      decreto_ingiuntivo diffida deposito_telematico fascicoli istanza
+      contenzioso prima_nota partita_iva fatturazione fatturare
+      liquidazione_iva dichiarazione_dei_redditi cedolini riconciliazione
+      quadratura rendiconto rendicontazione consuntivo budget_aziendale cda
       consiglio_di_amministrazione assemblea_dei_soci gara_d_appalto delibera
       determina protocollo sportello_utenti segreteria ordine_del_giorno
       circolare audit certificazione_iso trattativa offerta_tecnica
-      provvigioni agente portafoglio_clienti lead immobile planimetria visura
-      catasto polizze sinistro sinistri filiale sede hr recruiter promozione
-      aumento licenziato licenziamento periodo_di_prova preavviso nuovo_lavoro
-      team_building corso_sicurezza datore standup retro ticket_aperti
-      rilasciato merge pull_request backend frontend refactoring sviluppo
-      sviluppatore collaudato test_automatici migrazione backup_server
-      wireframe prototipo restyling rebranding brochure volantini locandina
-      catalogo montaggio_video post_produzione servizio_fotografico
-      piano_editoriale copy seo social_media pitch kickoff brainstorming
-      workshop comparsa comparsa_conclusionale appello termine_per parere
-      ricorrente sentenza precetto pignoramento mediazione procura arringa
-      cassazione tar depositata depositare volantinaggio shampista pieghe
-      salone tratta autotrasporto cronotachigrafo dispatcher verbalizzare
-      consiglio_comunale giunta assessore ufficio_tecnico anagrafe ragioneria
-      prefettura questura pattuglia caserma comandante maresciallo piantone
-      servizio_di_(notte|guardia) omelia catechismo consiglio_pastorale
-      caporedattrice conferenza_stampa reagenti colture microscopio
-      scavo_archeologico planimetrie prospetti rendering progetto_esecutivo
-      computo_metrico tagliandi giro_posta recapiti infornata impasti
-      ordinazioni torte_su_ordinazione check_in check_out cambio_biancheria
-      recensioni assistita assistito toelettature schede_clienti
-      lezioni_individuali peschereccio equipaggio call_center ticket_clienti
-      reclamo reclami soundcheck scaletta ingaggio sala_prove prove_generali
-      mixaggio casting set_fotografico rammendo cartamodello prova_abito
-      messa_in_prova controllo_asl ispezione ispettore linea_cucina lavapiatti
-      maitre sala_piena guida_turistica gruppo_di_turisti tour_guidato
-      corse_taxi mercato_settimanale banco_al_mercato fiera_di_settore pec
-      docenza acquisito acquisizione da_consegnare`,
+      provvigioni portafoglio_clienti lead planimetria visura catasto polizze
+      sinistro sinistri filiale hr recruiter licenziato licenziamento
+      periodo_di_prova preavviso nuovo_lavoro team_building corso_sicurezza
+      datore standup retro ticket_aperti rilasciato merge pull_request backend
+      frontend refactoring sviluppatore collaudato test_automatici migrazione
+      backup_server wireframe prototipo restyling rebranding brochure
+      montaggio_video post_produzione servizio_fotografico piano_editoriale
+      copy seo social_media pitch kickoff brainstorming workshop
+      comparsa_conclusionale termine_per ricorrente precetto pignoramento
+      mediazione arringa cassazione tar depositata depositare volantinaggio
+      shampista pieghe autotrasporto cronotachigrafo dispatcher verbalizzare
+      consiglio_comunale ufficio_tecnico anagrafe ragioneria prefettura
+      questura maresciallo piantone servizio_di_(notte|guardia)
+      consiglio_pastorale caporedattrice conferenza_stampa reagenti colture
+      microscopio scavo_archeologico planimetrie prospetti rendering
+      progetto_esecutivo computo_metrico tagliandi giro_posta recapiti
+      infornata ordinazioni torte_su_ordinazione cambio_biancheria assistita
+      toelettature schede_clienti lezioni_individuali peschereccio call_center
+      ticket_clienti reclami soundcheck sala_prove prove_generali mixaggio
+      set_fotografico rammendo cartamodello prova_abito messa_in_prova
+      controllo_asl ispettore linea_cucina lavapiatti maitre sala_piena
+      guida_turistica gruppo_di_turisti tour_guidato corse_taxi
+      mercato_settimanale banco_al_mercato fiera_di_settore pec docenza
+      acquisito acquisizione da_consegnare radiotaxi`,
     2.5: `
       trattore vendemmia vendemmiato potatura potato potare semina seminato
       aratura arato trebbiatura mietitura fienagione fieno balle mungitura
@@ -87,8 +77,9 @@ export const TRADES: Vocabulary = {
       villetta bottega bancone provino tavole rilievo rilievi misurazioni
       scarico scaricato balayage rogito registro_elettronico brigata
       rammendato accorciato orli piastrelle attico trilocale bilocale
-      monolocale`,
-    1: `appuntamento signora sposa studio carico reti bordo`,
+      monolocale listino vidimare licenza catalogato catalogare restauro
+      restaurato classi volumi`,
+    1: `appuntamento signora sposa studio reti bordo`,
   },
   expense: {
     materials: `

@@ -42,7 +42,9 @@ export const TRAINING: Vocabulary = {
     sessione_di_(allenamento|pesi|yoga) skiroll spinbike staffetta
     tennistavolo tiro_con_l_arco tonificazione trail_running
     uscita_(lunga|in_mtb|di_corsa) walking yoga_nidra regata fit vogata
-    voga_alla_veneta`,
+    voga_alla_veneta qi_gong tessuti_aerei acrobatica danza_aerea kitesurf
+    canicross zavorrate pistol_squat smith_machine brick acchianata spaccata
+    spaccate canestro tiri_a_canestro agonistica`,
   training: {
     2.5: `camminato camminare percorso`,
     2: `
@@ -69,7 +71,8 @@ export const TRAINING: Vocabulary = {
     allunghi`,
   spectator: `
     guardato guardare vedere visto in_tv tifo tifare puntate episodi netflix
-    film serie_tv divano telecronaca`,
+    film serie_tv divano telecronaca serie_a champions mondiali europei
+    olimpiadi fantacalcio giro_d_italia scudetto nazionale`,
   plain: `
     di_corsa corsa_in_taxi in_corso nel_corso corsa_(al|in)_ospedale
     una_corsa_al correre_(a|al|in)_(casa|lavoro|ufficio)`,
