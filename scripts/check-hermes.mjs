@@ -1,4 +1,4 @@
-// Checks that the parser and the money code answer on the Hermes VM as they do on Node.
+// Checks that the parser, the money code and the backup answer on the Hermes VM as they do on Node.
 import assert from 'node:assert/strict';
 import {writeFileSync} from 'node:fs';
 import {join} from 'node:path';
@@ -21,6 +21,10 @@ const sentences = filesUnder('__tests__/parser/sentences', /\.jsonl$/)
   .map(({text, language, today}) => ({text, language, today}));
 assert.ok(sentences.length > 0, 'There are no sentences to read.');
 
+const load = path => requireTypeScript(path, import.meta.url);
+const {bareBackup} = load('../__tests__/backup/bare-backup.ts');
+const inputs = {sentences, backupJson: JSON.stringify(bareBackup())};
+
 const answersOnHermes = async () => {
   const bundle = join(emptyBuildFolder('hermes'), 'answers.js');
   await reactNative([
@@ -31,15 +35,16 @@ const answersOnHermes = async () => {
     ...['--entry-file', 'scripts/phone/hermes-entry.ts'],
     ...['--bundle-output', bundle],
   ]);
-  const input = `var SENTENCES = ${JSON.stringify(sentences)};\n`;
+  const input = `var INPUTS = ${JSON.stringify(inputs)};\n`;
   writeFileSync(bundle, input + read(bundle));
   const hermes = hermesTool('hermes-engine-cli', 'hermes');
-  return JSON.parse(await run(hermes, ['-w', bundle]));
+  const outcome = JSON.parse(await run(hermes, ['-w', bundle]));
+  assert.ok(Array.isArray(outcome), outcome.failure);
+  return outcome;
 };
 
 if (HERMES_RUNS_HERE) {
-  const {answers} = requireTypeScript('./phone/answers.ts', import.meta.url);
-  const expected = answers(sentences);
+  const expected = await load('./phone/answers.ts').answers(inputs);
   assert.deepEqual(await answersOnHermes(), expected);
   console.log(
     `ok    ${expected.length} answers, ${sentences.length} of them the parser's, are the same on Hermes`,

@@ -10,11 +10,17 @@ import {
   toBase,
 } from '../../src/domain/money';
 import {readSentence} from '../../src/parser';
+import {backupAnswers} from './backup-answers';
 
-export interface Sentence {
+interface Sentence {
   text: string;
   language: Language;
   today: Day;
+}
+
+export interface Inputs {
+  sentences: Sentence[];
+  backupJson: string;
 }
 
 // Ties, signs, each step of digit grouping, and sums that a double cannot hold.
@@ -46,10 +52,14 @@ const formatting = (): unknown[][] =>
   );
 
 /** One line of JSON for each case, to be compared between engines. */
-export const answers = (sentences: Sentence[]): string[] =>
+export const answers = async ({
+  sentences,
+  backupJson,
+}: Inputs): Promise<string[]> =>
   [
     ...arithmetic(),
     ...formatting(),
+    ...(await backupAnswers(backupJson)),
     ...sentences.map(({text, language, today}) => [
       text,
       readSentence(text, {language, today}),
