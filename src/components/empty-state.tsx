@@ -16,7 +16,14 @@ interface Props {
   testID?: string;
 }
 
-const EmptyState = ({icon, title, hint, accent, children, testID}: Props) => {
+const EmptyState = ({
+  icon,
+  title,
+  hint,
+  accent,
+  children,
+  testID = 'empty-state',
+}: Props) => {
   const {colors} = useJournalTheme();
   const {ink, tint} = accent ?? {
     ink: colors.primary,

@@ -1,16 +1,8 @@
-import {type ReactElement, type ReactNode, type Ref, useMemo} from 'react';
+import type {ReactElement, ReactNode, Ref} from 'react';
 import {FlatList, StyleSheet, View} from 'react-native';
 
-import type {Page} from '../domain/paging';
-import LoadState, {type Loadable} from './load-state';
-
-/** What a `use…InfiniteQuery` hook gives. */
-export interface Pages<Row> extends Loadable {
-  data?: {pages: Page<Row>[]};
-  hasNextPage: boolean;
-  isFetching: boolean;
-  fetchNextPage(): unknown;
-}
+import LoadState from './load-state';
+import {type Pages, usePagedRows} from './use-paged-rows';
 
 export interface PagedListProps<Row> {
   pages: Pages<Row>;
@@ -23,7 +15,7 @@ export interface PagedListProps<Row> {
   empty: ReactElement;
   /** The first row at the bottom, as in a chat. */
   inverted?: boolean;
-  /** How many rows fill the screen, and so are drawn before it first shows. */
+  /** How many rows are drawn in the first frame. */
   firstRows?: number;
   listRef?: Ref<FlatList<Row>>;
 }
@@ -36,14 +28,11 @@ const PagedList = <Row,>({
   header,
   empty,
   inverted,
-  firstRows = 7,
+  firstRows = 4,
   listRef,
 }: PagedListProps<Row>) => {
   const {data, hasNextPage, isFetching, fetchNextPage} = pages;
-  const rows = useMemo(
-    () => data?.pages.flatMap(page => page.rows) ?? [],
-    [data],
-  );
+  const {rows, whole} = usePagedRows(pages, keyOf, firstRows);
   const upsideDown = inverted && rows.length > 0;
   return (
     <FlatList
@@ -63,11 +52,13 @@ const PagedList = <Row,>({
       ListHeaderComponent={header}
       ListHeaderComponentStyle={styles.cell}
       ListEmptyComponent={data ? empty : <LoadState query={pages} />}
-      onEndReached={() => hasNextPage && !isFetching && fetchNextPage()}
+      onEndReached={() =>
+        whole && hasNextPage && !isFetching && fetchNextPage()
+      }
       onEndReachedThreshold={2}
       initialNumToRender={firstRows}
       maxToRenderPerBatch={6}
-      windowSize={7}
+      windowSize={5}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}
     />

@@ -10,6 +10,7 @@ export type Month = string;
 
 const DAY = 'YYYY-MM-DD';
 const MONTH = 'YYYY-MM';
+const DAY_MS = 86_400_000;
 
 // Importing a locale makes it the default, and stored strings must not depend on that.
 moment.locale('en');
@@ -44,7 +45,7 @@ export const shiftMonth = (month: Month, count: number): Month =>
   at(month).add(count, 'months').format(MONTH);
 
 export const daysBetween = (from: Day, to: Day): number =>
-  at(to).diff(at(from), 'days');
+  (Date.parse(to) - Date.parse(from)) / DAY_MS;
 
 export const monthsBetween = (from: Month, to: Month): number =>
   at(to).diff(at(from), 'months');

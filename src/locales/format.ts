@@ -42,15 +42,35 @@ const NEAR_DAYS = [
   'common.today',
   'common.tomorrow',
 ] as const;
+const MOST_REMEMBERED = 1000;
 const SIGNS = {expense: '−', income: '+', transfer: ''};
 
+/** Every row asks for the same few words and days, and i18next and moment are slow to give them. */
+const remembering = <Work extends (...args: never[]) => unknown>(
+  work: Work,
+): Work => {
+  const known = new Map<string, unknown>();
+  const remembered = (...args: never[]): unknown => {
+    const key = JSON.stringify(args);
+    const text = known.get(key) ?? work(...args);
+    if (known.size >= MOST_REMEMBERED) {
+      known.clear();
+    }
+    known.set(key, text);
+    return text;
+  };
+  return remembered as Work;
+};
+
 export const createFormat = (
-  t: TFunction,
+  translate: TFunction,
   language: Language,
   today: Day,
 ): Format => {
-  const date: Format['date'] = (value, style) =>
-    formatDate(value, style, language).replace(/^./, it => it.toUpperCase());
+  const t = remembering(translate);
+  const date = remembering<Format['date']>((value, style) =>
+    formatDate(value, style, language).replace(/^./, it => it.toUpperCase()),
+  );
   const nearDay = (day: Day): string | undefined => {
     const key = NEAR_DAYS[daysBetween(today, day) + 1];
     return key && t(key);
@@ -70,10 +90,12 @@ export const createFormat = (
       SIGNS[type] + formatMoney(cents, currency, language),
     duration: formatDuration,
     distance: metres => formatDistance(metres, language),
-    day: day => nearDay(day) ?? date(day, styleFor(day)),
+    day: remembering((day: Day) => nearDay(day) ?? date(day, styleFor(day))),
     dayInSentence: day =>
       nearDay(day)?.toLowerCase() ?? formatDate(day, styleFor(day), language),
-    relative: day => nearDay(day) ?? formatDistanceInTime(day, today, language),
+    relative: remembering(
+      (day: Day) => nearDay(day) ?? formatDistanceInTime(day, today, language),
+    ),
     problem: ({reason, values = {}}) =>
       t(`errors.${reason}`, {
         replace: Object.fromEntries(

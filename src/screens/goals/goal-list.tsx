@@ -20,7 +20,6 @@ const GoalList = ({month}: ListProps) => {
     <EntryList
       category="goals"
       scope={scope}
-      firstRows={4}
       summary={stats && data.count > 0 && <StatRow stats={stats} />}
       renderRow={({entry}) => <GoalCard entry={entry} />}
     />

@@ -33,7 +33,6 @@ const LifeList = ({month}: ListProps) => {
       scope={scope}
       filter={{day}}
       listRef={list}
-      firstRows={4}
       emptyTitle={day ? t('lists.life.none') : undefined}
       summary={
         <>

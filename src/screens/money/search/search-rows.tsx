@@ -1,4 +1,4 @@
-import {memo, useState} from 'react';
+import {memo} from 'react';
 
 import NoMatches from '../../../components/no-matches';
 import PagedList from '../../../components/paged-list';
@@ -11,16 +11,12 @@ interface Props {
 
 const ROWS = moneyRows('search-row');
 
-const SearchRows = ({search}: Props) => {
-  const pages = useMoneySearchRowsInfiniteQuery(search);
-  const [answered, setAnswered] = useState(search);
-  if (pages.currentData && answered !== search) {
-    setAnswered(search);
-  }
-  // New results start a new list: at the top, and with only a screenful to draw at first.
-  return (
-    <PagedList {...ROWS} key={answered} pages={pages} empty={<NoMatches />} />
-  );
-};
+const SearchRows = ({search}: Props) => (
+  <PagedList
+    {...ROWS}
+    pages={useMoneySearchRowsInfiniteQuery(search)}
+    empty={<NoMatches />}
+  />
+);
 
 export default memo(SearchRows);
