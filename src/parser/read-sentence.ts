@@ -1,7 +1,7 @@
 import {classify} from './classifier/classify';
 import {healthKindOf, isRecord, moodOf, targetKindOf} from './details';
 import {findAll} from './findings';
-import type {Senses} from './lexicon/vocabulary';
+import type {Senses} from './lexicon/roles';
 import {purposeOf} from './money/purpose';
 import {readClient} from './readers/client';
 import {resolveDates} from './readers/dates';

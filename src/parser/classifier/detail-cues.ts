@@ -23,7 +23,7 @@ const weighDuration = (
   const {has} = sentence;
   evidence.addIf(setting.sport && !has.spectator, 'training', 2.2);
   evidence.addIf(
-    seconds < LONG_STINT && !has.self && isTerse(sentence),
+    seconds < LONG_STINT && !has.self && !has.spend && isTerse(sentence),
     'training',
     1.2,
   );

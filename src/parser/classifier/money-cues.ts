@@ -11,7 +11,7 @@ const MOVED = 40;
 const LONGEST_JOTTING = 7;
 
 const isPayment = ({
-  sentence: {tokens, has},
+  sentence: {tokens, has, hasNumber},
   movement,
   durationSec,
 }: Findings): boolean =>
@@ -27,7 +27,7 @@ const isPayment = ({
     (has.give && has.expense) ??
     has.income ??
     has.wallet ??
-    tokens.length <= 3
+    (tokens.length <= 3 && !hasNumber)
   );
 
 const isBillToPay = ({sentence: {has}, movement}: Findings): unknown =>

@@ -1,6 +1,6 @@
 import {CATEGORIES, type Category} from '../../domain/categories';
 import type {Findings} from '../findings';
-import type {Role, Senses} from '../lexicon/vocabulary';
+import type {Role, Senses} from '../lexicon/roles';
 import {remembering} from '../text/memo';
 import type {Term} from '../text/terms';
 import {before, isNegated, isTerse, nearby, type Token} from '../text/token';
@@ -28,6 +28,8 @@ const BY_PURCHASE: Partial<Record<NonNullable<Senses['expense']>, Cue>> = {
   toys: ['life', 1],
   travel: ['life', 1],
   materials: ['work', 1],
+  transit: ['note', 1],
+  flights: ['note', 1],
 };
 
 export const DECLARING = 6;

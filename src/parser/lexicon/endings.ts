@@ -1,6 +1,6 @@
 import type {Language} from '../../domain/language';
 
-import type {Senses} from './vocabulary';
+import type {Senses} from './roles';
 
 interface Endings {
   /** An ending, and what may stand in its place in the listed form. */

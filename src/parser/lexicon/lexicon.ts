@@ -3,10 +3,10 @@ import {COMMON} from './common';
 import {ENGLISH} from './en';
 import {ITALIAN} from './it';
 import {referenceVocabulary} from './reference';
-import type {Senses, Vocabulary} from './vocabulary';
+import type {Senses} from './roles';
+import type {Vocabulary} from './vocabulary';
 
-export interface Lexicon
-  extends Record<Language | 'common', Map<string, Senses>> {
+interface Lexicon extends Record<Language | 'common', Map<string, Senses>> {
   /** The first words of every phrase, so that matching knows when to read on. */
   openings: Set<string>;
   /** Every role, with no value. */

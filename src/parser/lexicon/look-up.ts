@@ -2,9 +2,10 @@ import type {Language} from '../../domain/language';
 import {ENDINGS} from './endings';
 import {lexicon, otherLanguage} from './lexicon';
 import {mendSlip} from './slips';
-import {isGrammar, type Senses} from './vocabulary';
+import type {Senses} from './roles';
+import {isGrammar} from './vocabulary';
 
-/** Shorter words of the other language are mostly something else in this one. */
+/** Shorter units, numbers and months of the other language are mostly something else in this one. */
 const SHORTEST_BORROWED = 4;
 
 const listedIn = (key: string, language: Language): Senses | undefined => {
@@ -16,7 +17,8 @@ const listedIn = (key: string, language: Language): Senses | undefined => {
 const borrowed = (key: string, language: Language): Senses | undefined => {
   const senses = lexicon()[otherLanguage(language)].get(key);
   const isSafe =
-    key.length >= SHORTEST_BORROWED || (senses && !isGrammar(senses));
+    key.length >= SHORTEST_BORROWED ||
+    (senses && (!isGrammar(senses) || (senses.stop && key.length > 1)));
   return isSafe && !senses?.ambiguous ? senses : undefined;
 };
 
@@ -70,7 +72,11 @@ const told = (word: string, language: Language): Senses | undefined =>
 
 /** A slip is not taken for a small word or a declaration, where a wrong guess costs most. */
 const mended = (word: string, language: Language): Senses | undefined => {
-  const senses = listedIn(mendSlip(word, language), language);
+  const undrawn = word.replace(/(.)\1\1+/, '$1');
+  const senses =
+    listedIn(mendSlip(word, language), language) ??
+    listedIn(undrawn, language) ??
+    borrowed(undrawn, language);
   return senses?.stop || senses?.intention || senses?.number
     ? undefined
     : senses;

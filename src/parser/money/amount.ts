@@ -1,8 +1,9 @@
 import {MAX_AMOUNT_CENTS} from '../../domain/limits';
 import {isWhole, nearby, plays, type Sentence, type Token} from '../text/token';
-import type {Figure} from './figures';
+import {type Figure, isWithinAny} from './figures';
 import {isLabelled} from './other-numbers';
-import {isNoun, isRate, isSetAside, pricesAmong} from './prices';
+import {isRate, pricesAmong} from './prices';
+import {isNoun} from './things';
 
 export interface Amount {
   cents: number;
@@ -12,44 +13,47 @@ export interface Amount {
   /** The figures that were added up, and the largest of them. */
   prices: Figure[];
   largest: Figure;
-  /** Another reading of the figures is as likely. */
-  doubtful: boolean;
+  /** Some prices were left out: they are in another currency, or too many. */
+  isIncomplete: boolean;
 }
 
 const MOST_FIGURES = 40;
+const MOST_BOUGHT = 60;
+const MOST_BOUGHT_EACH = 1000;
 const FORMS = ['named', 'priced', 'bare'] as const;
 
-/** "3 coffees", "x3"; for a rate, any measure: "12.5 litres". */
-const isCounting = (token: Token, price: Figure): boolean => {
-  const {prev, next} = token;
-  if (
-    token.numeral === null ||
-    next.is.month ||
-    prev.is.paperwork ||
-    isLabelled(token) ||
-    (prev.is.clock && !plays(prev, 'of', 'from'))
-  ) {
-    return false;
-  }
-  if (isRate(price)) {
-    return next.kind === 'word';
-  }
+/** An invoice's number, a day of the month or a clock time. */
+const isSerial = (token: Token): boolean =>
+  !!(token.next.is.month ?? token.prev.is.paperwork) ||
+  isLabelled(token) ||
+  (!!token.prev.is.clock && !plays(token.prev, 'of', 'from'));
+
+/** "3 coffees", "x3", "2 da", "3 @", but not "5 kg" or "analisi 2 a". */
+const countsThings = ({prev, next}: Token): boolean => {
   const isSize =
     plays(next, 'kilos', 'metres', 'seconds') || (next.glued && !next.is.times);
-  const isNamed =
-    isNoun(next) ||
-    !!next.is.from ||
-    plays(next, 'times', 'unit', 'period', 'of') ||
-    !!prev.is.times ||
-    (!!next.is.at && !isNoun(prev)) ||
-    next.next.is.of === true;
+  const isPriceNext = !!next.is.at && !(next.is.to && isNoun(prev));
   return (
-    token.numeral.fraction === '' &&
-    token.value >= 2 &&
-    token.value <= (price.last.next.is.each ? 1000 : 60) &&
-    isNamed &&
-    !isSize
+    !isSize &&
+    (isNoun(next) ||
+      isPriceNext ||
+      plays(next, 'times', 'unit', 'period', 'of') ||
+      !!(prev.is.times ?? next.next.is.of))
   );
+};
+
+/** A rate takes any measure, as in "12.5 litres"; another price takes a whole count. */
+const isCountFor = (token: Token, price: Figure): boolean => {
+  const most = price.last.next.is.each ? MOST_BOUGHT_EACH : MOST_BOUGHT;
+  if (!token.numeral || isSerial(token)) {
+    return false;
+  }
+  return isRate(price)
+    ? token.next.kind === 'word'
+    : !token.numeral.fraction &&
+        token.value >= 2 &&
+        token.value <= most &&
+        countsThings(token);
 };
 
 /** How many were bought at this price. */
@@ -58,44 +62,32 @@ const countFor = (
   prices: Figure[],
   {tokens, has}: Sentence,
 ): number => {
-  const {first, last} = price;
+  const {
+    first: {prev, index},
+    last,
+    last: {next},
+  } = price;
   if (
-    last.next.is.times &&
-    isWhole(last.next.next, 2, 99) &&
-    last.next.next.next.kind !== 'word'
+    next.is.times &&
+    isWhole(next.next, 2, MOST_BOUGHT) &&
+    next.next.next.kind !== 'word'
   ) {
-    return last.next.next.value;
+    return next.next.value;
   }
   const isEach =
-    isRate(price) ||
-    !!last.next.is.each ||
-    (!!first.prev.is.times && !first.prev.is.stop);
-  if (!isEach && !(first.prev.is.at && !has.total)) {
+    isRate(price) || !!next.is.each || (!!prev.is.times && !prev.is.stop);
+  if (!isEach && !(prev.is.at && !has.total)) {
     return 1;
   }
   const counts = (token: Token): boolean =>
-    isCounting(token, price) &&
-    !prices.some(
-      other =>
-        other.first.index <= token.index && token.index <= other.last.index,
-    );
-  const start = prices[prices.indexOf(price) - 1]?.last.index ?? -1;
-  const earlier = tokens
-    .slice(start + 1, first.index)
-    .reverse()
-    .find(counts);
+    isCountFor(token, price) && !isWithinAny(token, prices);
+  const start = prices[prices.indexOf(price) - 1]?.last.index ?? 0;
+  const earlier = tokens.slice(start, index).reverse().find(counts);
   return (
     (earlier ?? (isEach ? nearby(last, 'next', 6, counts) : undefined))
       ?.value ?? 1
   );
 };
-
-/** "1 200 euro" may be twelve hundred. */
-const maySpanSpace = ({first}: Figure): boolean =>
-  first.prev.kind === 'digits' &&
-  first.prev.value < 10 &&
-  !isLabelled(first.prev) &&
-  /^\d{3}\b/.test(first.text);
 
 export const amountOf = (
   sentence: Sentence,
@@ -122,11 +114,6 @@ export const amountOf = (
       FORMS.find(form => prices.some(price => price.form === form)) ?? 'bare',
     prices,
     largest,
-    doubtful:
-      prices.length < all.length ||
-      figures.length > MOST_FIGURES ||
-      maySpanSpace(largest) ||
-      isSetAside(largest) ||
-      (prices.length > 1 && !!sentence.has.contrast),
+    isIncomplete: prices.length < all.length || figures.length > MOST_FIGURES,
   };
 };

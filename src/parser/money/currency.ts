@@ -1,6 +1,6 @@
 import type {Setting} from '../readers/setting';
 import {before, endsClause, type Sentence, type Token} from '../text/token';
-import {namesPurchase} from './purpose';
+import {namesPurchase} from './things';
 
 /** "Lost three pounds", "two pounds of beans", "bench 200 pounds". */
 const isWeight = (

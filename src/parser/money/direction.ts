@@ -1,6 +1,7 @@
 import type {LearnedWord} from '../../domain/records';
 import {after, before, plays, type Sentence, type Token} from '../text/token';
-import {fitsDirection, groupTaught, namesPurchase} from './purpose';
+import {fitsDirection, groupTaught} from './purpose';
+import {isNoun, namesPurchase} from './things';
 import {bringsIn, subjectOf} from './verbs';
 
 /** "Salary paid today" and "storno addebito" are about the income that opens them. */
@@ -22,11 +23,12 @@ const arrives = (verb: Token, {tokens, has}: Sentence): boolean => {
     verb.is.receive !== 'perhaps' ||
     has.expense === 'fines' ||
     subjectOf(verb) ||
-    verb.prev.is.expense
+    plays(verb.prev, 'expense', 'give')
   ) {
     return false;
   }
-  return after(verb, 'about', 'article').inFigure
+  const object = after(verb, 'about', 'article');
+  return object.inFigure && !(verb.is.take && isNoun(object.next))
     ? !(has.bill && (verb.is.take || verb.prev.is.bill)) &&
         !tokens.some(token => token.is.from && token.next.is.toMe)
     : !has.bill && !verb.is.take && !tokens.some(namesPurchase);
@@ -37,6 +39,7 @@ const isTakenIn = (verb: Token, {tokens}: Sentence): boolean =>
   !!verb.is.take &&
   !verb.is.receive &&
   verb.next.inFigure &&
+  !plays(verb.next.next, 'to', 'in') &&
   !tokens.some(
     token => token.is.expense ?? (token.is.of && token.prev.inFigure),
   );
@@ -47,18 +50,18 @@ const isFromSomeone = (token: Token): boolean =>
   plays(after(token, 'possessive', 'article'), 'payer', 'person');
 
 /** "Mum sent 20", "bonifico da Acme". */
-const isGivenBySomeone = (token: Token): boolean =>
-  !!token.is.give &&
-  (!!subjectOf(token) ||
-    (!!token.next.is.from &&
-      !token.tense &&
-      after(token.next, 'article', 'possessive').kind === 'word' &&
-      !plays(
-        after(token.next, 'article', 'possessive'),
-        'wallet',
-        'walletId',
-        'currency',
-      )));
+const isGivenBySomeone = (token: Token): boolean => {
+  if (!token.is.give) {
+    return false;
+  }
+  const giver = after(token.next, 'article', 'possessive');
+  const isSentBy =
+    !token.tense &&
+    token.next.is.from &&
+    giver.kind === 'word' &&
+    !plays(giver, 'wallet', 'walletId', 'currency');
+  return !!isSentBy || !!subjectOf(token);
+};
 
 /** "+200", and not the plus of a sum. */
 const isSigned = (token: Token): boolean =>
@@ -100,7 +103,7 @@ export const isIncome = (
     namesIncome(sentence) ||
     tokens.some(
       token =>
-        arrives(token, sentence) ||
+        (arrives(token, sentence) && !tokens.some(isHandedOver)) ||
         isTakenIn(token, sentence) ||
         isFromSomeone(token) ||
         isGivenBySomeone(token) ||

@@ -1,23 +1,19 @@
-import {type Numeral, toUnits} from '../../domain/numerals';
-import {
-  fractionAfter,
-  mayOpenQuantity,
-  type Quantity,
-} from '../readers/quantity';
+import {type Numeral, readNumeral, toUnits} from '../../domain/numerals';
+import {fractionAfter, mayOpenQuantity} from '../readers/quantity';
 import type {Setting} from '../readers/setting';
 import {
   claim,
   endsClause,
   gather,
-  isMeasured,
   isNegated,
   isWhole,
-  plays,
   type Sentence,
   type Token,
 } from '../text/token';
+import {centsAfter} from './cents';
 import {currencyAfter, currencyBefore, currencyOf} from './currency';
 import {isLabelled, isOtherNumber} from './other-numbers';
+import {isNoun} from './things';
 
 /** A number that may be money. */
 export interface Figure {
@@ -46,62 +42,6 @@ const meansOne = ({is, next}: Token): boolean =>
     ? next.text.length > 1 && (!!next.next.is.stop || endsClause(next.next))
     : !!next.is.currency);
 
-/** Whether a number in this place is spoken as cents: "twelve euros fifty", "four twenty", "4 e 50". */
-const soundsLikeCents = (number: Token, end: Token, rest: Token): boolean => {
-  const link = rest.prev === end ? null : rest.prev;
-  if (end !== number) {
-    return true;
-  }
-  if (number.prev.is.currency) {
-    return link !== null || rest.kind === 'spelled';
-  }
-  return (
-    rest.value >= 10 &&
-    (link
-      ? !!link.is.beforeCents &&
-        (rest.kind === 'spelled' || rest.value % 5 === 0)
-      : number.kind === 'spelled' && rest.kind === 'spelled')
-  );
-};
-
-/** "And 2 beers" is no part of the price before it. */
-const countsSomething = (rest: Token): boolean =>
-  rest.next.kind === 'word' &&
-  !plays(
-    rest.next,
-    'stop',
-    'each',
-    'per',
-    'total',
-    'currency',
-    'day',
-    'weekday',
-  ) &&
-  rest.value < 10;
-
-const centsAfter = (number: Token, end: Token): Quantity | null => {
-  const half = fractionAfter(end);
-  if (half) {
-    return isMeasured(half.last) ? null : {...half, value: half.value * 100};
-  }
-  const rest =
-    end.next.is.and && end.next.kind === 'word' ? end.next.next : end.next;
-  if (!isWhole(rest, 1, 99) || number.numeral?.fraction || end.is.scale) {
-    return null;
-  }
-  if (rest.next.is.cent) {
-    return {value: rest.value, last: rest.next};
-  }
-  const closesPrice = rest.next.is.currency && rest.prev === number;
-  const isOwnFigure =
-    (isMeasured(rest) && !closesPrice) ||
-    (rest.next.is.times && !rest.next.is.stop) ||
-    countsSomething(rest);
-  return !isOwnFigure && soundsLikeCents(number, end, rest)
-    ? {value: rest.value, last: rest}
-    : null;
-};
-
 /** "A tenner", "80p", "50 cents". */
 const smallChangeAt = (first: Token, setting: Setting): Figure | null => {
   const {next} = first;
@@ -126,73 +66,107 @@ const smallChangeAt = (first: Token, setting: Setting): Figure | null => {
   return {cents: first.value, currency, form: 'named', first, last: next};
 };
 
+/** The digits and what multiplies them: "14 500", "2k", "two and a half grand". */
+const wholePartAt = (number: Token): {numeral: Numeral; last: Token} | null => {
+  const {numeral, prev, next} = number;
+  if (!numeral) {
+    return meansOne(number) && !isNegated(number)
+      ? {numeral: ONE, last: next.is.scale ? next : number}
+      : null;
+  }
+  // After a noun the first number may be part of its name: "iphone 15 899 euro".
+  const isSpaced =
+    next.kind === 'digits' &&
+    !isNoun(prev) &&
+    (prev.is.currency ?? next.next.is.currency);
+  const grouped = isSpaced && readNumeral(`${number.text} ${next.text}`);
+  if (grouped) {
+    return {numeral: grouped, last: next};
+  }
+  const half = fractionAfter(number);
+  const scale = (half?.last ?? number).next;
+  if (!scale.is.scale) {
+    return {numeral, last: number};
+  }
+  return {
+    numeral: half ? {...numeral, fraction: `${half.value}`.slice(2)} : numeral,
+    last: scale,
+  };
+};
+
+/** "Size 43 euro 79", "numero trentuno trentanove euro", "vol 14 e 15". */
+const isLabelBeforePrice = (number: Token): boolean => {
+  const {next} = number;
+  return (
+    isLabelled(number) &&
+    !!(
+      next.numeral ??
+      next.is.and ??
+      (next.is.currency && next.next.kind === 'digits')
+    )
+  );
+};
+
 const figureAt = (
   number: Token,
   sentence: Sentence,
   setting: Setting,
 ): Figure | null => {
-  const {next} = number;
-  const numeral = meansOne(number) && !isNegated(number) ? ONE : number.numeral;
-  // "Size 43 euro 79", "numero trentuno trentanove euro".
-  if (
-    !numeral ||
-    (isLabelled(number) &&
-      (next.numeral ||
-        next.is.and ||
-        (next.is.currency && next.next.kind === 'digits')))
-  ) {
+  const whole = isLabelBeforePrice(number) ? null : wholePartAt(number);
+  if (!whole) {
     return null;
   }
   const leading = currencyBefore(number);
-  // "Two and a half grand".
-  const half = fractionAfter(number);
-  const scale = (half?.last ?? number).next;
-  const scaled = scale.is.scale ? scale : number;
-  const whole =
-    half && scaled !== number
-      ? {...numeral, fraction: `${half.value}`.slice(2)}
-      : numeral;
   const trailing =
-    leading && next.next.numeral
+    leading && whole.last.next.next.numeral
       ? null
-      : currencyAfter(scaled, sentence, setting);
-  const rest = centsAfter(number, trailing ?? scaled);
+      : currencyAfter(whole.last, sentence, setting);
+  const rest = centsAfter(number, trailing ?? whole.last);
   const closing =
     rest && !trailing ? currencyAfter(rest.last, sentence, setting) : null;
   const currency = currencyOf(trailing ?? leading ?? closing ?? number);
-  const isPriced = scaled !== number || rest || numeral.fraction.length === 2;
-  // No bill comes to 1.60: "one sixty" is then a hundred and sixty.
+  const {scale} = whole.last.is;
+  const isPriced = scale || rest || whole.numeral.fraction.length === 2;
+  // "One sixty" is a hundred and sixty when it is a bill, or has its currency last.
   const isHundreds =
-    !currency && rest?.last === next && number.value < 10 && sentence.has.bill;
+    rest?.last === number.next &&
+    number.value < 10 &&
+    !leading &&
+    (closing ?? sentence.has.bill);
   return {
     cents:
-      (centsOf(whole, scaled.is.scale) + (rest?.value ?? 0)) *
+      (centsOf(whole.numeral, scale) + (rest?.value ?? 0)) *
       (isHundreds ? 100 : 1),
     currency,
     form: currency ? 'named' : isPriced ? 'priced' : 'bare',
     first: leading ?? number,
-    last: closing ?? rest?.last ?? trailing ?? scaled,
+    last: closing ?? rest?.last ?? trailing ?? whole.last,
   };
 };
 
+const mayOpenFigure = (token: Token): unknown =>
+  mayOpenQuantity(token) || token.is.banknote;
+
 export const readFigures = (sentence: Sentence, setting: Setting): Figure[] =>
-  gather(
-    sentence,
-    token => mayOpenQuantity(token) || token.is.banknote,
-    token => {
-      const figure =
-        smallChangeAt(token, setting) ?? figureAt(token, sentence, setting);
-      if (
-        !figure ||
-        (figure.form !== 'named' &&
-          isOtherNumber(figure.first, figure.last, figure.form === 'bare'))
-      ) {
-        return null;
-      }
-      claim(figure.first, figure.last);
-      sentence.tokens
-        .slice(figure.first.index, figure.last.index + 1)
-        .forEach(part => (part.inFigure = true));
-      return figure;
-    },
-  );
+  gather(sentence, mayOpenFigure, token => {
+    const figure =
+      smallChangeAt(token, setting) ?? figureAt(token, sentence, setting);
+    if (
+      !figure ||
+      (figure.form !== 'named' &&
+        isOtherNumber(figure.first, figure.last, figure.form === 'bare'))
+    ) {
+      return null;
+    }
+    claim(figure.first, figure.last);
+    for (const part of sentence.tokens.slice(
+      figure.first.index,
+      figure.last.index + 1,
+    )) {
+      part.inFigure = true;
+    }
+    return figure;
+  });
+
+export const isWithinAny = ({index}: Token, figures: Figure[]): boolean =>
+  figures.some(({first, last}) => first.index <= index && index <= last.index);

@@ -88,7 +88,8 @@ const isOwed = (
   const isSaidOwed =
     has.owed === 'either'
       ? done.length === 0
-      : has.owed && !done.some(hint => plays(hint, 'give', 'transfer'));
+      : has.owed &&
+        !done.some(hint => plays(hint, 'give', 'transfer') && !has.toMe);
   const isBillIn =
     has.bill && has.receive && !has.spend && direction === 'expense';
   const isPromised = tokens.some(
@@ -104,6 +105,7 @@ const isInProspect = ({tokens, has}: Sentence): boolean =>
   tokens.some(
     token =>
       token.is.modal &&
+      !token.is.month &&
       (has.bill ??
         nearby(token, 'next', 12, it => it.inFigure) ??
         nearby(token, 'prev', 12, it => it.inFigure)),

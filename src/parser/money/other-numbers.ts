@@ -1,5 +1,7 @@
 import {yearAt} from '../readers/calendar-dates';
+
 import {before, isMeasured, plays, type Token} from '../text/token';
+import {namesPurchase} from './things';
 
 /** "Room 12", "size is 9", "code: 4471". */
 export const isLabelled = (token: Token): boolean => {
@@ -46,12 +48,20 @@ const isSerial = (token: Token): boolean =>
   (!!yearAt(token) && plays(token.prev, 'in', 'of', 'month', 'from', 'on')) ||
   (token.prev.kind === token.kind &&
     !isMultiplier(token.prev) &&
+    !yearAt(token.prev) &&
     !isLabelled(token.prev) &&
     !token.prev.claimed) ||
   (token.next.kind === token.kind &&
     token.next.numeral?.fraction === '' &&
     !token.next.next.is.currency &&
     !token.next.claimed);
+
+/** "Room 4.12", "version 2.10". */
+const isVersion = ({text, prev}: Token): boolean =>
+  /^\d\d?\.\d\d$/.test(text) &&
+  !!prev.is.label &&
+  !namesPurchase(prev) &&
+  !namesPurchase(prev.prev);
 
 /** Whether a number with no currency is a size, a dose, a code or part of a name. */
 export const isOtherNumber = (
@@ -61,6 +71,7 @@ export const isOtherNumber = (
 ): boolean =>
   (isMeasured(last) && !last.next.is.each) ||
   isPartOfCode(first, last) ||
+  isVersion(first) ||
   (!!before(first, 'copula').is.dimension &&
     !before(first, 'copula').is.expense) ||
   (isWholeNumber &&

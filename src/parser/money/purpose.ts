@@ -3,29 +3,14 @@ import {
   groupOf,
   INCOME_GROUPS,
 } from '../../domain/money-groups';
-import type {
-  HealthKind,
-  LearnedWord,
-  TransactionType,
-} from '../../domain/records';
+import type {LearnedWord, TransactionType} from '../../domain/records';
+import {isAbout} from '../readers/setting';
 import type {Reading} from '../reading';
-import {plays, type Sentence, type Token} from '../text/token';
+import {before, plays, type Sentence, type Token} from '../text/token';
+import type {Amount} from './amount';
+import {placeOrHint, thingBought} from './things';
 
 type Purpose = Pick<Reading, 'group' | 'subcategory'>;
-
-const HEALTH_PURPOSES: Partial<Record<HealthKind, string>> = {
-  visit: 'doctor',
-  medicine: 'pharmacy',
-};
-
-const thingBought = ({is}: Token): string | undefined =>
-  is.expense ?? (is.healthKind && HEALTH_PURPOSES[is.healthKind]);
-
-const placeOrHint = ({is}: Token): string | undefined =>
-  is.shop ?? is.destined ?? (is.sport && 'sport');
-
-export const namesPurchase = (token: Token): boolean =>
-  !!(thingBought(token) ?? placeOrHint(token));
 
 const groupFor = (id: string): string => groupOf(id) ?? id;
 const purposeFrom = (id: string): Purpose => ({
@@ -33,9 +18,18 @@ const purposeFrom = (id: string): Purpose => ({
   subcategory: groupOf(id) && id,
 });
 
+const firstThatHolds = (guesses: [unknown, string][]): string =>
+  guesses.find(([holds]) => holds)?.[1] ?? 'other';
+
 /** The first thing named; an English compound goes by its last noun: "coffee table". */
 const headOf = ({language}: Sentence, tokens: Token[]): string | undefined => {
-  let head = tokens.find(thingBought);
+  // "Lyft to the salon" is a ride.
+  const isRide = tokens.some(
+    ({is}) => is.shop === 'taxi' || is.shop === 'transit',
+  );
+  let head = tokens.find(
+    token => thingBought(token) && !(isRide && before(token, 'article').is.to),
+  );
   while (language === 'en' && head && thingBought(head.next)) {
     head = head.next;
   }
@@ -46,64 +40,63 @@ const expenseAmong = (
   sentence: Sentence,
   tokens: Token[],
 ): string | undefined => {
-  const things = tokens.map(thingBought).filter(id => id !== undefined);
-  const hints = tokens.map(placeOrHint).filter(id => id !== undefined);
-  const destined = tokens.find(
-    token =>
-      token.is.destined && !token.prev.is.with && !token.prev.prev.is.with,
+  const hints = tokens.filter(placeOrHint);
+  const hint = hints.find(token => !token.is.generic) ?? hints[0];
+  const destined = hints.find(
+    ({is, prev}) => is.destined && !prev.is.with && !prev.prev.is.with,
   )?.is.destined;
   const head = headOf(sentence, tokens);
-  // "Tickets" and "subscription" say little: the last hint says for what.
-  const vague =
-    hints.length > 1 && tokens.find(placeOrHint)?.is.generic
-      ? hints[1]
-      : hints[0];
-
   const id =
     destined && groupFor(destined) !== groupFor(head ?? '')
       ? destined
-      : head ?? vague;
-  return [...things, ...hints].find(other => groupOf(other) === id) ?? id;
+      : head ?? (hint && placeOrHint(hint));
+  // Where that is only a group, another word may give its subcategory.
+  const closer =
+    id && !groupOf(id)
+      ? [...tokens.map(thingBought), ...hints.map(placeOrHint)].find(
+          other => other && groupOf(other) === id,
+        )
+      : undefined;
+  return closer ?? id;
 };
 
 /** With no thing named, what the rest of the sentence is about. */
-const expenseByTopic = ({tokens, has}: Sentence): string => {
-  const isAbout = (topic: 'work' | 'health' | 'training' | 'life'): boolean =>
-    tokens.some(token => Number(token.is[topic]) >= 2);
-  const topics: [unknown, string][] = [
-    [has.healthKind ?? isAbout('health'), 'health'],
-    [has.exercise ?? has.race ?? isAbout('training'), 'sport'],
-    [has.paperwork ?? isAbout('work'), 'work'],
+const expenseByTopic = (sentence: Sentence): string => {
+  const {has} = sentence;
+  return firstThatHolds([
+    [has.healthKind ?? isAbout(sentence, 'health'), 'health'],
+    [has.exercise ?? has.race ?? isAbout(sentence, 'training'), 'sport'],
+    [has.paperwork ?? isAbout(sentence, 'work'), 'work'],
     [has.bill, 'bills'],
     [has.spend === 'bought', 'shopping'],
     [has.person && has.give && has.spend !== 'paid', 'gifts'],
-    [isAbout('life'), 'leisure'],
-  ];
-  return topics.find(([holds]) => holds)?.[1] ?? 'other';
+    [isAbout(sentence, 'life'), 'leisure'],
+  ]);
 };
 
-const incomeOf = ({tokens, has}: Sentence): string => {
-  const named = tokens.flatMap(token => token.is.income ?? []);
-  const isWork =
-    has.payer ??
-    has.paperwork ??
-    tokens.some(({is}) => Number(is.work) >= 2 || (is.dealing && is.money));
-  const isWage = tokens.some(
-    token => token.is.spend === 'paid' || (token.is.for && token.prev.claimed),
-  );
+const incomeOf = (sentence: Sentence): string => {
+  const {tokens, has} = sentence;
   const isOccasion =
     [has.expense, has.shop, has.destined].includes('presents') && !has.money;
-  const guesses: [unknown, string][] = [
+  const isAdvance = tokens.some(({is}) => is.dealing && is.money);
+  const isWage = tokens.some(
+    ({is, prev}) => is.spend === 'paid' || (is.for && prev.inFigure),
+  );
+  return firstThatHolds([
+    [tokens.some(({is}) => is.income === 'refund'), 'refund'],
+    [has.income, has.income ?? ''],
     [isOccasion, 'gifts'],
-    [isWork, 'work'],
+    [
+      has.payer ?? has.paperwork ?? (isAdvance || isAbout(sentence, 'work')),
+      'work',
+    ],
     [has.person && !has.shop && !has.expense, 'gifts'],
     [isWage, 'work'],
     [has.person, 'gifts'],
-  ];
-  const guess = guesses.find(([holds]) => holds)?.[1] ?? 'other';
-  return named.find(id => id === 'refund') ?? named[0] ?? guess;
+  ]);
 };
 
+/** A group of the user's own fits either way. */
 export const fitsDirection = (
   group: string,
   direction: TransactionType,
@@ -115,64 +108,50 @@ export const fitsDirection = (
   return !!own?.includes(group) || !opposite?.includes(group);
 };
 
-export const groupTaught = (lesson: LearnedWord): string | null =>
-  lesson.category === 'money'
-    ? lesson.categoryName ??
-      groupOf(lesson.subcategory) ??
-      (lesson.subcategory && 'other')
+export const groupTaught = ({
+  category,
+  categoryName,
+  subcategory,
+}: LearnedWord): string | null =>
+  category === 'money'
+    ? categoryName ?? (subcategory && (groupOf(subcategory) ?? 'other'))
     : null;
 
-/** The words that go with the largest of several prices. */
+/** The words that go with the largest of several prices: those after it, or those before. */
 const wordsOfLargest = (
   {tokens}: Sentence,
-  spans: {first: Token; last: Token}[],
-  at: number,
+  {prices, largest}: Amount,
 ): Token[] => {
-  const {first, last} = spans[at] ?? {};
-  if (!first || !last) {
-    return [];
-  }
-  return plays(last.next, 'of', 'for', 'on') || spans[0]?.first.index === 0
-    ? tokens.slice(last.index, spans[at + 1]?.first.index)
-    : tokens.slice(spans[at - 1]?.last.index ?? 0, first.index);
+  const at = prices.indexOf(largest);
+  return plays(largest.last.next, 'of', 'for', 'on') ||
+    prices[0]?.first.index === 0
+    ? tokens.slice(largest.last.index, prices[at + 1]?.first.index)
+    : tokens.slice(prices[at - 1]?.last.index ?? 0, largest.first.index);
 };
+
+const expenseOf = (sentence: Sentence, amount: Amount | null): string =>
+  (amount && amount.prices.length > 1
+    ? expenseAmong(sentence, wordsOfLargest(sentence, amount))
+    : undefined) ??
+  expenseAmong(sentence, sentence.tokens) ??
+  expenseByTopic(sentence);
 
 export const purposeOf = (
   sentence: Sentence,
   direction: TransactionType,
-  amount: {
-    prices: {first: Token; last: Token}[];
-    largest: {first: Token; last: Token};
-  } | null,
+  amount: Amount | null,
   lessons: LearnedWord[],
 ): Purpose => {
   if (direction === 'transfer') {
     return {group: null, subcategory: null};
   }
-  const taught = lessons.find(lesson => {
+  for (const lesson of lessons) {
     const group = groupTaught(lesson);
-    return group && fitsDirection(group, direction);
-  });
-  if (taught) {
-    return {group: groupTaught(taught), subcategory: taught.subcategory};
+    if (group && fitsDirection(group, direction)) {
+      return {group, subcategory: lesson.subcategory};
+    }
   }
-  if (direction === 'income') {
-    return purposeFrom(incomeOf(sentence));
-  }
-  const ofLargest =
-    amount && amount.prices.length > 1
-      ? expenseAmong(
-          sentence,
-          wordsOfLargest(
-            sentence,
-            amount.prices,
-            amount.prices.indexOf(amount.largest),
-          ),
-        )
-      : undefined;
   return purposeFrom(
-    ofLargest ??
-      expenseAmong(sentence, sentence.tokens) ??
-      expenseByTopic(sentence),
+    direction === 'income' ? incomeOf(sentence) : expenseOf(sentence, amount),
   );
 };

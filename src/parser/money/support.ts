@@ -1,4 +1,4 @@
-import type {Role} from '../lexicon/vocabulary';
+import type {Role} from '../lexicon/roles';
 import {isMoneyVerb, isMoneyWord, type Setting} from '../readers/setting';
 import {
   before,
@@ -12,7 +12,7 @@ import {
 import type {Amount} from './amount';
 import type {Figure} from './figures';
 import type {Movement} from './movement';
-import {namesPurchase} from './purpose';
+import {namesPurchase} from './things';
 
 /** Whether the sentence's number is money at all. */
 export type Support = 'sure' | 'possible' | 'none';
@@ -95,10 +95,13 @@ const isDoseOrResult = ({first}: Figure, {tokens, has}: Sentence): boolean => {
   );
 };
 
-/** "One of them", "the 3". */
+/** "One of them", "the 3", "we were 8". */
 const isTally = ({first}: Figure, setting: Setting): boolean =>
   (first.kind === 'spelled' && first.value < 3 && !first.prev.is.expense) ||
-  (plays(first.prev, 'of', 'article') && !setting.money);
+  (!!first.prev.is.copula && !!first.prev.prev.is.self) ||
+  (plays(first.prev, 'of', 'article') &&
+    !setting.money &&
+    !(setting.past && first.prev.prev.is.expense));
 
 /** "Gave Tom 20", "got 50 from gran", "dato 20 a Marco". */
 const changesHands = (figure: Figure, sentence: Sentence): boolean => {
@@ -151,8 +154,10 @@ const standsAsPrice = (figure: Figure, surroundings: Surroundings): boolean => {
   } = figure;
   const isAtEnd = next.kind !== 'word' || plays(next, ...AFTER_PRICE);
   if (
-    namesThing(before(figure.first, 'pause', 'copula', 'about', 'for')) &&
-    (isAtEnd || !prev.is.stop)
+    namesThing(before(figure.first, 'pause', 'copula', 'about', 'for', 'of')) &&
+    (isAtEnd ||
+      !prev.is.stop ||
+      (sentence.past && !!prev.is.for && value > 4 && !!next.is.place))
   ) {
     return true;
   }
@@ -170,7 +175,8 @@ const standsAsPrice = (figure: Figure, surroundings: Surroundings): boolean => {
   const isPlaced =
     !isLedElsewhere && (isAtEnd ? closesLine : prev.kind !== 'word');
   // "Preso 4 in fisica" is a mark.
-  const isTaken = isHandedOver(figure) && !(prev.is.take && next.is.in);
+  const isTaken =
+    isHandedOver(figure) && !(prev.is.take && plays(next, 'in', 'to'));
   return (
     namesAnything(surroundings) &&
     (isPlaced || isTaken || plays(next, 'each', 'per', 'total'))

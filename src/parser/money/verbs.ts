@@ -27,19 +27,14 @@ const isToMe = (verb: Token): boolean =>
 /** Done by somebody other than the writer: "Hendo paid the invoice", "la società ha saldato". */
 export const isByAnother = (verb: Token): boolean => {
   const {prev, next} = verb;
-  const hasOwnObject =
-    plays(next, 'article', 'possessive') &&
+  // A name or a noun that is no purchase, with the verb's object after it.
+  const isSubject =
     prev.kind === 'word' &&
-    !prev.is.stop &&
-    !prev.claimed &&
-    !plays(prev, 'about', 'filler', 'expense', 'shop', 'sport') &&
-    !prev.tense;
+    (!prev.listed || prev.is.heading === 'work') &&
+    !prev.tense &&
+    !prev.claimed;
   const isNamed =
-    !!prev.is.wallet ||
-    (hasOwnObject &&
-      (prev.index === 0
-        ? !prev.listed
-        : plays(before(prev, 'plain'), 'article') || !prev.listed));
+    !!prev.is.wallet || (isSubject && plays(next, 'article', 'possessive'));
   return (
     !!subjectOf(verb) ||
     (!!verb.is.give && (isNamed || !!before(verb, 'about').is.thirdPerson))
@@ -58,16 +53,25 @@ const paysEarnings = (verb: Token): boolean =>
   isByAnother(verb) &&
   !!nearby(verb, 'next', 6, it => it.is.paperwork ?? it.is.income);
 
-/** "Sent me a quote for 500" sends no money. */
-const sendsQuote = (verb: Token): boolean =>
-  verb.is.spend !== 'paid' && !!nearby(verb, 'next', 3, it => it.is.paperwork);
+/** "Sent me a quote for 500" and "sent me the bill" send no money. */
+const sendsPaper = (verb: Token): boolean =>
+  verb.is.spend !== 'paid' &&
+  !!nearby(verb, 'next', 8, ({is}) => is.paperwork ?? is.owed === 'out');
+
+/** "The light bill got paid" is the bill's doing, not the writer's. */
+const isSettled = (verb: Token): boolean =>
+  !!verb.is.spend && !!verb.prev.is.bill;
+
+const isReceived = (verb: Token): boolean =>
+  verb.is.receive === 'surely' &&
+  !isSettled(verb) &&
+  !(verb.next.is.from && verb.next.next.is.toMe);
 
 export const bringsIn = (token: Token): boolean =>
-  (token.is.receive === 'surely' &&
-    !(token.next.is.from && token.next.next.is.toMe)) ||
+  isReceived(token) ||
   (!!token.is.give &&
     (isToMe(token) || isByPayer(token) || paysEarnings(token)) &&
-    !sendsQuote(token));
+    !sendsPaper(token));
 
 export const takesOut = (token: Token): boolean =>
   (token.is.spend === 'paid' || token.is.spend === 'bought') &&

@@ -110,8 +110,7 @@ export const readWallets = (sentence: Sentence): WalletUse => {
   const target = mentions.find(isTarget);
   const source =
     mentions.find(isSource) ?? mentions.find(token => token !== target);
-  const isBanked =
-    has.transfer === 'deposit' && has.self && !has.toMe && !!target;
+  const isBanked = !!has.transfer && has.self && !has.toMe && !!target;
   const isEarned =
     !isBanked &&
     (!!has.income || has.toMe === 'before' || has.receive === 'surely');

@@ -55,6 +55,7 @@ const numericDate = (first: Token): CalendarDate | null => {
   const second = mark.next;
   if (
     first.kind !== 'digits' ||
+    (first.prev.is.label && mark.text === '-') ||
     !isSeparator(mark) ||
     isSeparator(first.prev)
   ) {

@@ -141,19 +141,31 @@ export const readClockSpans = (
 const isUnitPrice = ({first, last}: ClockTime): boolean =>
   !!first.prev.is.at &&
   (plays(last.next, 'each', 'per') ||
-    isWhole(first.prev.prev, 2, 99) ||
+    (isWhole(first.prev.prev, 2, 99) && !first.prev.prev.prev.is.stop) ||
     (!!first.numeral?.fraction &&
       !!nearby(first, 'prev', 6, it => isWhole(it, 2, 99))));
 
-/** "Dentist Tuesday 4.15". */
-const isAppointment = ({first, last}: ClockTime, setting: Setting): boolean =>
-  first.prev.claimed &&
-  (!!first.prev.is.weekday || Number(first.prev.is.day) > 0) &&
-  !setting.money &&
-  !setting.past &&
-  (setting.body || setting.work || setting.sport) &&
-  endsClause(last.next) &&
-  /^\d\d?(\.\d[05])?$/.test(first.text);
+const isDayAhead = ({is}: Token): boolean => Number(is.day) > 0;
+
+/** "Dentist Tuesday 4.15", "gym 6.30 tomorrow". */
+const isAppointment = ({first, last}: ClockTime, setting: Setting): boolean => {
+  const {prev} = first;
+  const isPlanned = setting.body || setting.work || setting.sport;
+  const followsDay =
+    isPlanned &&
+    prev.claimed &&
+    (!!prev.is.weekday || isDayAhead(prev)) &&
+    endsClause(last.next);
+  const leadsDay =
+    first.text.includes('.') &&
+    (isDayAhead(last.next) || (isPlanned && !!last.next.is.weekday));
+  return (
+    (followsDay || leadsDay) &&
+    !setting.money &&
+    !setting.past &&
+    /^\d\d?(\.\d[05])?$/.test(first.text)
+  );
+};
 
 /** Claims clock times, so that none is taken for a price. Says whether there was one. */
 export const claimClockTimes = (

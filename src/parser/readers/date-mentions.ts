@@ -1,29 +1,18 @@
-import type {Senses} from '../lexicon/vocabulary';
 import {
   after,
   before,
   claim,
-  endsClause,
   gather,
-  isMeasured,
   nearby,
   plays,
   type Sentence,
   type Token,
 } from '../text/token';
-import {type CalendarDate, calendarDateAt, yearAt} from './calendar-dates';
+import {calendarDateAt, yearAt} from './calendar-dates';
+import {AHEAD, type DayPhrase, type Match} from './day-phrase';
 import {deadlineCue, isDeadline} from './deadlines';
 import {mayOpenQuantity, quantityAt} from './quantity';
-
-export type Period = NonNullable<Senses['period']>;
-
-/** A day as the sentence puts it, before today and the tense are applied. */
-export type DayPhrase =
-  | {kind: 'shift'; count: number; period: Period}
-  | {kind: 'weekday'; weekday: number; which?: Senses['which']; weeks?: number}
-  | ({kind: 'calendar'} & Omit<CalendarDate, 'last'>)
-  | {kind: 'monthEnd'; month: number; year: number | null}
-  | {kind: 'periodEnd'; period: Period; ahead: number};
+import {weekdayAt} from './weekdays';
 
 export interface DateMention {
   phrase: DayPhrase;
@@ -31,10 +20,6 @@ export interface DateMention {
   last: Token;
   isDeadline: boolean;
 }
-
-type Match = Pick<DateMention, 'phrase' | 'last'>;
-
-const AHEAD = {last: -1, this: 0, next: 1};
 
 const namedDay = (token: Token): Match | null =>
   token.is.day
@@ -49,45 +34,6 @@ const calendarDay = (token: Token): Match | null => {
     token.is.weekday ? after(token, 'pause', 'article') : token,
   );
   return date && {phrase: {kind: 'calendar', ...date}, last: date.last};
-};
-
-/** Not "every Monday", "il lunedì", "sat down" or "the sun". */
-const namesOneDay = (token: Token): boolean => {
-  const {prev, next} = token;
-  if (plays(prev, 'which', 'deadline') || plays(next, 'which', 'clock')) {
-    return true;
-  }
-  if (
-    plays(prev, 'every', 'article', 'ordinal') ||
-    (prev.is.and && prev.prev.is.weekday && !prev.prev.claimed)
-  ) {
-    return false;
-  }
-  return (
-    !token.is.ambiguous ||
-    !!prev.is.on ||
-    (next.kind === 'digits' && !isMeasured(next)) ||
-    !!next.is.meridiem ||
-    (endsClause(next) && !plays(prev, 'self', 'and', 'in', 'of', 'about'))
-  );
-};
-
-const weekday = (token: Token): Match | null => {
-  if (!token.is.weekday || !namesOneDay(token)) {
-    return null;
-  }
-  const {prev, next} = token;
-  const phrase = {kind: 'weekday', weekday: Number(token.is.weekday)} as const;
-  const week = [next, prev.prev].find(it => it.next.is.period === 'weeks')?.is
-    .which;
-  const trailing =
-    next.is.which === 'this' || next.next.is.period ? undefined : next.is.which;
-  return {
-    phrase: week
-      ? {...phrase, weeks: AHEAD[week]}
-      : {...phrase, which: prev.is.which ?? trailing},
-    last: token,
-  };
 };
 
 /** "In 3 days" is to come, unless it tells how long something took. */
@@ -190,7 +136,7 @@ export const findDateMentions = (
     const match =
       namedDay(first) ??
       calendarDay(first) ??
-      weekday(first) ??
+      weekdayAt(first) ??
       countedDays(first, past) ??
       periodEnd(first);
     if (!match) {

@@ -11,7 +11,8 @@ import {
 import type {Reading} from '../reading';
 import {remembering} from '../text/memo';
 import {before, nearby, type Sentence, type Token} from '../text/token';
-import type {DateMention, DayPhrase, Period} from './date-mentions';
+import type {DateMention} from './date-mentions';
+import type {DayPhrase, Period} from './day-phrase';
 
 /** From one 29 February to the next can take this many years. */
 const LONGEST_WAIT = 8;

@@ -24,23 +24,24 @@ export const isMoneyWord = (token: Token): boolean =>
   ) ||
   (token.is.owed !== undefined && token.is.owed !== 'either');
 
-export const settingOf = (
-  {tokens, has, past}: Sentence,
-  category?: Category,
-): Setting => {
-  const isAbout = (topic: 'training' | 'health' | 'work'): boolean =>
-    category === topic ||
-    (!!has[topic] && tokens.some(token => Number(token.is[topic]) >= 2));
+/** Some word weighs for the topic with more than a hint. */
+export const isAbout = ({tokens, has}: Sentence, topic: Category): boolean =>
+  !!has[topic] && tokens.some(token => Number(token.is[topic]) >= 2);
+
+export const settingOf = (sentence: Sentence, category?: Category): Setting => {
+  const {tokens, has, past} = sentence;
+  const isSet = (topic: Category): boolean =>
+    category === topic || isAbout(sentence, topic);
   return {
     sport:
       category !== 'money' &&
-      (isAbout('training') ||
+      (isSet('training') ||
         !!(has.sport ?? has.exercise ?? has.race ?? has.reps)),
-    body: isAbout('health') || !!(has.measure ?? has.healthKind),
+    body: isSet('health') || !!(has.measure ?? has.healthKind),
     money:
       category === 'money' ||
       (category !== 'training' && tokens.some(isMoneyWord)),
-    work: isAbout('work'),
+    work: isSet('work'),
     past,
   };
 };

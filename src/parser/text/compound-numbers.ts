@@ -1,5 +1,5 @@
 import {lexicon} from '../lexicon/lexicon';
-import type {Senses} from '../lexicon/vocabulary';
+import type {Senses} from '../lexicon/roles';
 import {Tally} from './tally';
 
 const COMPOUND =

@@ -1,5 +1,5 @@
 import type {Language} from '../../domain/language';
-import type {Role, Senses} from '../lexicon/vocabulary';
+import type {Role, Senses} from '../lexicon/roles';
 import {remembering} from './memo';
 import {makeTerm, sensesOf, type Term, TERMS} from './terms';
 import {Token} from './token';

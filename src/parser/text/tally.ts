@@ -1,4 +1,4 @@
-import type {Senses} from '../lexicon/vocabulary';
+import type {Senses} from '../lexicon/roles';
 
 /** Adds up number words as they come: "two", "hundred", "six". */
 export class Tally {

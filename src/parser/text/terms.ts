@@ -3,7 +3,8 @@ import {type Numeral, readNumeral} from '../../domain/numerals';
 import {ENDINGS} from '../lexicon/endings';
 import {lexicon} from '../lexicon/lexicon';
 import {lookUpPhrase, lookUpWord} from '../lexicon/look-up';
-import {isGrammar, type Role, type Senses} from '../lexicon/vocabulary';
+import type {Role, Senses} from '../lexicon/roles';
+import {isGrammar} from '../lexicon/vocabulary';
 import {readCompoundNumber} from './compound-numbers';
 import {remembering} from './memo';
 

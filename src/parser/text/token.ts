@@ -1,6 +1,6 @@
 import type {Language} from '../../domain/language';
 import type {Numeral} from '../../domain/numerals';
-import type {Role, Senses} from '../lexicon/vocabulary';
+import type {Role, Senses} from '../lexicon/roles';
 import type {Term} from './terms';
 
 /** A term at its place in a sentence. */

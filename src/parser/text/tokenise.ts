@@ -1,6 +1,6 @@
 import type {Language} from '../../domain/language';
 import {lexicon, otherLanguage} from '../lexicon/lexicon';
-import type {Senses} from '../lexicon/vocabulary';
+import type {Senses} from '../lexicon/roles';
 import {remembering} from './memo';
 import {joinNumberWords} from './number-words';
 import {joinNames, joinPhrases} from './phrases';

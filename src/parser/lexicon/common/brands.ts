@@ -3,127 +3,128 @@ import type {Vocabulary} from '../vocabulary';
 export const BRANDS: Vocabulary = {
   shop: {
     groceries: `
-      tesco sainsbury sainsburys asda morrisons waitrose aldi lidl ocado
-      iceland_foods co_op coop spar dunnes supervalu centra m_&_s kroger
-      safeway publix wegmans albertsons trader_joe trader_joes whole_foods
-      costco sam_s_club jewel_osco heb h_e_b meijer winco food_lion instacart
-      7_eleven woolworths woolies coles loblaws sobeys countdown esselunga
-      conad carrefour eurospin despar pam crai sigma famila bennet iper
-      ipercoop penny_market md todis unes tigros naturasi eataly migros deco
-      auchan rewe edeka mercadona hellofresh gousto pam_local il_gigante basko
-      in_s iperal prix kaufland delhaize albert_heijn intermarche leclerc
-      biedronka iga foodland pak_n_save no_frills shoprite stop_&_shop
-      giant_eagle ralphs vons fred_meyer hy_vee piggly_wiggly booths budgens
-      londis nisa farmfoods bigbasket blinkit zepto dmart penny jumbo puregold
-      fairprice checkers pick_n_pay`,
+      7_eleven albert_heijn albertsons aldi asda auchan basko bennet biedronka
+      bigbasket blinkit booths budgens carrefour centra checkers co_op coles
+      conad coop costco countdown crai deco delhaize despar dmart dunnes
+      eataly edeka esselunga eurospin fairprice famila farmfoods food_lion
+      foodland fred_meyer giant_eagle gousto h_e_b heb hellofresh hy_vee
+      iceland_foods iga il_gigante in_s instacart intermarche iper iperal
+      ipercoop jewel_osco jumbo kaufland kroger leclerc lidl loblaws londis
+      m_&_s md meijer mercadona migros morrisons naturasi nisa no_frills ocado
+      pak_n_save pam pam_local penny penny_market pick_n_pay piggly_wiggly
+      prix publix puregold ralphs rewe safeway sainsbury sainsburys sam_s_club
+      shoprite sigma sobeys spar stop_&_shop supervalu tesco tigros todis
+      trader_joe trader_joes unes vons waitrose wegmans whole_foods winco
+      woolies woolworths zepto`,
     coffee: `
-      starbucks costa nero caffe_nero pret dunkin tim_hortons tims peets
-      nespresso lavazza illy`,
+      caffe_nero costa dunkin illy lavazza nero nespresso peets pret starbucks
+      tim_hortons tims`,
     restaurant: `
-      mcdonalds mcdonald mcd mcds maccas maccies mc mec burger_king kfc subway
-      chipotle nandos nando wagamama wendys taco_bell five_guys chick_fil_a
-      panera popeyes greggs wetherspoons spoons pizza_hut pizza_express
-      olive_garden ihop denny sweetgreen shake_shack itsu leon autogrill
-      old_wild_west roadhouse arbys dairy_queen whataburger jersey_mike
-      jimmy_john panda_express applebees chilis cheesecake_factory
-      waffle_house in_n_out hungry_jacks guzman zizzi toby_carvery harvester
-      wasabi supermacs alice_pizza spontini la_piadineria poke_house jollibee
-      mang_inasal chowking mos_burger`,
+      alice_pizza applebees arbys autogrill burger_king cheesecake_factory
+      chick_fil_a chilis chipotle chowking dairy_queen denny five_guys greggs
+      guzman harvester hungry_jacks ihop in_n_out itsu jersey_mike jimmy_john
+      jollibee kfc la_piadineria leon maccas maccies mang_inasal mc mcd
+      mcdonald mcdonalds mcds mec mos_burger nando nandos old_wild_west
+      olive_garden panda_express panera pizza_express pizza_hut poke_house
+      popeyes roadhouse shake_shack spontini spoons subway supermacs
+      sweetgreen taco_bell toby_carvery waffle_house wagamama wasabi wendys
+      wetherspoons whataburger zizzi`,
     takeaway: `
-      deliveroo just_eat justeat uber_eats ubereats doordash grubhub glovo
-      dominos domino papa_johns swiggy zomato postmates`,
+      deliveroo domino dominos doordash glovo grubhub just_eat justeat
+      papa_johns postmates swiggy uber_eats ubereats zomato`,
     fuel: `
-      shell esso texaco chevron exxon eni agip q_8 tamoil ip circle_k
-      applegreen wawa sunoco supercharger ampol caltex arco petro_canada engen
-      sasol petronas pertamina repsol total_energies servo`,
+      agip ampol applegreen arco caltex chevron circle_k engen eni esso exxon
+      ip pertamina petro_canada petronas q_8 repsol sasol servo shell sunoco
+      supercharger tamoil texaco total_energies wawa`,
     taxi: `
-      uber lyft freenow free_now bolt cabify ola grab_ride gojek didi careem
-      rapido`,
+      bolt cabify careem didi free_now freenow gojek grab_ride lyft ola rapido
+      uber`,
     transit: `
-      trenitalia italo frecciarossa trenord atac gtt tper anm flixbus amtrak
-      greyhound megabus trainline tfl oyster ventra metrocard mta bart
-      leap_card luas dart opal myki presto eurostar lner national_express
-      blablacar lime dott citi_bike via_rail deutsche_bahn sncf renfe scotrail
-      avanti_west irish_rail bus_eireann translink caltrain metra septa irctc
-      itabus ov_chipkaart chipkaart beep_card octopus_card`,
-    tolls: `telepass ezpass e_zpass autostrade`,
-    parking: `easypark ringgo ncp`,
-    vehicle: `kwik_fit halfords autozone jiffy_lube norauto aci`,
+      amtrak anm atac avanti_west bart beep_card blablacar bus_eireann
+      caltrain chipkaart citi_bike dart deutsche_bahn dott eurostar flixbus
+      frecciarossa greyhound gtt irctc irish_rail itabus italo leap_card lime
+      lner luas megabus metra metrocard mta myki national_express octopus_card
+      opal ov_chipkaart oyster presto renfe scotrail septa sncf tfl tper
+      trainline translink trenitalia trenord ventra via_rail`,
+    tolls: `autostrade e_zpass ezpass telepass`,
+    parking: `easypark ncp ringgo`,
+    vehicle: `aci autozone halfords jiffy_lube kwik_fit norauto`,
     flights: `
-      ryanair easyjet wizz wizzair lufthansa klm ita_airways alitalia vueling
-      volotea british_airways aer_lingus jetblue southwest qantas emirates
-      jet_2`,
+      aer_lingus alitalia british_airways easyjet emirates ita_airways jet_2
+      jetblue klm lufthansa qantas ryanair southwest volotea vueling wizz
+      wizzair`,
     lodging: `
-      airbnb booking_._com hilton marriott travelodge premier_inn ibis vrbo
-      hostelworld`,
-    travel: `expedia tui hertz avis europcar`,
-    furniture: `ikea wayfair dunelm mondo_convenienza maisons_du_monde`,
+      airbnb booking_._com hilton hostelworld ibis marriott premier_inn
+      travelodge vrbo`,
+    travel: `avis europcar expedia hertz tui`,
+    furniture: `dunelm ikea maisons_du_monde mondo_convenienza wayfair`,
     home: `
-      home_depot lowes b_&_q homebase wickes bunnings leroy_merlin brico
-      bricoman bricocenter obi tecnomat kasanova woodies menards ace_hardware
-      harbor_freight mitre_10 canadian_tire homesense homegoods the_range
-      wilko jysk`,
-    tools: `screwfix toolstation wurth makita dewalt hilti`,
+      ace_hardware b_&_q brico bricocenter bricoman bunnings canadian_tire
+      harbor_freight home_depot homebase homegoods homesense jysk kasanova
+      leroy_merlin lowes menards mitre_10 obi tecnomat the_range wickes wilko
+      woodies`,
+    tools: `dewalt hilti makita screwfix toolstation wurth`,
     clothes: `
-      zara h_&_m primark penneys uniqlo asos zalando shein nike adidas levis
-      tk_maxx tj_maxx old_navy nordstrom macys ovs bershka mango_store
-      calzedonia intimissimi tezenis vinted depop lululemon new_look
-      foot_locker benetton gymshark patagonia north_face carhartt dr_martens
-      birkenstock converse new_balance asics hoka salomon under_armour puma
-      reebok matalan river_island boohoo fat_face kiabi terranova
-      piazza_italia geox`,
+      adidas asics asos benetton bershka birkenstock boohoo calzedonia
+      carhartt converse depop dr_martens fat_face foot_locker geox gymshark
+      h_&_m hoka intimissimi kiabi levis lululemon macys mango_store matalan
+      new_balance new_look nike nordstrom north_face old_navy ovs patagonia
+      penneys piazza_italia primark puma reebok river_island salomon shein
+      terranova tezenis tj_maxx tk_maxx under_armour uniqlo vinted zalando
+      zara`,
     electronics: `
-      currys best_buy mediaworld unieuro euronics apple_store airpods macbook
-      ipad iphone playstation ps_5 xbox kindle samsung gopro garmin fitbit
-      wacom`,
+      airpods apple_store best_buy currys euronics fitbit garmin gopro ipad
+      iphone kindle macbook mediaworld playstation ps_5 samsung unieuro wacom
+      xbox`,
     shopping: `
-      amazon ebay etsy aliexpress temu walmart argos john_lewis kmart
-      poundland dollar_tree b_&_m decathlon rei sports_direct flipkart tiger
-      rinascente officeworks staples office_depot whsmith dollar_general big_w
-      kohls marshalls selfridges debenhams myntra shopee lazada digitec
-      galaxus marktplaats takealot jumia bol_._com wallapop mercari poshmark`,
+      aliexpress amazon argos b_&_m big_w bol_._com debenhams decathlon
+      digitec dollar_general dollar_tree ebay etsy flipkart galaxus john_lewis
+      jumia kmart kohls lazada marktplaats marshalls mercari myntra
+      office_depot officeworks poshmark poundland rei rinascente selfridges
+      shopee sports_direct staples takealot temu tiger wallapop walmart
+      whsmith`,
     pharmacy: `
-      boots cvs walgreens superdrug rite_aid mercury_drug watsons
-      chemist_warehouse priceline shoppers_drug_mart rossmann kruidvat`,
-    beauty: `sephora ulta kiko douglas lush`,
-    toiletries: `tigota acqua_e_sapone`,
-    optician: `specsavers salmoiraghi`,
-    games: `steam nintendo psn game_pass gamestop`,
-    books: `waterstones feltrinelli mondadori libraccio barnes_&_noble`,
-    events: `ticketmaster ticketone odeon cineworld uci amc`,
+      boots chemist_warehouse cvs kruidvat mercury_drug priceline rite_aid
+      rossmann shoppers_drug_mart superdrug walgreens watsons`,
+    beauty: `douglas kiko lush sephora ulta`,
+    toiletries: `acqua_e_sapone tigota`,
+    optician: `salmoiraghi specsavers`,
+    games: `game_pass gamestop nintendo psn steam`,
+    books: `barnes_&_noble feltrinelli libraccio mondadori waterstones`,
+    events: `amc cineworld odeon ticketmaster ticketone uci`,
     phone: `
-      vodafone iliad tim windtre wind_tre verizon at_&_t t_mobile giffgaff o_2
-      ee ho_mobile kena jio airtel telstra optus rogers mint_mobile
-      cricket_wireless lebara lycamobile poste_mobile very_mobile coopvoce
-      vodacom mtn safaricom glo swisscom sunrise_mobile salt_mobile
-      three_mobile smarty tesco_mobile`,
-    internet: `fastweb comcast xfinity virgin_media bt eolo tiscali sky`,
+      airtel at_&_t coopvoce cricket_wireless ee giffgaff glo ho_mobile iliad
+      jio kena lebara lycamobile mint_mobile mtn o_2 optus poste_mobile rogers
+      safaricom salt_mobile smarty sunrise_mobile swisscom t_mobile telstra
+      tesco_mobile three_mobile tim verizon very_mobile vodacom vodafone
+      wind_tre windtre`,
+    internet: `bt comcast eolo fastweb sky tiscali virgin_media xfinity`,
     electricity: `
-      enel edison a_2_a acea hera iren sorgenia plenitude comed con_ed pg_&_e
-      edf octopus_energy esb eon meralco eskom con_edison ovo`,
-    heating: `british_gas italgas bord_gais`,
-    insurance: `geico aviva allianz unipol axa generali state_farm`,
+      a_2_a acea comed con_ed con_edison edf edison enel eon esb eskom hera
+      iren meralco octopus_energy ovo pg_&_e plenitude sorgenia`,
+    heating: `bord_gais british_gas italgas`,
+    insurance: `allianz aviva axa geico generali state_farm unipol`,
     taxes: `
-      hmrc irs inps inail agenzia_(delle_entrate|entrate) equitalia dvla dmv`,
-    pets: `petco petsmart chewy pets_at_home arcaplanet zooplus`,
-    courses: `udemy coursera duolingo skillshare`,
-    sport: `myprotein puregym planet_fitness virgin_active mcfit strava`,
-    materials: `travis_perkins jewson selco`,
-    hobbies: `michaels hobbycraft joann hobby_lobby`,
+      agenzia_(delle_entrate|entrate) dmv dvla equitalia hmrc inail inps irs`,
+    pets: `arcaplanet chewy petco pets_at_home petsmart zooplus`,
+    courses: `coursera duolingo skillshare udemy`,
+    sport: `mcfit myprotein planet_fitness puregym strava virgin_active`,
+    materials: `jewson selco travis_perkins`,
+    hobbies: `hobby_lobby hobbycraft joann michaels`,
     toys: `smyths toys_r_us`,
-    family: `mothercare prenatal chicco`,
+    family: `chicco mothercare prenatal`,
     water: `
-      thames_water severn_trent etra abbanoa publiacqua smat amap maynilad`,
+      abbanoa amap etra maynilad publiacqua severn_trent smat thames_water`,
   },
   expense: {
     streaming: `
-      netflix spotify disney_+ disney_plus disney hulu prime_video
-      amazon_prime prime dazn now_tv youtube_premium apple_music apple_tv hbo
-      audible crunchyroll paramount patreon twitch tidal`,
+      amazon_prime apple_music apple_tv audible crunchyroll dazn disney
+      disney_+ disney_plus hbo hulu netflix now_tv paramount patreon prime
+      prime_video spotify tidal twitch youtube_premium`,
     software: `
-      adobe adobe_cc figma notion github chatgpt canva microsoft_365
-      office_365 aws vpn hosting squarespace`,
-    bills: `icloud google_one dropbox`,
+      adobe adobe_cc aws canva chatgpt figma github hosting microsoft_365
+      notion office_365 squarespace vpn`,
+    bills: `dropbox google_one icloud`,
   },
-  bill: `enel a_2_a acea hera iren comed esb british_gas inps hmrc`,
+  bill: `a_2_a acea british_gas comed enel esb hera hmrc inps iren`,
 };

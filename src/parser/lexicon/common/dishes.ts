@@ -3,22 +3,22 @@ import type {Vocabulary} from '../vocabulary';
 export const DISHES: Vocabulary = {
   expense: {
     coffee: `
-      espresso cappuccino cappuccio macchiato americano mocha cortado
-      flat_white frappuccino cold_brew matcha chai`,
+      americano cappuccino cappuccio chai cold_brew cortado espresso
+      flat_white frappuccino macchiato matcha mocha`,
     restaurant: `
-      pizza sushi ramen kebab burger hamburger poke pho burrito taco tacos
-      curry brunch falafel gyros lasagna lasagne risotto carbonara tapas
-      dim_sum noodles hot_dog shawarma biryani pad_thai bistro pizzeria
-      trattoria osteria buffet`,
+      biryani bistro brunch buffet burger burrito carbonara curry dim_sum
+      falafel gyros hamburger hot_dog kebab lasagna lasagne noodles osteria
+      pad_thai pho pizza pizzeria poke ramen risotto shawarma sushi taco tacos
+      tapas trattoria`,
     snacks: `
-      croissant brioche muffin donut bagel brownie popcorn gelato crepe waffle
-      snack cookie nutella kinder`,
+      bagel brioche brownie cookie crepe croissant donut gelato kinder muffin
+      nutella popcorn snack waffle`,
     drinks: `
-      spritz cocktail prosecco gin vodka whisky whiskey rum mojito negroni
-      coca cola coca_cola coke pepsi fanta red_bull champagne guinness ipa
-      smoothie bubble_tea boba pub tequila`,
+      boba bubble_tea champagne coca coca_cola cocktail coke cola fanta gin
+      guinness ipa mojito negroni pepsi prosecco pub red_bull rum smoothie
+      spritz tequila vodka whiskey whisky`,
     groceries: `
-      pasta yogurt mozzarella tofu hummus skyr pesto avocado banana kiwi
-      broccoli quinoa whey`,
+      avocado banana broccoli hummus kiwi mozzarella pasta pesto quinoa skyr
+      tofu whey yogurt`,
   },
 };

@@ -2,20 +2,20 @@ import type {Vocabulary} from '../vocabulary';
 
 export const EMOJI: Vocabulary = {
   mood: {
-    5: `😍 🥰 🥳 🤩`,
-    4: `😊 😀 😃 😄 😁 🙂 ☺`,
-    2: `😢 😞 😔 ☹ 🙁 😟 😠`,
-    1: `😭 😡`,
-    0: `❤ 😂 🤣 💕 💔 🎉 🎂 😳 🥹 😅`,
+    5: `😍 🤩 🥰 🥳`,
+    4: `☺ 😀 😁 😃 😄 😊 🙂`,
+    2: `☹ 😔 😞 😟 😠 😢 🙁`,
+    1: `😡 😭`,
+    0: `❤ 🎂 🎉 💔 💕 😂 😅 😳 🤣 🥹`,
   },
   health: {
-    2: `🤒 🤕 🤧 💊 🤢 🤮 😷 🩺 💉 🦷`,
+    2: `💉 💊 😷 🤒 🤕 🤢 🤧 🤮 🦷 🩺`,
   },
   training: {
-    2: `💪 🏃 🏋 🚴 🏊 🧘`,
+    2: `🏃 🏊 🏋 💪 🚴 🧘`,
   },
   note: {
-    2: `💡 📝 📌`,
+    2: `💡 📌 📝`,
   },
   goals: {
     2: `🎯`,
@@ -24,14 +24,14 @@ export const EMOJI: Vocabulary = {
     2: `💼`,
   },
   expense: {
-    restaurant: `🍕 🍔 🍣 🍝 🍜 🌮 🥪 🥗`,
+    restaurant: `🌮 🍔 🍕 🍜 🍝 🍣 🥗 🥪`,
     coffee: `☕`,
-    drinks: `🍺 🍻 🍷 🍹 🥂`,
-    snacks: `🍦 🥐 🍩 🍫`,
+    drinks: `🍷 🍹 🍺 🍻 🥂`,
+    snacks: `🍦 🍩 🍫 🥐`,
     fuel: `⛽`,
     groceries: `🛒`,
     taxi: `🚕`,
-    transit: `🚌 🚆 🚇`,
+    transit: `🚆 🚇 🚌`,
     presents: `🎁 💐`,
     flights: `✈`,
     tobacco: `🚬`,

@@ -3,29 +3,29 @@ import type {Vocabulary} from '../vocabulary';
 export const MEDICINES: Vocabulary = {
   healthKind: {
     medicine: `
-      paracetamol paracetamolo ibuprofen ibuprofene aspirin aspirina
-      cardioaspirina nurofen tachipirina brufen oki okitask moment_act aulin
-      voltaren advil tylenol aleve motrin calpol panadol lemsip naproxen
-      codeine tramadol cocodamol co_codamol amoxicillin amoxicillina augmentin
-      zitromax azithromycin penicillin doxycycline prednisone prednisolone
-      bentelan deltacortene cortisone metformin metformina insulin insulina
-      ozempic wegovy mounjaro ramipril lisinopril amlodipine amlodipina
-      bisoprolol bisoprololo losartan atorvastatin atorvastatina simvastatin
-      rosuvastatin warfarin coumadin eliquis levothyroxine eutirox thyroxine
-      omeprazole omeprazolo pantoprazolo lansoprazole gaviscon maalox buscopan
-      imodium enterogermina sertraline sertralina citalopram escitalopram
-      fluoxetine prozac zoloft lexapro xanax valium lexotan tavor diazepam
-      adderall ritalin vyvanse gabapentin sumatriptan triptan ventolin
-      salbutamol cetirizine zyrtec zirtec claritin loratadine piriton benadryl
-      aerius melatonin melatonina creatine creatina omega_3 vit vit_(c|d|b)
-      b_12 d_3 dibase toradol fluimucil nyquil dayquil mucinex sudafed epipen
-      hrt ssri aerosol lasix muscoril efferalgan zerinol`,
+      adderall advil aerius aerosol aleve amlodipina amlodipine amoxicillin
+      amoxicillina aspirin aspirina atorvastatin atorvastatina augmentin aulin
+      azithromycin b_12 benadryl bentelan bisoprolol bisoprololo brufen
+      buscopan calpol cardioaspirina cetirizine citalopram claritin co_codamol
+      cocodamol codeine cortisone coumadin creatina creatine d_3 dayquil
+      deltacortene diazepam dibase doxycycline efferalgan eliquis
+      enterogermina epipen escitalopram eutirox fluimucil fluoxetine
+      gabapentin gaviscon hrt ibuprofen ibuprofene imodium insulin insulina
+      lansoprazole lasix lemsip levothyroxine lexapro lexotan lisinopril
+      loratadine losartan maalox melatonin melatonina metformin metformina
+      moment_act motrin mounjaro mucinex muscoril naproxen nurofen nyquil oki
+      okitask omega_3 omeprazole omeprazolo ozempic panadol pantoprazolo
+      paracetamol paracetamolo penicillin piriton prednisolone prednisone
+      prozac ramipril ritalin rosuvastatin salbutamol sertralina sertraline
+      simvastatin ssri sudafed sumatriptan tachipirina tavor thyroxine toradol
+      tramadol triptan tylenol valium ventolin vit vit_(c|d|b) voltaren
+      vyvanse warfarin wegovy xanax zerinol zirtec zitromax zoloft zyrtec`,
     symptom: `
-      covid covid_19 reflux herpes acne eczema vertigo ibs pms uti adhd
-      hangover doms burnout tinnitus nausea`,
-    visit: `mri ecg ekg eeg check_up checkup pap_test holter`,
+      acne adhd burnout covid covid_19 doms eczema hangover herpes ibs nausea
+      pms reflux tinnitus uti vertigo`,
+    visit: `check_up checkup ecg eeg ekg holter mri pap_test`,
   },
   health: {
-    2: `bmi body_fat bf hrv spo_2 hba_1_c a_1_c ldl hdl tsh psa cpap vo_2_max`,
+    2: `a_1_c bf bmi body_fat cpap hba_1_c hdl hrv ldl psa spo_2 tsh vo_2_max`,
   },
 };

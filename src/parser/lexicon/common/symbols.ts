@@ -1,29 +1,29 @@
 import type {Vocabulary} from '../vocabulary';
 
 export const SYMBOLS: Vocabulary = {
-  pause: `, . ; : ! ? - …`,
-  and: `+ &`,
+  pause: `! , - . : ; ? …`,
+  and: `& +`,
   at: `@`,
   clock: `@`,
-  to: `-_> > → =_>`,
-  times: `x × *`,
+  to: `-_> =_> > →`,
+  times: `* x ×`,
   over: `/`,
   total: `tot`,
   unit: `
-    % ° °_c °_f ml cl dl l lt g gr mg mcg ug iu ui cm mm kw kwh w v mah gb tb
-    mb hz px dpi kcal cal bpm mmhg mmol mg_/_dl oz ft mq mmq mph kmh km_/_h
-    rpm pcs pz`,
+    % bpm cal cl cm dl dpi ft g gb gr hz iu kcal km_/_h kmh kw kwh l lt mah mb
+    mcg mg mg_/_dl ml mm mmhg mmol mmq mph mq oz pcs px pz rpm tb ug ui v w °
+    °_c °_f`,
   label: `
-    # n nr rpe rir hr bpm pin puk iban cap pantone covid iphone ps windows q`,
-  ordinalSuffix: `º ° ª`,
+    # bpm cap covid hr iban iphone n nr pantone pin ps puk q rir rpe windows`,
+  ordinalSuffix: `ª ° º`,
   seconds: {
-    3600: `h hrs hr`,
-    60: `m min mins '`,
+    3600: `h hr hrs`,
+    60: `' m min mins`,
     1: `s sec secs`,
   },
   metres: {
     1: `m mt`,
-    1000: `km kms k`,
+    1000: `k km kms`,
   },
   kilos: {
     1: `kg kgs`,
@@ -34,15 +34,15 @@ export const SYMBOLS: Vocabulary = {
   },
   meridiem: {
     am: `a_._m a_._m_.`,
-    pm: `pm p_._m p_._m_.`,
+    pm: `p_._m p_._m_. pm`,
   },
   reps: `rep reps`,
   sets: `set sets`,
   currency: {
-    EUR: `€ euro euros euri eur eu eruo eurp`,
+    EUR: `eruo eu eur euri euro euros eurp €`,
     USD: `$ us_$ usd_$`,
     GBP: `£`,
-    JPY: `¥ yen`,
+    JPY: `yen ¥`,
     INR: `₹`,
     KRW: `₩`,
     CHF: `sfr`,
@@ -51,31 +51,31 @@ export const SYMBOLS: Vocabulary = {
     NZD: `nz_$`,
     BRL: `r_$ reais`,
     PLN: `zloty zł`,
-    CNY: `yuan rmb`,
+    CNY: `rmb yuan`,
     THB: `baht`,
     AED: `dirham dirhams`,
     MXN: `pesos`,
     ZAR: `rand`,
   },
   cent: {
-    any: `cent cents c ct ¢`,
+    any: `c cent cents ct ¢`,
   },
-  ambiguous: `c s k v w l g`,
+  ambiguous: `c g k l s v w`,
   filler: `
-    ok okay lol hmm hm mm mmm eh ah oh uh boh meh bla blah etc xd asdf test
-    random`,
+    ah asdf bla blah boh eh etc hm hmm lol meh mm mmm oh ok okay random test
+    uh xd`,
   wallet: {
     account: `
-      paypal revolut monzo starling n_26 wise hype satispay venmo fineco
-      intesa unicredit bancoposta bnl bper mediolanum aib barclays hsbc
-      natwest lloyds santander`,
-    card: `visa mastercard amex postepay apple_pay google_pay pos contactless`,
+      aib bancoposta barclays bnl bper fineco hsbc hype intesa lloyds
+      mediolanum monzo n_26 natwest paypal revolut santander satispay starling
+      unicredit venmo wise`,
+    card: `amex apple_pay contactless google_pay mastercard pos postepay visa`,
     cash: `cash`,
   },
   transfer: {
     withdraw: `atm`,
   },
-  pace: `pace /_km /_mi min_/_km`,
+  pace: `/_km /_mi min_/_km pace`,
   maybeCurrency: {
     EUR: `e`,
   },

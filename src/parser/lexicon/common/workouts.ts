@@ -2,70 +2,70 @@ import type {Vocabulary} from '../vocabulary';
 
 export const WORKOUTS: Vocabulary = {
   sport: `
-    yoga pilates zumba crossfit hiit tabata spinning cardio jogging running
-    trekking padel tennis squash badminton karate judo taekwondo jiu_jitsu bjj
-    mma muay_thai kickboxing tai_chi qigong bouldering boulder calisthenics
-    stretching workout wod amrap emom hyrox triathlon duathlon ironman parkrun
-    mtb peloton zwift acquagym aquagym barre bootcamp boot_camp bodypump
-    body_pump trx fartlek leg_day push_day pull_day upper_body lower_body
-    full_body kayak nordic_walking pickleball fitness vinyasa stairmaster
-    kettlebell gym`,
+    acquagym amrap aquagym badminton barre bjj body_pump bodypump boot_camp
+    bootcamp boulder bouldering calisthenics cardio crossfit duathlon emom
+    fartlek fitness full_body gym hiit hyrox ironman jiu_jitsu jogging judo
+    karate kayak kettlebell kickboxing leg_day lower_body mma mtb muay_thai
+    nordic_walking padel parkrun peloton pickleball pilates pull_day push_day
+    qigong running spinning squash stairmaster stretching tabata taekwondo
+    tai_chi tennis trekking triathlon trx upper_body vinyasa wod workout yoga
+    zumba zwift`,
   training: {
     2: `
-      rugby golf basket volley baseball cricket hockey surf snowboard skate
-      ping_pong beach_volley pr pb 1_rm bodyweight core trail sprint_session
-      warm_up cool_down strava zone_2 personal_trainer`,
+      1_rm baseball basket beach_volley bodyweight cool_down core cricket golf
+      hockey pb personal_trainer ping_pong pr rugby skate snowboard
+      sprint_session strava surf trail volley warm_up zone_2`,
     1: `
-      bench good_morning dip crunch step_up incline military curl rows shrug
-      snatch girata spinte cleans calf bulgarian panca lunge`,
+      bench bulgarian calf cleans crunch curl dip girata good_morning incline
+      lunge military panca rows shrug snatch spinte step_up`,
   },
   exercise: {
-    'bench-press': `bench benched benching panca flat_bench bp_press`,
-    'incline-bench-press': `incline_bench incline_press incline`,
-    'incline-dumbbell-press': `incline_db_press incline_db incline_dumbbell`,
+    'bench-press': `bench benched benching bp_press flat_bench panca`,
+    'incline-bench-press': `incline incline_bench incline_press`,
+    'incline-dumbbell-press': `incline_db incline_db_press incline_dumbbell`,
     'dumbbell-bench-press': `
-      db_bench db_press dumbbell_press dumbbell_bench spinte`,
-    'dumbbell-fly': `flyes flys chest_fly croci`,
+      db_bench db_press dumbbell_bench dumbbell_press spinte`,
+    'dumbbell-fly': `chest_fly croci flyes flys`,
     'cable-fly': `cable_crossover cable_flyes`,
-    'push-up': `pushup pushups press_up pressups flessioni`,
+    'push-up': `flessioni press_up pressups pushup pushups`,
     dip: `dips parallele`,
-    deadlift: `deadlifts deadlifted deads dl stacco stacchi`,
+    deadlift: `deadlifted deadlifts deads dl stacchi stacco`,
     'pull-up': `pullup pullups`,
-    'chin-up': `chinup chinups chins`,
-    'lat-pulldown': `pulldown pull_down lat_pull_down lat_pull`,
-    'barbell-row': `rows bb_row bent_over_row pendlay_row rematore`,
+    'chin-up': `chins chinup chinups`,
+    'lat-pulldown': `lat_pull lat_pull_down pull_down pulldown`,
+    'barbell-row': `bb_row bent_over_row pendlay_row rematore rows`,
     'dumbbell-row': `db_row one_arm_row`,
-    'seated-cable-row': `cable_row seated_row pulley`,
+    'seated-cable-row': `cable_row pulley seated_row`,
     'back-extension': `hyperextension`,
-    squat: `squats squatted back_squat air_squat`,
+    squat: `air_squat back_squat squats squatted`,
     'bulgarian-split-squat': `
-      split_squat bulgarians bulgarian bulgari affondi_bulgari`,
+      affondi_bulgari bulgari bulgarian bulgarians split_squat`,
     lunge: `lunges walking_lunge`,
     'romanian-deadlift': `rdl rdls stacchi_rumeni`,
-    'leg-curl': `hamstring_curl ham_curl`,
+    'leg-curl': `ham_curl hamstring_curl`,
     'hip-thrust': `hipthrust`,
     'calf-raise': `calf calves_raise`,
     'good-morning': `good_mornings`,
     'hip-abduction': `abductor abduttori`,
     'hip-adduction': `adductor`,
-    'overhead-press': `ohp military military_press strict_press`,
-    'dumbbell-shoulder-press': `shoulder_press db_shoulder_press`,
+    'overhead-press': `military military_press ohp strict_press`,
+    'dumbbell-shoulder-press': `db_shoulder_press shoulder_press`,
     'lateral-raise': `lat_raise laterals side_raise`,
-    'rear-delt-fly': `reverse_fly rear_delt`,
+    'rear-delt-fly': `rear_delt reverse_fly`,
     'face-pull': `facepull`,
-    'biceps-curl': `curl curls bicep_curl db_curl dumbbell_curl bicipiti`,
-    'barbell-curl': `ez_curl bb_curl`,
-    'triceps-pushdown': `pushdown push_down tricep_pushdown tricipiti`,
+    'biceps-curl': `bicep_curl bicipiti curl curls db_curl dumbbell_curl`,
+    'barbell-curl': `bb_curl ez_curl`,
+    'triceps-pushdown': `push_down pushdown tricep_pushdown tricipiti`,
     'skull-crusher': `skullcrusher`,
     'overhead-triceps-extension': `tricep_extension triceps_extension`,
     'bench-dip': `tricep_dip`,
-    crunch: `crunches addominali`,
+    crunch: `addominali crunches`,
     'sit-up': `situp situps`,
     'ab-wheel-rollout': `ab_wheel`,
     burpee: `burpees`,
     'kettlebell-swing': `kb_swing`,
     'power-clean': `cleans hang_clean`,
-    'clean-and-jerk': `clean_&_jerk c_&_j`,
-    'farmers-carry': `farmer_s_walk farmers_walk farmers_carry farmer_walk`,
+    'clean-and-jerk': `c_&_j clean_&_jerk`,
+    'farmers-carry': `farmer_s_walk farmer_walk farmers_carry farmers_walk`,
   },
 };

@@ -2,114 +2,117 @@ import type {Vocabulary} from '../vocabulary';
 
 export const EVERYDAY: Vocabulary = {
   plain: `
-    able above accept accepted accident across act action active actual add
-    address admit adult advice afford afraid age agree ahead air alive allow
-    almost alone along aloud amount angle animal answer anywhere appear area
-    arm army arrive art aside asleep attack attempt attend attention aunt
-    autumn available average avoid awake aware awhile bag ball bank_holiday
-    base basket bat beat beauty become bed begin beginning behave believe bell
-    belong bend beneath beside beyond big bird birth bite bitter black blank
-    blind block blow blue board boat bottle bottom bounce bowl brain branch
-    brave break breaking bridge bright bring broad broken brown brush build
-    building burn burst bury bush busy button buying calling camp capital care
-    careful carry carrying catch cause ceiling centre center certain chain
-    chance channel character charm chasing cheap cheer chief choice choose
-    circle city claim classic clear clever climate clock close closed closer
-    closet cloth cloud coach coin collect college colourful comfort
-    comfortable command comment common community compete competition complain
-    complete completed concern consider contain contest continue control
-    convince cool corner correct count counter country couple courage cover
-    crash crazy create creek crew crime cross crowd crowded culture cup
-    curious current curtain custom damage damp danger dark dead deal dear
-    death decide decided decision deep defeat degree delay demand deny depend
-    describe desert deserve desire destroy detail develop device die died
-    difference different difficult dig direct direction dirt dirty disappear
-    discover discuss discussion dish distance divide door double doubt
-    downstairs downtown drag draw drive driver driving drown dry dust duty
-    eager earth east easy eat edge effect effort either elder elect empty
-    encourage ending enemy engine enough enter entire entry equal escape event
-    evidence exact example except exchange excuse exist expect experience
-    explain explore express fail failed fairly faith fall false familiar
-    famous fancy far fashion fast fat fault favour favor fear feather fellow
-    female field fight figure final finger fire fit flag flame flash flat
-    float flood floor flow fly fold follow fool force foreign forever forget
-    form former fortune forward frame free fresh friendly front frozen funds
-    future gather general gentle ghost giant glass glow gold golden govern
-    grace grass gray green greet grey ground group grow grown growth guard
-    guess guide hall handle hang happen happened hard hardly harm heap hear
-    heat heaven heavy hell help helped helpful hero hidden hide high hill
-    history hit hold hole hollow holy honest honour hook hope horn host hot
-    huge human humor hungry hunt hurry ice ignore image imagine immediately
-    important impossible impress include increase indoors information injure
-    inner insist instance instant instead interesting introduce invent iron
-    issue item join journey judge jump junior justice keen kick kill king
-    knife knock know knowledge lack lady land language large lately latest
-    latter law lay layer lead leader leaf lean learned learnt leather leave
-    length lesson level liberty lie lift light likely limit line link lion
-    listen little live lived lively living local long look looked looking
-    loose lord loud low lower luck machine mad magic main major male man
-    manage managed manner map mark marry mask master match material matter
-    mean meaning meant medium meet melt member men mental mention mess metal
-    method middle mild mind minor mirror mission mistake mix modern moment
-    monkey motion motor mountain mouse mouth movement mud murder mystery nail
-    narrow nation native natural nature neat necessary needle neither nest net
-    new newly noise none normal north nose notice object observe obvious
-    occasion ocean odd officer official oil old older online open opened
-    operate opinion opportunity opposite option orange ordinary organise
-    organize original outdoor outdoors owner pack pale pair palace panel
-    parent particular partly pass passage passed path patience patient pattern
-    pause peace perform perhaps permit personal persuade photo photos pick
-    picture piece pile pilot pink pipe pity place plain plane planet plastic
-    plate play pleasure plenty pocket poem poet point police polite pond poor
-    popular porch port position positive possible pot pour powder power
-    practical praise precious prefer presence preserve president press pretend
-    prevent previous pride priest prince principal prison private prize
-    problem produce product program programme progress promise proof proper
-    property protect prove provide public pull pump punish pure purple purpose
-    push quality quantity queen question queue quick quickly quiet quietly
-    radio raise range rapid rare raw reach ready real realise realize reason
-    recall recent recognise recognize red reduce refuse regard region regret
-    regular relate relation relationship relax release relief religion remain
-    remark remote remove repeat replace request require rescue respect respond
-    response responsible restore result retire retired reveal reward rich ride
-    rise risk road rob rock role roll roof room root rope rough round route
-    row royal rub rude ruin rule rush safe safety sail sample sand satisfy
-    scale scene science scratch scream screen search seat secret section
-    secure seem select sense sentence separate serious serve service settle
-    several severe shade shadow shake shape share sharp sheep sheet shell
-    shelter shine ship shock shoot shore short shout show shower shut shy side
-    sight signal silence silent silly silver similar simple simply sing single
-    sink sir situation skill sky slide slight slip slow slowly small smart
-    smell smoke smooth snake social society soft soldier solid solution solve
-    somehow somewhere soul sound source south space speak special speech speed
-    spell spirit splash spoil spoon spread spring square stable stage stair
-    stairs stamp stand standard star stare start started state station stay
-    stayed steady steal steam steel steep stick sting stir stone stop stopped
-    story stove straight stream street strength stress strict strike string
-    strip stroke strong struggle study stuff stupid style subject succeed
-    success successful sudden suffer suggest suit summer supply support
-    suppose surface surround survive suspect swallow swear sweep swing switch
-    system tail tale talent talk tall taste teach tear tease telephone temper
-    tent term terror thank thanks thick thief thin think thinking thirsty
-    though thread threat throw thumb tide tight tiny title toast together tomb
-    tone tongue tool top topic total touch tough tour tower toy trade
-    tradition train trap travel tray treasure treat tree trial triangle trick
-    trouble true trust truth tunnel turn twist typical ugly unable understand
-    uniform union unique universe unknown unless unlike unusual upper upstairs
-    urge urgent useful useless valley value variety various vast vehicle verse
-    victory view violent violet voice volume vote wage waiter wake wall wander
-    want war warm warn warning waste wave way weak wealth weapon wear weed
-    weigh welcome west wet wheel whether whisper whistle white wide wild
-    willing win wind window wing winner winter wipe wire wise wish witness
-    woman women wonder wood wooden wool world worry worse worth wrap wreck
-    write writer writing wrong yell yellow young youth spot see cut used name
-    say bad badly give waiting sitting doing less thrown everywhere mostly
-    ones sit wrongly safely raised seeing literally entirely spoken begun
-    highest bigger annual senior mid dozen equipment function error package
-    liquid flower stray scary hallway cellar bubble sack tin alarm log
-    checkout video brand club stadium highway province actor grammar leisure
-    packet bunch properly dripping faulty stationary practise trying making
-    taking telling asking helping putting keeping turning starting standing
-    bringing seemed probably definitely seriously totally absolutely
-    completely especially exactly obviously suddenly`,
+    a_weight able absolutely accept accepted accident act action active actor
+    actual admit adult advice afford agree air alarm alive allow alone aloud
+    amount angle animal annual answer anywhere appear area army arrive art
+    aside asleep attack attempt attend attention autumn available avoid awake
+    aware awhile bad badly bank_holiday base beat beauty begin beginning begun
+    behave believe bell belong bend beneath beyond big bigger bird birth bite
+    bitter black black_friday blank block blow blue board boat bottle bottom
+    bounce box_office brain brand brave break breaking bridge bright bringing
+    broad broken brown bubble bugged bugging build building bunch burn burst
+    bury bush busy button buying calling camp capital care careful carrying
+    catch ceiling cellar center centre certain chance character charm chasing
+    cheap checkout cheer chief choice choose circle city claim classic clear
+    clever climate close closed closer closet cloth cloud club coffee_run coin
+    colourful comfort comfortable command comment common community compete
+    competition complain complete completed completely concern consider
+    contain contest continue control convince cool corner correct count
+    counter country couple coupons courage cover crash crazy create creek
+    crime cross crowd crowded culture cup curious curtain custom cut
+    cyber_monday damage damp danger dark dead dear death decide decided
+    decision defeat definitely delay demand deny depend describe desert
+    deserve desire destroy detail develop device didnt_have_to_pay
+    didnt_need_to_pay didnt_want didnt_work die died difference different
+    difficult dig direct direction dirt dirty disappear discover discuss
+    discussion dish distance divide doesnt_work doing dont_want double doubt
+    downstairs downtown dozen drag draw dripping drive driver driving drown
+    dry dust duty eager earth east easy eat edge effect effort either elder
+    elect encourage ending enemy engine enough enter entire entirely entry
+    equal equipment error escape especially event everything_worked_out
+    everywhere evidence exact example except exchange excuse exercise_book
+    exercised_my exist expect experience explain explore express fail failed
+    fairly faith fall false familiar famous fancy far fashion fast fat fault
+    faulty favor favour fear feather fellow female field fight figure final
+    fire fit flag flame flash float flood flow flower fly fold follow fool
+    force foreign forever forget former fortune forward frame free fresh
+    friendly front function future gather general gentle ghost giant give
+    glass glow gold golden good_friday good_job govern grace grammar grass
+    gray great_job green greet grey grocery_run ground group grow grown growth
+    guard guess guide hall hallway handle hang happen happened hard hardly
+    harm heap hear heat heaven heavy hell help helped helpful helping hero
+    hidden hide highest highway hill history hold hollow holy honest honour
+    hook hope horn host hot huge human humor hungry hunt hurry ice ignore
+    image imagine immediately impossible impress include increase indoors
+    information injure inner insist instance instant instead interesting
+    introduce invent it_all_worked_out it_worked it_worked_out item join
+    journey judge jump junior justice keen keeping kick kill king knock know
+    knowledge lack lady land language large latest latter law lay layer leader
+    leaf lean learned learnt leather leave leisure less liberty lie lift
+    lifted_my_spirits light likely lion liquid literally little live lived
+    lively living local log long looked looking loose lord loud low lower luck
+    machine magic main major making male man manage managed manner map
+    marathon_session mark marry mask material matter mean meaning meant medium
+    meet melt member men mental mention mess metal method mid middle mild
+    minor mission mistake mix modern moment monkey mostly motel_6 motion motor
+    mountain movement mud murder my_plan_to mystery name narrow nation native
+    natural neat necessary needle neither nest net new newly noise none normal
+    north not_working nothing_to_do notice object observe obvious obviously
+    occasion ocean odd officer official old older ones online open opened
+    operate opinion opportunity opposite option ordinary organise organize
+    original outdoor outdoors owner package packet pair palace pale panel
+    parent park_bench particular partly passage passed path patience patient
+    pause peace perform permit personal persuade photo photos pick picture
+    piece piece_of_work pile pilot pink pity place plain plane planet plastic
+    plate play plenty pocket poet police polite poor popular porch port
+    position positive possible post_office potty_training pour powder power
+    practical practise praise prefer presence preserve president press pretend
+    prevent previous pride priest prince prison private probably problem
+    product program programme progress promise proof proper properly protect
+    prove provide province public pull pump punish puppy_training pure purple
+    purpose push putting quality quantity queen queue quick quickly quiet
+    quietly raised ran_a_meeting ran_a_workshop ran_away ran_off ran_over
+    ran_the_(numbers|meeting|report|dishwasher) ran_the_shop range rapid rare
+    raw ready real realise realize reason recall recent recognise recognize
+    reduce refuse regard region regular relate relation relationship relax
+    religion remain remark remote remove repeat request require rescue respect
+    respond response responsible restore result retire retired reveal reward
+    rich rise risk road rob rock role roll root rough royal rub rude ruin
+    run_a_bath run_by run_down run_off run_out run_the run_through runner_up
+    running_a running_behind running_costs running_joke running_low
+    running_out running_the running_water runs runs_on runs_out rush sack safe
+    safely safety sail sample satisfy saturday_night_live say scary scene
+    science scratch scream screen search secret section secure see seeing seem
+    seemed select senior sense sentence separate serious seriously serve
+    service settle several severe shade shadow shake shape share sharp sheep
+    sheet shell shelter shine shock short shout shy side sight signal silence
+    silent silly silver similar simple simply sing single sir sit sitting
+    situation skill sky sleep_training slide slight slip slow slowly small
+    smart smell smoke smooth snake social society soft soldier solution solve
+    somehow somewhere soul sound source south space speak special speech spell
+    spirit splash spoil spoken spoon spot spread spring square stable stadium
+    stair stairs stamp stand standard standing star stare start started
+    started_working starting state station stationary stay stayed steady steal
+    steam steel steep stick sting stir stop stopped stopped_working story
+    straight stray stream street stress strict strike strip stroke strong
+    struggle study stupid style subject succeed success successful sudden
+    suddenly suffer suggest summer sunday_league sunday_roast sunday_school
+    sunday_times super_8 supply support suppose surface surround survive
+    suspect swallow swear sweep swing switch system tail taking tale talent
+    talk taste teach tear tease telephone telling temper term terror thanks
+    thick thief thin things_worked_out think thinking thirsty threat thrown
+    tide tight tin tiny title together toilet_training tomb tone top topic
+    totally touch tough tower trade tradition training_wheels trap travel
+    treasure tree triangle trouble true trust truth trying tunnel turn twist
+    typical ugly unable understand union unique universe unknown unless unlike
+    unusual upper upstairs urge urgent used useless valley value variety
+    various vast vehicle verse victory video view violent violet voice vote
+    waiter waiting wake walk_in walk_through walked_in walked_into wall wander
+    want_to_(remember|cry|scream|say|thank|know) wanted_to war warm warn
+    warning waste wave way weak wealth weapon wear weed weight_off welcome
+    well_worth west wet whether whisper whistle white wild willing win wind
+    window wing winner winter wipe wise wish witness woman women wont_work
+    wood wooden work_of_art worked_out_(well|fine|that) worked_perfectly
+    working_again works_best works_better works_well world worry worth_every
+    worth_it wreck writer writing wrong wrongly yell yellow young youth`,
 };

@@ -2,90 +2,96 @@ import type {Vocabulary} from '../vocabulary';
 
 export const GRAMMAR: Vocabulary = {
   stop: `
-    the a an and or but so if then than that this these those there here of to
-    in on at by for with from into onto off out up down over under about
-    around after before since until till til while when where which who whom
-    whose what why how as because bc cos cause though although i me my mine we
-    us our ours you your he him his she her hers it its they them their myself
-    ourselves himself herself themselves itself am is are was were be been
-    being do does did done have has had having will would shall should can
-    could may might must s ll ve re d m im ive youre theyre weve thats theres
-    whats hes shes not no yes very too also just only even still yet again all
-    any some each every both few more most much many other another such own
-    same via per w n plus through thru during without within between against
-    along across behind near past towards toward upon inside outside now ever
-    never always often sometimes once twice back away else like get getting go
-    going goes let lets lot lots bit quite rather really pretty something
-    anything nothing everything someone anyone everyone somebody everybody
-    nobody gonna`,
+    a about across after afternoon again against all along also although
+    always am an and another any anyone anything are around as at away back bc
+    be because been before behind being between bit both but by can cause cos
+    could d did do does done down during each else even evening evenings ever
+    every everybody everyone everything few for fridays from get getting go
+    goes going gonna had has have having he her here hers herself hes him
+    himself his how i if im in inside into is it its itself ive just lately
+    let lets like ll lot lots m many may me midnight might mine mondays more
+    morning mornings most much must my myself n near never night no nobody
+    noon not nothing now of off often on once only onto or other our ours
+    ourselves out outside over own past per plus pretty quite rather re really
+    recently s same saturdays shall she shes should since so some somebody
+    someone something sometimes soon still such sundays than that thats the
+    their them themselves then there theres these they theyre this those
+    though through thru thursdays til till time to too toward towards tuesdays
+    twice under until up upon us ve very via w was we wednesdays weekends were
+    weve what whats when where which while who whom whose why will with within
+    without would yes yet you your youre`,
   filler: `
-    um umm er erm uhm yeah yep yup nope nah right well so anyway basically
-    actually honestly tbh idk dunno whatever maybe perhaps stuff thing things
-    thingy thingie thingamajig whatsit usual hang_on hold_on wait never_mind
-    nevermind nvm misc miscellaneous hello hi hey testing you_know i_mean
-    kind_of sort_of as_before same_again as_above ditto please fine sure
-    alright whatnot later we_ll_see let_me_think where_was_i not_sure tbd tbc
-    one_sec forget_it scratch_that ah_sure grand_so go_on yous oops huh whoa
-    is_this_thing_(on|working) is_it_(on|working|recording) can_you_hear_me
-    is_this_(on|working|recording)`,
-  self: `i me my mine we us our im ive myself ourselves weve`,
-  possessive: `my our his her their own`,
+    actually ah_sure alright anyway as_above as_before basically
+    can_you_hear_me ditto dunno er erm fine forget_it go_on grand_so hang_on
+    hello hey hi hold_on honestly huh i_mean idk is_it_(on|working|recording)
+    is_this_(on|working|recording) is_this_thing_(on|working) kind_of later
+    let_me_think maybe misc miscellaneous nah never_mind nevermind nope
+    not_sure nvm one_sec oops perhaps please right same_again scratch_that so
+    sort_of stuff sure tbc tbd tbh testing thing thingamajig thingie things
+    thingy uhm um umm usual wait we_ll_see well whatever whatnot whatsit
+    where_was_i whoa yeah yep you_know yous yup`,
+  self: `i im ive me mine my myself our ourselves us we weve`,
+  possessive: `her his my our own their`,
   article: {
-    definite: `the that`,
+    definite: `that the`,
     indefinite: `a an`,
   },
-  copula: `is are s was were`,
-  auxiliary: `have has had ve be been`,
+  copula: `are is s was were`,
+  auxiliary: `be been had has have ve`,
   negation: `
-    not no never didnt dont doesnt havent hasnt hadnt wasnt werent isnt arent
-    wont wouldnt cant cannot couldnt shouldnt without nor aint nothing not_yet`,
+    aint arent cannot cant couldnt didnt doesnt dont hadnt hasnt havent isnt
+    never no nor not not_yet nothing shouldnt wasnt werent without wont
+    wouldnt`,
   and: `and n plus`,
   of: `of worth_of`,
   from: `from out_of`,
-  to: `to into`,
+  to: `into to`,
   in: `in`,
   for: `for`,
-  with: `with w w_/ using holding`,
+  with: `holding using w w_/ with`,
   at: `at`,
   on: `on`,
   place: `
-    in on under behind inside beside next_to at above below underneath with
-    kept`,
+    above at behind below beside in inside kept next_to on under underneath
+    with`,
   about: `
-    about around roughly approx approximately nearly almost only just barely
-    over more_than another more extra exactly like finally already still also
-    least maybe full whole solid good ~`,
+    about almost already also another approx approximately around barely
+    exactly extra finally full good just least like maybe more more_than
+    nearly only over roughly solid still whole ~`,
   tense: {
     past: `
-      was were did had been went came got gave took made saw met ate drank ran
-      swam rode drove flew slept woke felt found lost won bought sold paid
-      spent sent left kept told said thought brought caught taught built broke
-      wrote sang sat stood fell forgot heard held knew began became chose drew
-      grew hung lent threw wore understood done gone seen taken given eaten
-      written ridden swum spoke didnt wasnt werent hadnt couldnt ve ive weve
-      hid dug fed led lit shot stuck blew bit froze sended buyed goed costed`,
+      ate became been began bit blew bought broke brought built buyed came
+      caught chose costed couldnt did didnt done drank drew drove dug eaten
+      everything_worked_out fed fell felt flew forgot found froze gave given
+      goed gone got grew had hadnt heard held hid hung it_all_worked_out
+      it_worked it_worked_out ive kept knew led left lent lit lost made met
+      paid paid_a_visit ran ridden rode said sang sat saw seen sended sent
+      shot slept sold spent spent_some_time spent_the spent_time spoke stood
+      stuck swam swum taken taught things_worked_out thought threw told took
+      understood ve was wasnt went were werent weve woke won wore written
+      wrote`,
     future: `
-      will ll gonna going_to shall wont must should need_to needs_to have_to
-      has_to got_to gotta to_be must_be will_be should_be booked booking
-      scheduled planned arranged fixed_for rescheduled postponed moved_to
-      upcoming cant_wait looking_forward coming going starts heading leaving
-      flying having signed_up remind can getting due_for is_on are_on`,
+      are_on arranged booked booking can cant_wait coming due_for first_thing
+      fixed_for flying getting going going_to gonna got_to gotta has_to
+      have_to having heading is_on leaving ll looking_forward moved_to must
+      must_be need_to needs_to planned postponed remind rescheduled scheduled
+      shall should should_be signed_up starts teaching to_be upcoming will
+      will_be wont`,
     none: `
-      tired bored excited red bed need speed feed seed indeed hundred shed
-      sacred naked wicked iced married stressed worried scared interested
-      overwhelmed blessed exhausted mixed used_to unlimited called_the based`,
+      based bed blessed bored called_the excited exhausted feed hundred iced
+      indeed interested married mixed naked need overwhelmed red sacred scared
+      seed shed speed stressed tired unlimited used_to wicked worried`,
   },
   modal: `
-    will ll must should would might may gonna going_to need_to needs_to
-    have_to has_to got_to gotta to_be be must_be will_be should_be yet_to
-    about_to supposed_to`,
+    about_to be going_to gonna got_to gotta has_to have_to ll may might must
+    must_be need_to needs_to should should_be supposed_to to_be will will_be
+    would yet_to`,
   between: `between`,
   correction: {
     surely: `
-      no_sorry sorry no_wait i_mean make_that or_rather scratch_that
-      correction no_actually i_meant no_it_was`,
-    perhaps: `no actually wait`,
+      correction i_mean i_meant make_that no_actually no_it_was no_sorry
+      no_wait or_rather scratch_that sorry`,
+    perhaps: `actually no wait`,
   },
-  plain: `fix`,
-  contrast: `but however though although whereas`,
+  contrast: `although but however though whereas`,
 };

@@ -3,219 +3,214 @@ import type {Vocabulary} from '../vocabulary';
 export const HEALTH: Vocabulary = {
   healthKind: {
     visit: `
-      doctor doctors doc dr gp physician dentist dental hygienist orthodontist
-      optician optometrist ophthalmologist audiologist cardiologist
-      dermatologist derm neurologist oncologist urologist gynaecologist
-      gynecologist gynae gyno obgyn ob midwife paediatrician pediatrician
-      psychiatrist psychologist therapist counsellor counselor therapy
-      counselling physio physiotherapy physiotherapist physical_therapy chiro
-      chiropractor osteopath podiatrist chiropodist dietitian dietician
-      nutritionist endocrinologist rheumatologist allergist surgeon surgery
-      clinic hospital a_&_e urgent_care emergency_room blood_test bloods
-      bloodwork blood_work lab_results x_ray xray ultrasound scan ct_scan
-      biopsy mammogram smear smear_test pap_smear colonoscopy endoscopy
-      screening eye_test eye_exam hearing_test root_canal vaccine vaccination
-      vaccinated jab booster flu_shot annual_physical chemo chemotherapy
-      dialysis acupuncture gave_blood donated_blood stitches skin_check
-      mole_check mole_removal health_check health_visitor well_woman
-      well_child wellness_visit physical_exam annual_checkup
-      medical_appointment outpatient_appointment follow_up_appointment pre_op
-      post_op operation anaesthetic anesthesia transfusion infusion iv_drip
-      dexa bone_density echocardiogram stress_test spirometry urine_test
-      urine_sample stool_sample swab pcr lateral_flow covid_test
-      pregnancy_test glucose_test allergy_test doula lactation ivf
-      fertility_clinic radiotherapy radiation rehab occupational_therapy
-      speech_therapy cbt emdr psych shrink optometry periodontist endodontist
-      extraction wisdom_tooth wisdom_teeth filling fillings dentures
-      scale_and_polish teeth_cleaning dental_cleaning mouthguard pharmacist
-      practice_nurse district_nurse walk_in_centre ambulance paramedics
-      admitted discharged icu er_visit cast plaster_cast splint sling
-      knee_replacement hip_replacement immunisation immunization tetanus mmr
-      hpv ent gastro ortho neuro consultant diagnosis diagnosed referral
-      dot_physical my_physical a_physical medical_exam sleep_study drug_test
-      rabies jabs braces aligners invisalign a_and_e`,
+      a_&_e a_and_e a_physical acupuncture admitted aligners allergist
+      allergy_test ambulance anaesthetic anesthesia annual_checkup
+      annual_physical audiologist biopsy blood_test blood_work bloods
+      bloodwork bone_density booster braces cardiologist cast cbt chemo
+      chemotherapy chiro chiropodist chiropractor clinic colonoscopy
+      consultant counselling counsellor counselor covid_test ct_scan dental
+      dental_cleaning dentist dentures derm dermatologist dexa diagnosed
+      diagnosis dialysis dietician dietitian discharged district_nurse doc
+      doctor doctors donated_blood dot_physical doula dr drug_test
+      echocardiogram emdr emergency_room endocrinologist endodontist endoscopy
+      ent er_visit extraction eye_exam eye_test fertility_clinic filling
+      fillings flu_shot follow_up_appointment gastro gave_blood glucose_test
+      gp gynae gynaecologist gynecologist gyno health_check health_visitor
+      hearing_test hip_replacement hospital hpv hygienist icu immunisation
+      immunization infusion invisalign iv_drip ivf jab jabs knee_replacement
+      lab_results lactation lateral_flow mammogram medical_appointment
+      medical_exam midwife mmr mole_check mole_removal mouthguard my_physical
+      neuro neurologist nutritionist ob obgyn occupational_therapy oncologist
+      operation ophthalmologist optician optometrist optometry ortho
+      orthodontist osteopath outpatient_appointment paediatrician pap_smear
+      paramedics pcr pediatrician periodontist pharmacist physical_exam
+      physical_therapy physician physio physiotherapist physiotherapy
+      plaster_cast podiatrist polyclinic post_op practice_nurse pre_op
+      pregnancy_test psych psychiatrist psychologist rabies radiation
+      radiotherapy referral rehab rheumatologist root_canal scale_and_polish
+      scan screening shrink skin_check sleep_study sling smear smear_test
+      speech_therapy spirometry splint stitches stool_sample stress_test
+      surgeon surgery swab teeth_cleaning tetanus therapist therapy
+      transfusion ultrasound urgent_care urine_sample urine_test urologist
+      vaccinated vaccination vaccine walk_in_centre well_child well_woman
+      wellness_visit wisdom_teeth wisdom_tooth x_ray xray`,
     medicine: `
-      medicine medication meds pill pills tablets capsule antibiotic
-      antihistamine painkiller inhaler prescription prescribed dose dosage
-      statin steroid antidepressant vitamin supplement magnesium probiotic
-      iron_tablets folic_acid eye_drops nasal_spray cough_syrup ointment
-      injection laxative antacid beta_blocker birth_control multivitamin zinc
-      fish_oil lozenges pain_relief pain_meds antibiotics antihistamines
-      decongestant cough_medicine cough_drops throat_spray ear_drops
-      steroid_cream hydrocortisone antifungal antiviral blood_thinner
-      blood_thinners diuretic water_tablet sleeping_pill sleeping_tablet
-      contraceptive the_pill iud nicotine_patch nicotine_gum puffer nebuliser
-      nebulizer preventer refill repeat_prescription side_effects side_effect
-      electrolytes turmeric collagen glucosamine calcium ashwagandha cbd tums
-      rennie pepto senna fibre_supplement deep_heat ice_pack heat_pack
-      heating_pad bolus basal units_of_insulin methotrexate humira lithium
-      lamotrigine bupropion wellbutrin venlafaxine mirtazapine amitriptyline
-      quetiapine propranolol spironolactone accutane tretinoin estrogen
-      oestrogen progesterone testosterone morphine oxycodone diclofenac
-      allopurinol montelukast fexofenadine dolo crocin insulin_pen
-      prenatal_vitamins prenatals nicorette kadha disprin panado gripe_water
-      infacol bonjela sudocrem teething_gel`,
+      accutane allopurinol amitriptyline antacid antibiotic antibiotics
+      antidepressant antifungal antihistamine antihistamines antiviral
+      ashwagandha basal beta_blocker birth_control blood_thinner
+      blood_thinners bolus bonjela bupropion calcium capsule cbd collagen
+      contraceptive cough_drops cough_medicine cough_syrup crocin dafalgan
+      decongestant deep_heat diclofenac disprin diuretic doliprane dolo dosage
+      dose ear_drops electrolytes estrogen eye_drops fexofenadine
+      fibre_supplement fish_oil folic_acid glucosamine gripe_water heat_pack
+      heating_pad humira hydrocortisone ice_pack infacol inhaler injection
+      insulin_pen iron_tablets iud kadha lamotrigine laxative lithium lozenges
+      magnesium medication medicine meds methotrexate mirtazapine montelukast
+      morphine multivitamin nasal_spray nebuliser nebulizer nicorette
+      nicotine_gum nicotine_patch oestrogen ointment oxycodone pain_meds
+      pain_relief painkiller panado pepto pill pills prenatal_vitamins
+      prenatals prescribed prescription preventer probiotic progesterone
+      propranolol puffer quetiapine refill rennie repeat_prescription senna
+      side_effect side_effects sleeping_pill sleeping_tablet spironolactone
+      statin steroid steroid_cream sudocrem supplement tablets teething_gel
+      testosterone the_pill throat_spray tretinoin tums turmeric
+      units_of_insulin venlafaxine vitamin water_tablet wellbutrin zinc`,
     symptom: `
-      headache migraine fever feverish cough coughing sore_throat runny_nose
-      blocked_nose stuffy congested congestion sneezing flu a_cold head_cold
-      chills nauseous nauseated vomiting vomited threw_up throwing_up
-      diarrhoea diarrhea constipated constipation bloated bloating cramp
-      cramps heartburn indigestion stomach_ache stomachache tummy_ache
-      stomach_bug upset_stomach food_poisoning dizzy dizziness lightheaded
-      faint fainted pain painful ache aches aching achy sore hurts hurting
-      backache toothache earache rash itchy itching hives swollen swelling
-      bruise bruised sprain sprained strained twisted_my pulled_a_muscle
-      injury injured fracture fractured blister bleeding nosebleed infection
-      inflamed inflammation allergy allergies allergic hayfever hay_fever
-      asthma wheezing wheezy breathless short_of_breath palpitations
-      panic_attack anxiety_attack arthritis sciatica gout shingles tendonitis
-      tendinitis shin_splints plantar_fasciitis sinus sinusitis tonsillitis
-      bronchitis pneumonia flare flare_up flaring numb numbness tingling
-      stiff_neck back_s_gone bad_back period_started my_period period_pain
-      spotting hot_flush hot_flash hot_flushes hot_flashes fatigue brain_fog
-      symptom unwell poorly ill under_the_weather sunburn cold_sore ulcer
-      concussion tweaky twinge spasm seizure diabetes hypo hungover psoriasis
-      conjunctivitis chickenpox crook queasy sickness morning_sickness
-      motion_sickness off_colour run_down shivery shivering sweats
-      night_sweats clammy woozy light_headed vertigo_spell blackout fainting
-      tremor shaky twitch twitching pins_and_needles throbbing stinging
-      burning_eyes eyes_are_burning dry_eyes eye_strain blurry blurred_vision
-      floaters pink_eye ringing_in blocked_ear ear_infection earwax hoarse
-      lost_my_voice phlegm mucus sniffles snotty sniffly strep man_flu
-      norovirus gastroenteritis the_runs wind_pain gassy acid_reflux piles
-      haemorrhoids hemorrhoids cystitis thrush kidney_stone gallstones hernia
-      slipped_disc trapped_nerve pinched_nerve frozen_shoulder tennis_elbow
-      carpal_tunnel rsi bunion verruca wart ingrown ingrowing athlete_s_foot
-      lump cyst abscess scab graze grazed gash cut_my burnt_my burned_my
-      smashed_my banged_my hurt_my broke_my rolled_my tweaked tore_my
-      dislocated whiplash limping limp niggle niggling tightness tight_chest
-      chest_pain chest_infection heart_racing arrhythmia afib anaemic anemic
-      dehydrated dehydration heatstroke sunstroke stung bee_sting wasp_sting
-      insect_bite tick_bite bitten breakout pimples dandruff hair_loss
-      mouth_ulcer bleeding_gums chipped_tooth jaw_pain cramping pmt menopause
-      perimenopause contractions relapse aura low_blood_sugar crohn crohns
-      colitis coeliac celiac lupus fibromyalgia fibro osteoporosis copd
-      epilepsy parkinson cancer tumour tumor gluten_reaction reaction_to
-      intolerance no_appetite lost_my_appetite lethargic drowsy groggy
-      restless_legs snoring nits head_lice croup colic teething measles mumps
-      playing_up acting_up killing_me seized_up malaria typhoid dengue cholera
-      tuberculosis hepatitis meningitis lyme mono glandular_fever rsv
-      whooping_cough scabies ringworm impetigo catarrh body_pain body_aches
-      my_back_s back_is_(gone|killing|sore|out|bad) back_went pulled_my
-      threw_my_back frostbite hypertension high_blood_pressure heart_attack
-      loose_motions giddiness giddy acidity gastric burning_sensation weakness
-      stiffness soreness tiredness breathlessness puffy swollen_ankles
-      heartbeat braxton_hicks nauseas retching dry_heaving hot_and_cold achey
-      splitting_head banging_head pounding_head
-      head_is_(pounding|splitting|killing|banging) voice_is_gone tummy_bug
-      dodgy_(stomach|tummy|knee|back)
-      bad_(knee|hip|stomach|chest|cough|cold|head) came_down_with
-      coming_down_with caught_a_cold off_sick called_in_sick been_sick
-      was_sick feel_sick feeling_sick felt_sick seasick carsick jet_lag jetlag
-      altitude_sickness sunburnt sunburned chafing calluses splinter sprains
-      pulled_(hamstring|calf|groin) abdominal_pain abrasion ached acid_stomach
-      agony allergic_reaction amnesia anaphylaxis aneurysm angina arthritic
-      back_spasm bedridden belching bellyache black_eye bleed bled
-      blocked_sinuses blood_clot bloodshot bowel_trouble brain_zaps bronchial
-      bruising burping cellulitis chapped charley_horse chesty choking
-      cluster_headache cold_sweat coughed coughing_fit cracked_rib cradle_cap
-      crick dead_leg delirious dermatitis disoriented double_vision dry_cough
-      dry_mouth dry_skin dyspepsia earaches edema oedema exhaustion
-      eye_infection faintness fatigued feeling_rough fevers flatulence
-      flu_like frozen_toes fungal gagging gastritis gingivitis glaucoma
-      gum_disease hacking_cough hangnail headachy hearing_loss heart_murmur
-      heat_rash hiccups high_temperature hoarseness hypothermia incontinence
-      infected insect_bites irregular_heartbeat irritable_bowel itch itchiness
-      jaundice jitters jittery joint_pain kidney_infection laryngitis
-      leg_cramps lightheadedness lockjaw loss_of_(smell|taste|appetite)
-      low_iron lumbago malaise migraines mosquito_bites muscle_ache nasal_drip
-      neuralgia neuropathy night_terrors nose_bleed numbed out_of_breath
-      overheated palsy phlegmy plantar pleurisy poison_ivy poison_oak
-      postnasal psoriatic puking puked pus raw_throat red_eye rheumatism
-      rosacea scald scalded scratchy_throat seizures shortness_of_breath
-      shooting_pain sickly sinus_headache skin_tag sleep_paralysis sneezed
-      sneezy sore_back spasms sprained_ankle stiff_back stomach_cramps stubbed
-      stuffed_up stye sun_stroke swollen_glands tendinopathy throbs
-      thumping_head tickly_cough tired_all_the_time tmj tremors tummy_trouble
-      ulcers upset_tummy varicose vomit watery_eyes welts wheezed wobbly_legs
-      yeast_infection chest_tight chest_is_tight concussed redness paining
-      cracked_(rib|tooth|heel) back_is_sore dodgy_hip`,
+      a_cold abdominal_pain abrasion abscess ache ached aches achey aching
+      achy acid_reflux acid_stomach acidity acting_up afib agony allergic
+      allergic_reaction allergies allergy altitude_sickness amnesia anaemic
+      anaphylaxis anemic aneurysm angina anxiety_attack arrhythmia arthritic
+      arthritis asthma athlete_s_foot aura back_is_(gone|killing|sore|out|bad)
+      back_s_gone back_spasm back_went backache
+      bad_(knee|hip|stomach|chest|cough|cold|head) bad_back banged_my
+      banging_head bedridden bee_sting been_sick belching bellyache bitten
+      black_eye blackout bled bleed bleeding bleeding_gums blister bloated
+      bloating blocked_ear blocked_nose blocked_sinuses blood_clot bloodshot
+      blurred_vision blurry body_aches body_pain bowel_trouble brain_fog
+      brain_zaps braxton_hicks breakout breathless breathlessness broke_my
+      bronchial bronchitis bruise bruised bruising bunion burned_my
+      burning_eyes burning_sensation burnt_my burping called_in_sick calluses
+      came_down_with cancer carpal_tunnel carsick catarrh caught_a_cold celiac
+      cellulitis chafing chapped charley_horse chest_infection chest_is_tight
+      chest_pain chest_tight chesty chickenpox chills chipped_tooth choking
+      cholera clammy cluster_headache coeliac cold_sore cold_sweat colic
+      colitis coming_down_with concussed concussion congested congestion
+      conjunctivitis constipated constipation contractions copd cough coughed
+      coughing coughing_fit cracked_(rib|tooth|heel) cradle_cap cramp cramping
+      cramps crick crohn crohns crook croup cut_my cyst cystitis dandruff
+      dead_leg dehydrated dehydration delirious dengue dermatitis diabetes
+      diarrhea diarrhoea dislocated disoriented dizziness dizzy
+      dodgy_(stomach|tummy|knee|back) dodgy_hip double_vision drowsy dry_cough
+      dry_eyes dry_heaving dry_mouth dry_skin dyspepsia ear_infection earache
+      earaches earwax edema epilepsy exhaustion eye_infection eye_strain
+      eyes_are_burning faint fainted fainting faintness fatigue fatigued
+      feel_sick feeling_rough feeling_sick felt_sick fever feverish fevers
+      fibro fibromyalgia flare flare_up flaring flatulence floaters flu
+      flu_like food_poisoning fracture fractured frostbite frozen_shoulder
+      frozen_toes fungal gagging gallstones gash gassy gastric gastritis
+      gastroenteritis giddiness giddy gingivitis glandular_fever glaucoma
+      gluten_reaction gout graze grazed groggy gum_disease hacking_cough
+      haemorrhoids hair_loss hangnail hay_fever hayfever head_cold
+      head_is_(pounding|splitting|killing|banging) head_lice headache headachy
+      hearing_loss heart_attack heart_murmur heart_racing heartbeat heartburn
+      heat_rash heatstroke hemorrhoids hepatitis hernia hiccups
+      high_blood_pressure high_temperature hives hoarse hoarseness
+      hot_and_cold hot_flash hot_flashes hot_flush hot_flushes hungover
+      hurt_my hurting hurts hypertension hypo hypothermia ill impetigo
+      incontinence indigestion infected infection inflamed inflammation
+      ingrowing ingrown injured injury insect_bite insect_bites intolerance
+      irregular_heartbeat irritable_bowel itch itchiness itching itchy
+      jaundice jaw_pain jet_lag jetlag jitters jittery joint_pain
+      kidney_infection kidney_stone killing_me laryngitis leg_cramps lethargic
+      light_headed lightheaded lightheadedness limp limping lockjaw
+      loose_motions loss_of_(smell|taste|appetite) lost_my_appetite
+      lost_my_voice low_blood_sugar low_iron lumbago lump lupus lyme malaise
+      malaria man_flu measles meningitis menopause migraine migraines mono
+      morning_sickness mosquito_bites motion_sickness mouth_ulcer mucus mumps
+      muscle_ache my_back_s my_period nasal_drip nauseas nauseated nauseous
+      neuralgia neuropathy niggle niggling night_sweats night_terrors nits
+      no_appetite norovirus nose_bleed nosebleed numb numbed numbness oedema
+      off_colour off_sick osteoporosis out_of_breath overheated pain painful
+      paining palpitations palsy panic_attack parkinson perimenopause
+      period_pain period_started phlegm phlegmy piles pimples pinched_nerve
+      pink_eye pins_and_needles plantar plantar_fasciitis playing_up pleurisy
+      pmt pneumonia poison_ivy poison_oak poorly postnasal pounding_head
+      psoriasis psoriatic puffy puked puking pulled_(hamstring|calf|groin)
+      pulled_a_muscle pulled_my pus queasy rash raw_throat reaction_to red_eye
+      redness relapse restless_legs retching rheumatism ringing_in ringworm
+      rolled_my rosacea rsi rsv run_down runny_nose scab scabies scald scalded
+      sciatica scratchy_throat seasick seized_up seizure seizures shaky
+      shin_splints shingles shivering shivery shooting_pain short_of_breath
+      shortness_of_breath sickly sickness sinus sinus_headache sinusitis
+      skin_tag sleep_paralysis slipped_disc smashed_my sneezed sneezing sneezy
+      sniffles sniffly snoring snotty sore sore_back sore_throat soreness
+      spasm spasms splinter splitting_head spotting sprain sprained
+      sprained_ankle sprains stiff_back stiff_neck stiffness stinging
+      stomach_ache stomach_bug stomach_cramps stomachache strained strep
+      stubbed stuffed_up stuffy stung stye sun_stroke sunburn sunburned
+      sunburnt sunstroke sweats swelling swollen swollen_ankles swollen_glands
+      symptom teething tendinitis tendinopathy tendonitis tennis_elbow
+      the_runs threw_my_back threw_up throbbing throbs throwing_up thrush
+      thumping_head tick_bite tickly_cough tight_chest tightness tingling
+      tired_all_the_time tiredness tmj tonsillitis toothache tore_my
+      trapped_nerve tremor tremors tuberculosis tummy_ache tummy_bug
+      tummy_trouble tumor tumour tweaked tweaky twinge twisted_my twitch
+      twitching typhoid ulcer ulcers under_the_weather unwell upset_stomach
+      upset_tummy varicose verruca vertigo_spell voice_is_gone vomit vomited
+      vomiting wart was_sick wasp_sting watery_eyes weakness welts wheezed
+      wheezing wheezy whiplash whooping_cough wind_pain wobbly_legs woozy
+      yeast_infection`,
     sleep: `
-      slept sleep insomnia nap napped sleepless apnea apnoea kip hours_sleep
-      bad_night broken_night awake_since couldnt_sleep cant_sleep lay_awake
-      overslept dozed rem deep_sleep`,
+      apnea apnoea awake_since bad_night broken_night cant_sleep couldnt_sleep
+      deep_sleep dozed hours_sleep insomnia kip lay_awake nap napped overslept
+      rem sleep sleepless slept`,
     measurement: `
-      blood_pressure bp heart_rate resting_hr resting_heart_rate rhr pulse
-      cholesterol glucose blood_sugar weighed weigh_in weighed_in ferritin
-      haemoglobin hemoglobin triglycerides oxygen sats waist peak_flow inr
-      creatinine egfr platelets blood_count vitamin_d_level ketones spo
-      body_temperature systolic diastolic fasting_sugar sugar_was sugar_is
-      sugar_level sugar_reading fasting_glucose ldl hdl a_1_c hba_1_c tsh psa`,
+      a_1_c blood_count blood_pressure blood_sugar body_temperature bp
+      cholesterol creatinine diastolic egfr fasting_glucose fasting_sugar
+      ferritin glucose haemoglobin hba_1_c hdl heart_rate hemoglobin inr
+      ketones ldl oxygen peak_flow platelets psa pulse resting_heart_rate
+      resting_hr rhr sats spo sugar_is sugar_level sugar_reading sugar_was
+      systolic triglycerides tsh vitamin_d_level waist weigh_in weighed
+      weighed_in`,
   },
   measure: {
     weight: `
-      weight weigh weighed weighs weighing weigh_in weighed_in scale scales bw
-      body_weight stone st`,
+      body_weight bw scale scales st stone weigh weigh_in weighed weighed_in
+      weighing weighs weight`,
     pressure: `blood_pressure bp pressure`,
-    temperature: `temperature temp fever feverish`,
+    temperature: `fever feverish temp temperature`,
     glucose: `
-      glucose blood_sugar sugars bg bgl fasting_sugar sugar_was sugar_is
-      sugar_level sugar_reading fasting_glucose`,
+      bg bgl blood_sugar fasting_glucose fasting_sugar glucose sugar_is
+      sugar_level sugar_reading sugar_was sugars`,
   },
   health: {
-    2: `
-      sick nurse consultant specialist operation diagnosed diagnosis ankle
-      wrist elbow hip shoulder neck spine throat stomach tummy tooth teeth
-      gums toenail thumb sinuses lungs liver kidney thyroid bowel bladder
-      hamstring achilles joints mole wound stiff anxiety depression period
-      ovulation pregnant pregnancy weight scales temperature calories
-      hydration health mental_health recovery healing iced meditated
-      meditation blood medical cataract hearing_aid immune virus sober
-      wisdom_tooth pharmacy pharmacist referral guts gut belly abdomen
-      chest_feels ribs pelvis thigh shin heel toe toes finger fingers knuckle
-      jaw scalp eyelid eyesight vision hearing tonsils glands lymph prostate
-      ovary ovaries uterus cervix breast colon pancreas gallbladder appendix
-      veins nerve nerves muscle muscles tendon ligament cartilage meniscus acl
-      rotator_cuff disc vertebra bone bones my_back lower_back upper_back
-      sugar_levels carbs appetite breathing breath wheeze scar bandage
-      dressing crutches wheelchair walking_stick injection_site all_clear
-      benign chronic acute condition treatment medically hormones cycle_day
-      trimester weeks_pregnant breastfeeding fertility sobriety cravings
-      withdrawal_symptoms mindfulness breathwork panic depressive manic ocd
-      ptsd glasses_of_water litres_of_water water_intake stool bowel_movement
-      pee urine tender sleep slept nap napped kip dozed overslept tablet
-      empty_stomach bump baby_kicks gestational blood_group allergy_season
-      pollen weightloss waistline nutrition macros kcal intermittent_fasting
-      alcohol_free smoke_free days_sober ow ouch fasting cm_tall height
-      adrenal airway antibodies armpit artery backside blisters blood_cells
-      blood_type bowels brain_scan breathing_exercises bunions carb_counting
-      cervical cheekbone circulation clot collarbone cornea dose_increase
-      eardrum enzyme eyeball femur fingernail forearm forehead gland groin
-      hairline heart_beat heartbeat hormone immune_system incision intestine
-      iron_levels jawline kneecap lesion ligaments lower_leg lung lymph_node
-      mammary menstrual metabolism molar nasal nostril nutrient ovarian
-      oxygen_levels palate pelvic pelvic_floor pores posture rectum remission
-      retina rib rotator sciatic shoulder_blade sinus_pressure skull smoker
-      spinal spleen sternum stitches_out swallowing thumbs tibia toenails
-      tonsil torso trachea urinary uterine vaginal vein vertebrae viral
-      vocal_cords wellbeing windpipe womb collapsed flushed discharge deaf
-      agony exhaustion postnatal antenatal prenatal lie_down my_knee knee_is
-      left_knee right_knee knee in_(my|me)_eye drugs fitfully pranayama oura
-      whoop`,
     1: `
-      appointment appt tired exhausted energy eye eyes ear ears foot feet leg
-      arm head skin nose heart diet test results woke bed rest hurt mg protein
-      caffeine alcohol smoking cold burning hand hands nail lip mouth tongue
-      face body sugar salt dairy gluten better worse gained`,
+      alcohol appointment appt arm bed better body burning caffeine cold dairy
+      diet ear ears energy exhausted eye eyes face feet foot gained gluten
+      hand hands head heart hurt leg lip mg mouth nail nose protein rest
+      results salt skin smoking sugar test tired tongue woke worse`,
+    2: `
+      abdomen achilles acl acute adrenal agony airway alcohol_free all_clear
+      allergy_season ankle antenatal antibodies anxiety appendix appetite
+      armpit artery baby_kicks backside bandage belly benign bladder blisters
+      blood blood_cells blood_group blood_type bone bones bowel bowel_movement
+      bowels brain_scan breast breastfeeding breath breathing
+      breathing_exercises breathwork bump bunions calories carb_counting carbs
+      cartilage cataract cervical cervix cheekbone chest_feels chronic
+      circulation clot cm_tall collapsed collarbone colon condition consultant
+      cornea cravings crutches cycle_day days_sober deaf depression depressive
+      diagnosed diagnosis disc discharge dose_increase dozed dressing drugs
+      eardrum elbow empty_stomach enzyme exhaustion eyeball eyelid eyesight
+      fasting femur fertility finger fingernail fingers fitfully flushed
+      forearm forehead gallbladder gestational gland glands glasses_of_water
+      groin gums gut guts hairline hamstring healing health hearing
+      hearing_aid heart_beat heartbeat heel height hip hormone hormones
+      hydration iced immune immune_system in_(my|me)_eye incision
+      injection_site intermittent_fasting intestine iron_levels jaw jawline
+      joints kcal kidney kip knee knee_is kneecap knuckle left_knee lesion
+      lie_down ligament ligaments litres_of_water liver lower_back lower_leg
+      lung lungs lymph lymph_node macros mammary manic medical medically
+      meditated meditation meniscus menstrual mental_health metabolism
+      mindfulness molar mole muscle muscles my_back my_knee nasal neck nerve
+      nerves nostril nurse nutrient nutrition ocd operation ouch oura ovarian
+      ovaries ovary overslept ovulation ow oxygen_levels palate pancreas panic
+      pee pelvic pelvic_floor pelvis period pharmacist pharmacy pollen pores
+      postnatal posture pranayama pregnancy pregnant prenatal prostate ptsd
+      recovery rectum referral remission retina rib ribs right_knee rotator
+      rotator_cuff scales scalp scar sciatic shin shoulder shoulder_blade sick
+      sinus_pressure sinuses skull smoke_free smoker sober sobriety specialist
+      spinal spine spleen sternum stiff stitches_out stomach stool
+      sugar_levels swallowing tablet teeth temperature tender tendon thigh
+      throat thumb thumbs thyroid tibia toe toenail toenails toes tonsil
+      tonsils tooth torso trachea treatment trimester tummy upper_back urinary
+      urine uterine uterus vaginal vein veins vertebra vertebrae viral virus
+      vision vocal_cords waistline walking_stick water_intake weeks_pregnant
+      weight weightloss wellbeing wheelchair wheeze whoop windpipe
+      wisdom_tooth withdrawal_symptoms womb wound wrist`,
+    2.5: `ankles elbows hips knees shins wrists`,
+    2.6: `nap napped sleep slept`,
     3: `
-      cpap tested_positive tested_negative positive_for negative_for
-      gained_weight lost_weight put_on_weight`,
-    2.5: `knees hips ankles wrists elbows shins`,
-  },
-  life: {
-    3: `
-      doctor_who doctor_zhivago doctor_strange dr_who sick_of pain_in_the
-      sleepover slept_in`,
-    2: `sleep_in slept_on fell_asleep`,
+      cpap gained_weight lost_weight negative_for positive_for put_on_weight
+      tested_negative tested_positive`,
   },
 };

@@ -4,7 +4,7 @@ export const NUMBERS: Vocabulary = {
   number: {
     0: `zero`,
     1: `one`,
-    2: `two a_couple_of couple_of`,
+    2: `a_couple_of couple_of two`,
     3: `three`,
     4: `four`,
     5: `five`,
@@ -33,12 +33,12 @@ export const NUMBERS: Vocabulary = {
   },
   scale: {
     100: `hundred`,
-    1000: `thousand grand`,
+    1000: `grand thousand`,
+    100000: `lac lakh lakhs`,
     1000000: `million`,
-    100000: `lakh lakhs lac`,
     10000000: `crore`,
   },
-  ambiguous: `grand second mi p`,
+  ambiguous: `grand mar march may mi p sat second sun`,
   ordinal: {
     1: `first`,
     2: `second`,
@@ -62,58 +62,58 @@ export const NUMBERS: Vocabulary = {
     20: `twentieth`,
     30: `thirtieth`,
   },
-  ordinalSuffix: `st nd rd th`,
+  ordinalSuffix: `nd rd st th`,
   fraction: {
-    0.5: `half`,
     0.25: `quarter quarters`,
+    0.5: `half`,
   },
   point: `point`,
-  over: `over on`,
+  over: `on over`,
   seconds: {
-    3600: `hour hours`,
-    60: `minute minutes`,
     1: `second seconds`,
+    60: `minute minutes`,
+    3600: `hour hours`,
   },
   metres: {
-    1: `metre metres meter meters`,
-    1000: `kilomet(re|er)(|s) kay klicks kays kms clicks`,
-    1609.344: `mile miles mi miler`,
     0.9144: `yard yards yd yds`,
+    1: `meter meters metre metres`,
+    1000: `clicks kay kays kilomet(re|er)(|s) klicks kms`,
+    1609.344: `mi mile miler miles`,
   },
   kilos: {
-    1: `kilo kilos kilogram(|s)`,
     0.45359237: `pound pounds`,
+    1: `kilo kilogram(|s) kilos`,
   },
   unit: `
-    percent per_cent degrees degree litre(|s) liter(|s) gallon(|s) gal
-    gram(|s) milligram(|s) millilitre(|s) milliliter(|s) ounce(|s) inch inches
-    foot feet centimet(re|er)(|s) millimet(re|er)(|s) calories steps times
-    people pages words points stars units stone st tablets pills drops puffs
-    cups tbsp tsp laps lengths floors flights_of_stairs rounds year_old
-    years_old yo nights kids followers likes views votes goals marks
-    out_of_ten pack packs microgram(|s) kilowatt(|s) watts volts amps acres
-    hectares square_(feet|metres|meters) sq_ft sqft sqm bedrooms beds covers
-    students attendees breaths beats_per_minute teaspoons tablespoons slices
-    servings portions stitches characters lines slides emails calls messages
-    goes leaves stops departs arrives follower subscribers listeners downloads
-    members guests`,
+    acres amps arrives attendees beats_per_minute bedrooms beds breaths calls
+    calories centimet(re|er)(|s) characters covers cups degree degrees
+    downloads drops emails feet flights_of_stairs floors follower followers
+    foot gal gallon(|s) goals goes gram(|s) guests hectares inch inches kids
+    kilowatt(|s) laps leaves lengths likes lines listeners liter(|s) litre(|s)
+    marks members messages microgram(|s) milligram(|s) milliliter(|s)
+    millilitre(|s) millimet(re|er)(|s) nights ounce(|s) out_of_ten pack packs
+    pages people per_cent percent pills points portions puffs rounds servings
+    slices slides sq_ft sqft sqm square_(feet|metres|meters) st stars steps
+    stitches stone stops students subscribers tablespoons tablets tbsp
+    teaspoons times tsp units views volts votes watts words year_old years_old
+    yo`,
   sets: `rounds_of series`,
   reps: `repetitions`,
   label: `
-    number no_. room level floor bay gate seat row platform flight route line
-    size aged age turned turns turning chapter page episode season grade
-    year_group band zone code combo combination password passcode locker
-    apartment apt flat unit suite version round step stage phase sprint table
-    track channel junction exit terminal ward lane hole score scored rated
-    rank ranked ref reference ext extension model series pace split part
-    volume lesson module factor spf type id reading plot pitch_number carriage
-    coach_number shelf aisle vol issue`,
+    age aged aisle apartment apt band bay carriage channel chapter
+    coach_number code combination combo episode exit ext extension factor flat
+    flight floor gate grade hole id issue junction lane lesson level line
+    locker model module no_. number pace page part passcode password phase
+    pitch_number platform plot rank ranked rated reading ref reference room
+    round route row score scored season seat series shelf size spf split
+    sprint stage step suite table terminal track turned turning turns type
+    unit version vol volume ward year_group zone`,
   dimension: `
-    cable wire rope hose fabric tape wide long_by tall high deep apart
-    elevation climb climbing ascent vert altitude width height length pipe
-    fence fencing lead extension_lead gain`,
+    altitude apart ascent cable climb climbing deep elevation extension_lead
+    fabric fence fencing gain height high hose lead length long_by pipe rope
+    tall tape vert wide width wire`,
   slimming: `
-    lose lost gain gained shed losing down heavier lighter put_on drop gaining
-    overweight`,
-  pace: `split splits avg average`,
+    down drop gain gained gaining heavier lighter lose losing lost overweight
+    put_on shed`,
+  pace: `average avg split splits`,
 };

@@ -2,45 +2,44 @@ import type {Vocabulary} from '../vocabulary';
 
 export const TIME: Vocabulary = {
   day: {
-    0: `
-      today tonight tonite this_morning this_afternoon this_evening this_arvo
-      this_am this_lunchtime tdy 2_day eod cob end_of_day end_of_play
-      close_of_business`,
-    '-1': `yesterday yday yest ytd last_night last_nite last_evening`,
-    1: `tomorrow tmrw tmr tmw tomoz tomo 2_moro tommorow tomorow`,
-    2: `day_after_tomorrow`,
     '-2': `day_before_yesterday night_before_last`,
+    '-1': `last_evening last_night last_nite yday yest yesterday ytd`,
+    0: `
+      2_day close_of_business cob end_of_day end_of_play eod tdy
+      this_afternoon this_am this_arvo this_evening this_lunchtime
+      this_morning today tonight tonite`,
+    1: `2_moro tmr tmrw tmw tommorow tomo tomorow tomorrow tomoz`,
+    2: `day_after_tomorrow`,
   },
   weekday: {
-    1: `monday mon`,
-    2: `tuesday tue tues`,
-    3: `wednesday wed weds`,
-    4: `thursday thu thur thurs`,
-    5: `friday fri`,
-    6: `saturday sat`,
-    7: `sunday sun`,
+    1: `mon monday`,
+    2: `tue tues tuesday`,
+    3: `wed wednesday weds`,
+    4: `thu thur thurs thursday`,
+    5: `fri friday`,
+    6: `sat saturday`,
+    7: `sun sunday`,
   },
-  ambiguous: `sat sun may march mar`,
   month: {
-    1: `january jan`,
-    2: `february feb`,
-    3: `march mar`,
-    4: `april apr`,
+    1: `jan january`,
+    2: `feb february`,
+    3: `mar march`,
+    4: `apr april`,
     5: `may`,
-    6: `june jun`,
-    7: `july jul`,
-    8: `august aug`,
-    9: `september sep sept`,
-    10: `october oct`,
-    11: `november nov`,
-    12: `december dec`,
+    6: `jun june`,
+    7: `jul july`,
+    8: `aug august`,
+    9: `sep sept september`,
+    10: `oct october`,
+    11: `nov november`,
+    12: `dec december`,
   },
   period: {
     days: `day days`,
-    weeks: `week weeks wk wks weekend eow`,
+    weeks: `eow week weekend weeks wk wks`,
     fortnights: `fortnight`,
-    months: `month months mo eom month_end`,
-    years: `year years yr yrs eoy year_end`,
+    months: `eom mo month month_end months`,
+    years: `eoy year year_end years yr yrs`,
   },
   feast: {
     '12-25': `christmas xmas`,
@@ -49,36 +48,31 @@ export const TIME: Vocabulary = {
   },
   which: {
     last: `last past`,
-    this: `this coming this_coming`,
+    this: `coming this this_coming`,
     next: `next`,
   },
   endOf: `end the_end`,
   deadline: {
-    by: `by before within no_later_than`,
-    due: `due deadline due_date expires expire expiry expiring runs_out closes`,
-    until: `until till til`,
+    by: `before by no_later_than within`,
+    due: `closes deadline due due_date expire expires expiring expiry runs_out`,
+    until: `til till until`,
   },
   ago: `ago`,
-  hence: `in within from_now`,
-  every: `every each every_other daily weekly monthly`,
-  offset: `late early later earlier away past behind ahead from_now`,
+  hence: `from_now in within`,
+  every: `daily each every every_other monthly weekly`,
+  offset: `ahead away behind earlier early from_now late later past`,
   rescheduled: `
-    moved rescheduled postponed pushed changed switched brought_forward`,
-  clock: `at until till til since half_past quarter_past quarter_to past`,
+    brought_forward changed moved postponed pushed rescheduled switched`,
+  clock: `
+    at departs half_past kicks_off lands past quarter_past quarter_to
+    reservation_for since table_booked_for table_for til till until`,
   meridiem: {
     am: `am in_the_morning`,
-    pm: `in_the_evening in_the_afternoon at_night`,
-    either: `o_clock oclock ish`,
+    pm: `at_night in_the_afternoon in_the_evening`,
+    either: `ish o_clock oclock`,
   },
-  stop: `
-    morning mornings afternoon evening evenings night noon midnight mondays
-    tuesdays wednesdays thursdays fridays saturdays sundays weekends recently
-    lately soon time`,
-  plain: `
-    black_friday cyber_monday sunday_times sunday_roast sunday_league
-    sunday_school good_friday saturday_night_live`,
   hour: {
-    12: `noon midday`,
+    12: `midday noon`,
     24: `midnight`,
   },
 };

@@ -2,124 +2,99 @@ import type {Vocabulary} from '../vocabulary';
 
 export const TRAINING: Vocabulary = {
   sport: `
-    run jog jogged swim swam swimming cycling cycled biked biking pedalled
-    pedaled rowing rowed erg hike hiked hiking worked_out work_out working_out
-    exercise exercised exercising lifting weightlifting weights
-    weight_training strength_training treadmill dreadmill elliptical
-    cross_trainer rowing_machine exercise_(bike|bicycle) stationary_bike
-    spin_class spin circuits circuit_training intervals hill_repeats tempo_run
-    long_run shakeout sprints boxing sparring climbing_wall rock_climbing
-    aerobics water_aerobics mobility foam_rolling skipping jump_rope
-    brisk_walk power_walk trail_run bike_ride (chest|back|arm|shoulder)_day
-    5_a_side five_a_side 7_a_side couch_to_5_k c_25_k track_session
-    turbo_trainer pt_session laps lengths dumbbell barbell abs glutes
-    cardio_session swim_session run_club training_session marathon_training
-    stretches sun_salutations netball lap_swim rower reformer assault_bike
-    air_bike ski_erg stair_climber stepper treadmills spinning_class
-    body_combat bodycombat body_balance legs_bums_and_tums lbt aqua_aerobics
-    aquafit aqua_fit step_class keep_fit chair_yoga hot_yoga yin hatha
-    ashtanga powerlifting bodybuilding strongman olympic_lifting plyometrics
-    plyos metcon conditioning hill_sprints hill_reps strides recovery_run
-    easy_run progression_run threshold cross_country track_workout ultra
-    ultramarathon fell_run orienteering rucking ruck hillwalking ramble
-    rambling mountain_biking mountain_bike road_bike gravel_ride sportive
-    time_trial crit velodrome open_water cold_swim sea_swim freestyle
-    breaststroke backstroke front_crawl water_polo sculling dragon_boat
-    shadow_boxing heavy_bag bag_work pad_work grappling kata capoeira aikido
-    kendo gymnastics parkour pole_fitness trampolining hangboard top_rope
-    lead_climbing futsal walking_football touch_rugby racquetball
-    nets_practice scrimmage shootaround skierg physio_exercises
-    resistance_band resistance_bands core_work mat_work jazzercise
-    line_dancing interval_training speed_work speedwork brick_session
-    snowshoed snowshoe pole_class cross_country_skiing skate_ski xc_ski
-    aerial_hoop silks hula_hoop cheer_practice boxercise boxfit circuits_class
-    pump_class abs_class ski_tour ski_touring skinning 18_holes 9_holes
-    abseiling ab_workout aerial_yoga agility_drills aqua_jogging
-    archery_practice arm_workout back_workout barre_class biathlon
-    bike_session bmx bodyboarding bouldering_session boxing_class cardio_class
-    chest_workout circuit_class core_session core_workout cricket_nets
-    cross_fit cycle_ride cycling_class cyclocross dance_workout dumbbells
-    ebike_ride endurance_ride fencing_practice fitness_class football_practice
-    football_training freediving group_ride group_run gym_class half_ironman
-    hill_walk home_workout hot_pilates hurdles indoor_cycling jiujitsu jogs
-    kettlebells kickbox krav_maga lane_swim leg_workout lifting_session
-    long_ride long_walk mat_pilates morning_run mountaineering night_run
-    nordic_ski obstacle_course park_run pilates_class power_yoga prehab
-    pull_session push_session race_pace recovery_ride road_run rope_skipping
-    rowing_session rugby_training scrambling shadowboxing skate_session
-    soccer_practice spartan_race speed_walk sprint_intervals stair_climb
-    stair_sprints steady_run strength_session stretch_session surf_session
-    swim_practice swim_squad tempo_ride tennis_match tough_mudder
-    trail_running tri_training water_workout weight_session weighted_vest
-    wrestling_practice yoga_flow buggy_fit buggyfit mountain_biked fit_class
-    on_the_pads pads_session mitts korfball surya_namaskar kickflip trekked
-    canoe canoed orienteer bodysurfing hurling_training gaelic
-    netball_training shinty rounders dodgeball ultimate_frisbee disc_golf
-    water_ski wakeboarding`,
+    (chest|back|arm|shoulder)_day 18_holes 5_a_side 7_a_side 9_holes
+    ab_workout abs abs_class abseiling aerial_hoop aerial_yoga aerobics
+    agility_drills aikido air_bike aqua_aerobics aqua_fit aqua_jogging
+    aquabike aquafit archery_practice arm_workout ashtanga assault_bike
+    back_workout backstroke bag_work barbell barre_class biathlon bike_ride
+    bike_session biked biking bmx body_balance body_combat bodyboarding
+    bodybuilding bodycombat bodysurfing bouldering_session boxercise boxfit
+    boxing boxing_class breaststroke brick_session brisk_walk buggy_fit
+    buggyfit c_25_k canoe canoed capoeira cardio_class cardio_session
+    chair_yoga cheer_practice chest_workout circuit_class circuit_training
+    circuits circuits_class climbing_wall cold_swim conditioning core_session
+    core_work core_workout couch_to_5_k cricket_nets crit cross_country
+    cross_country_skiing cross_fit cross_trainer cycle_ride cycled cycling
+    cycling_class cyclocross dance_workout disc_golf dodgeball dragon_boat
+    dreadmill dumbbell dumbbells easy_run ebike_ride elliptical endurance_ride
+    erg exercise exercise_(bike|bicycle) exercised exercising fell_run
+    fencing_class fencing_club fencing_lesson fencing_practice fit_class
+    fitness_class five_a_side floorball foam_rolling football_practice
+    football_training freediving freestyle front_crawl futsal gaelic glutes
+    grappling gravel_ride group_ride group_run gym_class gymnastics
+    half_ironman hangboard hatha heavy_bag hike hiked hiking hill_repeats
+    hill_reps hill_sprints hill_walk hillwalking home_workout hot_pilates
+    hot_yoga hula_hoop hurdles hurling_training indoor_cycling
+    interval_training intervals jazzercise jiujitsu jog jogged jogs jump_rope
+    kata keep_fit kendo kettlebells kickbox kickflip korfball krav_maga
+    lane_swim lap_swim laps lbt lead_climbing leg_workout legs_bums_and_tums
+    lengths lifting lifting_session line_dancing long_ride long_run long_walk
+    marathon_training mat_pilates mat_work metcon mitts mobility morning_run
+    mountain_bike mountain_biked mountain_biking mountaineering netball
+    netball_training nets_practice night_run nordic_ski obstacle_course
+    olympic_lifting on_the_pads open_water orienteer orienteering pad_work
+    pads_session park_run parkour pedaled pedalled physio_exercises
+    pilates_class plyometrics plyos pole_class pole_fitness power_walk
+    power_yoga powerlifting prehab progression_run pt_session pull_session
+    pump_class push_session race_pace racquetball ramble rambling
+    recovery_ride recovery_run reformer resistance_band resistance_bands
+    road_bike road_run rock_climbing rope_skipping rounders rowed rower rowing
+    rowing_machine rowing_session ruck rucking rugby_training run run_club
+    scrambling scrimmage sculling sea_swim shadow_boxing shadowboxing shakeout
+    shinty shootaround silks skate_session skate_ski ski_erg ski_tour
+    ski_touring skierg skinning skipping snowshoe snowshoed soccer_practice
+    sparring spartan_race speed_walk speed_work speedwork spin spin_class
+    spinning_class sportive sprint_intervals sprints stair_climb stair_climber
+    stair_sprints stationary_bike steady_run step_class stepper
+    strength_session strength_training stretch_session stretches strides
+    strongman sun_salutations surf_session surya_namaskar swam swim
+    swim_practice swim_session swim_squad swimming tempo_ride tempo_run
+    tennis_match threshold time_trial top_rope touch_rugby tough_mudder
+    track_session track_workout trail_run trail_running training_session
+    trampolining treadmill treadmills trekked tri_training turbo_trainer
+    ultimate_frisbee ultra ultramarathon velodrome wakeboarding
+    walking_football water_aerobics water_polo water_ski water_workout
+    weight_session weight_training weighted_vest weightlifting weights
+    work_out worked_out working_out wrestling_practice xc_ski yin yoga_flow`,
   training: {
-    2.5: `ran trained training rode steps`,
-    2: `
-      walk walked walking football soccer basketball volleyball handball
-      softball skiing skied snowboarding surfing surfed skating kayaking
-      paddled paddleboarding canoeing climbing climbed dance_class
-      ballet_class fencing archery wrestling stretch stretched lifted ride
-      bike cycle pool sweat reps pace tempo race practice drills doubles
-      singles personal_best warmup wu quads hamstrings delts lats sesh
-      table_tennis frisbee rest_day deload superset footy kickabout
-      pickup_game pick_up_game hoops lacrosse hurling gaa camogie bowls
-      curling sailing windsurfing kitesurfing horse_riding riding dressage
-      salsa ballroom tango lindy ballet rollerblading skateboarding
-      snowshoeing paddle sup summit trail ascent hills runner runners swimmer
-      trainer instructor spar sparred wrestled rounds_of_golf holes
-      driving_range innings tournament heats medal finisher ski
-      cricket_practice nets batting bowling_practice strength lineout tackling
-      dribbling volleys backhand forehand chipping birdie bogey handicap
-      wicket belay crag v_4 v_5 v_6 spotter interval cooldown lactate
-      heart_rate_zone taper tapering carb_loading bonked`,
     1: `
-      legs chest shoulders arms track session class match league coach dance
-      dancing sets miles`,
+      arms chest class coach dance dancing league legs match miles session
+      sets shoulders track`,
+    2: `
+      archery ascent backhand ballet ballet_class ballroom basketball batting
+      belay bike birdie bogey bonked bowling_practice bowls camogie canoeing
+      carb_loading chipping climbed climbing cooldown crag cricket_practice
+      curling cycle dance_class deload delts doubles dressage dribbling drills
+      driving_range fencing finisher football footy forehand frisbee gaa
+      hamstrings handball handicap heart_rate_zone heats hills holes hoops
+      horse_riding hurling innings instructor interval kayaking kickabout
+      kitesurfing lacrosse lactate lats lifted lindy lineout medal nets pace
+      paddle paddleboarding paddled personal_best pick_up_game pickup_game
+      pool practice quads race reps rest_day ride riding rollerblading
+      rounds_of_golf runner runners sailing salsa sesh singles skateboarding
+      skating ski skied skiing snowboarding snowshoeing soccer softball spar
+      sparred spotter strength stretch stretched summit sup superset surfed
+      surfing sweat swimmer table_tennis tackling tango taper tapering tempo
+      tournament trail trainer v_4 v_5 v_6 volleyball volleys walk walked
+      walking warmup wicket windsurfing wrestled wrestling wu`,
+    2.5: `ran rode steps trained training`,
     3: `
-      hit_the_gym gym_session arm_day pecs traps triceps biceps hypertrophy
-      drop_set dropset to_failure one_rep_max new_pr cadence watts ftp splits
-      negative_split elevation`,
+      arm_day biceps cadence drop_set dropset elevation ftp gym_session
+      hit_the_gym hypertrophy negative_split new_pr one_rep_max pecs splits
+      to_failure traps triceps watts`,
   },
   race: {
-    42195: `marathon`,
     21098: `half_marathon`,
+    42195: `marathon`,
   },
   inLanes: `
-    swim swam swimming pool laps lengths freestyle breaststroke backstroke
-    sled sprints carry`,
+    backstroke breaststroke carry freestyle laps lengths pool sled sprints
+    swam swim swimming`,
   spectator: `
-    watched watching watch on_tv on_the_telly cheered cheering supporters fans
-    binge binged episodes netflix movie movies film films tickets
-    season_ticket lord_of_the_rings harry_potter star_wars series season sofa
-    couch telly tv pub bar highlights fantasy playoffs nba nfl mlb nhl
-    premier_league world_cup super_bowl olympics ipl champions_league
-    wimbledon wickets favourite_team favorite_team`,
-  life: {
-    2: `
-      ran_into run_into bumped_into school_run ran_out ran_late running_late
-      running_around ran_errands running_errands
-      (movie|film|tv|netflix)_marathon dog_walk stroll strolled
-      in_the_long_run home_run`,
-    3: `(my|our)_team_(won|lost) we_won we_lost`,
-  },
-  plain: `
-    run_out runs_out running_out running_low run_a_bath
-    ran_the_(numbers|meeting|report|dishwasher) run_through coffee_run
-    grocery_run worked_out_(well|fine|that) weight_off park_bench runner_up
-    running_the running_a run_the ran_the_shop running_costs running_water
-    runs_on training_wheels potty_training toilet_training puppy_training
-    sleep_training ran_a_workshop ran_a_meeting run_by ran_over ran_away
-    running_joke running_behind run_down run_off ran_off walk_in walked_in
-    walked_into walk_through walkthrough exercise_book lifted_my_spirits
-    a_weight marathon_of marathon_session runs`,
-  work: {
-    3: `
-      marathon_meeting staff_training walkthrough ran_a_(workshop|meeting)
-      mandatory_training fire_training first_aid_training sales_training
-      online_training`,
-  },
+    bar binge binged champions_league cheered cheering couch episodes fans
+    fantasy favorite_team favourite_team film films harry_potter highlights
+    ipl lord_of_the_rings mlb movie movies nba netflix nfl nhl olympics
+    on_the_telly on_tv playoffs premier_league pub season season_ticket series
+    sofa star_wars super_bowl supporters telly tickets tv watch watched
+    watching wickets wimbledon world_cup`,
 };

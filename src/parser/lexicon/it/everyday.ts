@@ -2,58 +2,56 @@ import type {Vocabulary} from '../vocabulary';
 
 export const EVERYDAY: Vocabulary = {
   plain: `
-    abbassare abitare accadere accanto accendere accettare accompagnare
-    accordo acqua addosso aggiungere aiutare aiuto albero alto alzare amaro
-    ambiente andare angolo animale antico apparire aprire aria arrivare arte
+    abbassare abitare accadere accettare accompagnare accordo addosso
+    aggiungere aiutare aiutato alzare alzato ambiente andare andato angolo
+    animale annuale antico apparire aprire aria arrivano arrivare arte
     ascoltare aspettare assieme attento attenzione attesa attimo attorno
-    autunno avanti avvenire azzurro bagnato balcone ballare bambola barca
-    basso bastare battere bene bere bianco biondo bisogno blu bocca bordo
-    bottiglia bravo breve buio buttare cadere caduto caldo calma cambiare
-    cambio camino campana campo cancello cantare capace capire capitare
-    carattere caro caso catena cattivo causa centro cercare certo chiaro
-    chiedere cielo citta classico colpa colpo cominciare comodo compagnia
-    completo comune confine conoscere contare continuare contrario coppia
-    coraggio cortile corto costa costruire credere crescere cucinare dare
-    davanti debole decidere decisione dente destra destro difficile
-    dimenticare dire diritto discorso diverso dolce domandare dritto dubbio
-    durare duro entrare erba errore esempio esistere esperienza estate eta
-    facile fame fatica favore fermare fermo ferro fiducia figura fila finestra
-    finire fiore fondo forma forte forza foto freddo fresco fretta fronte fumo
+    automatico avanti avuto avvenire azzurro bagnato ballare basso bastare
+    battere bene bere bianco bicchiere biondo bisogno blu bottiglia bottiglie
+    bravo breve buio buon cadere caduto caldo calle calma cambio camino
+    campana cantare capace capire capitare capito carattere caro caso cattivo
+    causa centro certo chiaro cinque_terre classico colpa colpo cominciare
+    comodo compagnia completo compreso concluso confine conoscere conosco
+    contare continuare contrario copie coppia coppie coraggio
+    correre_(a|al|in)_(casa|lavoro|ufficio) corsa_(al|in)_ospedale
+    corsa_in_taxi corto costruire creativa credere crescere dare davanti
+    debole decidere decisione dedicato destra destro di_corsa dicendo diceva
+    dico difficile dimenticare diritto discorso diverso domandare donna donne
+    dritto dubbio due_chiacchiere due_risate durare durata duro entrare erba
+    errore esce esempio esistere esperienza eta facendo faceva facile fame
+    fatica favore fermare fermata fermo ferro fiducia figura finestra fino
+    fiore fondo forma forte forza francese freddo fresco fretta fronte fumo
     fuoco futuro gente gesto ghiaccio giallo giocare gioco giovane girare
-    giusto grande grazie gridare grigio grosso gruppo guerra guidare gusto
-    immagine importante incontrare indietro iniziare intanto intero
-    interessante intorno inutile inverno lasciare lato legge leggero legno
-    lento letto libero liberta lontano lungo luogo macchia maggiore male
-    maniera marrone massimo matto memoria meta mezzo migliore minimo modo
-    momento mondo monte morire morte mostrare motivo muovere muro nascere
-    nascondere natura naturale nave necessario nero nome normale notizia nuovo
-    nuova nuvola occasione odore offrire oggetto ombra onda ordine oro ospite
-    pace palazzo parere parete parlare parte partire passaggio passo pazienza
-    pensare pensato perfetto pericolo permettere persona pesante pezzo pietra
-    poesia polvere ponte popolo porta porto possibile povero potere preferire
-    premio presente primavera problema profondo promessa proposto proposta
-    provato pubblico pulito punta purche quadro qualita ragione ramo rapido
-    realta regina restare ricco ricevere riconoscere rimanere ripetere riposo
-    rispetto risposta ritorno riva rosa rosso rotondo rumore ruota sabbia
-    salire saltare salvare sapere sapore sasso sbagliare sbagliato scala
-    scappare scegliere scelta scena scendere scherzo scoprire scuro secco
-    secolo sedere segno segreto seguire sembrare semplice senso serio servire
-    servizio sete sicuro signore silenzio simile sinistra sinistro sistema
-    situazione societa soffrire soldato sorte sottile spazio speciale specie
-    speranza sperare spesso spiegare spingere sporco stagione stanza stare
-    stazione stella storia strada straniero stretto succedere suono tavola
-    tenere terra terrazzo tetto tirare toccare togliere tornare torre tratto
-    trovare uccello uguale ultimo unico uomo uomini donna donne usare usato
-    uscire utile valle valore vecchio veloce venire verde verita vero vetro
-    viale viola vincere vivere vivo voce voglia volare volere vuoto nuovi
-    nuove buon alzato sola stava stavo andato tornato rifare diceva voluto
-    passare compreso iniziato tenuto sapevo aiutato risposto parlo fino
-    presentato sembrava sembra seguito prendo seduto avuto mostrato concluso
-    riposato fermata scelto vecchi vecchia ultima stessi vedi vedo vedono
-    sento conosco capito faceva prende dicendo dico facendo trovo guardo esce
-    riprendo terminato durata dedicato scendendo creativa racconto romano
-    pubblicata arrivano saltato sacchi telefonico italiano inglese francese
-    spagnolo tedesco mensile annuale serale pausa terza seconda bicchiere
-    bottiglie televisione macchie testo paio paia copie coppie motore gratis
-    automatico`,
+    giusto gli_voglio grande gratis grazie grazie_mille gridare grigio grosso
+    gruppo guardo guerra guidare gusto immagine in_corso incontrare indietro
+    inglese iniziare iniziato intanto interessante intero intorno inutile
+    italiano lasciare le_voglio legge leggero legno lento libero liberta
+    lontano luogo macchia macchie maggiore male maniera marrone massimo matto
+    memoria mensile migliore mille_miglia minimo modo momento mondo monte
+    morire morte mostrare mostrato motivo motore muovere muro nascere
+    nascondere natura naturale necessario nel_corso nero nome normale notizia
+    nuova nuove nuovi nuovo nuvola occasione odore offrire oggetto onda oro
+    ospite paia paio palazzo parete parlare parlo parte partire passaggio
+    passare pausa pazienza pensare pensato pensione_(del|per_il)_(cane|gatto)
+    perfetto pericolo permettere persona pesante pezzo pietra polvere ponte
+    popolo porto possibile potere povero preferire premio prende prendo
+    presente problema promessa provato pubblicata pubblico pulito punta purche
+    qualita quattro_chiacchiere quattro_formaggi quattro_stagioni racconto
+    ragione ramo rapido realta regina restare ricco ricevere riconoscere
+    rifare rimanere ripetere riposato riposo riprendo rispetto risposto
+    ritorno romano rosa rosso rotondo rumore sacchi salire saltare saltato
+    salvare sapere sapevo sapore sasso sbagliare sbagliato scappare scegliere
+    scelta scelto scena scendendo scendere scoprire scuro secco secolo seconda
+    sedere seduto segno seguire seguito sembra sembrare sembrava semplice
+    senso sento serale serio servire servizio sete settecentotrenta sicuro
+    signore silenzio simile sinistra sistema situazione soffrire sola sorte
+    sottile spagnolo spazio speciale specie sperare spesso spiegare spingere
+    sporco stare stava stavo stazione stella stessi storia strada straniero
+    stretto succedere suono tavola tedesco telefonico televisione tenere
+    tenuto terminato terra terza testo ti_voglio tirare toccare togliere
+    tornare tornato torre tratto trovare trovo uccello uguale ultima ultimo
+    una_corsa_al unico uomini uomo usare usato uscire valle valore vecchi
+    vecchia vecchio vedi vedo vedono veloce venire verde verita vero viale
+    vincere viola vivere vivo voce voglio_(bene|dire) volare volere voluto
+    vorrei_sapere vuoto`,
 };

@@ -2,47 +2,43 @@ import type {Vocabulary} from '../vocabulary';
 
 export const GOALS: Vocabulary = {
   intention: {
-    6: `
-      obiettivo obbiettivo obiettivi proposito propositi traguardo
-      mi_sono_(prefisso|prefissa|prefissato|prefissata|ripromesso|ripromessa|promesso|promessa|imposto|imposta)
-      mi_(propongo|impegno|riprometto|prefiggo) ho_intenzione intenzione_di
-      intendo punto_a punto_ad miro_a il_mio_sogno il_sogno_mio sogno_di
-      sogno_nel_cassetto ambizione sfida_personale challenge la_mia_meta
-      mi_sono_(proposto|proposta|dato|data|deciso|decisa|giurato|impegnato|impegnata)
-      mi_sono_(messo|messa)_in_testa ci_siamo_(ripromessi|promessi|prefissi)
-      prometto giuro_che l_idea_e_(di|quella) il_piano_e la_meta lo_scopo
-      aspiro_a ambisco puntiamo_a punto_(al|ai|alla)
-      sono_(deciso|decisa|determinato|determinata|intenzionato|intenzionata)
-      abbiamo_intenzione mio_desiderio il_sogno nuova_(abitudine|regola)
-      fioretto mi_sfido ho_in_animo ho_in_mente_di ho_in_programma_di
-      mi_riservo_di aspirazione mi_ripropongo`,
-    5: `
-      voglio vorrei vogliamo vorremmo desidero mi_piacerebbe spero_di conto_di
-      ho_deciso_di d_ora_in_poi da_oggi_in_poi un_giorno_vorrei
-      devo_(riuscire|smettere|dimagrire|perdere|imparare|risparmiare)
-      cerchero_di provero_a sto_cercando_di mai_piu da_ora_in_(poi|avanti)
-      d_ora_in_avanti da_adesso_in_poi
-      voglia_di_(imparare|riprendere|cambiare) ci_piacerebbe speriamo_di
-      sogniamo ci_tengo_a provo_a cerco_di
-      devo_(assolutamente|tornare_a|ricominciare|riprendere|arrivare_a|scendere|iniziare_a|cominciare_a|ridurre|darmi)
-      smettero imparero riusciro ce_la_devo_fare un_giorno_(voglio|andro|avro)
-      prima_di_morire e_ora_di basta_con ho_deciso_che vorei vojo`,
-    3: `promesso ci_provo ce_la_faro`,
     2: `prima_o_poi`,
+    3: `ce_la_faro ci_provo promesso`,
+    5: `
+      basta_con ce_la_devo_fare cerchero_di cerco_di ci_piacerebbe ci_tengo_a
+      d_ora_in_avanti d_ora_in_poi da_adesso_in_poi da_oggi_in_poi
+      da_ora_in_(poi|avanti) desidero
+      devo_(assolutamente|tornare_a|ricominciare|riprendere|arrivare_a|scendere|iniziare_a|cominciare_a|ridurre|darmi)
+      devo_(riuscire|smettere|dimagrire|perdere|imparare|risparmiare) e_ora_di
+      ho_deciso_che ho_deciso_di imparero mai_piu mi_piacerebbe
+      prima_di_morire provero_a provo_a riusciro smettero sogniamo speriamo_di
+      spero_di sto_cercando_di un_giorno_(voglio|andro|avro) un_giorno_vorrei
+      voglia_di_(imparare|riprendere|cambiare) vogliamo voglio vojo vorei
+      vorrei vorremmo`,
+    6: `
+      abbiamo_intenzione ambisco ambizione aspirazione aspiro_a challenge
+      ci_siamo_(ripromessi|promessi|prefissi) fioretto giuro_che ho_in_animo
+      ho_in_mente_di ho_in_programma_di ho_intenzione il_mio_sogno il_piano_e
+      il_sogno il_sogno_mio intendo intenzione_di l_idea_e_(di|quella) la_meta
+      la_mia_meta lo_scopo mi_(propongo|impegno|riprometto|prefiggo)
+      mi_ripropongo mi_riservo_di mi_sfido mi_sono_(messo|messa)_in_testa
+      mi_sono_(prefisso|prefissa|prefissato|prefissata|ripromesso|ripromessa|promesso|promessa|imposto|imposta)
+      mi_sono_(proposto|proposta|dato|data|deciso|decisa|giurato|impegnato|impegnata)
+      mio_desiderio miro_a nuova_(abitudine|regola) obbiettivo obiettivi
+      obiettivo prometto propositi proposito puntiamo_a punto_(al|ai|alla)
+      punto_a punto_ad sfida_personale sogno_di sogno_nel_cassetto
+      sono_(deciso|decisa|determinato|determinata|intenzionato|intenzionata)
+      traguardo`,
   },
   goals: {
+    1: `basta`,
     2: `
-      sfida abitudine migliorare raggiungere arrivare_a riuscire diventare
-      ogni_giorno tutti_i_giorni almeno ridurre scendere_a tornare_a eliminare
-      riprendere ricominciare costanza costante limitare dimezzare raddoppiare
-      estinguere laurearmi`,
+      abitudine arrivare_a costante costanza dimezzare diventare eliminare
+      estinguere laurearmi limitare migliorare ogni_giorno raddoppiare
+      raggiungere ricominciare ridurre riprendere riuscire scendere_a sfida
+      tornare_a tutti_i_giorni`,
     3: `
-      imparare smettere risparmiare perdere dimagrire accantonare
-      mettere_(via|da_parte) entro_l_estate prima_dell_estate per_l_estate`,
-    2.5: `basta`,
+      accantonare dimagrire entro_l_estate imparare mettere_(via|da_parte)
+      per_l_estate perdere prima_dell_estate risparmiare smettere`,
   },
-  heading: {
-    goals: `obiettivo goal target sfida proposito meta sogno`,
-  },
-  plain: `voglio_(bene|dire) vorrei_sapere ti_voglio le_voglio gli_voglio`,
 };

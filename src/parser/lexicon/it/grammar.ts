@@ -2,102 +2,102 @@ import type {Vocabulary} from '../vocabulary';
 
 export const GRAMMAR: Vocabulary = {
   stop: `
-    il lo la i gli le l un uno una di a da in con su per tra fra del dello
-    della dei degli delle dell al allo alla ai agli alle all dal dallo dalla
-    dai dagli dalle dall nel nello nella nei negli nelle nell sul sullo sulla
-    sui sugli sulle sull col coi e ed o ma pero che chi cui non mi ti si ci vi
-    ne me te se io tu lui lei noi voi loro mio mia miei mie tuo tua suo sua
-    suoi sue nostro nostra nostri nostre questo questa questi queste quest
-    quello quella quelli quelle quel quei quell ho hai ha abbiamo avete hanno
-    sono siamo siete era ero erano eravamo essere avere stato stata stati
-    state sto sta stanno stiamo c d ce come dove quando perche xche mentre
-    anche ancora gia piu meno molto molta molti molte tanto tanta tanti tante
-    poco poca pochi poche po tutto tutta tutti tutte ogni altro altra altri
-    altre poi dopo prima sempre mai solo qui qua li sopra sotto dentro fuori
-    senza verso circa quasi cosi proprio pure ad x nn cmq sia fa fare faccio
-    fatto fatta fatti fatte qualche qualcosa qualcuno nessuno nulla niente
-    stesso stessa via ormai appena subito insieme durante contro presso oppure
-    invece quindi finche davvero troppo abbastanza puo posso deve devo va
-    vanno viene`,
+    a abbastanza abbiamo ad adesso agli ai al all alla alle allo altra altre
+    altri altro anche ancora appena avere avete c ce che chi ci circa cmq coi
+    col come con contro cosi cui d da dagli dai dal dall dalla dalle dallo
+    davvero degli dei del dell della delle dello dentro deve devo di dopo dove
+    durante e ed era erano eravamo ero essere fa faccio fare fatta fatte fatti
+    fatto finche fra fuori gia gli ha hai hanno ho i il in insieme invece io l
+    la le lei li lo loro lui ma mai mattina mattino me meno mentre mezzanotte
+    mezzogiorno mi mia mie miei mio molta molte molti molto ne negli nei nel
+    nell nella nelle nello nessuno niente nn noi non nostra nostre nostri
+    nostro notte nulla o ogni oppure ormai per perche pero piu po poca poche
+    pochi poco poi pomeriggio posso presso presto prima proprio puo pure qua
+    qualche qualcosa qualcuno quando quasi quei quel quell quella quelle
+    quelli quello quest questa queste questi questo qui quindi se sempre senza
+    sera si sia siamo siete solo sono sopra sotto sta stanno stata state stati
+    stato stessa stesso stiamo sto su sua subito sue sugli sui sul sull sulla
+    sulle sullo suo suoi tanta tante tanti tanto tardi te tempo ti tra troppo
+    tu tua tuo tutta tutte tutti tutto un una uno va vanno verso vi via viene
+    voi volta x xche`,
   filler: `
-    allora ehm uhm mah beh be dunque cioe insomma praticamente vabbe vabbeh
-    niente ecco aspetta segna segnami scrivi metti_che coso cosa cose roba
-    robe faccenda questione vediamo come_si_chiama come_sopra come_prima
-    solito solita forse chissa varie eventuali ciao pronto prova tipo comunque
-    va_bene si no idem non_so non_lo_so lascia_stare lascia_perdere un_attimo
-    un_momento mo dai bah eccetera vedremo senti guarda diciamo affare
-    cosi_cosi mi_senti funziona sta_registrando si_sente`,
+    affare allora aspetta bah be beh chissa ciao cioe come_prima
+    come_si_chiama come_sopra comunque cosa cose cosi_cosi coso dai diciamo
+    dunque eccetera ecco ehm eventuali faccenda forse funziona guarda idem
+    insomma lascia_perdere lascia_stare mah metti_che mi_senti mo niente no
+    non_lo_so non_so praticamente pronto prova questione roba robe scrivi
+    segna segnami senti si si_sente solita solito sta_registrando tipo uhm
+    un_attimo un_momento va_bene vabbe vabbeh varie vediamo vedremo`,
   self: `
-    io mi me mio mia miei mie noi ci nostro nostra nostri nostre ho abbiamo
+    abbiamo ci ho io me mi mia mie miei mio noi nostra nostre nostri nostro
     siamo`,
-  possessive: `mio mia miei mie nostro nostra suo sua proprio`,
+  possessive: `mia mie miei mio nostra nostro proprio sua suo`,
   article: {
-    definite: `il lo la i gli le l`,
-    indefinite: `un uno una`,
+    definite: `gli i il l la le lo`,
+    indefinite: `un una uno`,
   },
-  copula: `sono sta stanno si_trova si_trovano era erano e_di`,
+  copula: `e_di era erano si_trova si_trovano sono sta stanno`,
   auxiliary: `
-    ho hai ha abbiamo avete hanno sono siamo e avevo aveva stato stata stati
-    state mi_ha mi_hanno ci_ha ci_hanno`,
+    abbiamo avete aveva avevo ci_ha ci_hanno e ha hai hanno ho mi_ha mi_hanno
+    siamo sono stata state stati stato`,
   negation: `
-    non nn mai senza nessun nessuna neanche nemmeno mica non_ancora ancora_no`,
+    ancora_no mai mica neanche nemmeno nessun nessuna nn non non_ancora senza`,
   and: `e ed piu`,
-  of: `di d del dello della dei degli delle dell`,
-  from: `da dal dallo dalla dai dagli dalle dall`,
-  to: `a al allo alla ai agli alle all ad verso`,
-  in: `in nel nello nella nei negli nelle nell`,
+  of: `d degli dei del dell della delle dello di`,
+  from: `da dagli dai dal dall dalla dalle dallo`,
+  to: `a ad agli ai al all alla alle allo verso`,
+  in: `in negli nei nel nell nella nelle nello`,
   for: `per x`,
-  with: `con col coi`,
+  with: `coi col con`,
   at: `a da`,
-  on: `il l su sul sullo sulla sui sulle sull`,
+  on: `il l su sui sul sull sulla sulle sullo`,
   place: `
-    in nel nello nella nei nelle nell sotto sopra dietro dentro accanto vicino
-    al alla sul sulla`,
+    accanto al alla dentro dietro in nei nel nell nella nelle nello sopra
+    sotto sul sulla vicino`,
   about: `
-    circa quasi solo appena almeno ben altri altre gia ancora anche finalmente
-    poi pure proprio sui oltre piu_di tipo soltanto si_e_no sempre`,
+    almeno altre altri anche ancora appena ben circa finalmente gia oltre
+    piu_di poi proprio pure quasi sempre si_e_no solo soltanto sui tipo`,
   tense: {
     past: `
-      fatto fatta preso presa presi prese messo messi speso spesi visto vista
-      corso_per detto letto_un letto_il scritto chiesto perso vinto rotto
-      chiuso chiusa aperto deciso offerto riscosso corrisposto nato nata morto
-      morta rimasto rimasta successo sceso scesa smesso discusso percorso
-      trascorso conosciuto pianto riso_tanto era ero erano eravamo fu stato
-      stata stati state ho_corso abbiamo_corso ho_letto ho_riso dato dati
-      andata andati andate uscita_con tornata arrivata arrivati arrivate
-      venuta venuti pagata pagati pagate comprata comprati comprate finita
-      rivisto raggiunto risolto raccolto dipinto`,
+      abbiamo_corso andata andate andati aperto arrivata arrivate arrivati
+      chiesto chiusa chiuso comprata comprate comprati conosciuto corrisposto
+      corso_per dati dato deciso detto dipinto discusso era erano eravamo ero
+      fatta fatte fatti fatto finita fu ho_corso ho_letto ho_riso letto_il
+      letto_un messi messo morta morto nata nato offerto pagata pagate pagati
+      percorso perso pianto presa prese presi preso raccolto raggiunto rimasta
+      rimasto riscosso riso_tanto risolto rivisto rotto scesa sceso scritto
+      smesso spendendo spesi speso stata state stati stato successo tornata
+      trascorso uscita_con venuta venuti vinto vista visto`,
     future: `
-      devo deve dobbiamo devono dovro dovra bisogna va vanno andro andra saro
-      avro avra faro fara verra ci_sara prenotato prenotata fissato fissata
-      spostato_a spostata_a rimandato rimandata programmato programmata
-      previsto prevista andiamo parto partiamo viene vengono inizia inizio
-      comincia ricordami non_vedo_l_ora tornero tornera iniziera arrivera
-      tengo ricomincio torno vado ho_appuntamento`,
+      andiamo andra andro arrivera avra avro bisogna ci_sara comincia deve
+      devo devono dobbiamo dovra dovro fara faro fissata fissato
+      ho_appuntamento inizia iniziera inizio non_vedo_l_ora partiamo parto
+      prenotata prenotato prevista previsto programmata programmato ricomincio
+      ricordami rimandata rimandato saro spostata_a spostato_a tengo tornera
+      tornero torno va vado vanno vengono verra viene`,
     none: `
-      sabato minuto marito vestito gelato mercato aiuto saluto appetito
-      partito dito sito prato lato subito tessuto istituto contributo debito
-      credito deposito proposito prestito gratuito risultato certificato
-      campionato comitato fatturato avvocato privato significato palato
-      passato_di invito infinito preferito delicato complicato ottovolante
-      zero numero pensiero sentiero cimitero pugilato rogito dottorato
-      tutorato consolato sindacato patronato volontariato bucato impiegato
-      delegato allegato attestato comunicato estratto quesito circuito
-      transito udito prurito gomito vomito battito fiato iodato cognato
-      fidanzato neonato invitato soldato magistrato artigianato apprendistato
-      affettato frullato macinato cioccolato`,
+      affettato aiuto allegato appetito apprendistato artigianato attestato
+      avvocato battito bucato campionato certificato cimitero cioccolato
+      circuito cognato comitato complicato comunicato consolato contributo
+      credito debito delegato delicato deposito dito dottorato estratto
+      fatturato fiato fidanzato frullato gelato gomito gratuito impiegato
+      infinito invitato invito iodato istituto lato macinato magistrato marito
+      mercato minuto neonato numero ottovolante palato partito passato_di
+      patronato pensiero prato preferito prestito privato proposito prurito
+      pugilato quesito risultato rogito sabato saluto sentiero significato
+      sindacato sito soldato subito tessuto transito tutorato udito vestito
+      volontariato vomito zero`,
   },
   modal: `
-    devo deve dobbiamo devono dovro dovra dovrei dovrebbe dovrebbero bisogna
-    va vanno andra saranno verra verranno aspetto`,
-  beforeCents: `e`,
-  between: `tra fra`,
+    andra aspettando aspetto bisogna deve devo devono dobbiamo dovra dovrebbe
+    dovrebbero dovrei dovro saranno va vanno verra verranno`,
+  between: `fra tra`,
   correction: {
     surely: `
-      anzi no_scusa no_aspetta no_anzi anzi_no volevo_dire pardon scusa
-      mi_correggo`,
-    perhaps: `no cioe`,
+      anzi anzi_no mi_correggo no_anzi no_aspetta no_scusa pardon scusa
+      volevo_dire`,
+    perhaps: `cioe no`,
   },
   thirdPerson: `ha hanno`,
-  contrast: `ma pero invece`,
+  contrast: `invece ma pero`,
 };

@@ -3,174 +3,174 @@ import type {Vocabulary} from '../vocabulary';
 export const HEALTH: Vocabulary = {
   healthKind: {
     visit: `
-      medico dottore dottoressa dott guardia_medica medico_di_base pediatra
-      dentista ortodontista igienista oculista otorino cardiologo dermatologo
-      neurologo oncologo urologo ginecologo ginecologa ostetrica ortopedico
-      psichiatra psicologo psicologa psicoterapeuta psicoterapia fisio
-      fisioterapia fisioterapista osteopata podologo nutrizionista dietologo
-      dietista endocrinologo reumatologo allergologo gastroenterologo
-      diabetologo fisiatra chirurgo logopedista ospedale policlinico
-      ambulatorio clinica pronto_soccorso asl cup
-      visita_(medica|di_controllo|specialistica|oculistica) analisi_del_sangue
-      esami_del_sangue prelievo_(del_sangue|di_sangue|sangue) emocromo
-      radiografia lastra ecografia risonanza tac biopsia mammografia
-      colonscopia gastroscopia elettrocardiogramma moc referto impegnativa
-      vaccino vaccinazione antinfluenzale antitetanica tampone operato operata
-      ricovero ricoverato otturazione devitalizzazione
-      pulizia_(denti|dei_denti) chemio dialisi infiltrazione agopuntura
-      donato_il_sangue igiene_dentale ablazione estrazione impianto_dentale
-      dente_del_giudizio dentiera ortopanoramica densitometria ecocardiogramma
-      eco_addome ecodoppler morfologica amniocentesi spirometria audiometria
-      campo_visivo fondo_oculare mappatura_(nei|dei_nei)
-      controllo_(nei|dei_nei) urinocoltura esame_(urine|delle_urine)
-      curva_glicemica prova_da_sforzo test_(allergici|di_gravidanza|covid)
-      screening day_hospital prericovero anestesia anestesista dimesso dimessa
-      riabilitazione tecar ultrasuoni magnetoterapia ionoforesi massoterapia
-      chiropratico seduta_(di_terapia|dallo_psicologo) consultorio
-      medico_di_famiglia ambulanza gesso ingessato punti_di_sutura medicazione
-      flebo trasfusione radioterapia protesi senologa andrologo pneumologo
-      geriatra angiologo diagnosi diagnosticato esami_di_controllo
-      certificato_medico centro_prelievi callista podologa operazione
-      audiometrico esame_(audiometrico|della_vista|dell_udito|istologico)
-      visite esavalente trivalente rotavirus meningococco pneumococco
-      papilloma tbe richiamo_(contro|del_vaccino|vaccino) bilancio_di_salute`,
+      ablazione agopuntura allergologo ambulanza ambulatorio amniocentesi
+      analisi_del_sangue andrologo anestesia anestesista angiologo
+      antinfluenzale antitetanica asl audiometria audiometrico audioprotesista
+      bilancio_di_salute biopsia callista campo_visivo cardiologo
+      centro_prelievi certificato_medico chemio chiropratico chirurgo clinica
+      colonscopia consultorio controllo_(nei|dei_nei) cup curva_glicemica
+      day_hospital densitometria dente_del_giudizio dentiera dentista
+      dermatologo devitalizzazione diabetologo diagnosi diagnosticato dialisi
+      dietista dietologo dimessa dimesso donato_il_sangue dott dottore
+      dottoressa eco_addome ecocardiogramma ecodoppler ecografia
+      elettrocardiogramma emocromo endocrinologo
+      esame_(audiometrico|della_vista|dell_udito|istologico)
+      esame_(urine|delle_urine) esami_del_sangue esami_di_controllo esavalente
+      estrazione fisiatra fisio fisioterapia fisioterapista flebo
+      fondo_oculare gastroenterologo gastroscopia geriatra gesso gine
+      ginecologa ginecologo guardia_medica igiene_dentale igienista
+      impegnativa impianto_dentale infiltrazione ingessato ionoforesi lastra
+      logopedista magnetoterapia mammografia mappatura_(nei|dei_nei)
+      massoterapia medicazione medico medico_di_base medico_di_famiglia
+      meningococco moc morfologica neurologo nutrizionista oculista oncologo
+      operata operato operazione ortodontista ortopanoramica ortopedico
+      ospedale osteopata ostetrica otorino otturazione papilloma pediatra
+      pneumococco pneumologo podologa podologo policlinico
+      prelievo_(del_sangue|di_sangue|sangue) prericovero pronto_soccorso
+      protesi prova_da_sforzo psichiatra psicologa psicologo psicoterapeuta
+      psicoterapia pulizia_(denti|dei_denti) punti_di_sutura radiografia
+      radioterapia referto reumatologo riabilitazione
+      richiamo_(contro|del_vaccino|vaccino) ricoverato ricovero risonanza
+      rotavirus screening seduta_(di_terapia|dallo_psicologo) senologa
+      spirometria tac tampone tbe tecar test_(allergici|di_gravidanza|covid)
+      trasfusione trivalente ultrasuoni urinocoltura urologo vaccinazione
+      vaccino visita_(medica|di_controllo|specialistica|oculistica) visite`,
     medicine: `
-      medicina medicine medicinale farmaco farmaci pastiglia pastiglie pillola
-      compressa compresse bustina gocce sciroppo antibiotico antistaminico
-      antidolorifico antinfiammatorio cortisonico pomata collirio supposta
-      puntura iniezione integratore vitamina magnesio fermenti probiotici
-      acido_folico statina gastroprotettore ansiolitico antidepressivo
-      sonnifero prescritto dose dosaggio spray_nasale inalatore capsula fiala
-      fiale antiacido lassativo anticoagulante diuretico betabloccante
-      antipertensivo antimicotico antivirale mucolitico cerotto
-      crema_al_cortisone unguento tintura_madre omeopatico valeriana
-      biancospino arnica propoli potassio sali_minerali anticoncezionale
-      effetti_collaterali piano_terapeutico terapia_antibiotica
-      borsa_del_ghiaccio lavaggi_nasali suffumigi clenil rinazina tantum
-      froben benagol biochetasi plasil peridon lucen nexium pantorc cardicor
-      triatec norvasc torvast lasitone xarelto lixiana sintrom okitask
-      spidifen momendol dicloreum arcoxia tachidol en_gocce minias stilnox
-      cipralex daparox eparina clexane buscofen monuril mylicon foille
-      gentalyn connettivina reparil lasonil tachiflu vicks aspirinetta
-      cardioasa`,
+      acido_folico ansiolitico antiacido antibiotico anticoagulante
+      anticoncezionale antidepressivo antidolorifico antimicotico
+      antinfiammatorio antipertensivo antistaminico antivirale arcoxia arnica
+      aspirinetta benagol betabloccante biancospino biochetasi
+      borsa_del_ghiaccio buscofen bustina capsula cardicor cardioasa cerotto
+      cipralex clenil clexane collirio compressa compresse connettivina
+      cortisonico crema_al_cortisone daparox dicloreum diuretico dosaggio dose
+      effetti_collaterali en_gocce eparina farmaci farmaco fermenti fiala
+      fiale foille froben gastroprotettore gentalyn gocce inalatore iniezione
+      integratore lasitone lasonil lassativo lavaggi_nasali lixiana lucen
+      magnesio medicina medicinale medicine minias momendol monuril mucolitico
+      mylicon nexium norvasc okitask omeopatico pantorc pastiglia pastiglie
+      peridon piano_terapeutico pillola plasil pomata potassio prescritto
+      probiotici propoli puntura reparil rinazina sali_minerali sciroppo
+      sintrom sonnifero spidifen spray_nasale statina stilnox suffumigi
+      supposta tachidol tachiflu tantum terapia_antibiotica tintura_madre
+      torvast triatec unguento valeriana vicks vitamina xarelto`,
     symptom: `
-      mal_di mal_d male_(al|alla|ai|alle|all|il|la|le|i) fa_male fanno_male
-      emicrania cefalea febbre febbricola tosse raffreddore raffreddato
-      influenza brividi vomito vomitato diarrea stitichezza gonfiore gonfio
-      gonfiano crampi crampo bruciore acidita reflusso gastrite colite colica
-      vertigini capogiro giramenti svenuto dolore dolori dolorante indolenzito
-      fitta fitte prurito sfogo orticaria livido distorsione storta_alla
-      slogato stiramento strappo contrattura infortunio frattura vescica
-      sangue_dal_naso infezione infiammazione infiammato allergia asma affanno
-      fiato_corto tachicardia palpitazioni attacco_di_panico attacco_d_ansia
-      artrite artrosi sciatica cervicale lombalgia colpo_della_strega
-      torcicollo tendinite sinusite otite bronchite polmonite cistite
-      congiuntivite tonsillite placche formicolio ciclo mestruazioni vampate
-      spossatezza sintomi malessere malato ammalato naso_chiuso catarro
-      scottatura ustione ernia acufene diabete varicella carie ascesso afta
-      fuoco_di_sant_antonio osteoporosi sciatalgia cervicalgia lombosciatalgia
-      mal_di_(testa|schiena|gola|pancia|denti|stomaco) dolorino doloretto
-      duole dolente acciacchi acciacco indisposto indisposta influenzato
-      influenzata febbrone linee_di_febbre starnuti naso_che_cola raucedine
-      senza_voce afono afona nausee conati rigurgito dissenteria stitico
-      meteorismo pesantezza_di_stomaco indigestione intossicazione
-      intolleranza emorroidi calcoli calcolo_renale diverticoli ulcera
-      gonfiato gonfiata gonfia gonfie tumefatto ematoma botta_(al|alla|in)
-      tagliato_(il|un)_dito taglio_(al|alla|sul) ferito ferita scottato
-      bruciato_(la|il)_(mano|dito|braccio)
-      punto_(una|un)_(vespa|ape|calabrone|insetto) puntura_(di|d) zecca morso
-      eritema arrossati arrossamento brufoli psoriasi micosi verruca callo
-      unghia_incarnita orzaiolo occhi_(secchi|rossi|gonfi)
-      vista_(annebbiata|offuscata) ronzio fischio_(all|nell)_orecchio
-      orecchio_tappato mi_gira_la_testa giramento sbandamenti mancamento
-      svenimento tremore tremori intorpidito bloccato_con_la_schiena
-      schiena_bloccata incriccato zoppico zoppicare lussazione menisco
-      tunnel_carpale epicondilite fascite pubalgia extrasistole aritmia
-      fibrillazione ipertensione ipoglicemia anemia gotta celiachia menopausa
-      contrazioni perdite nodulo cisti tumore ricaduta sudori inappetenza
-      debolezza fiacca disidratato colpo_di_(sole|calore) insolazione pidocchi
-      dentizione morbillo scarlattina bruciano prude pulsa fastidio sto_male
-      stato_male stata_male sentito_male sentita_male sento_male mi_brucia
-      malaria epatite mononucleosi gastroenterite labirintite voce_andata
-      calo_di_(voce|pressione|zuccheri) pressione_(alta|bassa)
-      mal_d_(auto|mare|orecchio) jet_lag gambe_(pesanti|gonfie) piedi_gonfi
-      ritenzione vesciche geloni ragadi mastite scheggia
-      collo_(bloccato|rigido) spalla_bloccata testa_(che_scoppia|pesante)
-      stomaco_(sottosopra|chiuso) preso_(freddo|una_storta) malanno malaticcio
-      abrasione acufeni aerofagia afonia affaticamento allergie angina
-      apnea_notturna arrossato ascessi asmatico astenia bernoccolo
-      bronchiolite bruciori brufolo calcolosi calazio capogiri
-      cefalea_a_grappolo chiazze claudicante colesterolo_alto coliche
-      colpo_d_aria colpo_di_frusta congestione contratture contusione
-      convulsioni crisi_(d_ansia|di_panico|asmatica|epilettica) crosticine
-      dermatite desquamazione dispnea distorsioni dolenzia doloranti dolorosa
-      doloroso edema emorragia epistassi eruzione escoriazione fastidi
-      febbriciattola fibromialgia flatulenza foruncolo fratturato gengivite
-      ghiandole_gonfie glaucoma gola_(infiammata|secca|rossa|in_fiamme)
-      gonfiori graffio herpes_labiale incontinenza indolenzimento indolenzita
-      infiammata infettato infortunato intontito ipotensione irritazione
-      lacrimazione laringite lesione lividi lussato malesseri muco nevralgia
-      occhio_nero orticarie ossa_rotte otiti pancia_gonfia pizzicore ponfi
-      prolasso pruriti pus raffreddata reumatismi rigidita rinite rossore
-      sanguina sanguinamento sciatalgie scottature senso_di_nausea sfinimento
-      singhiozzo slogata slogatura sonnolenza spasmi stanchezza_cronica
-      starnutire stipsi stordito stordita strappo_muscolare sudorazione
-      tachicardie tendiniti torpore tossire tosse_(secca|grassa) trauma
-      tremolio urticaria ustionato varicose vertigine vomitare bruxismo
-      mosche_volanti starnuto ustionata fischiano`,
+      abrasione acciacchi acciacco acidita acufene acufeni aerofagia affanno
+      affaticamento afona afonia afono afta allergia allergie ammalato anemia
+      angina apnea_notturna aritmia arrossamento arrossati arrossato artrite
+      artrosi ascessi ascesso asma asmatico astenia attacco_d_ansia
+      attacco_di_panico bernoccolo bloccato_con_la_schiena botta_(al|alla|in)
+      brividi bronchiolite bronchite bruciano
+      bruciato_(la|il)_(mano|dito|braccio) bruciore bruciori brufoli brufolo
+      bruxismo calazio calcoli calcolo_renale calcolosi callo
+      calo_di_(voce|pressione|zuccheri) capogiri capogiro carie catarro
+      cefalea cefalea_a_grappolo celiachia cervicale cervicalgia chiazze ciclo
+      cisti cistite claudicante colesterolo_alto colica coliche colite
+      collo_(bloccato|rigido) colpo_d_aria colpo_della_strega
+      colpo_di_(sole|calore) colpo_di_frusta conati congestione congiuntivite
+      contrattura contratture contrazioni contusione convulsioni crampi crampo
+      crisi_(d_ansia|di_panico|asmatica|epilettica) crosticine debolezza
+      dentizione dermatite desquamazione diabete diarrea disidratato dispnea
+      dissenteria distorsione distorsioni diverticoli dolente dolenzia
+      dolorante doloranti dolore doloretto dolori dolorino dolorosa doloroso
+      duole edema ematoma emicrania emorragia emorroidi epatite epicondilite
+      epistassi eritema ernia eruzione escoriazione extrasistole fa_male
+      fanno_male fascite fastidi fastidio febbre febbriciattola febbricola
+      febbrone ferita ferito fiacca fiato_corto fibrillazione fibromialgia
+      fischiano fischio_(all|nell)_orecchio fitta fitte flatulenza formicolio
+      foruncolo frattura fratturato fuoco_di_sant_antonio
+      gambe_(pesanti|gonfie) gastrite gastroenterite geloni gengivite
+      ghiandole_gonfie giramenti giramento glaucoma
+      gola_(infiammata|secca|rossa|in_fiamme) gonfia gonfiano gonfiata
+      gonfiato gonfie gonfio gonfiore gonfiori gotta graffio herpes_labiale
+      inappetenza incontinenza incriccato indigestione indisposta indisposto
+      indolenzimento indolenzita indolenzito infettato infezione infiammata
+      infiammato infiammazione influenza influenzata influenzato infortunato
+      infortunio insolazione intolleranza intontito intorpidito intossicazione
+      ipertensione ipoglicemia ipotensione irritazione jet_lag labirintite
+      lacrimazione laringite lesione linee_di_febbre lividi livido lombalgia
+      lombosciatalgia lussato lussazione mal_d mal_d_(auto|mare|orecchio)
+      mal_di mal_di_(testa|schiena|gola|pancia|denti|stomaco) malanno malaria
+      malaticcio malato male_(al|alla|ai|alle|all|il|la|le|i) malessere
+      malesseri mancamento mastite menisco menopausa mestruazioni meteorismo
+      mi_brucia mi_gira_la_testa micosi mononucleosi morbillo morso
+      mosche_volanti muco naso_che_cola naso_chiuso nausee nevralgia nodulo
+      occhi_(secchi|rossi|gonfi) occhio_nero orecchio_tappato orticaria
+      orticarie orzaiolo ossa_rotte osteoporosi otite otiti palpitazioni
+      pancia_gonfia perdite pesantezza_di_stomaco pidocchi piedi_gonfi
+      pizzicore placche polmonite ponfi preso_(freddo|una_storta)
+      pressione_(alta|bassa) prolasso prude pruriti prurito psoriasi pubalgia
+      pulsa punto_(una|un)_(vespa|ape|calabrone|insetto) puntura_(di|d) pus
+      raffreddata raffreddato raffreddore ragadi raucedine reflusso reumatismi
+      ricaduta rigidita rigurgito rinite ritenzione ronzio rossore
+      sangue_dal_naso sanguina sanguinamento sbandamenti scarlattina scheggia
+      schiena_bloccata sciatalgia sciatalgie sciatica scottato scottatura
+      scottature senso_di_nausea sentita_male sentito_male sento_male
+      senza_voce sfinimento sfogo singhiozzo sintomi sinusite slogata slogato
+      slogatura sonnolenza spalla_bloccata spasmi spossatezza
+      stanchezza_cronica starnuti starnutire starnuto stata_male stato_male
+      stipsi stiramento stitichezza stitico sto_male
+      stomaco_(sottosopra|chiuso) stordita stordito storta_alla strappo
+      strappo_muscolare sudorazione sudori svenimento svenuto tachicardia
+      tachicardie tagliato_(il|un)_dito taglio_(al|alla|sul) tendinite
+      tendiniti testa_(che_scoppia|pesante) tonsillite torcicollo torpore
+      tosse tosse_(secca|grassa) tossire trauma tremolio tremore tremori
+      tumefatto tumore tunnel_carpale ulcera unghia_incarnita urticaria
+      ustionata ustionato ustione vampate varicella varicose verruca vertigine
+      vertigini vescica vesciche vista_(annebbiata|offuscata) voce_andata
+      vomitare vomitato vomito zecca zoppicare zoppico`,
     sleep: `
-      dormito dormire dormo sonno insonnia pisolino pennichella
-      notte_in_bianco dormita dormitina riposino chiuso_occhio nottataccia
-      russare risvegli`,
+      chiuso_occhio dormire dormita dormitina dormito dormo insonnia
+      nottataccia notte_in_bianco pennichella pisolino riposino risvegli
+      russare sonno`,
     measurement: `
-      pressione glicemia colesterolo trigliceridi battiti frequenza_cardiaca
-      saturazione pesato pesata ferritina emoglobina massa_grassa glicata
-      creatinina transaminasi piastrine globuli girovita saturimetro inr ves
-      pulsazioni`,
+      battiti colesterolo creatinina emoglobina ferritina frequenza_cardiaca
+      girovita glicata glicemia globuli inr massa_grassa pesata pesato
+      piastrine pressione pulsazioni saturazione saturimetro transaminasi
+      trigliceridi ves`,
   },
   measure: {
-    weight: `peso pesato pesata pesare bilancia`,
-    pressure: `pressione massima minima sistolica diastolica`,
-    temperature: `febbre temperatura febbricola`,
+    weight: `bilancia pesare pesata pesato peso`,
+    pressure: `diastolica massima minima pressione sistolica`,
+    temperature: `febbre febbricola temperatura`,
     glucose: `glicemia`,
   },
   health: {
-    2: `
-      visita analisi terapia cura intervento diagnosi ginocchio caviglia polso
-      gomito anca spalla collo schiena gola stomaco pancia dente denti gengive
-      pollice polmoni fegato reni tiroide intestino tendine ferita ansia
-      depressione gravidanza incinta ovulazione peso bilancia digiuno dieta
-      salute infermiera specialista cataratta pollini meditazione sangue
-      farmacia ricetta_medica virus guarito calorie dito dita alluce tallone
-      polpaccio coscia inguine fianco costole torace sterno mandibola nuca
-      tempie palpebra udito tonsille linfonodi prostata utero ovaie seno colon
-      pancreas cistifellea arterie vene varici nervo muscolo muscoli legamento
-      cartilagine vertebre ossa articolazioni lombare cicatrice fasciatura
-      stampelle respiro appetito digestione urine feci ormoni allattamento
-      trimestre cronico benigno malattia in_malattia convalescenza guarigione
-      migliorata peggiorata panico esito farmacista dormito dormire dormo
-      sonno pisolino pennichella corde_vocali non_passa pancione scalcia
-      senza_alcol senza_fumare senza_sigarette astinenza adenoidi alito
-      anticorpi aorta ascella avambraccio bacino bronchi calcagno capillari
-      caviglie cervello circolazione clavicola coccige cornea coronarie cranio
-      cuoio_capelluto diaframma difese_immunitarie duodeno emoglobina esofago
-      falange femore fianchi ghiandole ginocchia gomiti intestinale labbro
-      laringe legamenti mascella metabolismo milza molare muscolare narice
-      nervo_sciatico omero ormonale orecchie osso palato pelvico perone
-      polmone polsi postura renale retina rotula scapola sciatico
-      sistema_immunitario tibia timpano trachea unghia vascolare vena vertebra
-      virale zigomo ahia peggiorato disinfettato ossigeno sanitario dx sx`,
     1: `
-      controllo esami appuntamento seduta stanco stanchezza occhio occhi
-      orecchio piede gamba braccio testa pelle naso cuore letto mg valori mano
-      mani gambe piedi bocca lingua viso corpo zucchero glutine lattosio
-      meglio peggio richiamo`,
+      appuntamento bocca braccio controllo corpo cuore esami gamba gambe
+      glutine lattosio letto lingua mani mano meglio mg naso occhi occhio
+      orecchio peggio pelle piede piedi richiamo seduta stanchezza stanco
+      testa valori viso zucchero`,
+    2: `
+      adenoidi ahia alito allattamento alluce analisi anca ansia anticorpi
+      aorta appetito arterie articolazioni ascella astinenza avambraccio
+      bacino benigno bilancia bronchi calcagno calorie capillari cartilagine
+      cataratta caviglia caviglie cervello cicatrice circolazione cistifellea
+      clavicola coccige collo colon convalescenza corde_vocali cornea
+      coronarie coscia costole cranio cronico cuoio_capelluto cura dente denti
+      depressione diaframma diagnosi dieta difese_immunitarie digestione
+      digiuno disinfettato dita dito dormire dormito dormo duodeno dx
+      emoglobina esito esofago falange farmacia farmacista fasciatura feci
+      fegato femore ferita fianchi fianco gengive ghiandole ginocchia
+      ginocchio gola gomiti gomito gravidanza guarigione guarito in_malattia
+      incinta infermiera inguine intervento intestinale intestino labbro
+      laringe legamenti legamento linfonodi lombare malattia mandibola
+      mascella meditazione metabolismo migliorata milza molare muscolare
+      muscoli muscolo narice nervo nervo_sciatico non_passa nuca omero
+      orecchie ormonale ormoni ossa ossigeno osso ovaie ovulazione palato
+      palpebra pancia pancione pancreas panico peggiorata peggiorato pelvico
+      pennichella perone peso pisolino pollice pollini polmone polmoni
+      polpaccio polsi polso postura prostata renale reni respiro retina
+      ricetta_medica rotula salute sangue sanitario scalcia scapola schiena
+      sciatico seno senza_alcol senza_fumare senza_sigarette
+      sistema_immunitario sonno spalla specialista stampelle sterno stomaco sx
+      tallone tempie tendine terapia tibia timpano tiroide tonsille torace
+      trachea trimestre udito unghia urine utero varici vascolare vena vene
+      vertebra vertebre virale virus visita zigomo`,
     3: `
-      apnee apnee_notturne circonferenza circonferenza_addominale apparecchio
-      positivo_al positiva_al negativo_al percentile urinare minzione
-      occhio_(rosso|gonfio) in_occhio nell_occhio perdo_capelli
-      perdo_i_capelli caduta_capelli allattare poppata poppate litri_d_acqua
-      bicchieri_d_acqua`,
+      allattare apnee apnee_notturne apparecchio bicchieri_d_acqua
+      caduta_capelli circonferenza circonferenza_addominale in_occhio
+      litri_d_acqua minzione negativo_al nell_occhio occhio_(rosso|gonfio)
+      percentile perdo_capelli perdo_i_capelli poppata poppate positiva_al
+      positivo_al urinare`,
   },
-  plain: `calle`,
 };

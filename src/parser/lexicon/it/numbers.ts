@@ -1,10 +1,11 @@
 import type {Vocabulary} from '../vocabulary';
 
 export const NUMBERS: Vocabulary = {
+  beforeCents: `e`,
   number: {
     0: `zero`,
     1: `uno`,
-    2: `due un_paio_di un_paio_d`,
+    2: `due un_paio_d un_paio_di`,
     3: `tre`,
     4: `quattro`,
     5: `cinque`,
@@ -22,71 +23,68 @@ export const NUMBERS: Vocabulary = {
     17: `diciassette`,
     18: `diciotto`,
     19: `diciannove`,
-    20: `venti vent`,
-    30: `trenta trent`,
-    40: `quaranta quarant`,
-    50: `cinquanta cinquant`,
+    20: `vent venti`,
+    21: `ventun`,
+    30: `trent trenta`,
+    31: `trentun`,
+    40: `quarant quaranta`,
+    50: `cinquant cinquanta`,
     60: `sessanta`,
     70: `settanta`,
     80: `ottanta`,
     90: `novanta`,
-    21: `ventun`,
-    31: `trentun`,
   },
   scale: {
     100: `cento`,
-    1000: `mille mila`,
+    1000: `mila mille`,
     1000000: `milione milioni`,
   },
-  ambiguous: `sei uno secondo`,
+  ambiguous: `dom gio lun mar mer sab secondo sei uno ven`,
   ordinal: {
     1: `primo`,
   },
   fraction: {
-    0.5: `mezzo mezza mezz`,
-    0.25: `quarto quarti`,
+    0.25: `quarti quarto`,
+    0.5: `mezz mezza mezzo`,
   },
-  point: `virgola punto`,
+  point: `punto virgola`,
   over: `su`,
   times: `per`,
   seconds: {
+    1: `secondi secondo`,
+    60: `minuti minutini minuto`,
     3600: `ora ore oretta orette`,
-    60: `minuto minuti minutini`,
-    1: `secondo secondi`,
   },
   metres: {
-    1: `metro metri`,
-    1000: `chilometro chilometri kilometri`,
-    1609.344: `miglio miglia`,
+    1: `metri metro`,
+    1000: `chilometri chilometro kilometri`,
+    1609.344: `miglia miglio`,
   },
   kilos: {
-    1: `chilo chili kilo kili chilogrammi`,
     0.45359237: `libbre`,
+    1: `chili chilo chilogrammi kili kilo`,
   },
   unit: `
-    per_cento percento gradi litro litri grammi etti etto milligrammi
-    millilitri centimetri millimetri calorie passi volte persone pagine parole
-    punti stelle gocce compresse pastiglie bustine cucchiai cucchiaini vasche
-    giri piani battiti notti pollici posti pezzi unita quintali metri_quadri
-    e_lode crediti cfu microgrammi watt volt ettari coperti alunni studenti
-    partecipanti invitati fette porzioni righe cartelle battute giornate buche
-    round riprese passa ferma follower iscritti visualizzazioni reel`,
+    alunni battiti battute buche bustine calorie cartelle centimetri cfu
+    compresse coperti crediti cucchiai cucchiaini e_lode ettari etti etto
+    ferma fette follower giornate giri gocce gradi grammi invitati iscritti
+    litri litro metri_quadri microgrammi milligrammi millilitri millimetri
+    notti pagine parole partecipanti passa passi pastiglie per_cento percento
+    persone pezzi piani pollici porzioni posti punti quintali reel righe
+    riprese round stelle studenti unita vasche visualizzazioni volt volte watt`,
   sets: `serie`,
-  reps: `ripetizioni rip ripetute colpi`,
+  reps: `colpi rip ripetizioni ripetute`,
   label: `
-    numero num stanza camera piano posto binario fila volo linea taglia misura
-    capitolo pagina pag puntata episodio stagione classe zona codice
-    combinazione password armadietto interno civico scala versione livello
-    tavolo uscita aula sala lotto_n voto media modello targa matricola fatt
-    passo ritmo settore lettura carrozza modulo preso_un compie compiuto vol
-    volume canale frequenza`,
+    armadietto aula binario camera canale capitolo carrozza civico classe
+    codice combinazione compie compiuto episodio fatt fila frequenza interno
+    lettura linea livello lotto_n matricola media misura modello modulo num
+    numero pag pagina passo password piano posto preso_un puntata ritmo sala
+    scala settore stagione stanza taglia targa tavolo uscita versione vol volo
+    volume voto zona`,
   dimension: `
-    cavo filo corda tubo stoffa tessuto largo larga alto alta lungo lunga
-    profondo dislivello altezza larghezza lunghezza quota prolunga canalina
-    recinzione rete`,
-  plain: `
-    mille_miglia grazie_mille cinque_terre quattro_formaggi quattro_stagioni
-    due_chiacchiere quattro_chiacchiere due_risate settecentotrenta`,
+    alta altezza alto canalina cavo corda dislivello filo larga larghezza
+    largo lunga lunghezza lungo profondo prolunga quota recinzione rete stoffa
+    tessuto tubo`,
   lasts: {
     1800: `mezzora mezzoretta`,
   },

@@ -2,78 +2,77 @@ import type {Vocabulary} from '../vocabulary';
 
 export const TIME: Vocabulary = {
   day: {
-    0: `
-      oggi stamattina stamani stamane stasera stanotte questa_mattina
-      questa_sera questo_pomeriggio questa_notte oggi_pomeriggio`,
+    '-2': `altro_ieri altroieri avantieri ieri_l_altro`,
     '-1': `ieri iersera la_notte_scorsa la_scorsa_notte`,
+    0: `
+      oggi oggi_pomeriggio questa_mattina questa_notte questa_sera
+      questo_pomeriggio stamane stamani stamattina stanotte stasera`,
     1: `domani domattina`,
-    2: `dopodomani dopo_domani`,
-    '-2': `altroieri altro_ieri ieri_l_altro avantieri`,
+    2: `dopo_domani dopodomani`,
   },
   weekday: {
-    1: `lunedi lun`,
-    2: `martedi mar`,
-    3: `mercoledi mer merc`,
-    4: `giovedi gio giov`,
-    5: `venerdi ven`,
-    6: `sabato sab`,
-    7: `domenica dom`,
+    1: `lun lunedi`,
+    2: `mar martedi`,
+    3: `mer merc mercoledi`,
+    4: `gio giov giovedi`,
+    5: `ven venerdi`,
+    6: `sab sabato`,
+    7: `dom domenica`,
   },
   month: {
-    1: `gennaio gen`,
-    2: `febbraio feb`,
-    3: `marzo mar`,
-    4: `aprile apr`,
-    5: `maggio mag`,
-    6: `giugno giu`,
-    7: `luglio lug`,
-    8: `agosto ago`,
-    9: `settembre sett`,
-    10: `ottobre ott`,
-    11: `novembre nov`,
-    12: `dicembre dic`,
+    1: `gen gennaio`,
+    2: `feb febbraio`,
+    3: `mar marzo`,
+    4: `apr aprile`,
+    5: `mag maggio`,
+    6: `giu giugno`,
+    7: `lug luglio`,
+    8: `ago agosto`,
+    9: `sett settembre`,
+    10: `ott ottobre`,
+    11: `nov novembre`,
+    12: `dic dicembre`,
   },
   period: {
-    days: `giorno giorni gg`,
+    days: `gg giorni giorno`,
     weeks: `settimana settimane weekend`,
     months: `mese mesi`,
-    years: `anno anni`,
+    years: `anni anno`,
   },
   feast: {
     '12-25': `natale`,
     '08-15': `ferragosto`,
   },
   which: {
-    last: `scorso scorsa passato passata`,
-    this: `questo questa quest`,
-    next: `prossimo prossima venturo`,
+    last: `passata passato scorsa scorso`,
+    this: `quest questa questo`,
+    next: `prossima prossimo venturo`,
   },
   endOf: `fine`,
   deadline: {
-    by: `entro prima_(di|del|della|dell) non_oltre by`,
+    by: `by entro non_oltre prima_(di|del|della|dell)`,
     due: `
-      scade scadono scadenza scadra in_scadenza consegna deadline
-      da_consegnare termine_ultimo scad due_entro`,
+      consegna da_consegnare deadline due_entro in_scadenza scad scade
+      scadenza scadono scadra termine_ultimo`,
     until: `fino_(a|al|all|alle|alla)`,
   },
   ago: `fa`,
-  hence: `tra fra entro`,
-  every: `ogni tutti_i tutte_le`,
-  offset: `di_ritardo di_anticipo in_ritardo`,
+  hence: `entro fra tra`,
+  every: `ogni tutte_le tutti_i`,
+  offset: `di_anticipo di_ritardo in_ritardo`,
   rescheduled: `
-    spostato spostata rimandato rimandata anticipato anticipata posticipato
-    posticipata rinviato rinviata slitta slittata`,
-  clock: `alle dalle delle ore h verso_le per_le fino_alle entro_le le_ore`,
+    anticipata anticipato posticipata posticipato rimandata rimandato rinviata
+    rinviato slitta slittata spostata spostato`,
+  clock: `
+    alle dalle delle entro_le fino_alle h le_ore ore per_le prenotazione_per
+    tavolo_per verso_le`,
   meridiem: {
-    am: `di_mattina del_mattino`,
-    pm: `di_sera del_pomeriggio`,
+    am: `del_mattino di_mattina`,
+    pm: `del_pomeriggio di_sera`,
   },
-  stop: `
-    mattina mattino pomeriggio sera notte mezzogiorno mezzanotte presto tardi
-    adesso volta tempo`,
   hour: {
+    1: `una`,
     12: `mezzogiorno`,
     24: `mezzanotte`,
-    1: `una`,
   },
 };

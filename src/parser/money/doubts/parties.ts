@@ -1,0 +1,95 @@
+import {after, plays, type Token} from '../../text/token';
+import {namesPurchase} from '../things';
+import {
+  bringsIn,
+  isByAnother,
+  isPaidByAnother,
+  subjectOf,
+  takesOut,
+} from '../verbs';
+import type {Doubt} from './doubt';
+
+const goesBothWays: Doubt = ({sentence, movement: {verbs}}) =>
+  verbs.length > 1 &&
+  verbs.some(bringsIn) &&
+  verbs.some(takesOut) &&
+  sentence.has.income !== 'refund';
+
+/** "My wife paid", "my brother won". */
+const isAnothersMoney: Doubt = ({sentence: {tokens, has}, movement: {verbs}}) =>
+  verbs.some(isPaidByAnother) ||
+  (has.person &&
+    tokens.some(
+      token =>
+        token.is.receive &&
+        !plays(token, 'give', 'income') &&
+        subjectOf(token)?.is.person,
+    ));
+
+/** "My bond matured and paid 310 interest". */
+const spendsAnIncome: Doubt = ({sentence: {tokens, has}, movement}) =>
+  has.income &&
+  movement.direction === 'expense' &&
+  tokens.some(({is, prev}) => is.income && !is.expense && prev.inFigure);
+
+/** "Refunded a customer 30". */
+const refundsAnother: Doubt = ({movement: {verbs}}) =>
+  verbs.some(
+    verb =>
+      verb.is.income === 'refund' &&
+      plays(after(verb, 'article', 'possessive', 'to'), 'payer', 'person'),
+  );
+
+/** "Mrs Holt paid cash", and "paid me gas bill" in the dialects where "me" is "my". */
+const hasUnclearPayer = (verb: Token): unknown => {
+  const {prev, next} = verb;
+  const followsName =
+    prev.kind === 'word' && !prev.listed && !prev.prev.is.self;
+  return next.is.toMe
+    ? namesPurchase(next.next)
+    : followsName && takesOut(verb) && plays(next, 'wallet', 'for');
+};
+
+const hasUnclearParty: Doubt = ({movement: {verbs}}) =>
+  verbs.some(verb => verb.is.give && hasUnclearPayer(verb));
+
+/** "Americano lasciato 20", "deposit returned 500": with no "I", either side may have done it. */
+const lacksGiver = ({is, prev, next}: Token, hasRecipient: boolean): unknown =>
+  is.spend === 'returned'
+    ? !hasRecipient
+    : prev.index === 0 &&
+      prev.kind === 'word' &&
+      !prev.term.isGrammar &&
+      !plays(prev, 'bill', 'money') &&
+      next.inFigure;
+
+/** "Per la sedia ho preso 25 euro" is earned, where "preso 25 euro di pane" is spent. */
+const takesFigureItself = ({is, next}: Token): unknown =>
+  is.take &&
+  next.inFigure &&
+  !next.next.is.expense &&
+  !after(next, 'currency').is.of &&
+  after(next, 'currency').kind === 'edge';
+
+const mayHaveComeIn: Doubt = ({
+  sentence: {tokens, has},
+  movement: {verbs, direction},
+}) =>
+  verbs.length === 0 &&
+  direction === 'expense' &&
+  (has.give ?? has.take) &&
+  tokens.some(
+    token =>
+      takesFigureItself(token) ||
+      (token.is.give &&
+        (isByAnother(token) || (!has.self && lacksGiver(token, !!has.to)))),
+  );
+
+export const ABOUT_PARTIES = [
+  goesBothWays,
+  isAnothersMoney,
+  spendsAnIncome,
+  refundsAnother,
+  hasUnclearParty,
+  mayHaveComeIn,
+];

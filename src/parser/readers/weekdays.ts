@@ -1,0 +1,41 @@
+import {endsClause, isMeasured, plays, type Token} from '../text/token';
+import {AHEAD, type Match} from './day-phrase';
+
+/** Not "every Monday", "il lunedì", "sat down" or "the sun". */
+const namesOneDay = (token: Token): boolean => {
+  const {prev, next} = token;
+  if (plays(prev, 'which', 'deadline') || plays(next, 'which', 'clock')) {
+    return true;
+  }
+  if (
+    plays(prev, 'every', 'article', 'ordinal') ||
+    (prev.is.and && prev.prev.is.weekday && !prev.prev.claimed)
+  ) {
+    return false;
+  }
+  return (
+    !token.is.ambiguous ||
+    !!prev.is.on ||
+    (next.kind === 'digits' && !isMeasured(next)) ||
+    !!next.is.meridiem ||
+    (endsClause(next) && !plays(prev, 'self', 'and', 'in', 'of', 'about'))
+  );
+};
+
+export const weekdayAt = (token: Token): Match | null => {
+  if (!token.is.weekday || !namesOneDay(token)) {
+    return null;
+  }
+  const {prev, next} = token;
+  const phrase = {kind: 'weekday', weekday: Number(token.is.weekday)} as const;
+  const week = [next, prev.prev].find(it => it.next.is.period === 'weeks')?.is
+    .which;
+  const trailing =
+    next.is.which === 'this' || next.next.is.period ? undefined : next.is.which;
+  return {
+    phrase: week
+      ? {...phrase, weeks: AHEAD[week]}
+      : {...phrase, which: prev.is.which ?? trailing},
+    last: token,
+  };
+};
