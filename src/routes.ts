@@ -18,6 +18,7 @@ export interface BlankForm {
   text?: string;
   date?: Day;
   durationSec?: number;
+  doneOn?: Day;
   timerId?: string;
   routineId?: string;
   jobId?: string;

@@ -74,6 +74,17 @@ const FIELDS = {
     confidence: fc.double({min: 0, max: 1, noNaN: true}),
     question: maybe(oneOf(records.QUESTIONS)),
     choices: maybe(fc.array(category)),
+    plan: maybe(
+      fc.record(
+        {
+          type: oneOf(records.TRANSACTION_TYPES),
+          categoryName: text,
+          subcategory: maybe(text),
+          walletId: maybe(oneOf(['gone'])),
+        },
+        {noNullPrototype: true},
+      ),
+    ),
     createdAt: instant,
     writtenOn: day,
     date: maybe(day),

@@ -98,7 +98,7 @@ test('the questions about money are answered in the bubble', async ({app}) => {
 
   const coffee = await app.say('coffee $20');
   await app.tap('question-confirm');
-  await expect(coffee).toContainText('This is needed.');
+  await expect(coffee).toContainText('Fill this in.');
   await expectAccessible(app.page);
   await app.fill({rateToBase: '0.9'});
   await app.tap('question-confirm');

@@ -215,7 +215,7 @@ test('the base currency asks for a rate that no wallet has', async ({app}) => {
   await app.tap('base-currency');
   await app.tap('currency-GBP');
   await app.tap('base-currency-confirm');
-  await expect(app.text('This is needed.')).toBeVisible();
+  await expect(app.text('Fill this in.')).toBeVisible();
   await app.fill({rate: '1.15'});
   await app.tap('base-currency-confirm');
   await expect(app.id('base-currency')).toContainText('GBP');

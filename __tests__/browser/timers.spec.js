@@ -61,7 +61,7 @@ test('timers are named, paused, reset and deleted one by one', async ({
   await app.tap('tab-timers');
   await app.button('New timer').last().click();
   await app.tap('timer-create');
-  await expect(app.text('This is needed.')).toBeVisible();
+  await expect(app.text('Fill this in.')).toBeVisible();
   await expectAccessible(app.page);
   await app.button('Cancel').click();
   await startTimer(app, 'Reading');

@@ -44,7 +44,7 @@ test('a day as its field shows it is read back', () => {
   fc.assert(
     fc.property(
       days,
-      day => readTypedDay(formatDate(day, 'numeric', 'it')) === day,
+      day => readTypedDay(formatDate(day, 'numeric', 'it'), day) === day,
     ),
     SEEDED,
   );
@@ -55,12 +55,15 @@ test.each([
   ['05.03.27', '2027-03-05'],
   ['2027-03-05', '2027-03-05'],
   ['29/02/2028', '2028-02-29'],
+  ['20/12', '2027-12-20'],
+  ['15/1', '2028-01-15'],
+  ['29/02', '2028-02-29'],
   ['31/02', null],
   ['29/02/2027', null],
   ['5/3/202', null],
   ['soon', null],
 ])('the typed day %p is %p', (typed, day) => {
-  expect(readTypedDay(typed)).toBe(day);
+  expect(readTypedDay(typed, '2027-12-20')).toBe(day);
 });
 
 test('only real days are days', () => {

@@ -108,7 +108,14 @@ test.each([
   ['record', [], [{entryId: null, note: 'Spent 23 euros on fuel'}], true],
   [
     'entry',
-    [{linkedId: null, amountCents: null, text: 'Spent 23 euros on fuel'}],
+    [
+      {
+        category: 'note',
+        linkedId: null,
+        amountCents: null,
+        text: 'Spent 23 euros on fuel',
+      },
+    ],
     [],
     false,
   ],

@@ -72,3 +72,9 @@ test('a word taught as Money makes no transaction without an amount', async () =
   await correct('spent 9 euros on zorblax', 'food', 'snacks');
   expect((await say(journal, 'zorblax')).linkedId).toBeNull();
 });
+
+test('mending an amount does not confirm the guessed subcategory', async () => {
+  const {id} = await say(journal, 'pizza with Marco in Milan 25');
+  await edit(journal, id, {amountCents: 2600});
+  expect(await rowsOf(journal, 'lexicon')).toEqual([]);
+});

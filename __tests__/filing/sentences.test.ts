@@ -2,7 +2,16 @@ import {FIRST_PAGE} from '../../src/domain/paging';
 import * as reader from '../../src/parser/read-sentence';
 import {answerCategory, answerMoney} from '../../src/store/chat/chat.effects';
 import {countPending, readBubbles} from '../../src/store/chat/chat.reads';
-import {addWallet, freshJournal, rowsOf, say, setNow} from '../support/journal';
+import {changeBaseCurrency} from '../../src/store/wallets/wallets.effects';
+import {draftOf} from '../support/editing';
+import {
+  addByForm,
+  addWallet,
+  freshJournal,
+  rowsOf,
+  say,
+  setNow,
+} from '../support/journal';
 
 let journal;
 const transactions = () => rowsOf(journal, 'transactions');
@@ -202,6 +211,35 @@ describe('questions about money', () => {
     expect(await transactions()).toMatchObject([
       {amountCents: 8000, date: '2027-01-14', categoryName: 'bills'},
     ]);
+  });
+
+  test('a bill is paid in the currency that it was shown in', async () => {
+    await changeBaseCurrency(journal, {currency: 'USD', rate: '0.8'});
+    const bill = await say(journal, 'gas bill 100 due Friday');
+    expect(bill.currency).toBe('EUR');
+    await answer(bill);
+    expect(await transactions()).toMatchObject([
+      {amountCents: 10000, walletId: journal.mainWalletId},
+    ]);
+  });
+
+  test('what is still to pay or receive is booked as its form said', async () => {
+    await addWallet(journal, {id: 'purse', kind: 'cash'});
+    const plan = {
+      type: 'income',
+      walletId: 'purse',
+      categoryName: 'sales',
+      subcategory: 'Bikes',
+    };
+    const id = await addByForm(journal, 'money', {
+      ...plan,
+      unpaid: true,
+      amountCents: 12000,
+      text: 'Fido',
+    });
+    expect(await draftOf(journal, {entryId: id})).toMatchObject(plan);
+    await answer({id});
+    expect(await transactions()).toMatchObject([plan]);
   });
 
   test('a bill keeps the currency that it named', async () => {

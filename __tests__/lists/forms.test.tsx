@@ -82,7 +82,7 @@ test('blood pressure needs both numbers, the lower below the upper', async () =>
   await press('measure-pressure');
   await fill({measureValue: '80'});
   await press('form-save');
-  expect(screen.getByText('This is needed.')).toBeTruthy();
+  expect(screen.getByText('Fill this in.')).toBeTruthy();
   await fill({diastolic: '120'});
   expect(screen.getByText(/less than the upper number/)).toBeTruthy();
   await fill({measureValue: '120', diastolic: '80'});

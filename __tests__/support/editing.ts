@@ -1,9 +1,6 @@
 import {today} from '../../src/domain/calendar';
-import {
-  openDraft,
-  recategorise,
-  saveDraft,
-} from '../../src/store/filing/filing.effects';
+import {openDraft, recategorise} from '../../src/store/filing/filing.drafts';
+import {saveDraft} from '../../src/store/filing/filing.effects';
 
 export const draftOf = async (journal, ref) =>
   (await openDraft(journal, {ref, start: {category: 'note'}, language: 'en'}))

@@ -5,7 +5,8 @@ import {
 } from '../../src/domain/exercise-search';
 import {FIRST_PAGE} from '../../src/domain/paging';
 import {MUSCLES} from '../../src/domain/records';
-import {openDraft, saveDraft} from '../../src/store/filing/filing.effects';
+import {openDraft} from '../../src/store/filing/filing.drafts';
+import {saveDraft} from '../../src/store/filing/filing.effects';
 import {
   deleteExercise,
   deleteRoutine,

@@ -1,8 +1,10 @@
 import {StyleSheet, View} from 'react-native';
-import {Icon, Text, TouchableRipple} from 'react-native-paper';
+import {TouchableRipple} from 'react-native-paper';
 
 import {layout, TOUCH_SIZE, typography} from '../styles';
 import {useJournalTheme} from '../themes/theme';
+import Icon from './icon';
+import Text from './text';
 
 interface Props {
   label: string;
@@ -11,6 +13,8 @@ interface Props {
   icon?: string;
   destructive?: boolean;
   disabled?: boolean;
+  /** In the app bar, which does not grow with the text. */
+  maxFontSizeMultiplier?: number;
   testID?: string;
 }
 
@@ -20,6 +24,7 @@ const ActionButton = ({
   mode = 'text',
   icon,
   destructive,
+  maxFontSizeMultiplier,
   ...press
 }: Props) => {
   const {colors} = useJournalTheme();
@@ -45,6 +50,7 @@ const ActionButton = ({
         {icon && <Icon source={icon} size={18} color={color} />}
         <Text
           variant="labelLarge"
+          maxFontSizeMultiplier={maxFontSizeMultiplier}
           style={[layout.shrink, typography.centred, {color}]}>
           {label}
         </Text>

@@ -86,6 +86,7 @@ const FormScreen = <Values extends FieldValues>({
               mode="contained"
               label={t('common.save')}
               onPress={() => save()}
+              maxFontSizeMultiplier={1.3}
               testID="form-save"
             />
             {actions.length > 0 && <OverflowMenu actions={actions} />}

@@ -1,14 +1,16 @@
 import {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {Icon, Text, TouchableRipple} from 'react-native-paper';
+import {TouchableRipple} from 'react-native-paper';
 
 import {useFormat} from '../context/language-provider';
 import {type Month, monthOf, shiftMonth} from '../domain/calendar';
 import {layout, typography} from '../styles';
 import ActionButton from './action-button';
+import Icon from './icon';
 import Pill from './pill';
 import Sheet from './sheet';
 import Stepper from './stepper';
+import Text from './text';
 
 interface Props {
   month: Month;
@@ -40,6 +42,7 @@ const MonthPicker = ({month, onChange, testPrefix}: Props) => {
         <View style={styles.titleContent}>
           <Text
             variant="titleMedium"
+            maxFontSizeMultiplier={1.3}
             style={[layout.shrink, typography.centred]}>
             {date(month, 'monthAndYear')}
           </Text>

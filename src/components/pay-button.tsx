@@ -23,7 +23,6 @@ const PayButton = ({entryId, onQuestion}: Props) => {
   return (
     <Pill
       label={t('chat.paid')}
-      icon="check"
       accent={{ink: colors.onPrimary, tint: colors.primary}}
       onPress={pay}
       testID="bill-paid"

@@ -82,15 +82,23 @@ export const formatDistanceInTime = (
   language: Language,
 ): string => at(day).locale(language).from(at(from));
 
-/** Reads day/month, with or without a year, or an ISO day. */
-export const readTypedDay = (text: string): Day | null => {
-  const typed = moment(
-    text.trim().replace(/[.\s-]+/g, '/'),
-    ['YYYY', 'YY', '']
-      .flatMap(year => ['D/M', 'DD/MM', 'D/MM', 'DD/M'].map(day => [day, year]))
-      .map(parts => parts.filter(Boolean).join('/'))
-      .concat('YYYY/MM/DD'),
-    true,
-  );
-  return typed.isValid() && typed.year() >= 1900 ? typed.format(DAY) : null;
+const DAY_AND_MONTH = ['D/M', 'DD/MM', 'D/MM', 'DD/M'];
+const WHOLE_DAY = [
+  ...DAY_AND_MONTH.flatMap(it => [`${it}/YYYY`, `${it}/YY`]),
+  'YYYY/MM/DD',
+];
+
+/** Reads day/month/year or an ISO day. With no year, it is the first such day from `earliest`. */
+export const readTypedDay = (text: string, earliest: Day): Day | null => {
+  const typed = text.trim().replace(/[.\s-]+/g, '/');
+  const year = Number(earliest.slice(0, 4));
+  const [written = null, ...withYears] = [
+    typed,
+    `${typed}/${year}`,
+    `${typed}/${year + 1}`,
+  ].map(candidate => {
+    const day = moment.utc(candidate, WHOLE_DAY, true);
+    return day.isValid() && day.year() >= 1900 ? day.format(DAY) : null;
+  });
+  return written ?? withYears.find(day => day && day >= earliest) ?? null;
 };

@@ -5,6 +5,7 @@ import type {
   Entry,
   EntryDetails,
   ExerciseSet,
+  PaymentPlan,
   SetLog,
   StoredFile,
   Transaction,
@@ -129,12 +130,18 @@ export const blankDraft = (category: Category, date: Day): Draft => ({
   sets: [],
 });
 
+export const planOf = (draft: Draft): PaymentPlan | null =>
+  draft.category === 'money' && draft.unpaid
+    ? pick(draft, ['type', 'categoryName', 'subcategory', 'walletId'])
+    : null;
+
 export const entryDay = (entry: Entry): Day => entry.date ?? entry.writtenOn;
 export const entryText = (entry: Entry): string => entry.body ?? entry.text;
 
 export const draftOfEntry = (entry: Entry): Draft => ({
   ...blankDraft(entry.category, entryDay(entry)),
   ...detailsFor(entry.category, entry),
+  ...(entry.plan && pick(entry.plan, ['type', 'categoryName', 'subcategory'])),
   date: entryDay(entry),
   text: entryText(entry),
   unpaid:

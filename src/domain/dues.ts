@@ -1,9 +1,11 @@
 import {
   type Day,
   daysBetween,
+  firstDayOf,
   monthOf,
   monthsBetween,
   shiftDay,
+  weekdayOf,
 } from './calendar';
 import type {Frequency, Subscription} from './records';
 
@@ -54,7 +56,15 @@ export const duesUntil = (
   return {dues, nextDue};
 };
 
-/** An edit or a resumption never brings back a due that has passed. */
+/** The first day of the calendar week, month or year that the next payment is for. */
+const unpaidFrom = ({frequency, nextDue}: Subscription): Day =>
+  ({
+    weekly: shiftDay(nextDue, 1 - weekdayOf(nextDue)),
+    monthly: firstDayOf(monthOf(nextDue)),
+    yearly: `${nextDue.slice(0, 4)}-01-01`,
+  }[frequency]);
+
+/** An edit or a resumption never brings back a due that has passed, nor charges a paid period again. */
 export const nextDueAfterEdit = (
   before: Subscription,
   after: Schedule & Pick<Subscription, 'active'>,
@@ -64,8 +74,9 @@ export const nextDueAfterEdit = (
     before.startDate !== after.startDate ||
     before.frequency !== after.frequency
   ) {
-    // Today's payment may have been posted already, under the old schedule.
-    return firstDueFrom(after, shiftDay(today, 1));
+    const neverPosted = before.nextDue === before.startDate;
+    const from = neverPosted ? today : unpaidFrom(before);
+    return firstDueFrom(after, from > today ? from : today);
   }
   return after.active && before.nextDue < today
     ? firstDueFrom(after, today)

@@ -79,8 +79,8 @@ export const readNumber = (
   return {value};
 };
 
-export const readDay = (text: string): Input<Day> => {
-  const day = readTypedDay(text);
+export const readDay = (text: string, earliest: Day): Input<Day> => {
+  const day = readTypedDay(text, earliest);
   return day ? {value: day} : {problem: {reason: 'notADay'}};
 };
 

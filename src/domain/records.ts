@@ -84,6 +84,14 @@ export interface Entry extends EntryDetails {
   writtenOn: Day;
   /** The transaction, session or job that the entry became. */
   linkedId: string | null;
+  /** How a bill or a debt will be booked once it is paid. */
+  plan: PaymentPlan | null;
+}
+
+export interface PaymentPlan
+  extends Pick<Transaction, 'type' | 'categoryName' | 'subcategory'> {
+  /** Only a wish: by then the wallet may be gone or archived. */
+  walletId: string | null;
 }
 
 export const WALLET_KINDS = ['account', 'savings', 'card', 'cash'] as const;

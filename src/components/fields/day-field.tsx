@@ -2,7 +2,7 @@ import {useState} from 'react';
 import {useFormContext} from 'react-hook-form';
 
 import {useFormat} from '../../context/language-provider';
-import type {Day} from '../../domain/calendar';
+import {type Day, shiftDay} from '../../domain/calendar';
 import {readDay} from '../../domain/inputs';
 import IconAction from '../icon-action';
 import DaySheet from './day-sheet';
@@ -14,10 +14,12 @@ interface Props extends Partial<FieldProps<Day>> {
 
 /** A field named "deadline" is optional and labelled so; any other is a required date. */
 const DayField = (field: Props) => {
-  const {t, date} = useFormat();
+  const {t, date, today} = useFormat();
   const {getValues, setValue} = useFormContext();
   const [picking, setPicking] = useState(false);
   const {name, required = name !== 'deadline'} = field;
+  // Typed without a year, a deadline is the next such day and a date the nearest.
+  const earliest = name === 'deadline' ? today : shiftDay(today, -6, 'months');
   const label =
     field.label ??
     t(name === 'deadline' ? 'common.fields.deadline' : 'common.fields.date');
@@ -28,7 +30,7 @@ const DayField = (field: Props) => {
         {...field}
         label={label}
         required={required}
-        read={readDay}
+        read={text => readDay(text, earliest)}
         write={day => date(day, 'numeric')}
         trailing={
           <IconAction

@@ -63,13 +63,22 @@ const ParsedField = <Value,>({
     rerender();
   };
 
+  // Shows how the text was understood: "1.200" as 1200.00, "15/1" with its year.
+  const leave = (): void => {
+    if (typed.current?.value !== null) {
+      typed.current = null;
+      rerender();
+    }
+    field.onBlur();
+  };
+
   return (
     <InputBox
       testID={`field-${name}`}
       {...look}
       value={textOf(field.value ?? null)}
       onChangeText={change}
-      onBlur={field.onBlur}
+      onBlur={leave}
       inputRef={field.ref}
       error={fieldState.error?.message}
     />

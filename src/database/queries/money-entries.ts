@@ -14,7 +14,7 @@ export interface MoneyEntryQueries {
   nameCurrency(currency: string): Promise<void>;
 }
 
-// A sentence kept after its transaction was deleted has neither amount nor deadline.
+// With neither amount nor deadline there is nothing to pay.
 const BILLS = `INDEXED BY entries_unpaid
   WHERE category = 'money' AND status = 'confirmed' AND linkedId IS NULL
   AND (deadline IS NOT NULL OR amountCents IS NOT NULL)`;

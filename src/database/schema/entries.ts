@@ -11,6 +11,7 @@ export const ENTRY_SCHEMA = [
     createdAt TEXT NOT NULL,
     writtenOn TEXT NOT NULL,
     linkedId TEXT,
+    plan TEXT,
     date TEXT,
     day TEXT NOT NULL,
     deadline TEXT,

@@ -28,6 +28,7 @@ export const entryRows = defineTable<Entry>({
     createdAt: 'plain',
     writtenOn: 'plain',
     linkedId: 'plain',
+    plan: 'json',
     date: 'plain',
     deadline: 'plain',
     durationSec: 'plain',

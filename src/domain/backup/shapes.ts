@@ -25,6 +25,14 @@ export const SPARSE_ENTRY_FIELDS = {
   body: is.maybe(is.text),
   question: is.maybe(z.enum(QUESTIONS)),
   choices: is.maybe(z.array(category)),
+  plan: is.maybe(
+    z.object({
+      type: z.enum(TRANSACTION_TYPES),
+      categoryName: is.text,
+      subcategory: is.maybe(is.text),
+      walletId: is.maybe(is.id),
+    }),
+  ),
   currency: is.maybe(is.currency),
   mood: is.maybe(z.int().min(1).max(5)),
   pinned: is.flag,

@@ -27,7 +27,7 @@ export default {
     wallets: 'Wallets',
     subscriptions: 'Subscriptions',
     attachments: 'Attachments',
-    sessions: 'Workouts',
+    sessions: 'Sessions',
     routines: 'Routines',
     jobs: 'Jobs',
     timers: 'Timers',

@@ -1,5 +1,5 @@
 export default {
-  required: 'This is needed.',
+  required: 'Fill this in.',
   tooLong: 'Too long: the limit is {{most}} characters.',
   sentenceTooLong:
     'A sentence can have up to {{most}} characters. Shorten it, or save it as a Note from Categories.',

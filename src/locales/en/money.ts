@@ -49,6 +49,7 @@ export default {
     subcategoryHint: 'Choose one or type a new one',
     note: 'Note',
     unpaid: 'Still to pay',
+    awaited: 'Still to receive',
     inBase: '{{amount}} at today’s rate',
     nowIn: 'This figure is now in {{currency}}. It was not converted.',
     wasIn: 'This was {{amount}}. Type the amount in {{currency}}.',

@@ -2,7 +2,7 @@ export default {
   empty: 'No jobs or tasks',
   example: 'Send the quote to the client by Friday',
   totals: {
-    hours: 'Hours',
+    hours: 'Time',
     open: 'Open',
     overdue: 'Overdue',
     received: 'Received',

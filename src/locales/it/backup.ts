@@ -18,7 +18,7 @@ export default {
     title: 'Sostituire il diario?',
     message:
       'Il backup del {{day}} prende il posto di tutto ciò che è su questo telefono. Non si può annullare.',
-    now: 'Ora',
+    now: 'Attuale',
     backup: 'Backup',
     exportFirst: 'Prima esporta',
     replace: 'Sostituisci',

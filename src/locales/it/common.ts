@@ -33,7 +33,7 @@ export default {
     title: 'Scartare le modifiche?',
     message: 'Quello che hai scritto qui non è stato salvato.',
     confirm: 'Scarta',
-    stay: 'Continua',
+    stay: 'Continua a modificare',
   },
   cannotOpen: 'Impossibile aprire il diario',
   crashed: 'Qualcosa è andato storto',

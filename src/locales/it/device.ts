@@ -5,7 +5,7 @@ export default {
   dictation: {
     start: 'Detta',
     listening: 'Ti ascolto…',
-    prompt: 'Di’ una cosa, per esempio “Spesi 23 euro di benzina”.',
+    prompt: 'Di’ una cosa, per esempio «Spesi 23 euro di benzina».',
     stop: 'Fine',
     type: 'Scrivi',
     useKeyboard: 'Usa la tastiera',

@@ -13,7 +13,7 @@ export default {
   },
   category: 'Categoria',
   changeCategory: 'Categoria: {{category}}. Cambia',
-  written: 'Hai scritto, {{day}} alle {{time}}',
+  written: 'Scritto: {{day}}, {{time}}',
   share: 'Condividi come testo',
   drop: {
     sets: 'Eliminare le serie?',
@@ -34,7 +34,7 @@ export default {
       'Ha creato una sessione di allenamento. Eliminare anche quella?',
     alsoJob: 'È diventata un lavoro. Eliminare anche quello?',
     alsoEntry: 'Viene da una frase in chat. Eliminare anche quella?',
-    both: 'Elimina tutto',
+    both: 'Elimina entrambi',
     keepTransaction: 'Tieni il movimento',
     keepSession: 'Tieni la sessione',
     keepJob: 'Tieni il lavoro',

@@ -10,8 +10,8 @@ export default {
   pause: 'Pausa',
   finish: 'Termina',
   reset: 'Azzera',
-  fileUnder: 'Registra {{duration}} in',
-  resetTitle: 'Azzerare “{{name}}”?',
-  deleteTitle: 'Eliminare “{{name}}”?',
+  fileUnder: 'Dove registrare {{duration}}?',
+  resetTitle: 'Azzerare «{{name}}»?',
+  deleteTitle: 'Eliminare «{{name}}»?',
   timeLost: 'Il suo tempo non è stato registrato e andrà perso.',
 } satisfies typeof english;

@@ -12,13 +12,13 @@ type Maybe = PillLook | false | null | '';
 
 const moneyPills = (
   draft: Draft,
-  {t, language}: Format,
+  {t, language, money}: Format,
   purse: Purse,
 ): Maybe[] => {
   if (draft.unpaid) {
     return [
       draft.amountCents !== null && {
-        label: t('chat.unpaid'),
+        label: t(draft.type === 'income' ? 'chat.awaited' : 'chat.unpaid'),
         icon: 'clock-outline',
       },
     ];
@@ -26,7 +26,8 @@ const moneyPills = (
   if (draft.walletId === null) {
     return [];
   }
-  const {type, subcategory, categoryName} = draft;
+  const {type, subcategory, categoryName, toAmountCents} = draft;
+  const target = walletById(purse, draft.toWalletId);
   const wallets = [draft.walletId, draft.toWalletId].flatMap(
     id => walletById(purse, id)?.name ?? [],
   );
@@ -35,6 +36,10 @@ const moneyPills = (
     : categoryName !== 'other' && groupName(categoryName, language);
   return [
     {label: t(`common.types.${type}`)},
+    target &&
+      toAmountCents !== null && {
+        label: `→ ${money(toAmountCents, target.currency)}`,
+      },
     type !== 'transfer' && purpose && {label: purpose},
     wallets.length > 0 &&
       walletsInUse(purse).length > 1 && {

@@ -1,9 +1,9 @@
 import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {Text} from 'react-native-paper';
 
 import FilledCard from '../../components/filled-card';
 import QuietText from '../../components/quiet-text';
+import Text from '../../components/text';
 import {useFormat} from '../../context/language-provider';
 import {formatReading, type Trend} from '../../domain/health';
 import {layout, typography} from '../../styles';
@@ -19,7 +19,7 @@ const TrendCard = ({trend, onOpen}: Props) => {
   const {t, day, number, language} = useFormat();
   const {measure, readings, first, latest, change, lowest, highest} = trend;
   const figure = (
-    <View>
+    <View style={layout.shrink}>
       <QuietText variant="labelMedium">
         {t(`lists.health.measures.${measure}`)}
       </QuietText>

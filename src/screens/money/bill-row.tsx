@@ -1,10 +1,11 @@
 import {useNavigation} from '@react-navigation/native';
 import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {Text, TouchableRipple} from 'react-native-paper';
+import {TouchableRipple} from 'react-native-paper';
 
 import DueLabel from '../../components/due-label';
 import PayButton from '../../components/pay-button';
+import Text from '../../components/text';
 import {useFormat} from '../../context/language-provider';
 import {usePurse} from '../../context/purse';
 import {entryText} from '../../domain/draft';
@@ -17,10 +18,10 @@ interface Props {
 }
 
 const BillRow = ({bill, testID}: Props) => {
-  const {t, money} = useFormat();
+  const {t, signed} = useFormat();
   const {baseCurrency} = usePurse();
   const navigation = useNavigation();
-  const {id: entryId, amountCents, currency, deadline} = bill;
+  const {id: entryId, amountCents, currency, deadline, plan} = bill;
   return (
     <View style={styles.row}>
       <TouchableRipple
@@ -35,7 +36,11 @@ const BillRow = ({bill, testID}: Props) => {
           <View style={layout.wrap}>
             {amountCents !== null && (
               <Text variant="titleSmall" style={typography.figure}>
-                {money(amountCents, currency ?? baseCurrency)}
+                {signed(
+                  amountCents,
+                  currency ?? baseCurrency,
+                  plan?.type ?? 'expense',
+                )}
               </Text>
             )}
             {deadline && <DueLabel deadline={deadline} done={false} />}

@@ -22,7 +22,9 @@ const Settings = () => {
   const settings = useStoreSelector(state => state.settings);
   return (
     <Screen title={t('settings.title')}>
-      <ScrollView contentContainerStyle={layout.page}>
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={layout.page}>
         <SettingsSection options title={t('settings.language')}>
           {LANGUAGES.map(language => (
             <ListRow

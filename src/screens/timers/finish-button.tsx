@@ -14,7 +14,7 @@ interface Props {
 }
 
 const FinishButton = ({timer: {id, name, state}}: Props) => {
-  const {t, duration} = useFormat();
+  const {t, duration, today} = useFormat();
   const navigation = useNavigation();
   const [changeTimer] = useChangeTimerMutation();
   const [paused, setPaused] = useState<Timer | null>(null);
@@ -33,6 +33,7 @@ const FinishButton = ({timer: {id, name, state}}: Props) => {
           text: name,
           durationSec: data.handedOverSec,
           timerId: id,
+          ...(category === 'work' && {doneOn: today}),
         },
       });
     }

@@ -160,9 +160,16 @@ export const answerMoney = (
       sentenceOf(entry, 'money', language),
     );
     const stored = draftOfEntry(entry);
+    // A bill from a backup may name no currency, and is then shown in the base.
+    const shownIn =
+      stored.unpaid && stored.amountCents
+        ? understood.purse.baseCurrency
+        : null;
+    const currency = entry.currency ?? shownIn;
     const draft: Draft = {
       ...stored,
-      ...moneyOf(understood, entry.currency),
+      ...moneyOf(understood, currency, entry.plan),
+      currency,
       ...given,
       // A bill's money moves on the day it is marked as paid.
       date: stored.unpaid ? today() : stored.date,

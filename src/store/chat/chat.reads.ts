@@ -116,7 +116,11 @@ export const readMoneyHints = (
       tables,
       sentenceOf(entry, 'money', language),
     );
-    const {walletId, toWalletId} = moneyOf(understood, entry.currency);
+    const {walletId, toWalletId} = moneyOf(
+      understood,
+      entry.currency,
+      entry.plan,
+    );
     const named = [understood.reading?.toWallet, understood.reading?.wallet];
     return {
       walletId,

@@ -1,10 +1,6 @@
 import {journalApi, running, writing} from '../journal';
-import {
-  deleteFiled,
-  openDraft,
-  recategorise,
-  saveDraft,
-} from './filing.effects';
+import {openDraft, recategorise} from './filing.drafts';
+import {deleteFiled, saveDraft} from './filing.effects';
 
 export const {
   useOpenDraftQuery,

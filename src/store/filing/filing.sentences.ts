@@ -4,7 +4,7 @@ import type {Category} from '../../domain/categories';
 import {blankDraft, type Draft} from '../../domain/draft';
 import type {Language} from '../../domain/language';
 import {MAX_SENTENCE_LENGTH} from '../../domain/limits';
-import type {Question} from '../../domain/records';
+import type {PaymentPlan, Question} from '../../domain/records';
 import {
   chooseTransferWallets,
   chooseWallet,
@@ -53,16 +53,22 @@ export const understand = async (
   }
 };
 
-/** Where the money goes, for an amount in the given currency. */
+type Money = Pick<
+  Draft,
+  'type' | 'categoryName' | 'subcategory' | 'walletId' | 'toWalletId'
+>;
+
+/** Where the money goes, for an amount in the given currency. A bill's plan comes before its words. */
 export const moneyOf = (
   {reading, purse}: Understood,
   currency: string | null,
-): Pick<
-  Draft,
-  'type' | 'categoryName' | 'subcategory' | 'walletId' | 'toWalletId'
-> => {
-  const type = reading?.type ?? reading?.direction ?? 'expense';
+  plan: PaymentPlan | null = null,
+): Money => {
+  const type = plan?.type ?? reading?.type ?? reading?.direction ?? 'expense';
   const mention = reading?.wallet ?? null;
+  const planned = plan?.walletId
+    ? chooseWallet(purse, {id: plan.walletId}, currency)
+    : null;
   const {from, to} =
     type === 'transfer'
       ? chooseTransferWallets(
@@ -70,11 +76,11 @@ export const moneyOf = (
           {from: mention, to: reading?.toWallet ?? null},
           currency,
         )
-      : {from: chooseWallet(purse, mention, currency), to: null};
+      : {from: planned ?? chooseWallet(purse, mention, currency), to: null};
   return {
     type,
-    categoryName: reading?.group ?? 'other',
-    subcategory: reading?.subcategory ?? null,
+    categoryName: plan?.categoryName ?? reading?.group ?? 'other',
+    subcategory: (plan ?? reading)?.subcategory ?? null,
     walletId: from?.id ?? null,
     toWalletId: to?.id ?? null,
   };

@@ -6,7 +6,9 @@ import {
   type Draft,
   type Filed,
   NO_DETAILS,
+  planOf,
 } from '../../domain/draft';
+import {detailsOfJob} from '../../domain/jobs';
 import {MAX_BODY_LENGTH} from '../../domain/limits';
 import type {Entry} from '../../domain/records';
 import {Refusal} from '../../domain/refusal';
@@ -26,6 +28,7 @@ export const newEntry = (origin: Entry['origin'], text: string): Entry => ({
   createdAt: new Date().toISOString(),
   writtenOn: today(),
   linkedId: null,
+  plan: null,
 });
 
 /** The entry as the draft leaves it. A sentence from the chat is never rewritten. */
@@ -45,6 +48,21 @@ export const entryWith = (entry: Entry, draft: Draft): Entry => {
   };
 };
 
+/** An amount is stored with its currency, so that no later change of base or wallet alters what it means. */
+const currencyOf = async (
+  tables: Tables,
+  draft: Draft,
+): Promise<string | null> => {
+  if (draft.amountCents === null) {
+    return draft.currency;
+  }
+  const wallet = await tables.wallets.get(
+    draft.category === 'money' ? draft.walletId : null,
+  );
+  const named = wallet && !draft.unpaid ? null : draft.currency;
+  return named ?? wallet?.currency ?? (await tables.profile.get()).baseCurrency;
+};
+
 /** Makes the entry and its record what the draft says, whatever they were before. */
 export const writeDraft = async (
   tables: Tables,
@@ -60,10 +78,11 @@ export const writeDraft = async (
       : null;
   const sessionId =
     draft.category === 'training' ? before.session?.id ?? newId() : null;
-  const jobId =
-    draft.category === 'work' && before.entry?.category === 'work'
-      ? before.entry.linkedId
-      : null;
+  const staysWork =
+    draft.category === 'work' && before.entry?.category === 'work';
+  const job = await tables.jobs.get(
+    staysWork ? before.entry?.linkedId ?? null : null,
+  );
 
   if (before.transaction && !transactionId) {
     await tables.transactions.remove(before.transaction.id);
@@ -72,14 +91,15 @@ export const writeDraft = async (
     await tables.sessions.remove(before.session.id);
   }
   const entry: Entry = {
-    ...entryWith(before.entry ?? newEntry('form', draft.text), draft),
-    linkedId: transactionId ?? sessionId ?? jobId,
+    ...entryWith(before.entry ?? newEntry('form', draft.text), {
+      ...draft,
+      currency: await currencyOf(tables, draft),
+      ...(transactionId && {deadline: null}),
+      ...(job && detailsOfJob(job)),
+    }),
+    linkedId: transactionId ?? sessionId ?? job?.id ?? null,
+    plan: planOf(draft),
   };
-  if (transactionId) {
-    entry.deadline = null;
-    entry.currency =
-      (await tables.wallets.get(draft.walletId))?.currency ?? null;
-  }
   await tables.entries.save(entry);
   if (transactionId) {
     await writeTransaction(tables, before, draft, {
@@ -111,10 +131,11 @@ export const removeFiled = async (
     }
   }
   if (entry && kept === 'entry') {
-    // Only the words stay, so that no figure shows that the totals lack.
+    // Only the words stay, so that no figure shows that the totals lack. Money and Training list records alone.
     await tables.entries.save({
       ...entry,
       ...NO_DETAILS,
+      category: transaction || session ? 'note' : entry.category,
       date: entry.date,
       linkedId: null,
     });

@@ -1,4 +1,5 @@
 import type {Tables} from '../../database/repository';
+import {type Draft, draftOfFiled, type Filed} from '../../domain/draft';
 import {LANGUAGES} from '../../domain/language';
 import {subcategoryName} from '../../domain/money-groups';
 import type {LearnedWord} from '../../domain/records';
@@ -47,6 +48,50 @@ export const teach = async (
         : {word, ...lesson, uses: 1, lastUsed};
     }),
   );
+};
+
+const sameIn = (a: Draft, b: Draft, keys: (keyof Draft)[]): boolean =>
+  keys.every(key => JSON.stringify(a[key]) === JSON.stringify(b[key]));
+
+/** Learns from what a saved form corrected, or confirmed by changing nothing. */
+export const learnFromForm = async (
+  tables: Tables,
+  filed: Filed,
+  draft: Draft,
+): Promise<void> => {
+  const {entry, transaction} = filed;
+  const {category, categoryName, subcategory} = draft;
+  const sentence = entry?.origin === 'chat' ? entry.text : '';
+  const before = transaction || entry?.plan ? draftOfFiled(filed) : null;
+  const regrouped =
+    before && !sameIn(before, draft, ['categoryName', 'subcategory']);
+  // Mending an amount says nothing of the subcategory that the app guessed.
+  const passedOver =
+    before &&
+    !regrouped &&
+    !sameIn(before, draft, [
+      'amountCents',
+      'walletId',
+      'date',
+      'deadline',
+      'text',
+      'attachments',
+      'unpaid',
+    ]);
+  if (
+    category === 'money' &&
+    draft.type !== 'transfer' &&
+    (subcategory || regrouped) &&
+    !passedOver
+  ) {
+    await teach(tables, sentence, {category, categoryName, subcategory});
+  } else if (entry?.category !== category || entry.question === 'category') {
+    await teach(tables, sentence, {
+      category,
+      categoryName: null,
+      subcategory: null,
+    });
+  }
 };
 
 export const resetLearning = (journal: Journal): Promise<void> =>

@@ -1,5 +1,6 @@
 import {Keyboard} from 'react-native';
 
+import {afterDialog} from '../../../components/after-dialog';
 import IconAction from '../../../components/icon-action';
 import {useFormat} from '../../../context/language-provider';
 import DictationOverlay from './dictation-overlay';
@@ -11,9 +12,6 @@ interface Props {
   /** Asks for the keyboard, whose own microphone is the way round a refusal. */
   onUseKeyboard(): void;
 }
-
-/** A dialog holds the focus until it has left the screen. */
-const DIALOG_CLOSING_MS = 150;
 
 const MicButton = ({onText, onUseKeyboard}: Props) => {
   const {t} = useFormat();
@@ -34,7 +32,7 @@ const MicButton = ({onText, onUseKeyboard}: Props) => {
           dictation={dictation}
           onUseKeyboard={() => {
             dictation.close();
-            setTimeout(onUseKeyboard, DIALOG_CLOSING_MS);
+            afterDialog(onUseKeyboard);
           }}
         />
       )}

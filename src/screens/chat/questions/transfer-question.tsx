@@ -1,4 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
+import {useState} from 'react';
 import {useForm} from 'react-hook-form';
 
 import ActionButton from '../../../components/action-button';
@@ -17,6 +18,7 @@ const TransferQuestion = ({entry}: QuestionProps) => {
   const purse = usePurse();
   const navigation = useNavigation();
   const answer = useMoneyAnswer(entry);
+  const [choosing, setChoosing] = useState(false);
   const {data: hints} = useMoneyHintsQuery({entry, language});
   const {walletId = null, toWalletId = null, kinds = []} = hints ?? {};
   const form = useForm({
@@ -47,12 +49,23 @@ const TransferQuestion = ({entry}: QuestionProps) => {
           onPress: () => navigation.navigate('WalletForm'),
         };
 
-  return inUse.length < 2 ? (
+  const lacksWallet =
+    inUse.length < 2 || (Boolean(name && rateToBase) && !choosing);
+  return lacksWallet ? (
     <QuestionForm
-      title={t('chat.ask.secondWallet')}
+      title={name ? t('chat.ask.noKind', {name}) : t('chat.ask.secondWallet')}
       form={form}
       onAnswer={create.onPress}
       confirmLabel={create.label}
+      otherwise={
+        inUse.length > 1 && (
+          <ActionButton
+            label={t('chat.ask.useWallet')}
+            onPress={() => setChoosing(true)}
+            testID="question-otherwise"
+          />
+        )
+      }
     />
   ) : (
     <QuestionForm

@@ -21,13 +21,15 @@ interface Props {
   type: TransactionType;
   /** The category whose subcategories are on offer. Typing looks in them all. */
   group: string | null;
+  /** In place of a category's. */
+  suggested?: string[];
   /** After the user has chosen or typed. */
   onChange?(subcategory: string | null): void;
 }
 
 const MOST_OFFERED = 8;
 
-const SubcategoryField = ({type, group, onChange}: Props) => {
+const SubcategoryField = ({type, group, suggested, onChange}: Props) => {
   const {t, language, problem} = useFormat();
   const {data: usage = []} = useMoneyUsageQuery();
   const {field, fieldState} = useController({
@@ -48,7 +50,8 @@ const SubcategoryField = ({type, group, onChange}: Props) => {
   const offers = ({categoryName, subcategory}: Purpose): boolean =>
     typing?.trim()
       ? fold(nameOf(subcategory)).includes(fold(typing.trim()))
-      : group === null || categoryName === group;
+      : suggested?.includes(subcategory) ??
+        (group === null || categoryName === group);
   const offered = new Set(purposes.filter(offers).map(it => it.subcategory));
 
   const choose = (chosen: string | null, text?: string): void => {

@@ -1,5 +1,6 @@
 import {useState} from 'react';
 import {useFormContext, useWatch} from 'react-hook-form';
+import {Keyboard} from 'react-native';
 
 import AmountField from '../../../components/fields/amount-field';
 import IconAction from '../../../components/icon-action';
@@ -46,7 +47,11 @@ const SumField = ({wallet, required}: Props) => {
           <IconAction
             icon="calculator-variant-outline"
             label={t('money.calculator.title')}
-            onPress={() => setCalculating(true)}
+            onPress={() => {
+              // A dialog makes room only for a keyboard that opens after it.
+              Keyboard.dismiss();
+              setCalculating(true);
+            }}
             testID="open-calculator"
           />
         }

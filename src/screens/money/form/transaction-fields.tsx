@@ -21,9 +21,9 @@ const EDIT = {shouldDirty: true};
 
 /** The Transaction Form. */
 const TransactionFields = () => {
-  const {t} = useFormat();
+  const {t, today} = useFormat();
   const purse = usePurse();
-  const {control, getValues, setValue} = useFormContext<Draft>();
+  const {control, getValues, setValue, formState} = useFormContext<Draft>();
   const [type, unpaid, walletId, deadline] = useWatch({
     control,
     name: ['type', 'unpaid', 'walletId', 'deadline'],
@@ -46,11 +46,14 @@ const TransactionFields = () => {
     } else if (wallet?.currency !== currency) {
       setValue('walletId', chooseWallet(purse, null, currency)?.id ?? null);
     }
+    if (!owed && formState.defaultValues?.unpaid) {
+      setValue('date', today, EDIT);
+    }
     setValue('unpaid', owed, EDIT);
   };
 
   const followType = (chosen: TransactionType): void => {
-    if (unpaid && chosen !== 'expense') {
+    if (unpaid && chosen === 'transfer') {
       setUnpaid(false);
     }
     if (
@@ -78,17 +81,21 @@ const TransactionFields = () => {
         wallet={unpaid ? null : wallet}
         required={!unpaid || deadline === null}
       />
-      {/* A bill keeps no type, so money that is owed to the user comes only from a sentence. */}
-      {(unpaid || type === 'expense') && (
+      {(unpaid || !transfer) && (
         <ToggleRow
-          label={t('money.form.unpaid')}
+          label={t(
+            type === 'income' ? 'money.form.awaited' : 'money.form.unpaid',
+          )}
           value={unpaid}
           onChange={setUnpaid}
           testID="field-unpaid"
         />
       )}
       {unpaid ? (
-        <BillFields />
+        <>
+          <BillFields />
+          {!transfer && <PurposeFields key={type} />}
+        </>
       ) : (
         <>
           <WalletField

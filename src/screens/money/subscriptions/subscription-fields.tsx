@@ -11,6 +11,7 @@ import {usePurse} from '../../../context/purse';
 import {shiftDay} from '../../../domain/calendar';
 import {countDuesBefore} from '../../../domain/dues';
 import {FREQUENCIES} from '../../../domain/records';
+import type {Subcategory} from '../../../domain/money-groups';
 import {walletById} from '../../../domain/wallet-choice';
 import type {SubscriptionValues} from '../../../store/subscriptions';
 import FieldNote from '../form/field-note';
@@ -20,6 +21,17 @@ import {useCurrencyGuard} from '../form/use-currency-guard';
 interface Props {
   isNew: boolean;
 }
+
+const RECURRING: Subcategory[] = [
+  'streaming',
+  'rent',
+  'sport',
+  'phone',
+  'internet',
+  'insurance',
+  'electricity',
+  'software',
+];
 
 const SubscriptionFields = ({isNew}: Props) => {
   const {t, problem, today} = useFormat();
@@ -63,7 +75,7 @@ const SubscriptionFields = ({isNew}: Props) => {
       />
       <DayField name="startDate" label={t('money.subscriptions.start')} />
       <FieldNote text={isNew ? catchUp : t('money.subscriptions.futureOnly')} />
-      <SubcategoryField type="expense" group="bills" />
+      <SubcategoryField type="expense" group={null} suggested={RECURRING} />
       <ToggleField name="active" label={t('money.subscriptions.active')} />
     </>
   );

@@ -1,5 +1,6 @@
 import {useState} from 'react';
 
+import {afterDialog} from '../../../components/after-dialog';
 import ListRow from '../../../components/list-row';
 import OptionSheet from '../../../components/option-sheet';
 import {useFormat} from '../../../context/language-provider';
@@ -26,7 +27,9 @@ const BaseCurrencyRow = () => {
           title={t('money.base.title')}
           options={currencyOptions(purse)}
           selected={purse.baseCurrency}
-          onChoose={code => code !== purse.baseCurrency && setChosen(code)}
+          onChoose={code =>
+            code !== purse.baseCurrency && afterDialog(() => setChosen(code))
+          }
           onClose={() => setChoosing(false)}
         />
       )}

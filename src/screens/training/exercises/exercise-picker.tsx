@@ -1,6 +1,7 @@
 import {useState} from 'react';
 import {useWindowDimensions, View} from 'react-native';
 
+import {afterDialog} from '../../../components/after-dialog';
 import ActionButton from '../../../components/action-button';
 import ListRow from '../../../components/list-row';
 import SearchField from '../../../components/search-field';
@@ -65,7 +66,7 @@ const ExercisePicker = ({onChoose, onClose}: Props) => {
       {creating && (
         <ExerciseSheet
           start={{id: null, name: search}}
-          onSaved={choose}
+          onSaved={exercise => afterDialog(() => choose(exercise))}
           onClose={() => setCreating(false)}
         />
       )}

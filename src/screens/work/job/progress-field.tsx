@@ -1,5 +1,5 @@
 import {useFormContext, useWatch} from 'react-hook-form';
-import {View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 
 import NumberField from '../../../components/fields/number-field';
 import Pill from '../../../components/pill';
@@ -27,7 +27,7 @@ const ProgressField = () => {
         <ShareBar share={(progress ?? 0) / 100} label={label} />
         <View style={layout.wrap}>
           {STEPS.map(step => (
-            <View key={step} style={layout.fill}>
+            <View key={step} style={styles.step}>
               <Pill
                 label={`${step}%`}
                 selected={step === progress}
@@ -45,5 +45,7 @@ const ProgressField = () => {
     </>
   );
 };
+
+const styles = StyleSheet.create({step: {flexGrow: 1}});
 
 export default ProgressField;
