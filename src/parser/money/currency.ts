@@ -2,43 +2,46 @@ import type {Setting} from '../readers/setting';
 import {before, endsClause, type Sentence, type Token} from '../text/token';
 import {namesPurchase} from './things';
 
-/** "Lost three pounds", "two pounds of beans", "bench 200 pounds". */
-const isWeight = (
+/** "Two pounds of beans", unless those pounds are the only money there is. */
+const weighsGoods = (unit: Token, {tokens}: Sentence): boolean =>
+  unit.next.next.is.expense === 'groceries' ||
+  tokens.some(token => token !== unit && token.is.currency);
+
+/** "A 5 pound bass", but not "a 5 pound note". */
+const describesNoun = ({text, prev, next}: Token): boolean =>
+  !text.endsWith('s') &&
+  !!prev.prev.is.article &&
+  next.kind === 'word' &&
+  !next.is.stop &&
+  !namesPurchase(next);
+
+/** "Lost three pounds", "bench 200 pounds". */
+const weighsBody = (
   unit: Token,
   {tokens, has}: Sentence,
+  setting: Setting,
+): boolean =>
+  !!(has.measure ?? has.exercise ?? unit.next.is.slimming) ||
+  (!!before(unit.prev, 'about').is.slimming && !has.wallet) ||
+  (setting.body && !tokens.some(namesPurchase));
+
+const isWeight = (
+  unit: Token,
+  sentence: Sentence,
   setting: Setting,
 ): boolean => {
   if (!unit.is.kilos) {
     return false;
   }
   if (unit.next.is.of) {
-    return (
-      unit.next.next.is.expense === 'groceries' ||
-      tokens.some(token => token !== unit && token.is.currency)
-    );
+    return weighsGoods(unit, sentence);
   }
-  // "7 pounds 2 ounces".
-  if (unit.next.numeral && unit.next.next.is.unit) {
-    return true;
-  }
-  // "A 5 pound bass", but "a 5 pound note".
-  if (
-    !unit.text.endsWith('s') &&
-    unit.prev.prev.is.article &&
-    !setting.money &&
-    !namesPurchase(unit.next) &&
-    unit.next.kind === 'word' &&
-    !unit.next.is.stop
-  ) {
-    return true;
-  }
-  const isOfBody =
-    !!has.measure ||
-    !!has.exercise ||
-    (!!before(unit.prev, 'about').is.slimming && !has.wallet) ||
-    (setting.body && !tokens.some(namesPurchase)) ||
-    !!unit.next.is.slimming;
-  return isOfBody && !setting.money;
+  const hasOunces = !!unit.next.numeral && !!unit.next.next.is.unit;
+  return (
+    hasOunces ||
+    (!setting.money &&
+      (describesNoun(unit) || weighsBody(unit, sentence, setting)))
+  );
 };
 
 export const currencyOf = ({is}: Token): string | null =>
@@ -65,9 +68,12 @@ export const currencyAfter = (
     !unit.glued &&
     unit.next.glued &&
     unit.next.kind === 'digits';
-  return (unit.is.currency || isMeantAsCurrency(unit, setting)) &&
+  // In Italian "cad" is short for "each".
+  const meansEach = unit.is.each && number.prev.is.spend !== 'paid';
+  const isCurrency = unit.is.currency || isMeantAsCurrency(unit, setting);
+  return isCurrency &&
     !belongsToNext &&
-    (!unit.is.each || unit.prev.prev.is.spend === 'paid') &&
+    !meansEach &&
     !isWeight(unit, sentence, setting)
     ? unit
     : null;

@@ -8,11 +8,9 @@ export const isLabelled = (token: Token): boolean => {
   const lead = token.prev.prev.is.period
     ? token.prev
     : before(token, 'copula', 'article');
+  // A mark or a short code may part them: "flight UA 1482".
   const isParted =
-    lead.text === ':' ||
-    lead.text === '=' ||
-    lead.text === '.' ||
-    (!lead.listed && lead.text.length <= 2);
+    /^[:=.]$/.test(lead.text) || (!lead.listed && lead.text.length <= 2);
   return (
     /^[^.,']*$/.test(token.text) &&
     !token.numeral?.fraction &&
@@ -42,19 +40,31 @@ const isMultiplier = (token: Token): boolean =>
       !!token.next.next.numeral ||
       !!token.next.next.is.currency));
 
+const followsDigits = ({kind, prev}: Token): boolean =>
+  prev.kind === kind &&
+  !prev.claimed &&
+  !isMultiplier(prev) &&
+  !yearAt(prev) &&
+  !isLabelled(prev);
+
+const leadsDigits = ({kind, next}: Token): boolean =>
+  next.kind === kind &&
+  !next.claimed &&
+  next.numeral?.fraction === '' &&
+  !next.next.is.currency;
+
 /** A phone number, a year, or digits read out one by one. */
 const isSerial = (token: Token): boolean =>
   /^0\d|^\d{6}/.test(token.text) ||
   (!!yearAt(token) && plays(token.prev, 'in', 'of', 'month', 'from', 'on')) ||
-  (token.prev.kind === token.kind &&
-    !isMultiplier(token.prev) &&
-    !yearAt(token.prev) &&
-    !isLabelled(token.prev) &&
-    !token.prev.claimed) ||
-  (token.next.kind === token.kind &&
-    token.next.numeral?.fraction === '' &&
-    !token.next.next.is.currency &&
-    !token.next.claimed);
+  followsDigits(token) ||
+  leadsDigits(token);
+
+/** "Alto 1,81", but not the price of a cable. */
+const isDimension = (token: Token): boolean => {
+  const {is} = before(token, 'copula');
+  return !!is.dimension && !is.expense;
+};
 
 /** "Room 4.12", "version 2.10". */
 const isVersion = ({text, prev}: Token): boolean =>
@@ -72,8 +82,7 @@ export const isOtherNumber = (
   (isMeasured(last) && !last.next.is.each) ||
   isPartOfCode(first, last) ||
   isVersion(first) ||
-  (!!before(first, 'copula').is.dimension &&
-    !before(first, 'copula').is.expense) ||
+  isDimension(first) ||
   (isWholeNumber &&
     (isLabelled(first) ||
       isMultiplier(first) ||

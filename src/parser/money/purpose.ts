@@ -66,10 +66,10 @@ const expenseByTopic = (sentence: Sentence): string => {
   return firstThatHolds([
     [has.healthKind ?? isAbout(sentence, 'health'), 'health'],
     [has.exercise ?? has.race ?? isAbout(sentence, 'training'), 'sport'],
+    [has.person && has.give && has.spend !== 'paid', 'gifts'],
     [has.paperwork ?? isAbout(sentence, 'work'), 'work'],
     [has.bill, 'bills'],
     [has.spend === 'bought', 'shopping'],
-    [has.person && has.give && has.spend !== 'paid', 'gifts'],
     [isAbout(sentence, 'life'), 'leisure'],
   ]);
 };
@@ -84,6 +84,8 @@ const incomeOf = (sentence: Sentence): string => {
   );
   return firstThatHolds([
     [tokens.some(({is}) => is.income === 'refund'), 'refund'],
+    [tokens.some(({is}) => is.income === 'investments'), 'investments'],
+    [has.expense === 'rent', 'investments'],
     [has.income, has.income ?? ''],
     [isOccasion, 'gifts'],
     [

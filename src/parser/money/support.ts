@@ -1,10 +1,7 @@
-import type {Role} from '../lexicon/roles';
 import {isMoneyVerb, isMoneyWord, type Setting} from '../readers/setting';
 import {
-  before,
   endsClause,
   isTerse,
-  nearby,
   plays,
   type Sentence,
   type Token,
@@ -12,6 +9,7 @@ import {
 import type {Amount} from './amount';
 import type {Figure} from './figures';
 import type {Movement} from './movement';
+import {isHandedOver, isNear, standsAsPrice} from './price-place';
 import {namesPurchase} from './things';
 
 /** Whether the sentence's number is money at all. */
@@ -24,35 +22,6 @@ interface Surroundings {
   /** The user has taught one of its words as money. */
   isTaught: boolean;
 }
-
-/** Nobody notes a price below this without its currency or its thing. */
-const LEAST_NOTED = 200;
-const AFTER_PRICE: Role[] = [
-  'of',
-  'for',
-  'day',
-  'weekday',
-  'wallet',
-  'mood',
-  'filler',
-  'total',
-  'per',
-  'each',
-];
-
-const isNear = (
-  {first, last}: Figure,
-  reach: number,
-  test: (token: Token) => unknown,
-): boolean =>
-  !!(nearby(first, 'prev', reach, test) ?? nearby(last, 'next', reach, test));
-
-const isHandedOver = (figure: Figure): boolean =>
-  isNear(figure, 4, token => plays(token, 'spend', 'receive', 'give'));
-
-/** "Yoga 45" may be minutes; "gym 45" is a fee. */
-const namesThing = (token: Token): boolean =>
-  namesPurchase(token) && (!token.is.sport || plays(token, 'expense', 'shop'));
 
 /** Nothing else in the line would have a number: no sport, body or note. */
 const isPlainJotting = ({sentence, setting}: Surroundings): boolean =>
@@ -136,53 +105,6 @@ const isInMoneyTalk = (
         plays(token, 'transfer', 'wallet'),
     ));
 
-/** A place or a person named in passing makes no price of a number far from it. */
-const namesAnything = ({sentence, isTaught}: Surroundings): boolean =>
-  isTaught ||
-  sentence.tokens.some(
-    token =>
-      namesThing(token) &&
-      (!!token.is.expense || token.index === 0 || isTerse(sentence)),
-  );
-
-/** Where a price stands: by its thing, by its verb, or at an end of the line. */
-const standsAsPrice = (figure: Figure, surroundings: Surroundings): boolean => {
-  const {sentence} = surroundings;
-  const {
-    first: {prev, value},
-    last: {next},
-  } = figure;
-  const isAtEnd = next.kind !== 'word' || plays(next, ...AFTER_PRICE);
-  if (
-    namesThing(before(figure.first, 'pause', 'copula', 'about', 'for', 'of')) &&
-    (isAtEnd ||
-      !prev.is.stop ||
-      (sentence.past && !!prev.is.for && value > 4 && !!next.is.place))
-  ) {
-    return true;
-  }
-  if (sentence.has.unspent && plays(prev, 'at', 'copula', 'for', 'unspent')) {
-    return value >= LEAST_NOTED || sentence.tokens.some(namesThing);
-  }
-  const isLedElsewhere =
-    prev.is.stop &&
-    !prev.claimed &&
-    !prev.tense &&
-    !plays(prev, 'for', 'copula', 'toMe');
-  const closesLine =
-    isTerse(sentence) ||
-    (next.kind === 'edge' && !prev.is.stop && value < 1000);
-  const isPlaced =
-    !isLedElsewhere && (isAtEnd ? closesLine : prev.kind !== 'word');
-  // "Preso 4 in fisica" is a mark.
-  const isTaken =
-    isHandedOver(figure) && !(prev.is.take && plays(next, 'in', 'to'));
-  return (
-    namesAnything(surroundings) &&
-    (isPlaced || isTaken || plays(next, 'each', 'per', 'total'))
-  );
-};
-
 const bareSupport = (figure: Figure, surroundings: Surroundings): Support => {
   const {sentence, setting} = surroundings;
   if (changesHands(figure, sentence)) {
@@ -193,7 +115,7 @@ const bareSupport = (figure: Figure, surroundings: Surroundings): Support => {
   }
   if (
     isInMoneyTalk(figure, surroundings) ||
-    standsAsPrice(figure, surroundings)
+    standsAsPrice(figure, sentence, surroundings.isTaught)
   ) {
     return 'sure';
   }

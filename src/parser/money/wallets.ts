@@ -1,54 +1,45 @@
-import type {Reading, WalletMention} from '../reading';
+import type {Reading} from '../reading';
 import {before, plays, type Sentence, type Token} from '../text/token';
+import {
+  type Ends,
+  endsAmong,
+  isSource,
+  leadOf,
+  mentionAt,
+} from './wallet-mentions';
 
 export interface WalletUse extends Pick<Reading, 'wallet' | 'toWallet'> {
   /** The money goes from one of the writer's wallets to another. */
   isTransfer: boolean;
 }
 
-const isWallet = (token: Token): boolean => plays(token, 'wallet', 'walletId');
+const isSavings = (wallet?: Token): boolean =>
+  wallet?.is.wallet === 'savings' || wallet?.next.is.wallet === 'savings';
 
-/** Not "mum's account" or "sul conto di mio figlio". */
-const opensOwnWallet = (token: Token): boolean =>
-  isWallet(token) &&
-  !isWallet(token.prev) &&
-  !(token.prev.is.copula && token.prev.prev.is.person) &&
-  !(token.next.is.of && plays(token.next.next, 'possessive', 'person'));
+/** Money from outside, unless the writer is only banking it: "ho versato l'incasso sul conto". */
+const isEarned = ({has}: Sentence, {target}: Ends): boolean =>
+  (!!has.income || has.toMe === 'before' || has.receive === 'surely') &&
+  !(has.transfer && has.self && !has.toMe && target);
 
-/** Of words in a row, a wallet's own name says most, then "savings" in "savings account". */
-const mentionAt = (token: Token | undefined): WalletMention | null => {
-  const row = token ? [token, token.next].filter(isWallet) : [];
-  const id = row.find(it => it.is.walletId)?.is.walletId;
-  const kind = (row.find(it => it.is.wallet !== 'account') ?? token)?.is.wallet;
-  return id ? {id} : kind ? {kind} : null;
-};
-
-const leadOf = (token: Token): Token =>
-  before(token, 'article', 'possessive', 'about', 'of', 'toMe', 'bill');
-const isSource = (token: Token): boolean => leadOf(token).is.from === true;
-
-/** "In cash" and "on the card" say how something was paid, unless money is being moved. */
-const isTarget = (token: Token): boolean => {
-  const lead = leadOf(token);
-  return (
-    plays(lead, 'to', 'in', 'on') ||
-    (lead.is.transfer === 'deposit' && token.is.wallet !== 'cash')
+/** "Paid" buys something, except in "paid into my savings" and between two wallets. */
+const isPurchase = ({tokens}: Sentence, {source, target}: Ends): boolean => {
+  const staysOwn = !!target && (!!source || isSavings(target));
+  return tokens.some(
+    ({is}) =>
+      is.spend === 'bought' ||
+      is.expense === 'fees' ||
+      (is.spend === 'paid' && !(is.give && staysOwn)),
   );
 };
 
 const isWithdrawal = (
   {has, tokens}: Sentence,
-  source: Token | undefined,
-  target: Token | undefined,
+  {source, target}: Ends,
 ): boolean => {
   // "Ritirato" is also said of a parcel: it withdraws only a figure.
-  if (
-    tokens.some(
-      ({is, next}) =>
-        is.transfer === 'withdraw' &&
-        (!is.take || (next.inFigure && !has.expense)),
-    )
-  ) {
+  const withdraws = ({is, next}: Token): boolean =>
+    is.transfer === 'withdraw' && (!is.take || (next.inFigure && !has.expense));
+  if (tokens.some(withdraws)) {
     return true;
   }
   if (has.expense ?? has.person) {
@@ -64,41 +55,55 @@ const isWithdrawal = (
   );
 };
 
-const isBetweenWallets = (
+const isRecipient = (token: Token): boolean =>
+  !!token.is.person &&
+  !plays(before(token, 'article', 'possessive'), 'with', 'for');
+
+/** With one wallet named, the verb must say that the other end is the writer's too. */
+const movesToOwn = (
   {has, tokens}: Sentence,
-  source: Token | undefined,
-  target: Token | undefined,
+  {source, target}: Ends,
 ): boolean => {
-  if (source && target) {
+  if (
+    tokens.some(
+      token => isRecipient(token) || (token.is.expense && !token.is.transfer),
+    )
+  ) {
+    return false;
+  }
+  if (target) {
+    // "Put 50 in my pot", but not "gave 50 in cash".
     return (
       !!has.transfer ||
-      !has.expense ||
-      target.is.wallet === 'savings' ||
-      (isSource(source) && !target.prev.is.on)
+      (has.spend === 'handed' && !has.take && leadOf(target) !== target.prev)
     );
   }
-  const goesToOthers = tokens.some(
-    token =>
-      token.is.person &&
-      !plays(before(token, 'article', 'possessive'), 'with', 'for'),
-  );
-  const isPut =
-    has.spend === 'handed' &&
-    !has.take &&
-    target &&
-    leadOf(target) !== target.prev;
   const isKept =
+    !has.give || tokens.some(token => token.is.to && token.next.is.possessive);
+  return !!has.transfer && !!source && (source.is.wallet === 'cash' || isKept);
+};
+
+const isBetweenWallets = (sentence: Sentence, ends: Ends): boolean => {
+  const {source, target} = ends;
+  const {transfer, expense} = sentence.has;
+  if (isSavings(target)) {
+    return true;
+  }
+  return source && target
+    ? !!transfer || !expense || (isSource(source) && !target.prev.is.on)
+    : movesToOwn(sentence, ends);
+};
+
+const withdrawal = ({source, target}: Ends): WalletUse => {
+  const isDrawnOn =
     source &&
-    (!has.give ||
-      tokens.some(token => token.is.to && token.next.is.possessive));
-  const isMoved =
-    !tokens.some(({is}) => is.expense && !is.transfer) &&
-    (isPut ||
-      (has.transfer && (target || source?.is.wallet === 'cash' || isKept)));
-  return (
-    [target, target?.next].some(token => token?.is.wallet === 'savings') ||
-    (!!isMoved && !goesToOthers)
-  );
+    source.is.wallet !== 'cash' &&
+    (source.is.walletId || isSource(source));
+  return {
+    isTransfer: true,
+    wallet: isDrawnOn ? mentionAt(source) : null,
+    toWallet: target?.is.walletId ? mentionAt(target) : {kind: 'cash'},
+  };
 };
 
 export const readWallets = (sentence: Sentence): WalletUse => {
@@ -106,38 +111,13 @@ export const readWallets = (sentence: Sentence): WalletUse => {
   if (!(has.wallet ?? has.walletId ?? has.transfer)) {
     return {isTransfer: false, wallet: null, toWallet: null};
   }
-  const mentions = tokens.filter(opensOwnWallet);
-  const target = mentions.find(isTarget);
-  const source =
-    mentions.find(isSource) ?? mentions.find(token => token !== target);
-  const isBanked = !!has.transfer && has.self && !has.toMe && !!target;
-  const isEarned =
-    !isBanked &&
-    (!!has.income || has.toMe === 'before' || has.receive === 'surely');
-  const isPurchase = tokens.some(
-    ({is}) =>
-      is.spend === 'bought' ||
-      (is.spend === 'paid' &&
-        !(is.give && target && (source || target.is.wallet === 'savings'))) ||
-      is.expense === 'fees',
-  );
-
-  if (!isEarned && !isPurchase && isWithdrawal(sentence, source, target)) {
-    const from =
-      source &&
-      (isSource(source) || source.is.walletId) &&
-      source.is.wallet !== 'cash'
-        ? source
-        : undefined;
-    return {
-      isTransfer: true,
-      wallet: mentionAt(from),
-      toWallet: mentionAt(target?.is.walletId ? target : undefined) ?? {
-        kind: 'cash',
-      },
-    };
+  const ends = endsAmong(tokens);
+  const {source, target} = ends;
+  const mayTransfer = !isEarned(sentence, ends) && !isPurchase(sentence, ends);
+  if (mayTransfer && isWithdrawal(sentence, ends)) {
+    return withdrawal(ends);
   }
-  return !isEarned && !isPurchase && isBetweenWallets(sentence, source, target)
+  return mayTransfer && isBetweenWallets(sentence, ends)
     ? {isTransfer: true, wallet: mentionAt(source), toWallet: mentionAt(target)}
     : {isTransfer: false, wallet: mentionAt(source ?? target), toWallet: null};
 };

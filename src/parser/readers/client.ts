@@ -1,5 +1,5 @@
 import {fold} from '../../domain/text';
-import {after, nearby, type Sentence, type Token} from '../text/token';
+import {nearby, type Sentence, type Token} from '../text/token';
 
 const LONGEST_NAME = 3;
 
@@ -19,7 +19,7 @@ const isIntroduced = (token: Token): boolean => {
     prev.is.paperwork ||
     (isLinked &&
       nearby(prev, 'prev', 4, it => it.is.dealing || it.is.paperwork)) ||
-    (after(token).is.paperwork && !prev.is.article)
+    (token.next.is.paperwork && !prev.is.article)
   );
 };
 

@@ -11,17 +11,16 @@ import {
 /** In tokens: "deadline for the slides is Friday". */
 const REACH = 7;
 
+const isHour = ({claimed, value, next}: Token): boolean =>
+  !claimed &&
+  value <= 24 &&
+  !plays(next, 'month', 'period') &&
+  next.text !== '/';
+
 /** "Due", wherever it stands, and "by" before a clock time: "by 5pm on Friday". */
-const reachesFar = (token: Token): boolean =>
-  token.is.deadline === 'due' ||
-  (token.is.deadline === 'by' &&
-    (!!token.is.clock ||
-      (token.next.claimed === false &&
-        token.next.value <= 24 &&
-        !token.next.next.is.month &&
-        !token.next.next.is.period &&
-        token.next.next.text !== '/') ||
-      !!token.next.is.meridiem));
+const reachesFar = ({is, next}: Token): boolean =>
+  is.deadline === 'due' ||
+  (is.deadline === 'by' && (!!is.clock || isHour(next)));
 
 /** The word that may make a deadline of the date at this token. */
 export const deadlineCue = (first: Token): Token | undefined => {

@@ -5,7 +5,7 @@ export const INCOME: Vocabulary = {
     salary: `
       assegno_di_ricerca borsa_di_dottorato busta_paga cedolino emolumenti
       liquidazione mensilita netto_in_busta noipa paga quattordicesima
-      retribuzione salario stipendio tfr tredicesima`,
+      retribuzione salario stipendio tfr tredicesima cassa_edile`,
     bonus: `bonus premio_(di_produzione|produzione|aziendale)`,
     tips: `mance`,
     pension: `

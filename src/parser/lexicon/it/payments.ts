@@ -3,7 +3,7 @@ import type {Vocabulary} from '../vocabulary';
 export const PAYMENTS: Vocabulary = {
   generic: `
     abbonamento biglietti biglietto bolletta ingresso iscrizione lezione
-    lezioni negozio quota tessera ticket`,
+    lezioni negozio quota tessera ticket noleggio`,
   currency: {
     USD: `dollari dollaro`,
     GBP: `sterlina sterline`,

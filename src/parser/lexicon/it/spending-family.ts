@@ -51,7 +51,7 @@ export const SPENDING_FAMILY: Vocabulary = {
   },
   shop: {
     school: `cartoleria esame iscrizione lezione lezioni scuola`,
-    family: `bambini bimbi`,
+    family: `bambini bimbi western_union moneygram rimessa`,
     pets: `cane cani coniglio cucciolo gatta gatti gatto micio`,
   },
   destined: {

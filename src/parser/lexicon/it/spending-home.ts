@@ -65,6 +65,6 @@ export const SPENDING_HOME: Vocabulary = {
   shop: {
     repairs: `ferramenta`,
     garden: `giardino orto vivaio`,
-    home: `bagno casa cucina`,
+    home: `bagno casa cucina caparra cauzione`,
   },
 };

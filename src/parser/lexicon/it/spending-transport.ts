@@ -48,7 +48,7 @@ export const SPENDING_TRANSPORT: Vocabulary = {
       agenzia_viaggi assicurazione_viaggio autonoleggio
       bagaglio_(a_mano|in_stiva) crociera deposito_bagagli escursione_guidata
       escursione_in_barca gita_in_barca guida_turistica imbarco
-      imposta_di_soggiorno nave noleggio noleggio_(auto|macchina|scooter)
+      imposta_di_soggiorno nave noleggio_(auto|macchina|scooter)
       pacchetto_vacanza parcheggio_aeroporto passaporto pellegrinaggio
       sim_estera souvenir tour traghetti transfer trasferimento_aeroporto
       trolley valigia villaggio villaggio_turistico visto_turistico`,
@@ -56,7 +56,7 @@ export const SPENDING_TRANSPORT: Vocabulary = {
   shop: {
     fuel: `benzinaio distributore`,
     vehicle: `auto bici furgone macchina moto motorino officina scooter`,
-    travel: `aeroporto vacanza vacanze viaggio`,
+    travel: `aeroporto vacanza vacanze viaggio noleggio`,
     transit: `actv amat amt anm ctm`,
     lodging: `notti`,
   },
