@@ -139,3 +139,9 @@ test('learned words are looked up, never listed', () => {
   } as typeof learned;
   expect(read('zorblax 12', {learned: lookUpOnly}).subcategory).toBe('coffee');
 });
+
+test('a learned sport gives its figures their meaning', () => {
+  expect(
+    read('zorblax 5k', taught(['zorblax', {category: 'training'}])),
+  ).toMatchObject({category: 'training', distanceM: 5000, amountCents: null});
+});

@@ -50,7 +50,11 @@ export const findAll = (
   context: ReadingContext,
 ): Findings => {
   const lessons = recall(sentence, context.learned);
-  const setting = settingOf(sentence, context.category);
+  const setting = settingOf(
+    sentence,
+    context.category,
+    lessons.words[0]?.category,
+  );
   dropCorrectedFigures(sentence);
   const measurement =
     context.category === 'money' ? null : readMeasurement(sentence, setting);

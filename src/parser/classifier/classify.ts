@@ -56,7 +56,7 @@ export const classify = (findings: Findings): Verdict => {
     weighMoney(findings, evidence);
     weighLessons(findings, evidence);
   }
-  const ranked = evidence.rank().slice(0, 3);
+  const ranked = evidence.rank();
   const {category = 'note', score = 0} = ranked[0] ?? {};
   const confidence = confidenceOf(score, score - (ranked[1]?.score ?? 0));
   const isGuess = category === 'money' && findings.isGuess;

@@ -1,19 +1,13 @@
-import {CATEGORIES, type Category} from '../../domain/categories';
+import type {Category} from '../../domain/categories';
 
 /** Each further cue for a category counts this much of the one before. */
 const FADING = 0.5;
 /** Diary lines are full of people and feelings: short of an event, together they weigh no more than this. */
 const EVERYDAY_LIFE = 2.9;
 /** Orders the choices when the sentence gives no reason to. */
-const PRIOR: Record<Category, number> = {
-  note: 0.06,
-  life: 0.05,
-  work: 0.04,
-  money: 0.03,
-  health: 0.02,
-  training: 0.01,
-  goals: 0,
-};
+const PRIORS = (
+  ['goals', 'training', 'health', 'money', 'work', 'life', 'note'] as const
+).map((category, place) => ({category, score: place / 100}));
 
 export const STRONG = 3;
 
@@ -23,14 +17,10 @@ interface Scored {
 }
 
 /** Keeps a list in order, largest first. The lists here are too short for `sort` to pay. */
-const insert = <Item>(
-  list: Item[],
-  item: Item,
-  sizeOf: (item: Item) => number,
-): void => {
+const insert = (list: Scored[], item: Scored): void => {
   let at = list.length;
-  for (; at > 0 && sizeOf(list[at - 1] as Item) < sizeOf(item); at -= 1) {
-    list[at] = list[at - 1] as Item;
+  for (; at > 0 && (list[at - 1] as Scored).score < item.score; at -= 1) {
+    list[at] = list[at - 1] as Scored;
   }
   list[at] = item;
 };
@@ -40,14 +30,10 @@ const insert = <Item>(
  * terse line, 3 outweighs the plain telling of a day, and 5 or more declares.
  */
 export class Evidence {
-  private readonly weights: number[][] = CATEGORIES.map(() => []);
+  private readonly cues: Scored[] = [];
 
   add(category: Category, weight: number): void {
-    insert(
-      this.weights[CATEGORIES.indexOf(category)] ?? [],
-      weight,
-      size => size,
-    );
+    insert(this.cues, {category, score: weight});
   }
 
   addIf(holds: unknown, category: Category, weight: number): void {
@@ -56,20 +42,26 @@ export class Evidence {
     }
   }
 
-  /** Best first. */
+  /** The three likeliest categories, best first. */
   rank(): Scored[] {
     const ranked: Scored[] = [];
-    CATEGORIES.forEach((category, at) => {
-      const weights = this.weights[at] ?? [];
-      const sum = weights.reduceRight(
-        (rest, weight) => weight + rest * FADING,
-        0,
-      );
-      const isEveryday = category === 'life' && (weights[0] ?? 0) < STRONG;
-      const score =
-        PRIOR[category] + (isEveryday ? Math.min(sum, EVERYDAY_LIFE) : sum);
-      insert(ranked, {category, score}, it => it.score);
-    });
-    return ranked;
+    for (const {category, score: prior} of PRIORS) {
+      let sum = 0;
+      let share = 1;
+      let strongest = 0;
+      for (const cue of this.cues) {
+        if (cue.category === category) {
+          strongest ||= cue.score;
+          sum += cue.score * share;
+          share *= FADING;
+        }
+      }
+      const isEveryday = category === 'life' && strongest < STRONG;
+      insert(ranked, {
+        category,
+        score: prior + (isEveryday ? Math.min(sum, EVERYDAY_LIFE) : sum),
+      });
+    }
+    return ranked.slice(0, 3);
   }
 }

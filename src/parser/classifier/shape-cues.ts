@@ -129,7 +129,11 @@ export const weighShape = (
   evidence.addIf(!past && isResolution(sentence), 'goals', 5.5);
   evidence.addIf(!past && has.which && tokens.some(isYearAhead), 'goals', 2.4);
   evidence.addIf(hasDeadline, 'note', has.person || has.expense ? 1.8 : 1);
-  evidence.addIf(words >= SENTENCE_WORDS && !isPersonal, 'note', 1.4);
+  evidence.addIf(
+    words >= SENTENCE_WORDS && !isPersonal && !hasDeadline,
+    'note',
+    1.4,
+  );
   // "The good scissors are in the hall": with nobody in it, a mild word is no feeling.
   if (
     !past &&

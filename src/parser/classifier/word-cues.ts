@@ -2,7 +2,7 @@ import {CATEGORIES, type Category} from '../../domain/categories';
 import type {Findings} from '../findings';
 import type {Role, Senses} from '../lexicon/roles';
 import {remembering} from '../text/memo';
-import type {Term} from '../text/terms';
+
 import {before, isNegated, isTerse, nearby, type Token} from '../text/token';
 import {type Evidence, STRONG} from './evidence';
 
@@ -32,6 +32,8 @@ const BY_PURCHASE: Partial<Record<NonNullable<Senses['expense']>, Cue>> = {
   flights: ['note', 1],
 };
 
+const NO_CUES: Cue[] = [];
+
 export const DECLARING = 6;
 /** What is left of a sport that is watched or someone else's, and of a wish that is only reported. */
 const SECOND_HAND = 0.35;
@@ -43,7 +45,7 @@ const IN_PASSING = 0.75;
 const FIRST_SAID = 0.6;
 
 // Money is left out: it goes by figures and verbs, never by topic.
-const cuesOf = remembering(({is}: Term): Cue[] => {
+const cuesOf = remembering((is: Senses): Cue[] => {
   const cues = [
     ...CATEGORIES.filter(category => is[category] && category !== 'money').map(
       (category): Cue => [category, Number(is[category])],
@@ -146,8 +148,8 @@ export const weighWords = (findings: Findings, evidence: Evidence): void => {
 
   const seen: string[] = [];
   for (const token of sentence.tokens) {
-    const {is, term, text} = token;
-    const cues = token.claimed || !token.listed ? [] : cuesOf(term);
+    const {is, text} = token;
+    const cues = token.claimed || !token.listed ? NO_CUES : cuesOf(is);
     const saysSomething =
       cues.length > 0 || (!token.claimed && (is.intention ?? is.heading));
     if (

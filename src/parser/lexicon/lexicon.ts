@@ -41,19 +41,15 @@ const index = (
   openings: Set<string>,
 ): Map<string, Senses> => {
   const entries = new Map<string, Senses>();
-  const add = (entry: string, senses: Senses): void => {
-    const earlier = entries.get(entry);
-    entries.set(entry, earlier ? {...earlier, ...senses} : senses);
-    if (entry.includes('_')) {
-      addOpenings(entry, openings);
-    }
-  };
   const addList = (list: string, senses: Senses): void => {
-    for (const entry of list.trim().split(/\s+/)) {
-      if (entry.includes('(')) {
-        expand(entry).forEach(form => add(form, senses));
-      } else {
-        add(entry, senses);
+    const written = list.trim().split(/\s+/);
+    for (const entry of list.includes('(')
+      ? written.flatMap(expand)
+      : written) {
+      const earlier = entries.get(entry);
+      entries.set(entry, earlier ? {...earlier, ...senses} : senses);
+      if (entry.includes('_')) {
+        addOpenings(entry, openings);
       }
     }
   };

@@ -144,7 +144,8 @@ export const findDateMentions = (
     }
     claim(first, match.last);
     return {
-      ...match,
+      phrase: match.phrase,
+      last: match.last,
       first,
       isDeadline: isDeadline(first, match.last, sentence),
     };

@@ -28,10 +28,15 @@ export const isMoneyWord = (token: Token): boolean =>
 export const isAbout = ({tokens, has}: Sentence, topic: Category): boolean =>
   !!has[topic] && tokens.some(token => Number(token.is[topic]) >= 2);
 
-export const settingOf = (sentence: Sentence, category?: Category): Setting => {
+/** `category` is the user's answer, and `taught` the category of the latest learned word. */
+export const settingOf = (
+  sentence: Sentence,
+  category?: Category,
+  taught?: Category,
+): Setting => {
   const {tokens, has, past} = sentence;
   const isSet = (topic: Category): boolean =>
-    category === topic || isAbout(sentence, topic);
+    category === topic || taught === topic || isAbout(sentence, topic);
   return {
     sport:
       category !== 'money' &&

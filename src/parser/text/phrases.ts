@@ -53,16 +53,16 @@ export const joinPhrases = (words: Token[], language: Language): Token[] => {
   let at = 0;
   for (let word = words[0]; word; word = words[at]) {
     let phrase: Term | undefined;
-    let longer = word.term;
+    let longer: Term | null = word.term;
     at += 1;
     for (
       let end = at, next = words[at];
-      longer.extend && next;
+      longer?.extend && next;
       next = words[end]
     ) {
       longer = longer.extend(next.term);
       end += 1;
-      if (longer.listed) {
+      if (longer?.listed) {
         phrase = longer;
         at = end;
       }

@@ -9,8 +9,13 @@ const JOINER =
 const PIECE =
   /\s*(?:(?:\d{1,3}\s+(?=0\d\d\b)|(?<=[$£€])\.)?\d+(?:[.,']\d+)*|\p{L}+(?:'t\b)?|\S)/gu;
 
+/** Text of these characters alone needs only lower case, which most typing is. */
+const PLAIN = /^[\w €$£.,:!?+/@%]*$/;
+
 export const cutUp = (text: string): string[] =>
-  fold(text).replace(JOINER, ' ').trim().match(PIECE) ?? [];
+  (PLAIN.test(text) ? text.toLowerCase() : fold(text).replace(JOINER, ' '))
+    .trim()
+    .match(PIECE) ?? [];
 
 /** A piece as the lexicon spells it. Digits that are no numeral, "12.03.27" or "12,10,8", fall apart. */
 export const spell = (piece: string): string[] => {

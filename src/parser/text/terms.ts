@@ -14,7 +14,7 @@ export interface Term {
   text: string;
   kind: 'word' | 'digits' | 'spelled' | 'mark' | 'edge';
   is: Senses;
-  /** The roles that `is` fills. */
+  /** The roles that `is` fills, alone and with their values. */
   roles: Role[];
   fills: {role: Role; value: unknown}[];
   listed: boolean;
@@ -24,8 +24,8 @@ export interface Term {
   value: number;
   /** What its first word looks like, by its ending. */
   verbForm: 'past' | 'participle' | 'future' | 'infinitive' | undefined;
-  /** Where a listed phrase begins with it: the term that it makes with the next word. */
-  extend: ((next: Term) => Term) | null;
+  /** Where a listed phrase begins with it: what it makes with the next word, if anything. */
+  extend: ((next: Term) => Term | null) | null;
 }
 
 const VERB_FORMS = ['participle', 'past', 'future', 'infinitive'] as const;
@@ -36,6 +36,27 @@ export const blankSenses = (): Senses => ({...lexicon().blank});
 export const valueOf = ({whole, fraction}: Numeral): number =>
   Number(`${whole}.${fraction}`);
 
+const NO_SENSES: Senses = {};
+
+// The words of one list share their senses, and so share all this too.
+const meaningOf = remembering((senses: Senses) => {
+  const roles = (Object.keys(senses) as Role[]).filter(role => senses[role]);
+  return {
+    is: Object.assign(blankSenses(), senses),
+    roles,
+    fills: roles.map(role => ({role, value: senses[role]})),
+    isGrammar: isGrammar(senses),
+  };
+});
+
+const extenderOf = (text: string, language: Language): Term['extend'] =>
+  remembering(next => {
+    const key = `${text}_${next.text}`;
+    return lexicon().openings.has(key) || lookUpPhrase(key, language)
+      ? TERMS[language](key)
+      : null;
+  });
+
 export const makeTerm = (
   text: string,
   kind: Term['kind'],
@@ -44,39 +65,35 @@ export const makeTerm = (
   numeral: Numeral | null = null,
 ): Term => {
   const words = kind === 'mark' ? [] : text.split('_');
-  const roles = (Object.keys(senses ?? {}) as Role[]).filter(
-    role => senses?.[role],
-  );
+  const meaning = meaningOf(senses ?? NO_SENSES);
   return {
     text,
     kind,
-    is: Object.assign(blankSenses(), senses),
-    roles,
-    fills: roles.map(role => ({role, value: senses?.[role]})),
+    is: meaning.is,
+    roles: meaning.roles,
+    fills: meaning.fills,
+    isGrammar: meaning.isGrammar,
     listed: senses !== undefined,
-    isGrammar: isGrammar(senses ?? {}),
     words: words.length,
     numeral,
     value: numeral ? valueOf(numeral) : NaN,
     verbForm: VERB_FORMS.find(form =>
       ENDINGS[language][form].test(words[0] ?? ''),
     ),
-    extend: lexicon().openings.has(text)
-      ? remembering(next => TERMS[language](`${text}_${next.text}`))
-      : null,
+    extend: lexicon().openings.has(text) ? extenderOf(text, language) : null,
   };
 };
 
 /** Only the roles that a term fills, to build another term from. */
-export const sensesOf = ({is, roles}: Term): Senses =>
-  Object.fromEntries(roles.map(role => [role, is[role]]));
+export const sensesOf = ({fills}: Term): Senses =>
+  Object.fromEntries(fills.map(({role, value}) => [role, value]));
 
 const lookUp = (text: string, language: Language): Term => {
   if (text.includes('_') && text.length > 1) {
     return makeTerm(text, 'word', lookUpPhrase(text, language), language);
   }
   if (/\d/.test(text)) {
-    return makeTerm(text, 'digits', {}, language, readNumeral(text));
+    return makeTerm(text, 'digits', NO_SENSES, language, readNumeral(text));
   }
   const kind = /\p{L}/u.test(text) ? 'word' : 'mark';
   return makeTerm(

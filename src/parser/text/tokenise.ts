@@ -42,10 +42,13 @@ const wordsOf = (pieces: Piece[], language: Language): Token[] => {
     const terms = (piece.terms[language] ??= piece.spelling.map(text =>
       TERMS[language](text),
     ));
-    let glued = piece.glued && words.length > 0;
-    for (const term of terms) {
-      words.push(new Token(term, glued));
-      glued = true;
+    for (let at = 0; at < terms.length; at += 1) {
+      words.push(
+        new Token(
+          terms[at] as Term,
+          at > 0 || (piece.glued && words.length > 0),
+        ),
+      );
     }
   }
   return words;

@@ -5,7 +5,7 @@ export const GOALS: Vocabulary = {
     2: `want want_a want_an`,
     3: `
       going_to_(read|write|run|walk|eat|drink|cook|do_more) saving_for
-      saving_up`,
+      saving_up long_to wanting_to tryna`,
     4: `want_abs want_my`,
     5: `
       aim_on be_able_to_do before_i_(die|retire|am|m) before_i_turn bent_on
@@ -29,7 +29,11 @@ export const GOALS: Vocabulary = {
       trying_to_(go|sleep|spend|do|make|eat_less|stay|stick|give_up|pay_off|improve|become)
       trying_to_(hit|get|lose|save|cut|quit|stop|be|read|drink|eat|reach|build|learn|keep|walk|run)
       wanna want_to want_us_to will_(quit|stop|learn) would_like_to
-      would_love_to would_really_like`,
+      would_love_to would_really_like aiming_at
+      am_going_to_(learn|quit|stop|save|lose) desire_to endeavour_to
+      eventually_want gotta_(quit|stop|start|lose|save) hope_one_day
+      i_ll_(quit|stop|learn|save) on_a_mission set_out_to strive_to
+      would_one_day`,
     6: `
       aim_at aim_for aim_is aim_to aiming ambition ambition_is aspire_to
       bucket_list build_up_to challenge_myself commit_to committed_to

@@ -81,8 +81,8 @@ export const HEALTH: Vocabulary = {
       dead_leg dehydrated dehydration delirious dengue dermatitis diabetes
       diarrhea diarrhoea dislocated disoriented dizziness dizzy
       dodgy_(stomach|tummy|knee|back) dodgy_hip double_vision drowsy dry_cough
-      dry_eyes dry_heaving dry_mouth dry_skin dyspepsia ear_infection earache
-      earaches earwax edema epilepsy exhaustion eye_infection eye_strain
+      dry_eyes dry_heaving dry_mouth dry_skin dyspepsia ear_infection earaches
+      earwax edema epilepsy exhaustion eye_infection eye_strain
       eyes_are_burning faint fainted fainting faintness fatigue fatigued
       feel_sick feeling_rough feeling_sick felt_sick fever feverish fevers
       fibro fibromyalgia flare flare_up flaring flatulence floaters flu
@@ -139,7 +139,12 @@ export const HEALTH: Vocabulary = {
       upset_tummy varicose verruca vertigo_spell voice_is_gone vomit vomited
       vomiting wart was_sick wasp_sting watery_eyes weakness welts wheezed
       wheezing wheezy whiplash whooping_cough wind_pain wobbly_legs woozy
-      yeast_infection`,
+      yeast_infection belly_ache blocked_ears chest_congestion chesty_cough
+      dizzy_spell dizzy_spells earache eye_twitch feeling_faint gum_pain
+      head_spinning heart_flutter hip_pain itchy_eyes knee_pain leg_pain
+      light_period heavy_period lower_back_pain neck_pain nerve_pain
+      shoulder_pain sinus_infection skin_rash sore_eyes sore_feet stomach_flu
+      stomach_pain tension_headache throat_infection tooth_pain tummy_pain`,
     sleep: `
       apnea apnoea awake_since bad_night broken_night cant_sleep couldnt_sleep
       deep_sleep dozed hours_sleep insomnia kip lay_awake nap napped overslept

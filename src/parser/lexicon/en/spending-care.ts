@@ -33,7 +33,8 @@ export const SPENDING_CARE: Vocabulary = {
       nail_salon nail_varnish nails_done pedi pedi_mani pedicure perfume
       piercing rebond retinol sauna self_tan serum setting_spray sheet_mask
       shellac skincare spa spf spray_tan sunbed tattoo threading tweezers wax
-      waxing weave wig_install`,
+      waxing weave wig_install blow_out eyebrow_threading face_oil hair_mask
+      lash_serum makeup_remover nail_appointment press_ons`,
     toiletries: `
       body_wash conditioner condoms cotton_buds cotton_pads deodorant
       dry_shampoo face_wash floss hair_gel hairspray hand_cream lotion
@@ -51,6 +52,9 @@ export const SPENDING_CARE: Vocabulary = {
       medical_aid medical_bill medicare mouth_guard nasal_strips neck_pillow
       orthotics pill_box pregnancy_tests private_health reading_glasses saline
       sports_massage support_bandage test_strips thermometer vision_plan
-      walking_frame wrist_brace x_rays`,
+      walking_frame wrist_brace x_rays allergy_meds ankle_brace
+      blister_plasters catheters cold_medicine ear_plugs eye_mask heat_patches
+      hearing_test knee_sleeves medical_supplies mobility_scooter
+      ostomy_supplies pill_organiser sling splint walker wheelchair`,
   },
 };

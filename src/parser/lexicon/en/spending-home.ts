@@ -4,7 +4,9 @@ export const SPENDING_HOME: Vocabulary = {
   expense: {
     rent: `
       digs dorm ground_rent landlady landlord lease lodging_fee rent room_rent
-      security_deposit storage_unit student_residence`,
+      security_deposit storage_unit student_residence apartment_rent
+      board_and_lodging flat_rent hall_fees house_rent lot_rent pg_rent
+      strata_fees`,
     mortgage: `mortgage`,
     furniture: `
       armchair armoire bar_stool bean_bag bed bed_frame bedding bedframe
@@ -26,7 +28,7 @@ export const SPENDING_HOME: Vocabulary = {
       double_glazing downpipe drain drain_unblocking drains electrician
       electricians emulsion exterminator faucet fence_panel fencer
       floor_sanding furnace furnace_man fuse garage_door gas_engineer gas_man
-      gas_safety gate geyser glazier glazing gutter gutter_cleaning guttering
+      gas_safety gate geyser glazier glazing gutter_cleaning guttering
       handyman heating_engineer hinge home_repair hvac_repair immersion joiner
       key_cutting keys_cut leak lock locksmith locksmiths maintenance
       masking_tape movers nails odd_job paint paint_brushes painter patio
@@ -36,7 +38,9 @@ export const SPENDING_HOME: Vocabulary = {
       sink skirting_board smoke_alarm snow_plow snow_plowing snow_removal
       society_maintenance socket strata tank_emptying tap termite thermostat
       tiler tiles toilet toilet_seat tradesman tv_repair varnish water_heater
-      water_softener wd_40 well_pump window_fitter window_repair wood_filler`,
+      water_softener wd_40 well_pump window_fitter window_repair wood_filler
+      drain_snake gutter handy_man home_warranty new_roof paint_cans roof_leak
+      sump_pump toilet_repair`,
     household: `
       air_freshener air_fryer air_purifier alarm_clock aluminium_foil ashtray
       baking_paper baking_tray basin basket bath_mat batteries bin bin_bags
@@ -68,7 +72,10 @@ export const SPENDING_HOME: Vocabulary = {
       toilet_roll tongs towel trash_bags tray tumble_dryer tupperware vacuum
       wash_and_fold washer washing_machine washing_powder washing_up_liquid
       waste_bin water_delivery water_filter water_refill whisk window_cleaner
-      window_cleaning wine_glasses wok zip_bags`,
+      window_cleaning wine_glasses wok zip_bags bath_towels bin_liners
+      cleaning_products cleaning_supplies dish_brush kitchen_towel
+      laundry_detergent light_globes paper_plates storage_bins toilet_cleaner
+      trash_can washing_liquid`,
     garden: `
       allotment bark bedding_plants bird_bath bird_feeder bird_seed bird_table
       bonsai bulbs cactus compost cuttings fern fertiliser garden_hose

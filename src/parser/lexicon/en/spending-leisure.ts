@@ -16,21 +16,27 @@ export const SPENDING_LEISURE: Vocabulary = {
       pantomime petting_zoo planetarium play_tickets playhouse pool_hall
       pub_quiz raffle raffle_tickets rave recital rodeo safari_park
       season_pass snooker soft_play spa_day symphony theater theatre
-      theatre_tickets theme_park trampoline_park water_park wine_tasting zoo`,
+      theatre_tickets theme_park trampoline_park water_park wine_tasting zoo
+      aquarium_tickets band_merch bingo_cards bowling_alley cinema_snacks
+      comedy_club concert_merch festival_pass gallery_entry karaoke_room
+      museum_entry play_centre quiz_night season_tickets show_tickets
+      zoo_tickets`,
     sport: `
       badminton_racket ball balls basketball_hoop bat bike_hire bike_tyres
       boxing_gloves chalk chalk_bag climbing_gym climbing_pass climbing_shoes
       club_fees club_membership court_hire crampons cricket_bat dartboard
       day_ticket dumbbells entry_fees fins foam_roller football_boots goggles
-      golf_balls golf_clubs green_fee green_fees greens_fee gum_shield
-      gym_dues gym_fee gym_membership hockey_stick jump_rope kit_bag
-      league_fee lift_pass lift_ticket lifting_belt locker_fee paddle_board
-      personal_training pitch_hire pool_entry pre_workout protein_shake
-      race_bib race_entry race_fee racket racquet resistance_bands
-      running_club running_vest shin_pads shuttlecocks skateboard skates
-      ski_hire ski_pass ski_rental skis snorkel snowboard_hire subs surfboard
-      swim_cap swim_pass tennis_balls tennis_lesson trekking_poles wetsuit
-      wrist_wraps yoga_class yoga_mat`,
+      golf_balls golf_clubs green_fee greens_fee gum_shield gym_dues gym_fee
+      gym_membership hockey_stick jump_rope kit_bag league_fee lift_pass
+      lift_ticket lifting_belt locker_fee paddle_board personal_training
+      pitch_hire pool_entry pre_workout protein_shake race_bib race_entry
+      race_fee racket racquet resistance_bands running_club running_vest
+      shin_pads shuttlecocks skateboard skates ski_hire ski_pass ski_rental
+      skis snorkel snowboard_hire subs surfboard swim_cap swim_pass
+      tennis_balls tennis_lesson trekking_poles wetsuit wrist_wraps yoga_class
+      yoga_mat bjj_fees boxing_gym class_pass classpass court_booking
+      crossfit_membership drop_in golf_round green_fees lane_fee match_fee
+      pitch_fee range_balls run_club_fee surf_lesson yoga_pass`,
     books: `
       atlas audiobook biography book books comic cookbook dictionary ebook
       hardback journal_subscription magazine manga newspaper novel paperback
@@ -56,7 +62,10 @@ export const SPENDING_LEISURE: Vocabulary = {
       saxophone scrapbook sewing sewing_machine sheet_music sketchbook
       sleeping_bag stamp_album stickers stratocaster strings synth tackle
       tarot telecaster telescope tent thread trading_cards train_set trumpet
-      ukulele vinyl vinyls violin warhammer watercolours woodworking wool yarn`,
+      ukulele vinyl vinyls violin warhammer watercolours woodworking wool yarn
+      bobbins card_sleeves darts dice_set drawing_pad embroidery_floss
+      fat_quarters fly_tying gouache knitting knitting_pattern marker_pens
+      model_paint quilt_fabric sewing_pattern sketch_pad tackle_box`,
     streaming: `
       apple_one britbox d_s_t_v dstv espn kindle_unlimited now_sports peacock
       showmax sirius siriusxm sky_sports`,

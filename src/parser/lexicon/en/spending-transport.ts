@@ -4,7 +4,8 @@ export const SPENDING_TRANSPORT: Vocabulary = {
   expense: {
     fuel: `
       charging diesel ev_charge ev_charging fill_up fuel full_tank gas
-      gasoline petrol tank unleaded`,
+      gasoline petrol tank unleaded cng fuel_top_up gas_fill lpg
+      premium_unleaded supercharging`,
     transit: `
       auto_fare autorickshaw bike_share boda bus bus_card bus_fare bus_pass
       bus_ticket cable_car clipper coach coach_ticket commute commuter_rail
@@ -16,9 +17,13 @@ export const SPENDING_TRANSPORT: Vocabulary = {
       rickshaw scooter season_ticket shuttle sleeper_bus streetcar subway_fare
       subway_ticket suica train train_fare train_ticket tram tram_ticket
       transit transit_pass travel_card travel_pass travelcard tricycle_fare
-      tube tuk_tuk water_taxi weekly_ticket`,
+      tube tuk_tuk water_taxi weekly_ticket airport_bus airport_train
+      campus_bus ferry_fare metro_pass park_and_ride rail_fare train_pass
+      tram_fare tube_fare`,
     taxi: `cab minicab rideshare taxi`,
-    parking: `car_park parking parking_meter parking_permit valet`,
+    parking: `
+      car_park parking parking_meter parking_permit valet airport_parking
+      parking_garage parking_pass`,
     tolls: `congestion congestion_charge toll tolls ulez`,
     vehicle: `
       adblue air_filter alignment alloy alternator antifreeze axle
@@ -44,18 +49,18 @@ export const SPENDING_TRANSPORT: Vocabulary = {
     flights: `airfare baggage flight flights plane_ticket`,
     lodging: `
       accommodation b_&_b bnb cabin campground campsite caravan chalet cottage
-      gite guesthouse homestay hostel hotel inn lodge motel motel_6 pitch_fee
-      resort super_8 villa`,
+      gite guesthouse homestay hostel hotel inn lodge motel motel_6 resort
+      super_8 villa`,
     travel: `
-      adapter_plug airport_parking airport_transfer baggage_fee boat_ticket
-      boat_trip border_fee car_hire car_rental checked_bag city_pass city_tax
-      cruise day_tour duty_free e_visa entry_visa esta evisa excursion
-      ferry_crossing guidebook guided_tour hand_luggage left_luggage
-      lounge_pass luggage luggage_storage national_park overnight_train
-      package_holiday park_pass passport rental_car road_trip safari
-      seat_selection sightseeing sleeper_train souvenir suitcase tour
-      tourist_tax travel_adapter travel_agent travel_insurance travel_pillow
-      trek_permit visa_fee walking_tour`,
+      adapter_plug airport_transfer baggage_fee boat_ticket boat_trip
+      border_fee car_hire car_rental checked_bag city_pass city_tax cruise
+      day_tour duty_free e_visa entry_visa esta evisa excursion ferry_crossing
+      guidebook guided_tour hand_luggage left_luggage lounge_pass luggage
+      luggage_storage national_park overnight_train package_holiday park_pass
+      passport rental_car road_trip safari seat_selection sightseeing
+      sleeper_train souvenir suitcase tour tourist_tax travel_adapter
+      travel_agent travel_insurance travel_pillow trek_permit visa_fee
+      walking_tour`,
   },
   shop: {
     fuel: `gas_station petrol_station`,

@@ -14,7 +14,11 @@ export const GOALS: Vocabulary = {
       prima_di_morire provero_a provo_a riusciro smettero sogniamo speriamo_di
       spero_di sto_cercando_di un_giorno_(voglio|andro|avro) un_giorno_vorrei
       voglia_di_(imparare|riprendere|cambiare) vogliamo voglio vojo vorei
-      vorrei vorremmo`,
+      vorrei vorremmo avrei_voglia_di ci_terrei_a
+      conto_di_(arrivare|finire|riuscire|mettere|risparmiare) devo_farcela
+      mi_sono_detto_basta mi_sono_detta_basta
+      provare_a_(smettere|perdere|risparmiare)
+      sarebbe_bello_(riuscire|imparare) vorrei_tanto`,
     6: `
       abbiamo_intenzione ambisco ambizione aspirazione aspiro_a challenge
       ci_siamo_(ripromessi|promessi|prefissi) fioretto giuro_che ho_in_animo

@@ -26,7 +26,10 @@ export const SPENDING_HOME: Vocabulary = {
       scarico sciacquone serramentista serranda serratura serrature sgombero
       sifone spazzacamini spazzacamino spurgo sturalavandini svuotacantine
       tapparella tapparellista tappezziere tecnico termostato tetto
-      tinteggiatura vernice vetraio wc`,
+      tinteggiatura vernice vetraio wc cambio_serratura
+      pulizia_(caldaia|camino|grondaie|canna_fumaria)
+      ricarica_(condizionatore|gas_condizionatore)
+      riparazione_(lavatrice|caldaia|frigo|tapparella|lavastoviglie)`,
     household: `
       accendigas alcol_denaturato alluminio ammorbidente anticalcare
       apriscatole asciugatrice aspirapolvere asse_da_stiro bacinella barattoli

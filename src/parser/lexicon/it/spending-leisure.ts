@@ -14,7 +14,9 @@ export const SPENDING_LEISURE: Vocabulary = {
       pattinaggio_sul_ghiaccio pinacoteca planetario prevendita prosa rassegna
       sagra sala_giochi scavi sdraio serata_(disco|danzante) spettacolo
       spiaggia stabilimento stadio stagione_teatrale teatro tombola
-      visita_guidata zoo`,
+      visita_guidata zoo biglietti_(concerto|teatro|stadio|cinema|museo)
+      cinema_all_aperto festa_della_birra
+      ingresso_(museo|discoteca|terme|parco) parco_faunistico`,
     sport: `
       abbonamento_(palestra|piscina|sci) bastoncini bollino_(cai|del_cai)
       borraccia_bici cai casco_bici
@@ -26,7 +28,10 @@ export const SPENDING_LEISURE: Vocabulary = {
       parastinchi pattini pettorale pinne prenotazione_campo proteine
       quota_(calcetto|sociale|associativa) quota_campo racchetta ramponi
       scarpini skateboard skipass tappetino tavola_da_surf tessera_cai
-      tesseramento`,
+      tesseramento affitto_campo
+      campo_(da_padel|da_tennis|padel|tennis|calcetto)
+      certificato_(agonistico|sportivo) ingressi_piscina mensile_palestra
+      quota_(palestra|gara|torneo) skipass_giornaliero`,
     books: `
       corriere_della_sera cruciverba dizionario fumetto gazzetta giornale
       libri libro manga quotidiano repubblica rivista romanzo

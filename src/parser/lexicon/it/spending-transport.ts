@@ -10,7 +10,10 @@ export const SPENDING_TRANSPORT: Vocabulary = {
       battello biglietto_atm bike_sharing bus car_sharing carnet
       circumvesuviana corriera corsa_semplice cotral filobus freccia
       funicolare funivia intercity metrebus metro metropolitana mezzi
-      monopattino navetta pullman regionale traghetto tram treno vaporetto`,
+      monopattino navetta pullman regionale traghetto tram treno vaporetto
+      abbonamento_(trenord|trenitalia|atac|gtt|regionale)
+      biglietto_(bus|treno|metro|autobus|tram)
+      biglietti_(bus|treno|metro|autobus|tram) ovovia seggiovia`,
     taxi: `ncc tassi tassista taxi`,
     parking: `
       autorimessa box_auto garage garagista gratta_e_sosta grattino
@@ -37,7 +40,8 @@ export const SPENDING_TRANSPORT: Vocabulary = {
       rc_auto revisione revisione_(auto|moto)
       ricarica_(clima|aria_condizionata) rinnovo_patente
       riparazione_(auto|bici|moto|scooter) ruota sella soccorso_stradale
-      spazzole specchietto tagliando tappetini tergicristalli`,
+      spazzole specchietto tagliando tappetini tergicristalli
+      cambio_(pastiglie|frizione|batteria|filtri) pulizia_interni ricambi_auto`,
     flights: `aereo bagaglio voli volo`,
     lodging: `
       affittacamere albergo alloggio b_&_b bungalow campeggio
