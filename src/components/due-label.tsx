@@ -1,10 +1,11 @@
 import {StyleSheet, View} from 'react-native';
-import {Icon, Text} from 'react-native-paper';
 
 import {useFormat} from '../context/language-provider';
 import {type Day, daysBetween} from '../domain/calendar';
 import {layout} from '../styles';
 import {useJournalTheme} from '../themes/theme';
+import Icon from './icon';
+import Text from './text';
 
 interface Props {
   deadline: Day;
@@ -25,7 +26,7 @@ const DueLabel = ({deadline, done}: Props) => {
     late: ['alert-circle-outline', colors.error],
     near: ['clock-outline', colors.primary],
     ahead: ['calendar-clock-outline', colors.onSurfaceVariant],
-  }[state];
+  }[state] as [string, string];
   const words = (
     {
       past: 'past',

@@ -1,10 +1,11 @@
 import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {Icon, Text} from 'react-native-paper';
 
 import {layout, typography} from '../styles';
 import {type Accent, useJournalTheme} from '../themes/theme';
+import Icon from './icon';
 import QuietText from './quiet-text';
+import Text from './text';
 
 interface Props {
   icon: string;

@@ -1,9 +1,9 @@
 import {StyleSheet, View} from 'react-native';
-import {Text} from 'react-native-paper';
 
 import {layout, typography} from '../styles';
 import {useJournalTheme} from '../themes/theme';
 import QuietText from './quiet-text';
+import Text from './text';
 
 interface Props {
   title: string;

@@ -1,8 +1,8 @@
 import {Pressable, StyleSheet} from 'react-native';
-import {Icon} from 'react-native-paper';
 
 import {TOUCH_SIZE} from '../styles';
 import {useJournalTheme} from '../themes/theme';
+import Icon from './icon';
 
 interface Props {
   icon: string;

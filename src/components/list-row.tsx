@@ -1,10 +1,12 @@
 import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {Icon, Text, TouchableRipple} from 'react-native-paper';
+import {TouchableRipple} from 'react-native-paper';
 
 import {layout, typography} from '../styles';
 import {useJournalTheme} from '../themes/theme';
+import Icon from './icon';
 import QuietText from './quiet-text';
+import Text from './text';
 
 interface Props {
   title: string;

@@ -1,8 +1,9 @@
 import {Pressable, StyleSheet, View} from 'react-native';
-import {Icon, Text} from 'react-native-paper';
 
 import {layout, TOUCH_SIZE} from '../styles';
 import {type Accent, useJournalTheme} from '../themes/theme';
+import Icon from './icon';
+import Text from './text';
 
 export interface PillLook {
   label: string;

@@ -1,5 +1,4 @@
 import {StyleSheet, View} from 'react-native';
-import {Text} from 'react-native-paper';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {useFormat} from '../context/language-provider';
@@ -8,6 +7,7 @@ import {problemSeen} from '../store/session';
 import {layout} from '../styles';
 import {useJournalTheme} from '../themes/theme';
 import IconAction from './icon-action';
+import Text from './text';
 
 /** Tells of any read or write that failed. At the top, where no keyboard hides it. */
 const ProblemNotice = () => {

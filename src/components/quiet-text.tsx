@@ -1,18 +1,13 @@
-import {Text, type TextProps} from 'react-native-paper';
-
 import {useJournalTheme} from '../themes/theme';
+import Text, {type Props} from './text';
 
-type Props = TextProps<never>;
-
-const QuietText = ({style, variant = 'bodyMedium', ...text}: Props) => {
-  const {colors} = useJournalTheme();
-  return (
-    <Text
-      {...text}
-      variant={variant}
-      style={[{color: colors.onSurfaceVariant}, style]}
-    />
-  );
+const QuietText = ({
+  style,
+  variant = 'bodyMedium',
+  ...text
+}: Partial<Props>) => {
+  const {inks} = useJournalTheme();
+  return <Text {...text} variant={variant} style={[inks.quiet, style]} />;
 };
 
 export default QuietText;

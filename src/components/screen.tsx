@@ -1,12 +1,13 @@
 import {useNavigation} from '@react-navigation/native';
 import type {ReactNode} from 'react';
 import {KeyboardAvoidingView, Platform, StyleSheet, View} from 'react-native';
-import {Appbar, Text} from 'react-native-paper';
+import {Appbar} from 'react-native-paper';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {useFormat} from '../context/language-provider';
 import {layout} from '../styles';
 import IconAction from './icon-action';
+import Text from './text';
 
 interface Props {
   title: string;

@@ -1,10 +1,10 @@
 import {StyleSheet, TextInput, View} from 'react-native';
-import {Icon} from 'react-native-paper';
 
 import {useFormat} from '../context/language-provider';
 import {MAX_NAME_LENGTH} from '../domain/limits';
 import {layout, TOUCH_SIZE} from '../styles';
 import {useJournalTheme} from '../themes/theme';
+import Icon from './icon';
 import IconAction from './icon-action';
 
 interface Props {

@@ -7,12 +7,12 @@ import {
   StyleSheet,
   View,
 } from 'react-native';
-import {Text} from 'react-native-paper';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {layout} from '../styles';
 import {useJournalTheme} from '../themes/theme';
 import ProblemNotice from './problem-notice';
+import Text from './text';
 
 interface Props {
   title: string;

@@ -1,9 +1,9 @@
 import {StyleSheet, View} from 'react-native';
-import {Text} from 'react-native-paper';
 
 import {typography} from '../styles';
 import FilledCard from './filled-card';
 import QuietText from './quiet-text';
+import Text from './text';
 
 export interface Stat {
   label: string;

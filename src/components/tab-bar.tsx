@@ -1,10 +1,11 @@
 import type {BottomTabBarProps} from '@react-navigation/bottom-tabs';
 import {Pressable, StyleSheet, View} from 'react-native';
-import {Icon, Text} from 'react-native-paper';
 
 import {useFormat} from '../context/language-provider';
 import type {TabRoutes} from '../routes';
 import {useJournalTheme} from '../themes/theme';
+import Icon from './icon';
+import Text from './text';
 
 type Props = BottomTabBarProps;
 

@@ -1,8 +1,10 @@
 import {StyleSheet, View} from 'react-native';
-import {Icon, Text, TouchableRipple} from 'react-native-paper';
+import {TouchableRipple} from 'react-native-paper';
 
 import {layout} from '../styles';
 import {useJournalTheme} from '../themes/theme';
+import Icon from './icon';
+import Text from './text';
 
 interface Props {
   label: string;

@@ -1,5 +1,6 @@
 import type {Theme as NavigationTheme} from '@react-navigation/native';
 import merge from 'deepmerge';
+import {StyleSheet, type TextStyle} from 'react-native';
 import {type MD3Theme, useTheme} from 'react-native-paper';
 
 import type {Category} from '../domain/categories';
@@ -15,7 +16,9 @@ export interface Palette {
   accents: Record<Category, Accent>;
 }
 
-export type JournalTheme = MD3Theme & NavigationTheme & Palette;
+export type JournalTheme = MD3Theme &
+  NavigationTheme &
+  Palette & {inks: Record<'plain' | 'quiet', TextStyle>};
 
 export const FONTS = {
   regular: 'Inter-Regular',
@@ -37,16 +40,26 @@ export const composeTheme = (
   palette: Palette,
 ): JournalTheme => {
   const theme = merge.all([navigation, paper, palette]) as JournalTheme;
-  const {background, onSurface, outlineVariant} = theme.colors;
+  const {background, onSurface, onSurfaceVariant, outlineVariant} =
+    theme.colors;
   // Each weight is a file of its own, so the system must not embolden it again.
   const fonts = Object.keys(theme.fonts).map(variant => [
     variant,
     {fontFamily: familyFor(variant), fontWeight: '400', letterSpacing: 0},
   ]);
-  return merge(theme, {
+  const merged = merge(theme, {
     fonts: Object.fromEntries(fonts),
     colors: {card: background, text: onSurface, border: outlineVariant},
   }) as JournalTheme;
+  // As style sheets they are worked out once, and not for each text.
+  return {
+    ...merged,
+    fonts: StyleSheet.create(merged.fonts),
+    inks: StyleSheet.create({
+      plain: {color: onSurface, textAlign: 'left'},
+      quiet: {color: onSurfaceVariant},
+    }),
+  };
 };
 
 export const useJournalTheme = (): JournalTheme => useTheme<JournalTheme>();

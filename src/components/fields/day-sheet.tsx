@@ -1,5 +1,4 @@
 import {useState} from 'react';
-import {Text} from 'react-native-paper';
 
 import {useFormat} from '../../context/language-provider';
 import {type Day, monthOf, shiftMonth} from '../../domain/calendar';
@@ -8,6 +7,7 @@ import ActionButton from '../action-button';
 import MonthCalendar from '../month-calendar';
 import Sheet from '../sheet';
 import Stepper from '../stepper';
+import Text from '../text';
 
 interface Props {
   title: string;

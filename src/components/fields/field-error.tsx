@@ -1,7 +1,7 @@
 import {StyleSheet} from 'react-native';
-import {Text} from 'react-native-paper';
 
 import {useJournalTheme} from '../../themes/theme';
+import Text from '../text';
 
 interface Props {
   message?: string;

@@ -1,10 +1,12 @@
 import {useState} from 'react';
 import {View} from 'react-native';
-import {Icon, Text, TouchableRipple} from 'react-native-paper';
+import {TouchableRipple} from 'react-native-paper';
 
 import {fields, layout} from '../../styles';
 import {useJournalTheme} from '../../themes/theme';
+import Icon from '../icon';
 import OptionSheet from '../option-sheet';
+import Text from '../text';
 import FieldFrame from './field-frame';
 import {type OptionFieldProps, useOption} from './use-option';
 

@@ -1,9 +1,10 @@
 import {useNavigation} from '@react-navigation/native';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
-import {Icon, Text} from 'react-native-paper';
 
 import FilledCard from '../../components/filled-card';
+import Icon from '../../components/icon';
 import QuietText from '../../components/quiet-text';
+import Text from '../../components/text';
 import {useFormat} from '../../context/language-provider';
 import type {Category} from '../../domain/categories';
 import {layout, typography} from '../../styles';

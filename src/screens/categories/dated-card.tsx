@@ -1,10 +1,10 @@
 import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {Text} from 'react-native-paper';
 
 import FilledCard from '../../components/filled-card';
 import OverflowMenu, {type MenuAction} from '../../components/overflow-menu';
 import QuietText from '../../components/quiet-text';
+import Text from '../../components/text';
 import {useFormat} from '../../context/language-provider';
 import {usePurse} from '../../context/purse';
 import {shareText} from '../../device/sharing';

@@ -1,13 +1,13 @@
 import {useNavigation} from '@react-navigation/native';
 import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {Text} from 'react-native-paper';
 
 import CategoryPill from '../../components/category-pill';
 import FilledCard from '../../components/filled-card';
 import PayButton from '../../components/pay-button';
 import Pill from '../../components/pill';
 import QuietText from '../../components/quiet-text';
+import Text from '../../components/text';
 import {useFormat} from '../../context/language-provider';
 import {usePurse} from '../../context/purse';
 import {formatTime} from '../../domain/calendar';

@@ -1,7 +1,6 @@
-import {Text} from 'react-native-paper';
-
 import FilledCard from '../../components/filled-card';
 import QuietText from '../../components/quiet-text';
+import Text from '../../components/text';
 import {useFormat} from '../../context/language-provider';
 import {formatTime} from '../../domain/calendar';
 import type {Entry} from '../../domain/records';

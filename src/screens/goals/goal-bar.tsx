@@ -1,8 +1,8 @@
 import {View} from 'react-native';
-import {Text} from 'react-native-paper';
 
 import QuietText from '../../components/quiet-text';
 import ShareBar from '../../components/share-bar';
+import Text from '../../components/text';
 import {useFormat} from '../../context/language-provider';
 import {FULL_PERCENT} from '../../domain/goals';
 import {layout, typography} from '../../styles';

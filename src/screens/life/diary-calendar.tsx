@@ -1,9 +1,9 @@
 import {useNavigation} from '@react-navigation/native';
 import {memo} from 'react';
 import {StyleSheet, useWindowDimensions} from 'react-native';
-import {Icon} from 'react-native-paper';
 
 import FilledCard from '../../components/filled-card';
+import Icon from '../../components/icon';
 import MonthCalendar, {type DayMark} from '../../components/month-calendar';
 import QuietText from '../../components/quiet-text';
 import {useFormat} from '../../context/language-provider';

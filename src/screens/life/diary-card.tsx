@@ -1,7 +1,7 @@
 import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {Icon} from 'react-native-paper';
 
+import Icon from '../../components/icon';
 import {useFormat} from '../../context/language-provider';
 import type {Entry} from '../../domain/records';
 import {useJournalTheme} from '../../themes/theme';

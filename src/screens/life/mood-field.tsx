@@ -1,8 +1,9 @@
 import {useController} from 'react-hook-form';
 import {Pressable, StyleSheet, View} from 'react-native';
-import {Icon, Text} from 'react-native-paper';
 
 import FieldFrame from '../../components/fields/field-frame';
+import Icon from '../../components/icon';
+import Text from '../../components/text';
 import {useFormat} from '../../context/language-provider';
 import type {Draft} from '../../domain/draft';
 import {TOUCH_SIZE} from '../../styles';

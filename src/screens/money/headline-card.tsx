@@ -1,9 +1,9 @@
 import type {ReactNode} from 'react';
 import {type StyleProp, View, type ViewStyle} from 'react-native';
-import {Text} from 'react-native-paper';
 
 import FilledCard from '../../components/filled-card';
 import QuietText from '../../components/quiet-text';
+import Text from '../../components/text';
 import {layout, typography} from '../../styles';
 
 interface Props {

@@ -1,7 +1,7 @@
 import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {Icon} from 'react-native-paper';
 
+import Icon from '../../components/icon';
 import {useJournalTheme} from '../../themes/theme';
 
 interface Props {

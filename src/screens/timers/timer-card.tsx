@@ -1,10 +1,10 @@
 import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {Text} from 'react-native-paper';
 
 import ActionButton from '../../components/action-button';
 import FilledCard from '../../components/filled-card';
 import QuietText from '../../components/quiet-text';
+import Text from '../../components/text';
 import {useFormat} from '../../context/language-provider';
 import type {Timer} from '../../domain/records';
 import {useChangeTimerMutation} from '../../store/timers';

@@ -1,5 +1,4 @@
-import {Text} from 'react-native-paper';
-
+import Text from '../../components/text';
 import type {Timer} from '../../domain/records';
 import {formatClock} from '../../domain/timers';
 import {typography} from '../../styles';

@@ -1,10 +1,12 @@
 import {useNavigation} from '@react-navigation/native';
 import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {Divider, Icon, Text} from 'react-native-paper';
+import {Divider} from 'react-native-paper';
 
 import FilledCard from '../../components/filled-card';
+import Icon from '../../components/icon';
 import QuietText from '../../components/quiet-text';
+import Text from '../../components/text';
 import {useFormat} from '../../context/language-provider';
 import {exerciseName} from '../../domain/catalogue';
 import {formatSets} from '../../domain/measures';

@@ -1,6 +1,7 @@
 import {StyleSheet, View} from 'react-native';
-import {Avatar, Text} from 'react-native-paper';
+import {Avatar} from 'react-native-paper';
 
+import Text from '../../../components/text';
 import {useFormat} from '../../../context/language-provider';
 import {layout, typography} from '../../../styles';
 import {useJournalTheme} from '../../../themes/theme';

@@ -1,9 +1,9 @@
 import {useState} from 'react';
 import {View} from 'react-native';
-import {Text} from 'react-native-paper';
 
 import CategoryPill from '../../../components/category-pill';
 import Pill from '../../../components/pill';
+import Text from '../../../components/text';
 import {useFormat} from '../../../context/language-provider';
 import {CATEGORIES} from '../../../domain/categories';
 import {useAnswerCategoryMutation} from '../../../store/chat';

@@ -5,9 +5,9 @@ import {
   type UseFormReturn,
 } from 'react-hook-form';
 import {StyleSheet, View} from 'react-native';
-import {Text} from 'react-native-paper';
 
 import ActionButton from '../../../components/action-button';
+import Text from '../../../components/text';
 import {useFormat} from '../../../context/language-provider';
 import {layout} from '../../../styles';
 

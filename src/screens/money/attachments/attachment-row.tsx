@@ -1,9 +1,11 @@
 import {useState} from 'react';
 import {Image, StyleSheet, View} from 'react-native';
-import {Icon, Text, TouchableRipple} from 'react-native-paper';
+import {TouchableRipple} from 'react-native-paper';
 
+import Icon from '../../../components/icon';
 import IconAction from '../../../components/icon-action';
 import QuietText from '../../../components/quiet-text';
+import Text from '../../../components/text';
 import {useFormat} from '../../../context/language-provider';
 import type {StoredFile} from '../../../domain/records';
 import {useFileUriQuery} from '../../../store/attachments';

@@ -1,8 +1,8 @@
 import {Image, Modal, ScrollView, StyleSheet, View} from 'react-native';
-import {Text} from 'react-native-paper';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import IconAction from '../../../components/icon-action';
+import Text from '../../../components/text';
 import {useFormat} from '../../../context/language-provider';
 import {layout} from '../../../styles';
 import {useJournalTheme} from '../../../themes/theme';

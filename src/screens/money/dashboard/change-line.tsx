@@ -1,6 +1,6 @@
 import {StyleSheet, View} from 'react-native';
-import {Icon} from 'react-native-paper';
 
+import Icon from '../../../components/icon';
 import QuietText from '../../../components/quiet-text';
 import {useFormat} from '../../../context/language-provider';
 import {usePurse} from '../../../context/purse';

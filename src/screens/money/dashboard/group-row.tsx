@@ -1,8 +1,8 @@
 import {memo} from 'react';
 import {Pressable, StyleSheet, View} from 'react-native';
-import {Text} from 'react-native-paper';
 
 import ShareBar from '../../../components/share-bar';
+import Text from '../../../components/text';
 import {useFormat} from '../../../context/language-provider';
 import {usePurse} from '../../../context/purse';
 import type {Month} from '../../../domain/calendar';

@@ -1,7 +1,9 @@
 import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {Icon, Text, TouchableRipple} from 'react-native-paper';
+import {TouchableRipple} from 'react-native-paper';
 
+import Icon from '../../../components/icon';
+import Text from '../../../components/text';
 import {useFormat} from '../../../context/language-provider';
 import {groupName} from '../../../domain/money-groups';
 import {layout} from '../../../styles';

@@ -1,9 +1,9 @@
 import {useNavigation} from '@react-navigation/native';
-import {Text} from 'react-native-paper';
 
 import ActionButton from '../../../components/action-button';
 import FilledCard from '../../../components/filled-card';
 import QuietText from '../../../components/quiet-text';
+import Text from '../../../components/text';
 import {useFormat} from '../../../context/language-provider';
 import {firstDayOf, type Month, monthOf} from '../../../domain/calendar';
 import {typography} from '../../../styles';

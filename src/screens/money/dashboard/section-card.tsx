@@ -1,8 +1,8 @@
 import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {Text} from 'react-native-paper';
 
 import FilledCard from '../../../components/filled-card';
+import Text from '../../../components/text';
 import {layout} from '../../../styles';
 
 interface Props {

@@ -1,7 +1,8 @@
 import {StyleSheet, View} from 'react-native';
-import {Text, TouchableRipple} from 'react-native-paper';
+import {TouchableRipple} from 'react-native-paper';
 
 import QuietText from '../../../components/quiet-text';
+import Text from '../../../components/text';
 import {useFormat} from '../../../context/language-provider';
 import {usePurse} from '../../../context/purse';
 import type {Month} from '../../../domain/calendar';

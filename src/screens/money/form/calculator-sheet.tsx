@@ -1,12 +1,12 @@
 import {useRef, useState} from 'react';
 import {type TextInput, View} from 'react-native';
-import {Text} from 'react-native-paper';
 
 import ActionButton from '../../../components/action-button';
 import InputBox from '../../../components/fields/input-box';
 import IconAction from '../../../components/icon-action';
 import QuietText from '../../../components/quiet-text';
 import Sheet from '../../../components/sheet';
+import Text from '../../../components/text';
 import {useFormat} from '../../../context/language-provider';
 import {calculate, withOperator} from '../../../domain/calculator';
 import {checkAmount} from '../../../domain/inputs';

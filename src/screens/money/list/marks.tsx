@@ -1,6 +1,6 @@
 import {View} from 'react-native';
-import {Icon} from 'react-native-paper';
 
+import Icon from '../../../components/icon';
 import {useFormat} from '../../../context/language-provider';
 import type {Transaction} from '../../../domain/records';
 import {CATEGORY_ICONS} from '../../../themes/icons';

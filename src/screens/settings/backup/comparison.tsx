@@ -1,7 +1,7 @@
 import {StyleSheet, View} from 'react-native';
-import {Text} from 'react-native-paper';
 
 import QuietText from '../../../components/quiet-text';
+import Text from '../../../components/text';
 import {useFormat} from '../../../context/language-provider';
 import {dayOf} from '../../../domain/calendar';
 import type {Inspected} from '../../../store/backup';

@@ -1,6 +1,7 @@
 import {StyleSheet, View} from 'react-native';
-import {Icon, Text} from 'react-native-paper';
 
+import Icon from '../../../components/icon';
+import Text from '../../../components/text';
 import {useFormat} from '../../../context/language-provider';
 import {layout} from '../../../styles';
 import {useJournalTheme} from '../../../themes/theme';

@@ -1,7 +1,9 @@
 import {StyleSheet, View} from 'react-native';
-import {Icon, Text, TouchableRipple} from 'react-native-paper';
+import {TouchableRipple} from 'react-native-paper';
 
+import Icon from '../../../components/icon';
 import IconAction from '../../../components/icon-action';
+import Text from '../../../components/text';
 import {useFormat} from '../../../context/language-provider';
 import {layout} from '../../../styles';
 import {useJournalTheme} from '../../../themes/theme';

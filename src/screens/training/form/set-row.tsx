@@ -1,10 +1,10 @@
 import {useFormState} from 'react-hook-form';
 import {StyleSheet, View} from 'react-native';
-import {Text} from 'react-native-paper';
 
 import FieldError from '../../../components/fields/field-error';
 import IconAction from '../../../components/icon-action';
 import QuietText from '../../../components/quiet-text';
+import Text from '../../../components/text';
 import {useFormat} from '../../../context/language-provider';
 import type {Draft} from '../../../domain/draft';
 import type {ExerciseSet} from '../../../domain/records';

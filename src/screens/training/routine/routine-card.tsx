@@ -1,10 +1,10 @@
 import {View} from 'react-native';
-import {Text} from 'react-native-paper';
 
 import ActionButton from '../../../components/action-button';
 import FilledCard from '../../../components/filled-card';
 import IconAction from '../../../components/icon-action';
 import QuietText from '../../../components/quiet-text';
+import Text from '../../../components/text';
 import {useFormat} from '../../../context/language-provider';
 import type {Routine} from '../../../domain/records';
 import {layout} from '../../../styles';

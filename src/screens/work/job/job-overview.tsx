@@ -1,9 +1,9 @@
 import {StyleSheet, View} from 'react-native';
-import {Text} from 'react-native-paper';
 
 import DueLabel from '../../../components/due-label';
 import QuietText from '../../../components/quiet-text';
 import ShareBar from '../../../components/share-bar';
+import Text from '../../../components/text';
 import {useFormat} from '../../../context/language-provider';
 import type {Job} from '../../../domain/records';
 import {layout, typography} from '../../../styles';

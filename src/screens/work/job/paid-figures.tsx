@@ -1,7 +1,7 @@
 import {StyleSheet, View} from 'react-native';
-import {Text} from 'react-native-paper';
 
 import QuietText from '../../../components/quiet-text';
+import Text from '../../../components/text';
 import {useFormat} from '../../../context/language-provider';
 import type {JobBalance} from '../../../domain/jobs';
 import {typography} from '../../../styles';

@@ -1,6 +1,5 @@
 import {useForm, useWatch} from 'react-hook-form';
 import {View} from 'react-native';
-import {Text} from 'react-native-paper';
 
 import AmountField from '../../../components/fields/amount-field';
 import DayField from '../../../components/fields/day-field';
@@ -8,6 +7,7 @@ import WalletField from '../../../components/fields/wallet-field';
 import FilledCard from '../../../components/filled-card';
 import FormScreen from '../../../components/form-screen';
 import Pill from '../../../components/pill';
+import Text from '../../../components/text';
 import {useFormat} from '../../../context/language-provider';
 import {usePurse} from '../../../context/purse';
 import {jobBalance} from '../../../domain/jobs';

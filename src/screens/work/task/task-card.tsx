@@ -1,10 +1,10 @@
 import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {Text} from 'react-native-paper';
 
 import DueLabel from '../../../components/due-label';
 import FilledCard from '../../../components/filled-card';
 import QuietText from '../../../components/quiet-text';
+import Text from '../../../components/text';
 import TickButton from '../../../components/tick-button';
 import {useFormat} from '../../../context/language-provider';
 import {usePurse} from '../../../context/purse';
