@@ -31,7 +31,7 @@ const PagedList = <Row,>({
   firstRows = 4,
   listRef,
 }: PagedListProps<Row>) => {
-  const {data, hasNextPage, isFetching, fetchNextPage} = pages;
+  const {data, hasNextPage, fetchNextPage} = pages;
   const {rows, whole} = usePagedRows(pages, keyOf, firstRows);
   const upsideDown = inverted && rows.length > 0;
   return (
@@ -52,9 +52,7 @@ const PagedList = <Row,>({
       ListHeaderComponent={header}
       ListHeaderComponentStyle={styles.cell}
       ListEmptyComponent={data ? empty : <LoadState query={pages} />}
-      onEndReached={() =>
-        whole && hasNextPage && !isFetching && fetchNextPage()
-      }
+      onEndReached={() => whole && hasNextPage && fetchNextPage()}
       onEndReachedThreshold={2}
       initialNumToRender={firstRows}
       maxToRenderPerBatch={6}

@@ -1,6 +1,7 @@
 import {copyWithStructuralSharing} from '@reduxjs/toolkit/query';
 import {useEffect, useMemo, useRef, useState} from 'react';
 
+import {afterPaint} from '../device/after-paint';
 import type {Page} from '../domain/paging';
 import type {Loadable} from './load-state';
 
@@ -11,7 +12,6 @@ export interface Pages<Row> extends Loadable {
   currentData?: object;
   originalArgs?: unknown;
   hasNextPage: boolean;
-  isFetching: boolean;
   fetchNextPage(): unknown;
 }
 
@@ -41,19 +41,10 @@ export const usePagedRows = <Row>(
   const answered = currentData ? JSON.stringify([originalArgs]) : null;
   const [drawn, setDrawn] = useState<string | null>(null);
   const whole = answered === null || answered === drawn;
-  useEffect(() => {
-    if (whole) {
-      return;
-    }
-    let timer: ReturnType<typeof setTimeout>;
-    const frame = requestAnimationFrame(() => {
-      timer = setTimeout(() => setDrawn(answered));
-    });
-    return () => {
-      cancelAnimationFrame(frame);
-      clearTimeout(timer);
-    };
-  }, [whole, answered]);
+  useEffect(
+    () => (whole ? undefined : afterPaint(() => setDrawn(answered))),
+    [whole, answered],
+  );
   const rows = useMemo(
     () => (whole ? all : all.slice(0, firstRows)),
     [all, whole, firstRows],

@@ -1,3 +1,4 @@
+import {useIsFocused} from '@react-navigation/native';
 import {ScrollView, StyleSheet} from 'react-native';
 
 import QuietText from '../../components/quiet-text';
@@ -6,6 +7,10 @@ import {useFormat} from '../../context/language-provider';
 import {CATEGORIES} from '../../domain/categories';
 import {layout} from '../../styles';
 import CategoryTile from './category-tile';
+import FirstPages from './first-pages';
+
+// Out of sight, every write would read the seven lists again.
+const PagesWhileShown = () => useIsFocused() && <FirstPages />;
 
 const Categories = () => {
   const {t, date, today} = useFormat();
@@ -23,6 +28,7 @@ const Categories = () => {
           <CategoryTile key={category} category={category} />
         ))}
       </ScrollView>
+      <PagesWhileShown />
     </Screen>
   );
 };

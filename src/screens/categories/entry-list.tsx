@@ -21,6 +21,8 @@ interface Props
   renderAboveDays?(row: ListedEntry, above: ListedEntry | undefined): ReactNode;
 }
 
+export const NO_FILTER = {day: null, starred: false, healthKind: null};
+
 const keyOf = ({entry}: ListedEntry): string => entry.id;
 
 /** The frame, filled with a category's entries section by section. */
@@ -33,6 +35,7 @@ const EntryList = ({filter, emptyTitle, renderAboveDays, ...frame}: Props) => {
     month,
     today,
     search,
+    ...NO_FILTER,
     ...filter,
   });
   const renderAbove: Frame['renderAbove'] = (row, above) => {

@@ -1,3 +1,4 @@
+import {memo} from 'react';
 import {ScrollView, StyleSheet} from 'react-native';
 
 import CategoryPill from '../../components/category-pill';
@@ -46,4 +47,4 @@ const styles = StyleSheet.create({
   pills: {minHeight: 44, alignItems: 'center', paddingHorizontal: 16, gap: 6},
 });
 
-export default SentencePreview;
+export default memo(SentencePreview);

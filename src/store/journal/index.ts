@@ -1,3 +1,10 @@
-export {journalApi, paging, reading, running, writing} from './journal.api';
+export {
+  EVERYTHING,
+  journalApi,
+  paging,
+  reading,
+  running,
+  writing,
+} from './journal.api';
 export type {StoreServices} from './journal.api';
 export type {Journal} from './journal.models';

@@ -1,19 +1,19 @@
-import {
-  type BaseQueryApi,
-  createApi,
-  fakeBaseQuery,
-} from '@reduxjs/toolkit/query/react';
+import {type BaseQueryApi, fakeBaseQuery} from '@reduxjs/toolkit/query/react';
 
 import {type Cursor, FIRST_PAGE, type Page} from '../../domain/paging';
 import {type Problem, type Reason, Refusal} from '../../domain/refusal';
+import {createApi} from './create-api';
 import type {Journal, UseCase} from './journal.models';
 
 export interface StoreServices {
   journal(): Promise<Journal>;
 }
 
+type Tag = 'bubbles' | 'others';
+
 // Reads are cheap and only those on screen are run again, so any write refreshes them all.
-const EVERYTHING = ['journal' as const];
+// The bubbles have a tag of their own only so that sending can refresh them first.
+export const EVERYTHING: Tag[] = ['bubbles', 'others'];
 
 /** Each feature adds its endpoints to this. */
 export const journalApi = createApi({
@@ -58,7 +58,7 @@ export const running =
 
 interface Reading<Input, Result> {
   queryFn: QueryFn<Input, Result>;
-  providesTags: typeof EVERYTHING;
+  providesTags: Tag[];
 }
 
 /** For `build.query`. */
@@ -67,13 +67,13 @@ export const reading = <Input = void, Result = unknown>(
   otherwise: Reason = 'readFailed',
 ): Reading<Input, Result> => ({
   queryFn: running(useCase, otherwise),
-  providesTags: EVERYTHING,
+  providesTags: ['others'],
 });
 
 /** For `build.mutation`. */
 export const writing = <Input = void, Result = unknown>(
   useCase: UseCase<Input, Result>,
-): {queryFn: QueryFn<Input, Result>; invalidatesTags: typeof EVERYTHING} => ({
+): {queryFn: QueryFn<Input, Result>; invalidatesTags: Tag[]} => ({
   queryFn: running(useCase, 'writeFailed'),
   invalidatesTags: EVERYTHING,
 });

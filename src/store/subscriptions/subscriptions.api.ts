@@ -1,4 +1,4 @@
-import {journalApi, reading, running, writing} from '../journal';
+import {EVERYTHING, journalApi, reading, running, writing} from '../journal';
 import {
   deleteSubscription,
   postDues,
@@ -25,7 +25,7 @@ export const {
     // This runs at every return to the app, and mostly changes nothing.
     postDues: build.mutation<number, void>({
       queryFn: running(postDues, 'writeFailed'),
-      invalidatesTags: posted => (posted ? ['journal'] : []),
+      invalidatesTags: posted => (posted ? EVERYTHING : []),
     }),
     saveSubscription: build.mutation(writing(saveSubscription)),
     deleteSubscription: build.mutation(writing(deleteSubscription)),

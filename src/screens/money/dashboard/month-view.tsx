@@ -1,4 +1,4 @@
-import {useState} from 'react';
+import {useDeferredValue, useState} from 'react';
 import {ScrollView} from 'react-native';
 
 import LoadState from '../../../components/load-state';
@@ -24,16 +24,18 @@ const MonthView = () => {
   const query = useMoneyOverviewQuery({month, today});
   const {data: forecast} = useMoneyForecastQuery(today);
   const overview = query.isError ? undefined : query.data;
+  // The long cards begin at the fold, so a new month's figures don't wait for them.
+  const below = useDeferredValue(overview) ?? overview;
   return (
     <>
       <MonthPicker month={month} onChange={setChosen} testPrefix="month" />
-      {overview ? (
+      {overview && below ? (
         <ScrollView contentContainerStyle={layout.page}>
           <MonthCards overview={overview} />
           {overview.empty && <NoTransactions month={overview.month} />}
           <TrendCard month={overview.month} onChoose={setChosen} />
-          <Breakdown overview={overview} />
-          {forecast && overview.month === monthOf(today) && (
+          <Breakdown overview={below} />
+          {forecast && below.month === monthOf(today) && (
             <ForecastCard forecast={forecast} />
           )}
         </ScrollView>

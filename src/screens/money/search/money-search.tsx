@@ -1,4 +1,4 @@
-import {useDeferredValue, useState} from 'react';
+import {useState} from 'react';
 import {ScrollView} from 'react-native';
 
 import EmptyState from '../../../components/empty-state';
@@ -12,8 +12,6 @@ const MoneySearch = () => {
   const {t} = useFormat();
   const [typed, setTyped] = useState('');
   const search = typed.trim();
-  // The keystroke and the figures are drawn before the rows.
-  const listed = useDeferredValue(search);
   return (
     <Screen title={t('common.search')}>
       <SearchField
@@ -22,9 +20,11 @@ const MoneySearch = () => {
         placeholder={t('money.search.placeholder')}
         testID="search-input"
       />
-      {search ? <SearchSummary search={search} /> : null}
-      {listed ? (
-        <SearchRows search={listed} />
+      {search ? (
+        <>
+          <SearchSummary search={search} />
+          <SearchRows search={search} />
+        </>
       ) : (
         <ScrollView keyboardShouldPersistTaps="handled">
           <EmptyState

@@ -1,5 +1,3 @@
-import {memo} from 'react';
-
 import NoMatches from '../../../components/no-matches';
 import PagedList from '../../../components/paged-list';
 import {useMoneySearchRowsInfiniteQuery} from '../../../store/money';
@@ -19,4 +17,4 @@ const SearchRows = ({search}: Props) => (
   />
 );
 
-export default memo(SearchRows);
+export default SearchRows;
