@@ -130,3 +130,32 @@ test.each([
 ])('the mood of "%s" is %s', (text, mood) => {
   expect(read(text)).toMatchObject({category: 'life', mood});
 });
+
+test.each([
+  ['worked 3 hours on the site', true],
+  ['lavorato 3 ore', true],
+  ['retouching pics 1h20', true],
+  ['finished the report', true],
+  ['finish the report by Friday', false],
+  ['finire il report, 2 ore', false],
+  ['meeting tomorrow, 2 hours', false],
+  ['2 hour workshop at 3pm', false],
+  ["haven't finished the report", false],
+  ['sent the draft, need to send the invoice', false],
+  ['the client asked for a new logo', false],
+])('"%s" is done: %s', (text, done) => {
+  expect(read(text, {category: 'work'}).done).toBe(done);
+});
+
+test('only work is ever done', () => {
+  expect(read('ran for 30 minutes').done).toBe(false);
+});
+
+test.each([
+  ['2 ore cliente Bianchi', 'Bianchi'],
+  ['sito del cliente Rossi', 'Rossi'],
+  ['riunione col cliente Conti', 'Conti'],
+  ['cliente nuovo da richiamare', null],
+])('the client of "%s" is %s', (text, client) => {
+  expect(read(text, {language: 'it'}).client).toBe(client);
+});

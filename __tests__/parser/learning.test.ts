@@ -36,6 +36,12 @@ test.each([
   ['Spent 23 euros on Zorblax yesterday with the card', ['zorblax']],
   ['ho pagato il Caffè 2 € in contanti lunedì', ['caffe']],
   ['a new flat white with mum', ['flat white']],
+  ['Lunch with Marco in Milan', ['lunch']],
+  ['pizza con Marco e Anna a Milano 25', ['pizza']],
+  ['regalo per Marco 30', ['regalo']],
+  ['coffee at Zorblax with Marco', ['coffee', 'zorblax']],
+  ['spent 9 in Zorblax with Marco', ['zorblax']],
+  ['with Marco', ['marco']],
   ['blue', ['blue']],
   ['paid 12 today', []],
 ])('"%s" teaches %j', (text, words) => {
@@ -144,4 +150,30 @@ test('a learned sport gives its figures their meaning', () => {
   expect(
     read('zorblax 5k', taught(['zorblax', {category: 'training'}])),
   ).toMatchObject({category: 'training', distanceM: 5000, amountCents: null});
+});
+
+test.each([
+  ['train to Milan 45', 'transit'],
+  ['Milan train 45', 'transit'],
+  ['regalo per Marco 30', 'presents'],
+  ['spent 9 at Zorblax', 'coffee'],
+  ['zorblax with milk 4 euros', 'coffee'],
+])('beside a learned name, "%s" is for %s', (text, subcategory) => {
+  const context = taught(
+    ['milan', COFFEE],
+    ['marco', COFFEE],
+    ['zorblax', COFFEE],
+  );
+  expect(read(text, context).subcategory).toBe(subcategory);
+});
+
+test.each([
+  ['ran 5 km with Marco', 'training'],
+  ['doctor in Milan tomorrow', 'health'],
+  ['Lunch with Marco in Milan', 'work'],
+])('after a working lunch, "%s" is %s', (text, category) => {
+  const lessons = teachableWords('Lunch with Marco in Milan').map(
+    (word): [string, Lesson] => [word, {category: 'work'}],
+  );
+  expect(read(text, taught(...lessons)).category).toBe(category);
 });

@@ -78,9 +78,9 @@ test.each([
 
 describe('wallets', () => {
   const wallets = [
-    {id: 'a', name: 'N26'},
-    {id: 'b', name: 'Fondo Università'},
-    {id: 'c', name: 'Zorb'},
+    {id: 'a', name: 'N26', currency: 'EUR'},
+    {id: 'b', name: 'Fondo Università', currency: 'EUR'},
+    {id: 'c', name: 'Zorb', currency: 'EUR'},
   ];
 
   test.each([
@@ -114,3 +114,52 @@ describe('wallets', () => {
     });
   });
 });
+
+describe('foreign money', () => {
+  const holding = (...currencies: string[]) => ({
+    wallets: currencies.map(currency => ({id: currency, name: 'Z', currency})),
+  });
+
+  test.each([
+    ['hotel 900 kr', ['EUR']],
+    ['hotel 900 kr', ['SEK', 'NOK']],
+    ['pranzo 300 corone', ['EUR']],
+    ['dinner 30 dinars', ['EUR']],
+    ['taxi 40 lei', ['EUR']],
+    ['spent 10 KWD', ['EUR']],
+  ])('%s with wallets in %j has no amount, so the app asks', (text, held) => {
+    expect(read(text, holding(...held))).toMatchObject({
+      category: 'money',
+      amountCents: null,
+      currency: null,
+      type: null,
+    });
+  });
+
+  test.each([
+    ['souvenir 15 leva', ['EUR'], 1500, 'BGN'],
+    ['hotel 900 kr', ['EUR', 'NOK'], 90000, 'NOK'],
+    ['pranzo 300 corone', ['EUR', 'CZK'], 30000, 'CZK'],
+  ])('%s with wallets in %j', (text, held, amountCents, currency) => {
+    expect(read(text, holding(...held))).toMatchObject({
+      type: 'expense',
+      amountCents,
+      currency,
+    });
+  });
+});
+
+test('a bill named by what it is for is unpaid until its day', () => {
+  expect(read('water bill due Friday')).toMatchObject({
+    category: 'money',
+    unpaid: true,
+    deadline: '2027-03-12',
+  });
+});
+
+test.each(['borrowed 100 from Dad', 'lent my brother 50'])(
+  '%s is no gift',
+  text => {
+    expect(read(text).group).toBe('other');
+  },
+);

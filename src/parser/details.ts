@@ -1,3 +1,4 @@
+import type {Day} from '../domain/calendar';
 import type {Category} from '../domain/categories';
 import {
   HEALTH_KINDS,
@@ -5,7 +6,15 @@ import {
   type TargetKind,
 } from '../domain/records';
 import type {Findings} from './findings';
-import {isNegated, type Sentence} from './text/token';
+import {isByAnother} from './money/verbs';
+import type {Reading} from './reading';
+import {
+  before,
+  isNegated,
+  plays,
+  type Sentence,
+  type Token,
+} from './text/token';
 
 /** Only where every feeling named points the same way, and none is denied. */
 export const moodOf = ({tokens}: Sentence): number | null => {
@@ -59,3 +68,39 @@ export const isRecord = (findings: Findings, category: Category): boolean => {
     hasResult || isSuffered || (category === 'life' && !!has.mood && !has.task)
   );
 };
+
+/** "Finire il report", "da richiamare", "slides to finish", but not "call with Anna". */
+const opensToDo = ({is, term, text, tense, prev, next}: Token): boolean =>
+  term.verbForm === 'infinitive'
+    ? !is.person && (prev.kind !== 'word' || !!prev.is.from)
+    : !!is.task &&
+      !tense &&
+      !text.endsWith('ing') &&
+      (!!prev.is.to ||
+        (prev.kind !== 'word' && !next.is.with && !next.numeral));
+
+const leavesWork = (token: Token): boolean =>
+  token.tense === 'future' ||
+  plays(token, 'modal', 'intention', 'rescheduled', 'every') ||
+  token.is.deadline === 'due' ||
+  opensToDo(token);
+
+/** "The client asked for a new logo" is in the past too, and leaves work to do. */
+const isOwnDeed = (verb: Token): boolean =>
+  verb.tense === 'past' &&
+  !isNegated(verb) &&
+  !verb.is.negation &&
+  !verb.is.unspent &&
+  !isByAnother(verb) &&
+  !plays(before(verb, 'about'), 'thirdPerson', 'toMe');
+
+/** Of work: whether it is over, as hours put in or a thing finished. */
+export const isDone = (
+  {sentence: {tokens}, durationSec, hasClockTime}: Findings,
+  {date, deadline}: Pick<Reading, 'date' | 'deadline'>,
+  today: Day,
+): boolean =>
+  !deadline &&
+  (date ?? today) <= today &&
+  !tokens.some(leavesWork) &&
+  (tokens.some(isOwnDeed) || (!!durationSec && !hasClockTime));

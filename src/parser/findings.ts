@@ -35,7 +35,7 @@ export interface Findings {
   raceM: number | null;
   durationSec: number | null;
   amount: Amount | null;
-  /** A figure has a currency, but is zero or beyond the limit. */
+  /** A figure has a currency, but is zero, beyond the limit, or in money that can't be told. */
   hasUnusableFigure: boolean;
   support: Support;
   /** A transaction made of the amount would be a guess. */
@@ -65,7 +65,7 @@ export const findAll = (
   const durationSec = readDuration(sentence, setting, distanceM ?? raceM);
   const hasClockTime = claimClockTimes(sentence, setting);
   const figures = readFigures(sentence, setting);
-  const amount = amountOf(sentence, figures);
+  const amount = amountOf(sentence, figures, context.wallets);
   const hasDeadline = dates.some(date => date.isDeadline);
   const wallets = readWallets(sentence);
   const movement = readMovement(

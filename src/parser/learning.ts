@@ -2,7 +2,7 @@ import type {Language} from '../domain/language';
 import type {LearnedWord} from '../domain/records';
 
 import {entryFor} from './text/pieces';
-import type {Sentence, Token} from './text/token';
+import {before, plays, type Sentence, type Token} from './text/token';
 import {tokenise} from './text/tokenise';
 
 /** In words. A longer name is still learned, through the words of its sentence. */
@@ -11,12 +11,19 @@ const SHORTEST_WORD = 3;
 /** Teaching has no interface language; the sentence's own words all but always decide. */
 const TIE_BREAK: Language = 'en';
 
+/** A learned word, and where it stands. */
+export interface Recalled {
+  lesson: LearnedWord;
+  span: Token[];
+}
+
 export interface Lessons {
   /** The learned words of the sentence, latest first. */
   words: LearnedWord[];
+  found: Recalled[];
   /** The tokens that agree with the latest. */
   tokens: Token[];
-  /** How much of what is distinctive in the sentence those are, from 0 to 1. */
+  /** How much of what the sentence says those are, from 0 to 1. */
   share: number;
 }
 
@@ -32,12 +39,36 @@ const isEveryday = ({is, tense}: Token): boolean =>
   !!(is.plain ?? is.person ?? is.mood ?? tense === 'past') &&
   !(is.expense ?? is.shop ?? is.sport ?? is.healthKind);
 
-/** Everyday words count only in a sentence that has no others. */
-const distinctive = (tokens: Token[]): Token[] => {
-  const content = tokens.filter(isContent);
-  const telling = content.filter(token => !isEveryday(token));
-  return telling.length > 0 ? telling : content;
+const mayBeName = (token: Token): boolean =>
+  isContent(token) &&
+  !token.tense &&
+  !plays(token, 'expense', 'shop', 'sport', 'exercise', 'healthKind', 'work');
+
+/** The word that introduces a name, or a row of them: "with Marco and Anna Rossi". */
+const leadOfName = (token: Token): Token => {
+  let lead = token;
+  for (let left = LONGEST_NAME; left > 0 && mayBeName(lead); left -= 1) {
+    lead = before(lead, 'possessive', 'article', 'and');
+  }
+  return lead;
 };
+
+const isCompanion = (token: Token): boolean => !!leadOfName(token).is.with;
+
+/** "With Marco", "a Milano", "per Anna". A shop is "at Zorblax", "al Zorblax" or "da Zorblax". */
+export const isCircumstance = (token: Token): boolean => {
+  const lead = leadOfName(token);
+  return plays(lead, 'with', 'in', 'for') || (!!lead.is.to && !lead.is.place);
+};
+
+/** Each kind of word counts only in a sentence that has none of a more telling kind. */
+const LESS_TELLING = [isEveryday, isCompanion, isCircumstance];
+
+const distinctive = (tokens: Token[]): Token[] =>
+  LESS_TELLING.reduce((kept, isLess) => {
+    const telling = kept.filter(token => !isLess(token));
+    return telling.length > 0 ? telling : kept;
+  }, tokens.filter(isContent));
 
 export const lexiconKey = (name: string): string => keyOf(entryFor(name));
 
@@ -54,12 +85,12 @@ export const recall = (
   learned: ReadonlyMap<string, LearnedWord> | undefined,
 ): Lessons => {
   if (!learned?.size) {
-    return {words: [], tokens: [], share: 0};
+    return {words: [], found: [], tokens: [], share: 0};
   }
   const words = tokens.flatMap(token =>
     token.text.split('_').map(text => ({text, token})),
   );
-  const found: {lesson: LearnedWord; span: Token[]}[] = [];
+  const found: Recalled[] = [];
   words.forEach((_, start) => {
     let key = '';
     const span: Token[] = [];
@@ -83,9 +114,17 @@ export const recall = (
       .filter(({lesson}) => lesson.category === found[0]?.lesson.category)
       .flatMap(({span}) => span),
   );
-  const counted = new Set([...agreeing, ...distinctive(tokens)]);
+  const counted = new Set([
+    ...agreeing,
+    ...distinctive(tokens),
+    // These teach nothing, yet tell a diary line from the one that was taught.
+    ...tokens.filter(
+      token => isContent(token) && plays(token, 'mood', 'person'),
+    ),
+  ]);
   return {
     words: found.map(({lesson}) => lesson),
+    found,
     tokens: [...agreeing],
     share: agreeing.size / (counted.size || 1),
   };

@@ -1,5 +1,5 @@
 import {classify} from './classifier/classify';
-import {healthKindOf, isRecord, moodOf, targetKindOf} from './details';
+import {healthKindOf, isDone, isRecord, moodOf, targetKindOf} from './details';
 import {findAll} from './findings';
 import type {Senses} from './lexicon/roles';
 import {purposeOf} from './money/purpose';
@@ -46,7 +46,7 @@ export const readSentence = (
   const amountCents = amount?.cents ?? null;
   const unpaid = isMoney && state === 'owed';
   const purpose = isMoney
-    ? purposeOf(sentence, direction, amount, lessons.words)
+    ? purposeOf(sentence, direction, amount, lessons.found)
     : null;
   const {date, deadline} = resolveDates(
     findings.dates,
@@ -67,6 +67,8 @@ export const readSentence = (
     type: isMoney && amount && !unpaid ? direction : null,
     direction,
     unpaid,
+    done:
+      category === 'work' && isDone(findings, {date, deadline}, context.today),
     amountCents,
     currency: amount?.currency ?? null,
     group: purpose?.group ?? null,

@@ -19,8 +19,8 @@ export interface ReadingContext {
   category?: Category;
   /** What the user has taught, by folded word or phrase. */
   learned?: ReadonlyMap<string, LearnedWord>;
-  /** The wallets in use, so that a sentence can name one. */
-  wallets?: readonly Pick<Wallet, 'id' | 'name'>[];
+  /** The wallets in use, so that a sentence can name one, or say "kr" and mean theirs. */
+  wallets?: readonly Pick<Wallet, 'id' | 'name' | 'currency'>[];
   customExercises?: readonly Pick<Exercise, 'id' | 'name'>[];
 }
 
@@ -55,6 +55,8 @@ export interface Reading
   direction: TransactionType;
   /** Under Money: true for a bill, debt or awaited refund, with or without an amount. */
   unpaid: boolean;
+  /** Under Work: the time or the work is behind the writer, so it is no task. */
+  done: boolean;
   /** The money category: a built-in id, or a name that the user taught. */
   group: string | null;
   subcategory: string | null;

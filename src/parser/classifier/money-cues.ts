@@ -63,12 +63,6 @@ const weighWithoutAmount = (findings: Findings, evidence: Evidence): void => {
   );
   evidence.addIf(has.bill ?? has.money, 'money', 1.2);
   evidence.addIf(support === 'possible', 'money', 1.6);
-  // "Spent 0 euros": money plainly moved, and how much has to be asked.
-  evidence.addIf(
-    findings.hasUnusableFigure && movement.state === 'stated',
-    'money',
-    MOVED,
-  );
 };
 
 /** A wish that comes before any verb of payment: "want to have 10k invested". */
@@ -138,7 +132,8 @@ export const weighMoney = (findings: Findings, evidence: Evidence): void => {
     movement: {state},
     support,
   } = findings;
-  if (support !== 'sure') {
+  // "Spent 0 euros", "hotel 900 kr": it is money, and how much has to be asked.
+  if (support !== 'sure' && !findings.hasUnusableFigure) {
     weighWithoutAmount(findings, evidence);
   } else if (isTarget(findings)) {
     evidence.add('goals', 3);

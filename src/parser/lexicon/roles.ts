@@ -19,6 +19,8 @@ export interface TopicRoles extends Record<Category, `${number}`> {
   bill: true;
   /** A quote's or an invoice's figure is not money that has moved. */
   paperwork: 'quote' | 'invoice';
+  /** Money lent or borrowed, which is no gift. */
+  loan: true;
   /** Someone whose payments come in. */
   payer: true;
   person: true;
@@ -139,6 +141,7 @@ interface GrammarRoles {
   sets: true;
   reps: true;
 
+  /** An ISO code, or all that the word may stand for, parted by spaces. */
   currency: string;
   /** A currency only where nothing else makes sense: "65e". */
   maybeCurrency: string;

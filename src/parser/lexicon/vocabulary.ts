@@ -27,6 +27,7 @@ const TOPICS: Record<keyof TopicRoles, true> = {
   slimming: true,
   bill: true,
   paperwork: true,
+  loan: true,
   payer: true,
   person: true,
   mood: true,

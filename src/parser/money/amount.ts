@@ -1,5 +1,7 @@
 import {MAX_AMOUNT_CENTS} from '../../domain/limits';
+import type {ReadingContext} from '../reading';
 import {isWhole, nearby, plays, type Sentence, type Token} from '../text/token';
+import {settleCurrency} from './currency';
 import {type Figure, isWithinAny} from './figures';
 import {isLabelled} from './other-numbers';
 import {isRate, pricesAmong} from './prices';
@@ -92,13 +94,18 @@ const countFor = (
 export const amountOf = (
   sentence: Sentence,
   figures: Figure[],
+  wallets: ReadingContext['wallets'] = [],
 ): Amount | null => {
   if (figures.length === 0) {
     return null;
   }
   const all = pricesAmong(figures.slice(0, MOST_FIGURES), sentence);
-  const currency = all.find(price => price.currency)?.currency ?? null;
-  const prices = all.filter(price => (price.currency ?? currency) === currency);
+  const named = all.find(price => price.currency)?.currency ?? null;
+  const currency = named && settleCurrency(named, wallets);
+  if (named && !currency) {
+    return null;
+  }
+  const prices = all.filter(price => (price.currency ?? named) === named);
   const paid = prices.map(price =>
     Math.round(price.cents * countFor(price, prices, sentence)),
   );

@@ -1,5 +1,14 @@
+import {CURRENCIES} from '../../domain/currencies';
+import type {Wallet} from '../../domain/records';
 import type {Setting} from '../readers/setting';
-import {before, endsClause, type Sentence, type Token} from '../text/token';
+import {
+  before,
+  endsClause,
+  nearby,
+  plays,
+  type Sentence,
+  type Token,
+} from '../text/token';
 import {namesPurchase} from './things';
 
 /** "Two pounds of beans", unless those pounds are the only money there is. */
@@ -13,7 +22,7 @@ const describesNoun = ({text, prev, next}: Token): boolean =>
   !!prev.prev.is.article &&
   next.kind === 'word' &&
   !next.is.stop &&
-  !namesPurchase(next);
+  (!namesPurchase(next) || !!before(prev, 'article').tense);
 
 /** "Lost three pounds", "bench 200 pounds". */
 const weighsBody = (
@@ -47,12 +56,28 @@ const isWeight = (
 export const currencyOf = ({is}: Token): string | null =>
   is.currency ?? is.maybeCurrency ?? null;
 
-/** "65e" and "spent 12 PEN", but not "3 e 50" or "12 pen". */
+/** The one currency on offer that a word stands for: "kr" needs a wallet to say which. */
+export const settleCurrency = (
+  named: string,
+  held: readonly Pick<Wallet, 'currency'>[],
+): string | null => {
+  const family = named.split(' ');
+  const [only, other] =
+    family.length > 1
+      ? family.filter(code => held.some(({currency}) => currency === code))
+      : family;
+  return only && !other && CURRENCIES.includes(only) ? only : null;
+};
+
+/** "65e", "spent 12 PEN" and "taxi 40 lei", but not "3 e 50" or "12 pen". */
 const isMeantAsCurrency = (unit: Token, setting: Setting): boolean =>
   !!unit.is.maybeCurrency &&
   (unit.glued
     ? !unit.next.glued || endsClause(unit.next)
-    : unit.text.length > 1 && unit.next.kind === 'edge' && setting.money);
+    : unit.text.length > 1 &&
+      (endsClause(unit.next) || plays(unit.next, 'for', 'on', 'of', 'day')) &&
+      (setting.money || !!nearby(unit, 'prev', 4, namesPurchase)) &&
+      !(unit.is.stop && unit.next.is.of));
 
 export const currencyAfter = (
   number: Token,

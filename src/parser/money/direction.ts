@@ -1,6 +1,6 @@
 import type {LearnedWord} from '../../domain/records';
 import {after, before, plays, type Sentence, type Token} from '../text/token';
-import {fitsDirection, groupTaught} from './purpose';
+import {fitsDirection, groupTaught} from './taught';
 import {isNoun, namesPurchase} from './things';
 import {bringsIn, subjectOf} from './verbs';
 

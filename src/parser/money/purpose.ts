@@ -1,16 +1,11 @@
-import {
-  EXPENSE_GROUPS,
-  groupOf,
-  INCOME_GROUPS,
-} from '../../domain/money-groups';
-import type {LearnedWord, TransactionType} from '../../domain/records';
+import {groupOf} from '../../domain/money-groups';
+import type {TransactionType} from '../../domain/records';
+import type {Recalled} from '../learning';
 import {isAbout} from '../readers/setting';
-import type {Reading} from '../reading';
 import {before, plays, type Sentence, type Token} from '../text/token';
 import type {Amount} from './amount';
+import {type Purpose, purposeTaught} from './taught';
 import {placeOrHint, thingBought} from './things';
-
-type Purpose = Pick<Reading, 'group' | 'subcategory'>;
 
 const groupFor = (id: string): string => groupOf(id) ?? id;
 const purposeFrom = (id: string): Purpose => ({
@@ -66,6 +61,7 @@ const expenseByTopic = (sentence: Sentence): string => {
   return firstThatHolds([
     [has.healthKind ?? isAbout(sentence, 'health'), 'health'],
     [has.exercise ?? has.race ?? isAbout(sentence, 'training'), 'sport'],
+    [has.loan, 'other'],
     [has.person && has.give && has.spend !== 'paid', 'gifts'],
     [has.paperwork ?? isAbout(sentence, 'work'), 'work'],
     [has.bill, 'bills'],
@@ -85,6 +81,7 @@ const incomeOf = (sentence: Sentence): string => {
   return firstThatHolds([
     [tokens.some(({is}) => is.income === 'refund'), 'refund'],
     [tokens.some(({is}) => is.income === 'investments'), 'investments'],
+    [has.loan, 'other'],
     [has.expense === 'rent', 'investments'],
     [has.income, has.income ?? ''],
     [isOccasion, 'gifts'],
@@ -97,27 +94,6 @@ const incomeOf = (sentence: Sentence): string => {
     [has.person, 'gifts'],
   ]);
 };
-
-/** A group of the user's own fits either way. */
-export const fitsDirection = (
-  group: string,
-  direction: TransactionType,
-): boolean => {
-  const [own, opposite]: string[][] =
-    direction === 'income'
-      ? [INCOME_GROUPS, EXPENSE_GROUPS]
-      : [EXPENSE_GROUPS, INCOME_GROUPS];
-  return !!own?.includes(group) || !opposite?.includes(group);
-};
-
-export const groupTaught = ({
-  category,
-  categoryName,
-  subcategory,
-}: LearnedWord): string | null =>
-  category === 'money'
-    ? categoryName ?? (subcategory && (groupOf(subcategory) ?? 'other'))
-    : null;
 
 /** The words that go with the largest of several prices: those after it, or those before. */
 const wordsOfLargest = (
@@ -142,18 +118,15 @@ export const purposeOf = (
   sentence: Sentence,
   direction: TransactionType,
   amount: Amount | null,
-  lessons: LearnedWord[],
+  found: Recalled[],
 ): Purpose => {
   if (direction === 'transfer') {
     return {group: null, subcategory: null};
   }
-  for (const lesson of lessons) {
-    const group = groupTaught(lesson);
-    if (group && fitsDirection(group, direction)) {
-      return {group, subcategory: lesson.subcategory};
-    }
-  }
-  return purposeFrom(
-    direction === 'income' ? incomeOf(sentence) : expenseOf(sentence, amount),
+  return (
+    purposeTaught(sentence, direction, found) ??
+    purposeFrom(
+      direction === 'income' ? incomeOf(sentence) : expenseOf(sentence, amount),
+    )
   );
 };

@@ -1,4 +1,5 @@
 import {fold} from '../../domain/text';
+import {remembering} from '../text/memo';
 import {nearby, type Sentence, type Token} from '../text/token';
 
 const LONGEST_NAME = 3;
@@ -25,19 +26,34 @@ const isIntroduced = (token: Token): boolean => {
 
 /** The client's name, as it was typed. */
 export const readClient = ({tokens}: Sentence, text: string): string | null => {
-  const first = tokens.find(token => isName(token) && isIntroduced(token));
+  const typed = remembering(
+    (folded: string) =>
+      text
+        .normalize('NFC')
+        .match(/\p{L}+/gu)
+        ?.find(word => fold(word) === folded) ?? folded,
+  );
+  // Many surnames are everyday words, which only a capital tells apart: "cliente Conti".
+  const isSurname = (token: Token): boolean =>
+    !!token.prev.is.client &&
+    !token.is.stop &&
+    !token.claimed &&
+    !token.is.client &&
+    /^\p{Lu}\p{Ll}/u.test(typed(token.text));
+  const first =
+    tokens.find(
+      token => token.prev.is.client && (isName(token) || isSurname(token)),
+    ) ?? tokens.find(token => isName(token) && isIntroduced(token));
   if (!first) {
     return null;
   }
-  const typed = text.normalize('NFC').match(/\p{L}+/gu) ?? [];
-  const words: string[] = [];
+  const words = [first];
   for (
-    let token = first;
+    let token = first.next;
     isName(token) && words.length < LONGEST_NAME;
     token = token.next
   ) {
-    const folded = token.text;
-    words.push(typed.find(word => fold(word) === folded) ?? folded);
+    words.push(token);
   }
-  return words.join(' ');
+  return words.map(word => typed(word.text)).join(' ');
 };

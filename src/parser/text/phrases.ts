@@ -32,6 +32,7 @@ const partsOf = (phrase: Term, language: Language): Term[] => {
   const core = words.slice(start, end);
   const inherited = {
     tense: core[0]?.is.tense,
+    bill: phrase.is.expense && core.find(word => word.is.bill)?.is.bill,
     label: phrase.is.note && core[core.length - 1]?.is.label,
   };
   const text = core.map(word => word.text).join('_');

@@ -52,10 +52,35 @@ export const SYMBOLS: Vocabulary = {
     BRL: `r_$ reais`,
     PLN: `zloty zł`,
     CNY: `rmb yuan`,
-    THB: `baht`,
+    THB: `baht ฿`,
     AED: `dirham dirhams`,
     MXN: `pesos`,
     ZAR: `rand`,
+    BGN: `lev leva лв`,
+    RUB: `₽`,
+    TRY: `₺`,
+    UAH: `₴`,
+    ILS: `₪`,
+    VND: `₫`,
+    NGN: `₦`,
+    PHP: `₱`,
+    CZK: `kc`,
+    HKD: `hk_$`,
+    SGD: `sg_$`,
+    BDT: `taka`,
+    GHS: `cedis`,
+    KZT: `tenge`,
+    ETB: `birr`,
+    AZN: `manat`,
+    'SEK NOK DKK ISK': `kr krona krone kroner`,
+    'RSD DZD KWD BHD JOD TND': `dinar dinari dinars`,
+    'SAR QAR OMR IRR': `rial rials riyal riyals`,
+    'XAF XOF': `cfa fcfa`,
+    // ISO's code for "no currency" stands for every one that is not on offer.
+    XXX: `
+      afn aoa bhd bnd bwp byn fjd gtq hnl iqd irr jod kwd kwacha kyat
+      lak lbp lyd mga mmk mnt mvr mwk mzn omr pyg quetzales rwf syp tjs tnd ttd
+      tugrik uzs xcd xpf zmw`,
   },
   cent: {
     any: `c cent cents ct ¢`,
@@ -78,5 +103,11 @@ export const SYMBOLS: Vocabulary = {
   pace: `/_km /_mi min_/_km pace`,
   maybeCurrency: {
     EUR: `e`,
+    ALL: `lek leke`,
+    GEL: `lari`,
+    KRW: `won`,
+    PEN: `soles`,
+    'RON MDL': `lei`,
+    'SEK NOK DKK ISK CZK': `crowns`,
   },
 };

@@ -12,9 +12,9 @@ export const PAYMENTS: Vocabulary = {
     CAD: `canadian_dollars`,
     AUD: `aussie_dollars australian_dollars`,
     NZD: `new_zealand_dollars`,
-    SEK: `kronor swedish_krona`,
-    NOK: `norwegian_kroner`,
-    DKK: `danish_kroner`,
+    SEK: `kronor swedish_(kronor|crowns) swedish_krona`,
+    NOK: `norwegian_krone norwegian_kroner`,
+    DKK: `danish_krone danish_kroner`,
     HUF: `forint forints`,
     CZK: `czech_crowns koruna`,
     TRY: `lira turkish_lira`,
@@ -25,6 +25,24 @@ export const PAYMENTS: Vocabulary = {
     MYR: `ringgit`,
     IDR: `rupiah`,
     VND: `dong`,
+    ISK: `icelandic_kron(a|ur) kronur`,
+    RUB: `rouble(|s) ruble(|s)`,
+    UAH: `hryvnia(|s)`,
+    PEN: `peruvian_soles`,
+    PHP: `philippine_pesos`,
+    ARS: `argentin(e|ian)_pesos`,
+    CLP: `chilean_pesos`,
+    COP: `colombian_pesos`,
+    MXN: `mexican_pesos`,
+    MAD: `moroccan_dirham(|s)`,
+    EGP: `egyptian_pounds`,
+    HKD: `hong_kong_dollars`,
+    JPY: `japanese_yen`,
+    THB: `thai_baht`,
+    PLN: `polish_zloty zlotys`,
+    RSD: `serbian_dinars`,
+    KES: `kenyan_shillings ksh`,
+    'KES TZS UGX': `shilling(|s)`,
   },
   cent: {
     GBP: `p pence`,
@@ -160,6 +178,7 @@ export const PAYMENTS: Vocabulary = {
     bill bills car_note contribution council_tax direct_debit dues installment
     instalment insurance licence license mortgage premium rates rent repayment
     statement subscription tax taxes tuition_fees`,
+  loan: `borrow borrowed lend lent loan loaned`,
   payer: `
     agency boss buyer client clients company contractor customer customers
     employer guest guests insurer lodger mart passenger publisher pupil

@@ -18,6 +18,15 @@ export const PAYMENTS: Vocabulary = {
     CZK: `corone_ceche`,
     HUF: `fiorini`,
     TRY: `lire_turche`,
+    ISK: `corone_islandesi`,
+    RUB: `rubli`,
+    UAH: `grivnie`,
+    MAD: `dirham_marocchini`,
+    EGP: `(lire|sterline)_egiziane`,
+    RSD: `dinari_serbi`,
+    RON: `lei_rumeni`,
+    'SEK NOK DKK ISK CZK': `corone`,
+    'KES TZS UGX': `scellini`,
   },
   cent: {
     any: `centesimi centesimo`,
@@ -145,6 +154,7 @@ export const PAYMENTS: Vocabulary = {
     abbonamento affitto assicurazione bolletta bollette bollettino bollo
     canone cartella condominio conguaglio consorzio_di_bonifica contributi
     f_24 imposta imu mutuo polizza rata rate retta tari tassa tasse utenze`,
+  loan: `fatto_prestare preso_in_prestito prestat(o|i) prestito`,
   payer: `
     acquirente agenzia allievo azienda capo cliente clienti commerciante
     committente comune cooperativa datore ditta editore inquilina inquilino
