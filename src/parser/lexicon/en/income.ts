@@ -3,54 +3,71 @@ import type {Vocabulary} from '../vocabulary';
 export const INCOME: Vocabulary = {
   income: {
     salary: `
-      back_pay holiday_pay month_pay my_pay net_pay overtime_paid overtime_pay
-      pay_check pay_received paycheck paycheque payday payroll payslip salary
-      stipend take_home wage wages advance_on_pay basic_pay direct_deposit
-      gross_pay monthly_pay pay_packet pay_slip payrun per_diem severance
-      shift_allowance take_home_pay weekly_pay wage_packet`,
+      advance_on_pay back_pay back_wages backpay basic_pay biweekly_pay
+      direct_deposit final_pay fortnightly_pay gross_pay holiday_pay
+      leave_loading month_pay monthly_pay my_pay net_pay overtime_paid
+      overtime_pay pay_check pay_cheque pay_packet pay_received pay_slip
+      pay_stub paycheck paycheque payday payroll payrun payslip paystub
+      penalty_rates per_diem redundancy_pay remuneration salary severance
+      shift_allowance shift_pay stipend take_home take_home_pay vacation_pay
+      wage wage_packet wages weekly_pay`,
     bonus: `bonus commission`,
-    tips: `tips`,
+    tips: `gratuities tip_jar tip_out tip_pool tip_share tips tronc`,
     pension: `
-      allowance_payment annuity benefit benefits carer_s_allowance centrelink
-      child_benefit children_s_allowance childrens_allowance disability dole
-      dwp ei_payment family_allowance government_payout govt_payout jobseekers
-      mat_pay maternity_allowance maternity_pay paternity_pay pension pip
-      sick_pay social_security ssdi ssi stimulus tax_credit(|s) unemployment
-      universal_credit winter_fuel attendance_allowance bereavement_payment
-      carers_allowance child_tax_credit disability_check ebt food_stamps
-      fuel_allowance housing_benefit income_support jobseeker jsa
-      medicare_rebate old_age_pension parental_leave_pay state_pension
-      superannuation va_check va_disability welfare workers_comp
-      youth_allowance austudy`,
+      abstudy age_pension allowance_payment annuity attendance_allowance
+      austudy benefit benefits bereavement_payment carbon_rebate carer_payment
+      carer_s_allowance carers_allowance ccb centrelink child_benefit
+      child_tax_credit children_s_allowance childrens_allowance
+      cold_weather_payment cpp disability disability_check dla dole dwp ebt
+      ei_payment esa family_allowance family_tax_benefit food_stamps
+      fuel_allowance gis government_payout govt_payout gst_credit
+      housing_benefit illness_benefit income_support jobseeker jobseekers jsa
+      mat_pay maternity_allowance maternity_pay medicare_rebate newstart oas
+      odsp old_age_pension parental_leave_pay parenting_payment paternity_pay
+      pension pension_credit pip pm_kisan rent_assistance sick_pay smp
+      snap_benefits social_security social_welfare ssdi ssi ssp state_pension
+      stimulus subsidy superannuation survivor_benefit tanf tax_credit(|s)
+      trillium unemployment universal_credit va_check va_disability
+      warm_home_discount welfare wic widow_s_pension winter_fuel workers_comp
+      working_family_payment youth_allowance`,
     refund: `
-      back_from cash_back cashback compensation deposit_back gave_me_back
-      gave_us_back give_me_back got_back money_back paid_(me|us)_back rebate
-      refund refunded reimbursed reimbursement returned tax_return chargeback
-      deposit_returned expenses_back insurance_claim insurance_payout
-      overpayment price_adjustment store_credit warranty_claim`,
+      back_from bond_back bottle_deposit bottle_return cash_back cashback
+      chargeback claim_payout compensation credit_note delay_repay
+      deposit_back deposit_returned expense_claim expenses_back expenses_claim
+      gave_me_back gave_us_back give_me_back goodwill_payment got_back
+      insurance_claim insurance_payout mileage_claim money_back overpayment
+      paid_(me|us)_back price_adjustment rebate refund refunded reimbursed
+      reimbursement returned reversal store_credit tax_back tax_return
+      warranty_claim`,
     sales: `
-      car_boot fetched flogged garage_sale payout resold scrap sold yard_sale
-      consignment_payout depop_sale ebay_sale etsy_sale trade_in vinted_sale`,
+      car_boot consignment_payout depop_sale ebay_sale etsy_sale fetched
+      flogged garage_sale payout resold scrap sold trade_in vinted_sale
+      yard_sale`,
     interest: `interest`,
     dividends: `distribution dividend dividends`,
     investments: `
-      airbnb_payout capital_gains coupon gilts lodger premium_bonds
-      rent_received rental_income savings_bond staking t_bill tenant treasury
-      treasury_bond airbnb_income bond_matured capital_gain lodger_s_rent
-      rental_payment savings_interest`,
+      airbnb_income airbnb_payout bond_matured capital_gain capital_gains
+      coupon coupon_payment feed_in_tariff gilts lodger lodger_s_rent matured
+      premium_bonds rent_received rental_income rental_payment rental_yield
+      savings_bond savings_interest solar_export staking staking_rewards
+      t_bill tenant treasury treasury_bond`,
     work: `
-      ad_revenue adsense behind_the_chair busking day_s_takings earned
-      earnings freelance gig_fee gig_money retainer_paid royalties royalty
-      side_gig side_hustle sponsors sponsorship_money takings took_in
-      tutoring_money appearance_fee booking_fee commission_paid consulting_fee
-      day_s_pay fares_today freelance_pay honorarium lesson_money
-      patreon_payout session_fee speaking_fee stream_donations twitch_payout
-      upwork fiverr`,
-    gifts: `birthday_money christmas_money inheritance inherited`,
+      ad_revenue adsense appearance_fee behind_the_chair book_advance
+      booking_fee busking cash_job commission_paid consulting_fee day_s_pay
+      day_s_takings earned earnings fares_today fiverr freelance freelance_pay
+      gig_fee gig_money honorarium invoice_paid lesson_money market_takings
+      milk_check milk_cheque odd_jobs patreon_payout residuals retainer_paid
+      royalties royalty session_fee side_gig side_hustle speaking_fee sponsors
+      sponsorship_money stream_donations takings took_in tutoring_money
+      twitch_payout upwork`,
+    gifts: `
+      bequest birthday_money christmas_money gift_money inheritance inherited
+      wedding_money`,
     other: `
-      bursary grant income loan_(dropped|landed|came_in|came_through)
-      lottery_win maintenance_loan prize prize_money scholarship
-      scratchcard_win student_loan_(dropped|landed|came_in|came_through|is_in)
-      winnings loan_payout lotto_win raffle_prize`,
+      bursary grant income jury_pay loan_(dropped|landed|came_in|came_through)
+      loan_payout lottery_win lotto_win maintenance_loan prize prize_money
+      raffle_prize referral_bonus scholarship scratchcard_win
+      student_loan_(dropped|landed|came_in|came_through|is_in) windfall
+      winnings`,
   },
 };

@@ -3,58 +3,78 @@ import type {Vocabulary} from '../vocabulary';
 export const SPENDING_CARE: Vocabulary = {
   expense: {
     pharmacy: `
-      band_aids bandages chemist drugstore pharmacy plasters prescription
-      sun_cream`,
-    doctor: `co_pay consultation copay gp`,
+      band_aids bandages bandaid chemist cod_liver_oil cough_mixture drugstore
+      medical_store pharmacy plasters prescription rehydration sun_cream
+      throat_sweets`,
+    doctor: `
+      co_pay consultation copay gap_fee gp homeopath naturopath pathology
+      telehealth walk_in_clinic`,
     dentist: `
-      braces crown dental dentist filling hygienist orthodontist root_canal`,
+      braces crown dental dentist filling hygienist night_guard orthodontist
+      root_canal teeth_whitening veneers`,
     optician: `
-      contact_lenses contacts eye_exam eye_test glasses lenses optician
-      optometrist spectacles varifocals`,
+      bifocals contact_lenses contact_solution contacts eye_exam eye_test
+      eyeglasses glasses lasik lens_solution lenses optician optometrist
+      spectacles varifocals`,
     therapy: `
-      acupuncture chiro chiropractor counseling counselling osteopath physio
-      physiotherapy psychologist therapist therapy`,
+      acupuncture chiro chiropractor counseling counselling cupping
+      dry_needling osteo osteopath physio physiotherapy psychologist
+      reflexology reiki therapist therapy`,
     hair: `
-      balayage barber barbers beard_trim blow_dry braids cut_and_colour
-      extensions fade hair hair_colour hair_cut hair_dye haircut hairdo
-      hairdresser hairdressers highlights perm root_touch_up salon shave
-      skin_fade stylist trim`,
+      balayage barber barbers beard_trim blow_dry blowdry box_dye braids
+      buzz_cut buzzcut colorist colourist cornrows cut_and_colour dreadlocks
+      extensions fade fringe_trim hair hair_clippers hair_colour hair_cut
+      hair_dye haircut hairdo hairdresser hairdressers hairstylist highlights
+      locs lowlights perm relaxer retwist root_touch_up roots_done salon
+      shampoo_and_set shave silk_press skin_fade stylist trim wash_and_set`,
     beauty: `
-      acrylics aftershave anti_aging bath_bomb bath_salts bb_cream beautician
-      blowout blush body_lotion botox braiding brazilian bronzer
-      brow_lamination brow_tint brows cleanser cologne concealer contour
-      cosmetics cuticle_oil essential_oils exfoliator eye_cream eyebrows
-      eyeliner eyeshadow face_cream face_mask face_scrub facial fake_tan
-      false_lashes foundation gel_nails hair_braiding hair_oil
-      hair_straighteners hairbrush hairdryer henna highlighter hot_towel_shave
-      infills keratin laser_hair_removal lash lash_extensions lash_lift lashes
-      lip_balm lip_gloss lipstick make_up makeup mani manicure mascara massage
-      mehndi micellar_water moisturiser moisturizer nail_file nail_polish
-      nail_salon nail_varnish nails_done pedi pedi_mani pedicure perfume
-      piercing rebond retinol sauna self_tan serum setting_spray sheet_mask
-      shellac skincare spa spf spray_tan sunbed tattoo threading tweezers wax
-      waxing weave wig_install blow_out eyebrow_threading face_oil hair_mask
-      lash_serum makeup_remover nail_appointment press_ons`,
+      acrylic_nails acrylics aesthetician aftershave aftersun anti_aging
+      bath_bomb bath_salts bb_cream beard_oil beautician beauty_parlour biab
+      blow_out blowout blush body_butter body_lotion body_spray botox braiding
+      brazilian bronzer brow_lamination brow_tint brows cleanser cologne
+      concealer contour cosmetics curler curling_iron cuticle_oil day_cream
+      dermaplaning epilator essential_oils esthetician exfoliator eye_cream
+      eye_liner eyebrow_threading eyebrows eyelashes eyeliner eyeshadow
+      face_cream face_mask face_oil face_scrub facial fake_tan false_lashes
+      foundation fragrance gel_nails gel_polish gel_set hair_braiding
+      hair_mask hair_oil hair_straighteners hairbrush hairdryer hammam henna
+      highlighter hot_towel_shave hydrafacial infills kajal keratin
+      laser_hair_removal lash lash_extensions lash_lift lash_serum lashes
+      lip_balm lip_filler lip_gloss lip_liner lipstick make_up makeup
+      makeup_remover mani manicure mascara massage mehndi micellar_water
+      microblading microneedling moisturiser moisturizer nail_appointment
+      nail_bar nail_file nail_polish nail_salon nail_tech nail_varnish
+      nails_done night_cream parlor parlour pedi pedi_mani pedicure perfume
+      piercing press_ons rebond retinol sauna self_tan serum setting_spray
+      sheet_mask shellac skincare spa spf spray_tan straighteners sunbed
+      sunblock suncream tanning tattoo threading tweezers wax waxing weave
+      wig_install`,
     toiletries: `
-      body_wash conditioner condoms cotton_buds cotton_pads deodorant
-      dry_shampoo face_wash floss hair_gel hairspray hand_cream lotion
-      mouthwash pads razor razors sanitary_towels sanitiser shampoo
-      shaving_cream shower shower_gel soap sunscreen tampons toiletries
-      toothbrush toothpaste`,
+      antiperspirant beard_trimmer body_wash bubble_bath bug_spray chapstick
+      comb conditioner condoms cotton_buds cotton_pads cotton_wool deodorant
+      dry_shampoo face_wash floss hair_gel hair_wax hairspray hand_cream
+      hand_wash handwash insect_repellent loofah lotion menstrual_cup
+      mouthwash nail_clippers pads panty_liners period_pants pomade q_tips
+      razor razor_blades razors sanitary_pads sanitary_towels sanitiser
+      shampoo shaver shaving_cream shaving_foam shaving_gel shower shower_gel
+      soap sunscreen talc tampons toiletries toothbrush toothpaste vaseline`,
     health: `
-      acupuncturist ambulance_bill antiseptic arch_supports back_brace bandage
-      blood_pressure_monitor blood_tests clinic_fee cold_pack
-      compression_socks crutches deductible dental_floss dental_plan
-      denture_glue doctor_s_fee earplugs eye_patch first_aid_kit gauze
-      glucose_strips hand_sanitizer health_cover health_insurance hearing_aid
-      hearing_aid_batteries hearing_aids hospital_bill hot_pack inhaler_spacer
-      insoles kinesio_tape knee_brace lab_fees lab_test masks medicaid
-      medical_aid medical_bill medicare mouth_guard nasal_strips neck_pillow
-      orthotics pill_box pregnancy_tests private_health reading_glasses saline
-      sports_massage support_bandage test_strips thermometer vision_plan
-      walking_frame wrist_brace x_rays allergy_meds ankle_brace
-      blister_plasters catheters cold_medicine ear_plugs eye_mask heat_patches
-      hearing_test knee_sleeves medical_supplies mobility_scooter
-      ostomy_supplies pill_organiser sling splint walker wheelchair`,
+      acupuncturist allergy_meds ambulance_bill ankle_brace antiseptic
+      arch_supports back_brace bandage blister_plasters blood_pressure_monitor
+      blood_tests catheters clinic_fee cold_medicine cold_pack commode
+      compression_socks crutches deductible dental_floss dental_insurance
+      dental_plan denture_glue doctor_s_fee ear_plugs earplugs eye_mask
+      eye_patch first_aid_kit gauze glucometer glucose_strips hand_sanitizer
+      health_cover health_fund health_insurance hearing_aid
+      hearing_aid_batteries hearing_aids hearing_test heat_patches
+      hospital_bill hot_pack incontinence_pads inhaler_spacer insoles
+      kinesio_tape knee_brace knee_sleeves lab_fees lab_test lancets masks
+      medicaid medical_aid medical_bill medical_insurance medical_supplies
+      medicare mediclaim mobility_scooter mouth_guard nasal_strips neck_pillow
+      orthotics ostomy_supplies oximeter pill_box pill_organiser
+      pregnancy_tests private_health reading_glasses rollator saline sling
+      splint sports_massage support_bandage tens_machine test_strips
+      thermometer vision_plan walker walking_frame walking_stick wheelchair
+      wrist_brace x_rays zimmer`,
   },
 };

@@ -3,54 +3,83 @@ import type {Vocabulary} from '../vocabulary';
 export const SPENDING_FAMILY: Vocabulary = {
   expense: {
     courses: `
-      art_lessons babbel certification conference_ticket course dance_lessons
-      driving_lesson driving_test drum_lessons evening_class exam_fee
-      exam_registration grinds guitar_lessons ielts irish_dancing italki
-      language_class language_course lessons masterclass music_lessons
-      online_course piano_lessons preply riding_lessons seminar
-      singing_lessons study_materials summer_school swim_lessons
-      swimming_lessons tennis_lessons test_fee theory_test toefl tuition tutor
-      tutor_fee tutoring violin_lessons webinar_fee workshop`,
+      art_lessons babbel certification coaching_class coaching_fees
+      conference_ticket course dance_lessons diploma driving_instructor
+      driving_lesson driving_school driving_test drum_lesson drum_lessons
+      english_lesson evening_class exam_fee exam_registration first_aid_course
+      french_lesson gmat gre grinds guitar_lessons ielts irish_dancing
+      italian_lesson italki kumon language_class language_course
+      learner_permit lessons masterclass mock_test music_lessons music_teacher
+      neet night_class night_school online_course piano_lesson piano_lessons
+      piano_teacher preply provisional_licence resit riding_lessons seminar
+      singing_lesson singing_lessons spanish_lesson study_materials
+      summer_school swim_lessons swimming_lessons tennis_lessons test_fee
+      test_series theory_test toefl tuition tutor tutor_fee tutorial tutoring
+      upsc violin_lesson violin_lessons webinar_fee workshop`,
     school: `
-      binding book_fair campus_card college_fees course_books
-      dissertation_printing enrollment enrolment exam_fees field_trip
-      graduation_fee graduation_gown highlighters lab_coat lab_fee lunch_money
-      maths_tutor pencil_case photocopies photocopying printing_credit
-      protractor pta revision_guide school_bag school_books school_bus
-      school_dinners school_fee school_fees school_lunch school_photos
-      school_supplies school_trip school_uniform semester
-      semester_contribution semester_fee student_loan student_union textbook
-      textbooks thesis uni_fees uniform workbook yearbook`,
+      admission_fee application_fee binding book_fair campus_card cap_and_gown
+      class_trip college_fee college_fees course_books course_fees
+      course_reader coursebook dissertation_printing enrollment enrolment
+      exam_fees exercise_books field_trip flashcards geometry_set
+      graduation_fee graduation_gown hecs highlighters lab_coat lab_fee
+      lunch_money maths_tutor past_papers pe_kit pencil_case photocopies
+      photocopy photocopying printing_credit printout protractor pta
+      revision_guide school_bag school_books school_bus school_camp
+      school_dinners school_disco school_excursion school_fee school_fees
+      school_lunch school_meals school_photos school_supplies school_trip
+      school_uniform schoolbag schoolbooks semester semester_contribution
+      semester_fee student_fees student_loan student_union term_fees textbook
+      textbooks thesis tuition_fees uni_fees uniform voluntary_contribution
+      workbook xerox yearbook`,
     childcare: `
-      after_school_club au_pair babysitter babysitting breakfast_club
-      childcare childminder creche day_care daycare holiday_club kindergarten
-      nanny nursery playgroup preschool sitter summer_camp`,
+      after_school_care after_school_club aftercare afterschool au_pair ayah
+      babysitter babysitting breakfast_club childcare childminder childminding
+      creche day_camp day_care daycare holiday_club kinder_fees kindergarten
+      kindy minder montessori nanny nursery oshc playgroup playschool
+      preschool sitter summer_camp vacation_care wraparound_care`,
     toys: `
-      action_figure baby_toys balloons barbie_doll bath_toys building_blocks
-      colouring_book colouring_books craft_kit crayons doll dolls_house
-      dress_up duplo hot_wheels lego nerf party_bags party_supplies play_doh
-      playmobil plushie puppets rattle remote_control_car slime soft_toy
-      stuffed_animal teddy teddy_bear toy toys trampoline tricycle`,
+      action_figure baby_toys balance_bike balloons barbie_doll bath_toys
+      beyblade building_blocks colouring_book colouring_books craft_kit
+      crayons doll dollhouse dolls_house dress_up duplo fidget hot_wheels lego
+      nerf paddling_pool party_bags party_supplies play_doh playdough
+      playmobil playset plushie puppets rattle remote_control_car
+      rocking_horse sandbox sandpit scalextric slime soft_toy squishmallow
+      sticker_book stuffed_animal stuffie swing_set teddy teddy_bear toy
+      toy_car toys trampoline tricycle water_pistol`,
     family: `
-      alimony allowance baby_clothes baby_food baby_monitor baby_wipes babygro
-      bibs breast_pump buggy car_seat care_home carer child_maintenance
-      child_support christening_gown cot diapers dummy elder_care elderly_care
-      formula high_chair home_help kids_clothes kids_club kids_party
-      little_league maternity_clothes muslins nappies nappy nursing_home
-      onesie pacifier parents_allowance party_entertainer pocket_money pram
-      pushchair remittance school_shoes scouts sent_home sippy_cup soccer_fees
-      stroller swaddle teether tooth_fairy white_noise_machine wipes`,
-    vet: `flea_treatment vet vets wormer`,
-    petfood: `(dog|cat)_treats (dog|cat|pet|fish|bird)_food kibble`,
+      aged_care alimony allowance assisted_living baby_bottles baby_carrier
+      baby_class baby_clothes baby_food baby_formula baby_gate baby_group
+      baby_milk baby_monitor baby_wipes babygro babygrow bassinet bibs
+      booster_seat bounce_house bouncy_castle breast_pump buggy car_seat
+      care_home caregiver carer changing_mat child_maintenance child_support
+      christening_gown cot crib diapers dummy elder_care elderly_care formula
+      girl_guides high_chair highchair home_care home_help kids_clothes
+      kids_club kids_party little_league maternity_clothes moses_basket
+      muslins nappies nappy nappy_cream nursing_home onesie pacifier
+      parents_allowance party_entertainer playpen pocket_money potty pram
+      pushchair remittance respite_care school_shoes scouts sent_home
+      sent_money_home sippy_cup sleepsuit soccer_fees soother stair_gate
+      steriliser stroller swaddle teether toddler_group tooth_fairy
+      white_noise_machine wipes`,
+    vet: `
+      desexing dewormer deworming flea_treatment heartworm neutered spayed
+      spaying vet veterinarian veterinary vets wormer`,
+    petfood: `
+      (dog|cat)_treats (dog|cat|pet|fish|bird)_food birdseed catnip
+      chicken_feed dog_biscuits dog_chews dry_food haylage horse_feed kibble
+      kitten_food layers_pellets mealworms puppy_food rabbit_food rawhide
+      wet_food`,
     pets: `
-      aquarium_filter bird_cage boarding cat_flap cat_litter cat_toy cat_tree
-      cattery chew_toy collar dog_bed dog_coat dog_grooming dog_lead
-      dog_sitter dog_toy dog_training dog_walker farrier fish_tank flea
-      flea_collar flea_drops groomer grooming hamster_cage harness hay_bale
-      hoof hutch kennels leash litter livery microchip muzzle neutering
-      pet_carrier pet_insurance pet_shop pet_sitter poo_bags poop_bags
-      puppy_class puppy_pads scratching_post spay tick_treatment vet_bill
-      worming`,
+      adoption_fee agistment aquarium_filter bird_cage boarding bridle
+      cat_flap cat_litter cat_sitter cat_toy cat_tree cattery chew_toy collar
+      dog_bed dog_coat dog_crate dog_daycare dog_grooming dog_lead dog_sitter
+      dog_toy dog_training dog_walker dog_walking doggy_daycare farrier
+      fish_tank flea flea_collar flea_drops groomer grooming hamster_cage
+      harness hay_bale hoof horseshoes hutch kennel kennels kitty_litter leash
+      litter litter_box litter_tray livery microchip muzzle neutering
+      pet_carrier pet_insurance pet_shop pet_sitter pet_store poo_bags
+      poop_bags puppy_class puppy_pads scratching_post spay stabling terrarium
+      tick_treatment vet_bill vivarium worming`,
   },
   shop: {
     school: `class college lesson school uni university`,
@@ -59,9 +88,11 @@ export const SPENDING_FAMILY: Vocabulary = {
   },
   destined: {
     pets: `
-      budgie cat collie dog doggo ferret goldfish guinea_pig hamster horse
-      kitten kitty labrador parrot pet pony pup puppy rabbit retriever spaniel
-      terrier tortoise`,
+      beagle budgie bulldog bunny cat chihuahua chooks cockapoo cockatiel
+      collie dachshund dog doggo ferret gecko gelding gerbil goldfish
+      guinea_pig hamster hens horse husky kitten kitty labradoodle labrador
+      lurcher moggy parrot pet pony poodle pug pup puppy rabbit retriever
+      spaniel staffy terrier tortoise whippet`,
     courses: `course`,
   },
 };

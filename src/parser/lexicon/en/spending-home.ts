@@ -3,93 +3,129 @@ import type {Vocabulary} from '../vocabulary';
 export const SPENDING_HOME: Vocabulary = {
   expense: {
     rent: `
-      digs dorm ground_rent landlady landlord lease lodging_fee rent room_rent
-      security_deposit storage_unit student_residence apartment_rent
-      board_and_lodging flat_rent hall_fees house_rent lot_rent pg_rent
-      strata_fees`,
-    mortgage: `mortgage`,
+      apartment_rent board_and_lodging digs dorm flat_rent ground_rent
+      hall_fees holding_deposit house_rent house_share landlady landlord lease
+      letting_fee lodging_fee lot_rent pg_rent rent rental_bond room_and_board
+      room_rent security_deposit self_storage site_fees storage_unit
+      strata_fees student_residence`,
+    mortgage: `escrow heloc home_loan mortgage remortgage`,
     furniture: `
-      armchair armoire bar_stool bean_bag bed bed_frame bedding bedframe
-      bedside_table bench_seat blanket blind blinds bookcase bookshelf
-      bunk_bed bureau cabinet carpet chair chest_of_drawers coat_rack
-      coffee_table cot_bed couch crib_mattress curtain_rail curtains cushion
-      desk dining_table divan doormat drawers dresser duvet flooring footstool
-      frames furniture futon hammock headboard lamp lampshade loveseat
-      mattress mirror nightstand office_chair ottoman patio_set picture_frame
-      pillow quilt recliner rocking_chair rug sectional sheets shelf shelves
-      shelving shoe_rack sideboard sofa sofa_bed standing_desk stool table
-      throw towels tv_stand vase wall_art wallpaper wardrobe`,
+      almirah armchair armoire bar_stool bean_bag bed bed_frame bed_linen
+      bedding bedframe bedsheet bedside_table bedspread bench_seat blanket
+      blind blinds bookcase bookshelf bunk_bed bureau cabinet carpet
+      ceiling_fan chair chandelier chest_of_drawers christmas_tree coat_rack
+      coffee_table comforter cot_bed couch countertop crib_mattress cupboard
+      curtain_rail curtains cushion daybed decor decorations desk dining_table
+      divan doona doormat drapes drawers dresser duvet duvet_cover
+      fairy_lights flooring footstool frames furniture futon garden_furniture
+      hammock headboard home_decor laminate lamp lampshade light_fitting lino
+      loveseat mattress mattress_topper mirror nightstand office_chair
+      ornament ottoman parasol patio_set picture_frame pillow pouffe quilt
+      recliner rocking_chair rug sectional settee sheets shelf shelves
+      shelving shoe_rack shutters sideboard sofa sofa_bed standing_desk stool
+      table throw towels tv_stand underlay vase wall_art wallpaper wardrobe
+      worktop`,
     repairs: `
-      aerial air_conditioning aircon aircon_servicing appliance_man
-      appliance_repair asbestos asbestos_survey body_corporate boiler
-      boiler_cover boiler_man boiler_repair borehole builder call_out_fee
-      carpenter carpet_cleaning carpet_fitter chimney chimney_sweep condo_fee
-      damp_proofing damp_survey decorator decorators diy door door_handle
-      double_glazing downpipe drain drain_unblocking drains electrician
-      electricians emulsion exterminator faucet fence_panel fencer
-      floor_sanding furnace furnace_man fuse garage_door gas_engineer gas_man
-      gas_safety gate geyser glazier glazing gutter_cleaning guttering
-      handyman heating_engineer hinge home_repair hvac_repair immersion joiner
-      key_cutting keys_cut leak lock locksmith locksmiths maintenance
-      masking_tape movers nails odd_job paint paint_brushes painter patio
-      pest_control pest_man piano_tuner plaster plasterer plumber plumbers
-      plumbing pool_cleaner pool_guy pool_service removals repair repairman
-      repairs roller roof roof_repair roofer roofers screws septic septic_tank
-      sink skirting_board smoke_alarm snow_plow snow_plowing snow_removal
-      society_maintenance socket strata tank_emptying tap termite thermostat
-      tiler tiles toilet toilet_seat tradesman tv_repair varnish water_heater
-      water_softener wd_40 well_pump window_fitter window_repair wood_filler
-      drain_snake gutter handy_man home_warranty new_roof paint_cans roof_leak
-      sump_pump toilet_repair`,
+      ac_repair ac_service aerial air_conditioning aircon aircon_servicing
+      appliance_man appliance_repair asbestos asbestos_survey ballcock
+      body_corporate boiler boiler_cover boiler_man boiler_repair
+      boiler_service borehole brickie bricklayer builder call_out_fee
+      carpenter carpet_cleaning carpet_fitter chimney chimney_sweep cistern
+      condo_fee consumer_unit damp_proofing damp_survey deadbolt decorator
+      decorators diy door door_handle doorknob double_glazing downpipe drain
+      drain_snake drain_unblocking drains draught_excluder driveway dumpster
+      electrician electricians emulsion exterminator faucet fence fence_panel
+      fencer floor_sanding fumigation furnace furnace_filter furnace_man fuse
+      fuse_box garage_door gas_engineer gas_man gas_safety gate geyser glazier
+      glazing gutter gutter_cleaning guttering handy_man handyman heat_pump
+      heating_engineer hinge home_inspection home_repair home_warranty
+      hot_water_system hvac hvac_repair immersion jet_wash joiner junk_removal
+      key_cutting keys_cut landscaper leak lock locksmith locksmiths
+      loft_insulation maintenance man_with_a_van masking_tape mould_removal
+      movers moving_van nails new_roof odd_job paint paint_brushes paint_cans
+      painter patio pest_control pest_man piano_tuner plaster plasterer
+      plumber plumbers plumbing plunger polyfilla pool_cleaner pool_guy
+      pool_service power_washing pressure_washing refurbishment remodel
+      removalist removalists removals renovation repair repairman repairs
+      repointing rewire rewiring ro_service rodent_control roller roof
+      roof_leak roof_repair roofer roofers rubbish_removal scaffolder screws
+      septic septic_tank siding sink skirting_board skylight smoke_alarm
+      snow_plow snow_plowing snow_removal society_maintenance socket
+      solar_panels spare_key sparky stonemason strata sump_pump surveyor
+      tank_emptying tap termite thermostat tiler tiles toilet toilet_repair
+      toilet_seat tradesman tradie tv_repair upholsterer upholstery varnish
+      water_heater water_softener wd_40 weatherstripping well_pump
+      window_fitter window_repair wood_filler`,
     household: `
-      air_freshener air_fryer air_purifier alarm_clock aluminium_foil ashtray
-      baking_paper baking_tray basin basket bath_mat batteries bin bin_bags
-      bleach blender bottle_opener bowls bread_bin broom brush bucket
-      can_opener candle candles casserole_dish charcoal chopping_board cleaner
-      cleaners cleaning cleaning_lady cleaning_service cling_film clock
-      clothes_horse clothes_pegs coasters coffee_machine coffee_maker colander
-      cooker corkscrew crockery cups cutlery de_icer decanter dehumidifier
-      descaler detergent diffuser dish_rack dish_soap dishcloths dishwasher
-      dishwasher_tablets disinfectant domestic_worker doorbell drain_cleaner
-      dry_cleaner dry_cleaners dry_cleaning dryer duster dustpan dyson
-      egg_cups electric_blanket espresso_machine extension_lead
-      fabric_softener fan fire_extinguisher firelighters fly_spray foil
-      food_bags food_processor freezer freezer_bags fridge frying_pan funnel
-      gas_refill glassware grater grill hangers heater helper hob hooks hoover
-      hot_water_bottle house_cleaner house_cleaning housekeeper humidifier
-      ice_trays incense iron ironing ironing_board ironing_service jars jug
-      juicer kettle kindling kitchen_roll kitchen_scales knife ladle
-      launderette laundromat laundry laundry_basket laundry_pods
-      laundry_service light_bulb light_bulbs lightbulb loo_roll lunch_box
-      lunchbox maid matches measuring_cups microwave mixer mixing_bowl mop
-      mosquito_net mousetrap mug napkins night_light oven oven_gloves pan
-      paper_towels peeler pegs pillowcases placemats plates polish pots
-      pressure_cooker radiator rice_cooker rock_salt rolling_pin rubber_gloves
-      saucepan scourers sharpening shoe_polish shoeshine shower_curtain
-      shower_head sieve slow_cooker snow_shovel soap_dispenser space_heater
-      spatula sponges stain_remover stepladder storage_boxes stove tablecloth
-      tea_towels teapot tinfoil tissues toaster toilet_brush toilet_paper
-      toilet_roll tongs towel trash_bags tray tumble_dryer tupperware vacuum
-      wash_and_fold washer washing_machine washing_powder washing_up_liquid
-      waste_bin water_delivery water_filter water_refill whisk window_cleaner
-      window_cleaning wine_glasses wok zip_bags bath_towels bin_liners
-      cleaning_products cleaning_supplies dish_brush kitchen_towel
-      laundry_detergent light_globes paper_plates storage_bins toilet_cleaner
-      trash_can washing_liquid`,
+      air_conditioner air_freshener air_fryer air_purifier airer airfryer
+      alarm_clock aluminium_foil ant_killer ashtray bakeware baking_paper
+      baking_tray basin basket bath_mat bath_towels batteries bin bin_bag
+      bin_bags bin_liners bleach blender bog_roll bottle_opener bowls
+      bread_bin broom brush bucket cafetiere can_opener candle candles
+      casserole casserole_dish charcoal chopping_board cleaner cleaners
+      cleaning cleaning_lady cleaning_products cleaning_service
+      cleaning_supplies cleaning_woman cling_film clock clothes_horse
+      clothes_pegs clothesline coasters coffee_machine coffee_maker colander
+      cooker cookware cooler_box corkscrew crockery crockpot cups cutlery
+      de_icer decanter dehumidifier descaler detergent dhobi diffuser
+      dinner_set dish_brush dish_rack dish_soap dishcloths dishwasher
+      dishwasher_tablets dishwashing_liquid disinfectant domestic_worker
+      door_mat doorbell drain_cleaner drain_unblocker dry_cleaner dry_cleaners
+      dry_cleaning dryer dryer_sheets duster dustpan dutch_oven dyson egg_cups
+      electric_blanket espresso_machine extension_cord extension_lead
+      fabric_conditioner fabric_softener fan fire_extinguisher firelighters
+      floor_cleaner fly_spray foil food_bags food_processor forks freezer
+      freezer_bags fridge frying_pan funnel garbage_bags gas_refill glassware
+      grater grill hangers heater helper hob homeware hooks hoover
+      hot_water_bottle house_cleaner house_cleaning house_help househelp
+      household_bits household_stuff housekeeper humidifier ice_trays incense
+      instant_pot inverter iron ironing ironing_board ironing_service jars jug
+      juicer kadai kettle kindling kitchen_roll kitchen_scales kitchen_towel
+      kitchenware knife ladle launderette laundromat laundry laundry_basket
+      laundry_detergent laundry_pods laundry_powder laundry_service
+      laundry_soap light_bulb light_bulbs light_globes lightbulb
+      limescale_remover loo_paper loo_roll lunch_box lunchbox maid matches
+      measuring_cups microwave mixer mixer_grinder mixie mixing_bowl mop
+      mosquito_coil mosquito_net mothballs mousetrap mug napkins night_light
+      oven oven_cleaner oven_gloves pan paper_plates paper_towels peeler pegs
+      pillowcases placemats plates polish pots power_strip pressure_cooker
+      presswala radiator rat_poison refrigerator rice_cooker rock_salt
+      rolling_pin rubber_gloves rubbish_bags saran_wrap saucepan scourers
+      sharpening shoe_polish shoeshine shower_curtain shower_head sieve
+      skillet slow_cooker snow_shovel soap_dispenser space_heater spatula
+      sponges stain_remover steamer stepladder storage_bins storage_boxes
+      stove tablecloth tawa tea_towels teapot tinfoil tissues toaster
+      toilet_brush toilet_cleaner toilet_paper toilet_roll tongs towel
+      trash_bags trash_can tray tumble_dryer tupperware utensils vacuum
+      wash_and_fold washer washing_line washing_liquid washing_machine
+      washing_powder washing_up_liquid waste_bin water_can water_delivery
+      water_filter water_refill wax_paper whisk window_cleaner window_cleaning
+      wine_glasses wok zip_bags ziploc`,
     garden: `
-      allotment bark bedding_plants bird_bath bird_feeder bird_seed bird_table
-      bonsai bulbs cactus compost cuttings fern fertiliser garden_hose
-      gardener gardening_gloves geraniums gnome grass_seed greenhouse hose
-      hosepipe houseplant lavender lawn lawn_care lawn_guy lawnmower
-      leaf_blower manure monstera mowed mower mowing mows mulch orchid pansies
-      perennials plant plant_food plant_pots planter plants pruning_shears
-      rake rose_bush saplings secateurs seed_packets seedlings seeds shed
-      shrubs slug_pellets soil sprinkler succulent succulents topsoil
-      tree_surgeon trellis watering_can weeding weedkiller yard_work`,
+      allotment arborist bark bedding_plants begonias bird_bath bird_feeder
+      bird_seed bird_table bonsai bulbs cactus compost cuttings daffodil_bulbs
+      dahlias fern fertiliser fertilizer flowerpot fruit_tree garden_hose
+      gardener gardening_gloves gazebo geraniums gnome grass_cutting
+      grass_seed greenhouse hanging_basket hedge_cutting hedge_trimming hose
+      hosepipe houseplant hydrangea landscaping lavender lawn lawn_care
+      lawn_feed lawn_guy lawn_mowing lawnmower leaf_blower manure marigolds
+      monstera mowed mower mowing mows mulch orchid pansies paving perennials
+      petunias plant plant_food plant_pot plant_pots planter plants
+      potting_mix potting_soil pruning_shears raised_bed rake rose_bush
+      saplings secateurs seed_packets seedlings seeds shed shrubs slug_pellets
+      sod soil sprinkler stump_grinding succulent succulents topsoil
+      tree_removal tree_surgeon tree_trimming trellis turf_rolls water_butt
+      watering_can weed_killer weed_whacker weeding weedkiller whipper_snipper
+      window_box yard_work`,
+    home: `
+      condo_fees factor_fee hoa_dues hoa_fee maintenance_charges
+      management_fee`,
   },
   shop: {
     repairs: `hardware_store ironmonger`,
     garden: `garden garden_center garden_centre nursery_plants`,
-    home: `bathroom hoa home house kitchen service_charge`,
+    home: `
+      attic basement bathroom bedroom condo hallway hoa home house kitchen
+      living_room loft service_charge`,
   },
 };

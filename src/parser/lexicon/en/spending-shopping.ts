@@ -3,75 +3,103 @@ import type {Vocabulary} from '../vocabulary';
 export const SPENDING_SHOPPING: Vocabulary = {
   expense: {
     clothes: `
-      abaya agbada alterations ankara ankle_boots anklet anorak apron backpack
-      bag ballet_flats bandana bathrobe beanie belt beret bikini blazer blouse
-      bodysuit bomber bow_tie boxers bra bracelet briefs brogues brooch
-      camisole cap cape cardigan cargo_pants chinos cleats clogs clothes
-      clothing coat cobbler costume crocs cufflinks culottes dress
-      dressing_gown dungarees earmuffs earrings espadrilles fancy_dress fedora
-      flannel fleece flip_flops footy_boots gilet gloves gown hair_clips
-      handbag hat headband headscarf heels hijab hiking_boots hoodie jacket
-      jeans jersey jewellery jewelry joggers jumper jumpsuit kilt kimono
-      knickers knitwear kurta lace laces lanyard leather_boots leggings
-      lingerie loafers mittens moccasins necklace necktie new_boots nightgown
-      nightie outfit overalls overcoat pair_of_boots pajama pajamas pants
-      parka pashmina pendant polo poncho pullover pyjamas rain_boots raincoat
-      ring robe romper rucksack running_shoes sandals saree sari sarong scarf
-      school_jumper scrunchies shawl shirt shoe shoe_repair shoelaces shoes
-      shorts silk ski_boots skirt slacks slippers sneakers snood snow_boots
-      socks sports_bra sportswear stilettos stockings suit sun_hat sundress
-      sunglasses sweater sweatshirt swimming_costume swimsuit swimwear t_shirt
-      tailor tank_top tee thermals thong tie tights tops tote tracksuit
-      tracksuit_bottoms trainers trench_coat trousers trunks tshirt turtleneck
-      tuxedo umbrella underwear undies vest waistcoat walking_boots
-      watch_strap waterproofs wedding_dress wellies wig windbreaker
-      winter_boots wristwatch`,
+      abaya activewear agbada alterations ankara ankle_boots anklet anorak
+      apparel apron backpack bag balaclava ballet_flats bandana bangles
+      base_layer bathers bathrobe beanie belt beret bikini blazer blouse
+      board_shorts bodysuit bomber bow_tie boxers bra bracelet bralette
+      briefcase briefs brogues brooch bum_bag cagoule camisole cap cape
+      cardigan cargo_pants chappals chinos churidar cleats clogs clothes
+      clothing clutch_bag coat cobbler costume crocs crossbody cufflinks
+      culottes dhoti dress dressing_gown dressmaker duffel dungarees dupatta
+      earmuffs earrings espadrilles fancy_dress fascinator fedora flannel
+      fleece flip_flops footwear footy_boots gilet gloves gown gumboots
+      hair_clips handbag hat headband headscarf heels hem hemmed hemming hijab
+      hiking_boots holdall hoodie hosiery jacket jandals jeans jeggings jersey
+      jewellery jewelry joggers jumper jumpsuit kilt kimono knickers knitwear
+      kurta kurti lace laces lanyard leather_boots leggings lehenga lingerie
+      loafers locket loungewear mittens moccasins mules necklace necktie
+      new_boots new_top nightdress nightgown nightie nightwear outfit overalls
+      overcoat pair_of_boots pajama pajamas panties pants pantyhose parka
+      pashmina pendant pjs plimsolls polo poncho pullover pyjama pyjamas
+      rain_boots rain_jacket raincoat rash_vest reheeled resoled resoling ring
+      robe romper rubber_boots rucksack running_shoes salwar sandals saree
+      sari sarong satchel scarf school_jumper scrunchies seamstress shapewear
+      shawl sherwani shirt shoe shoe_repair shoelaces shoes shorts silk
+      singlet ski_boots skirt slacks slippers sneakers snood snow_boots
+      snowsuit socks sports_bra sportswear stilettos stitching stockings suit
+      sun_hat sundress sunglasses sunnies suspenders sweater sweatpants
+      sweatshirt swimming_costume swimsuit swimwear t_shirt tailor tailoring
+      tank_top tee thermals thong tie tights togs tops toque tote trackies
+      tracksuit tracksuit_bottoms trainers trench_coat trousers trunks tshirt
+      tuque turtleneck tux tuxedo umbrella underwear undies veil vest
+      waistcoat walking_boots watch_battery watch_strap waterproofs
+      wedding_dress wedges wellies wellingtons wig windbreaker winter_boots
+      wristwatch`,
     electronics: `
-      action_cam adapter adaptor aux bluetooth_speaker cable calculator
-      camcorder camera charger charging_cable chromebook computer console
-      controller cpu dash_cam dashcam desktop docking_station dongle drone
-      e_reader earbuds earphones earpods ereader ethernet external_drive
-      fitness_tracker flash_drive gadget gaming_chair gaming_mouse gpu
-      graphics_card hard_disk hard_drive hdmi headphones headset ink_cartridge
-      joy_con keyboard kindle laptop lens lightning_cable memory_card
-      memory_stick mic microphone modem monitor motherboard mouse mousepad nas
-      pc phone phone_case phone_charger phone_holder phone_repair power_bank
-      printer projector radio ram ring_light router sat_nav scanner
-      screen_protector screen_repair sd_card smart_bulb smart_plug smartphone
-      smartwatch soundbar speaker ssd stylus surge_protector tablet television
-      thumb_drive tripod turntable tv usb usb_c vr_headset walkie_talkie
-      webcam`,
+      action_cam adapter adaptor amplifier aux aux_cable bluetooth_speaker
+      cable calculator camcorder camera cctv charger charging_cable chromebook
+      chromecast computer console controller cpu dash_cam dashcam desktop
+      docking_station dongle drone dslr e_reader earbuds earphones earpods
+      ereader ethernet external_drive firestick fitness_tracker flash_drive
+      flatscreen gadget gamepad gaming_chair gaming_mouse gimbal gpu
+      graphics_card hard_disk hard_drive hdmi hdmi_cable headphones headset
+      hifi ink_cartridge joy_con keyboard kindle laptop laptop_bag
+      laptop_repair lens lightning_cable memory_card memory_stick mic
+      microphone modem monitor motherboard mouse mousepad nas new_phone pc
+      pen_drive pendrive phone phone_case phone_charger phone_cover
+      phone_holder phone_repair phone_screen power_bank power_supply printer
+      projector radio ram remote_control ring_light router sat_nav scanner
+      screen_protector screen_repair sd_card security_camera set_top_box
+      smart_bulb smart_plug smart_speaker smart_watch smartphone smartwatch
+      soundbar speaker ssd stylus subwoofer surge_protector tablet television
+      tempered_glass thumb_drive trackpad tripod turntable tv usb usb_c
+      usb_stick vr_headset walkie_talkie webcam wifi_extender`,
     tobacco: `
-      baccy cigar cigarets cigarettes ciggies cigs dip_can e_liquid fags
-      nicotine_pouches pack_of_smokes rizla rizlas rolling_papers smokes snuff
-      snus tobacco vape vape_juice vapes zyn`,
+      baccy beedi bidi cigar cigarets cigarettes cigarillos ciggies cigs
+      dip_can durries e_liquid fags gutka nicotine_pouches paan pack_of_smokes
+      pipe_tobacco rizla rizlas rollies rolling_papers smokes snuff snus
+      tobacco vape vape_juice vape_liquid vape_pods vapes zyn`,
     shopping: `
-      a_4 calendar courier diary envelopes flashlight flask folder gift_wrap
-      glue keyring lighter markers notebook padlock paper parcel pen pencils
-      pens planner post_office postage scissors sellotape shipping stamps
-      stationery string tape thermos torch`,
+      a_4 biro blu_tack bubble_wrap calendar courier diary envelopes
+      flashlight flask folder gift_wrap glue jiffy_bags keychain keyring
+      lighter lunch_bag markers notebook notepad padlock paper parcel pen
+      pencils pens planner post_its post_office postage printer_paper
+      ring_binder scissors sellotape sharpie shipping stamps stapler
+      stationery sticky_notes string superglue tape thermos torch travel_mug`,
     presents: `
-      ang_bao anniversary_card baby_gift baby_shower_gift birthday_cake
-      birthday_card bouquet christmas_cards christmas_presents engagement_gift
-      father_s_day fathers_day flowers gift gift_bag gift_card gift_voucher
-      gifts greeting_card hamper housewarming_gift leaving_gift mass_card
-      mother_s_day mothers_day present presents red_envelope red_packet
-      registry retirement_gift roses secret_santa stocking_fillers
-      sympathy_card thank_you_card tulips valentines voucher wedding_gift
-      wedding_present whip_round wrapping_paper wreath`,
+      ang_bao anniversary_card anniversary_present baby_gift baby_shower_gift
+      birthday_cake birthday_card bouquet carnations chrissy_presents
+      christening_gift christmas_box christmas_cards christmas_presents
+      corsage eidi engagement_gift father_s_day fathers_day florist flowers
+      get_well_card gift gift_bag gift_basket gift_card gift_voucher giftcard
+      gifts graduation_gift greeting_card greetings_card hamper
+      housewarming_gift leaving_card leaving_collection leaving_gift
+      leaving_present lilies mass_card mother_s_day mothers_day
+      office_collection poinsettia present presents pressie prezzie rakhi
+      red_envelope red_packet registry retirement_gift roses secret_santa
+      shagun stocking_fillers sympathy_card teacher_gift thank_you_card tulips
+      valentines voucher wedding_gift wedding_present whip_round
+      wrapping_paper wreath xmas_presents`,
     charity: `
-      alms animal_shelter busker cancer_research charity church_collection
-      collection_box collection_plate disaster_relief donated donation
-      food_bank fundraiser fundraising_page gofundme homeless hospice
-      justgiving offering oxfam poppy red_cross rnli sadaqah salvation_army
-      sponsored sponsored_walk sponsorship tithe tithes unicef zakat`,
+      air_ambulance alms animal_shelter beggar big_issue busker
+      cancer_research charity child_sponsorship church_collection
+      church_envelope collection_basket collection_box collection_plate
+      collection_tin crowdfunder dakshina disaster_relief donated donation
+      food_bank food_drive foodbank fundraiser fundraising fundraising_page
+      gofundme homeless hospice hundi justgiving langar lifeboats movember
+      offering offertory oxfam poppy puja red_cross rnli rough_sleeper sadaqa
+      sadaqah salvation_army sponsor_a_child sponsored sponsored_walk
+      sponsorship tithe tithes toy_drive tzedakah unicef zakat`,
   },
   shop: {
     shopping: `
-      charity_shop mall marketplace shop shopping store target_run
-      thrift_store`,
-    presents: `anniversary bday birthday christmas wedding`,
-    charity: `church mosque temple`,
+      bazaar boutique charity_shop department_store dollar_store flea_market
+      jumble_sale mall marketplace newsagent newsagents op_shop pound_shop
+      shop shopping store target_run thrift_store`,
+    presents: `
+      anniversary baby_shower baptism bar_mitzvah bday birthday bridal_shower
+      christening christmas diwali eid hanukkah housewarming wedding`,
+    charity: `chapel church gurdwara mosque parish synagogue temple`,
   },
   destined: {
     presents: `

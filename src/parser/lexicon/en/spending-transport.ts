@@ -3,75 +3,105 @@ import type {Vocabulary} from '../vocabulary';
 export const SPENDING_TRANSPORT: Vocabulary = {
   expense: {
     fuel: `
-      charging diesel ev_charge ev_charging fill_up fuel full_tank gas
-      gasoline petrol tank unleaded cng fuel_top_up gas_fill lpg
-      premium_unleaded supercharging`,
+      charging cng diesel e_10 ev_charge ev_charging fast_charger fill_up fuel
+      fuel_top_up fueled fuelled full_tank gas gas_fill gasoline gassed_up
+      jerry_can lpg petrol premium_unleaded rapid_charger refuel refueled
+      refuelled supercharging tank unleaded unleaded_95`,
     transit: `
-      auto_fare autorickshaw bike_share boda bus bus_card bus_fare bus_pass
-      bus_ticket cable_car clipper coach coach_ticket commute commuter_rail
-      danfo day_pass deutschlandticket e_scooter ez_link ezlink fare ferry
-      ferry_ticket go_card hop_card jeepney keke light_rail lrt matatu metro
-      metro_card metro_fare metro_rail metro_ticket minibus month_ticket
+      airport_bus airport_train auto_fare autorickshaw bike_share boda bus
+      bus_card bus_fare bus_pass bus_ride bus_ticket busfare cable_car
+      campus_bus carpool clipper coach coach_ticket commute commuter_rail
+      commuter_train danfo day_pass day_rider dayrider deutschlandticket dlr
+      e_rickshaw e_scooter ez_link ezlink fare ferry ferry_fare ferry_ticket
+      funicular go_card go_train gondola_ticket hop_card hovercraft jeepney
+      keke light_rail local_train lrt matatu metro metro_card metro_fare
+      metro_pass metro_rail metro_ticket minibus monorail month_ticket
       monthly_pass monthly_ticket mrt myki_card navigo night_bus off_peak
-      okada orca rail rail_pass rail_ticket railcard railway return_ticket
-      rickshaw scooter season_ticket shuttle sleeper_bus streetcar subway_fare
-      subway_ticket suica train train_fare train_ticket tram tram_ticket
-      transit transit_pass travel_card travel_pass travelcard tricycle_fare
-      tube tuk_tuk water_taxi weekly_ticket airport_bus airport_train
-      campus_bus ferry_fare metro_pass park_and_ride rail_fare train_pass
-      tram_fare tube_fare`,
-    taxi: `cab minicab rideshare taxi`,
+      okada orca overground park_and_ride rail rail_fare rail_pass rail_ticket
+      railcard railway return_ticket rickshaw scooter season_ticket share_auto
+      shuttle single_fare skytrain sleeper_bus smartcard smartrider streetcar
+      subway_fare subway_ticket suica tag_on tatkal train train_fare
+      train_pass train_ride train_ticket tram tram_fare tram_ticket transit
+      transit_pass travel_card travel_pass travelcard tricycle_fare tube
+      tube_fare tuk_tuk water_bus water_taxi weekly_ticket`,
+    taxi: `
+      auto_ride bike_taxi black_cab cab cabbie minicab rideshare taxi
+      taxi_fare`,
     parking: `
-      car_park parking parking_meter parking_permit valet airport_parking
-      parking_garage parking_pass`,
-    tolls: `congestion congestion_charge toll tolls ulez`,
+      airport_parking car_park carpark multi_storey parkade parking
+      parking_garage parking_meter parking_pass parking_permit pay_and_display
+      resident_permit residents_permit valet`,
+    tolls: `
+      clean_air_zone congestion congestion_charge dart_charge e_toll etag toll
+      toll_tag tolls tollway turnpike ulez vignette`,
     vehicle: `
-      adblue air_filter alignment alloy alternator antifreeze axle
-      battery_replacement bike_chain bike_lights bike_lock bike_pump
-      bike_repair bike_service bike_tune_up brake_fluid brake_pads brakes
-      breakdown_cover bumper cambelt car_battery car_detailing car_inspection
-      car_insurance car_lease car_loan car_mats car_note car_parts car_payment
-      car_registration car_rego car_repair car_service car_tax car_valet
-      car_wash cassette catalytic_converter chain chain_lube clutch coolant
-      def_fluid dent derailleur detailing discs drivers_license
-      driving_licence emissions emissions_test engine_oil exhaust fan_belt
-      fuel_filter gearbox handlebar_tape headlight helmet hubcap inner_tube
-      inspection_sticker jumper_cables licence_disc mechanic mot motor_tax
-      mudguards nct number_plate oil_change oil_filter panniers pedals
-      puncture recovery_truck rego road_tax roadside_assistance roof_rack
-      saddle scooter_service screenwash servicing shock_absorbers smog_check
-      snow_chains spare_wheel spark_plugs spokes starter_motor suspension
-      tag_renewal timing_belt tire tow transmission truck_payment truck_wash
-      tune_up tyre tyre_change tyre_repair tyre_rotation van_insurance
-      vehicle_inspection vulcanizing warrant_of_fitness wheel wheel_alignment
-      wheel_balancing windscreen windscreen_repair windshield wing_mirror
-      winter_tires winter_tyres wiper wiper_blades wipers`,
-    flights: `airfare baggage flight flights plane_ticket`,
+      adblue air_filter alignment alloy alternator antifreeze auto_insurance
+      auto_loan axle ball_joint battery_replacement bike_battery bike_chain
+      bike_emi bike_insurance bike_lights bike_lock bike_pump bike_rack
+      bike_repair bike_service bike_shop bike_tune_up bike_tyre body_shop
+      bodywork brake_blocks brake_cable brake_discs brake_fluid brake_light
+      brake_pads brakes breakdown_cover bumper calipers cambelt car_battery
+      car_detailing car_emi car_finance car_inspection car_insurance car_lease
+      car_loan car_mats car_note car_parts car_payment car_registration
+      car_rego car_repair car_service car_tax car_valet car_wash carwash
+      cassette catalytic_converter chain chain_lube clutch coolant ctp
+      cv_joint def_fluid dent derailleur detailing discs dpf drivers_license
+      driving_licence e_bike_battery ebike emissions emissions_test engine_oil
+      exhaust fan_belt floor_mats fuel_filter fuel_pump gearbox glow_plugs
+      green_slip handlebar_tape head_gasket headlamp headlight helmet hubcap
+      indicator_bulb inner_tube inspection_sticker jump_leads jump_start
+      jumper_cables licence_disc licence_plate license_plate mechanic moped
+      mot motor_insurance motor_oil motor_tax mudguards muffler nct
+      number_plate oil_change oil_filter panel_beater panniers pedals
+      pink_slip plate_renewal puc puncture recovery_truck regas rego respray
+      retread road_tax roadside_assistance roadworthy roof_box roof_rack
+      rotors saddle scooter_service screenwash seat_covers serpentine_belt
+      servicing shock_absorbers smog_check snow_chains spare_wheel spark_plugs
+      spokes sprocket starter_motor struts suspension tag_renewal tail_light
+      taillight tailpipe timing_belt tire tow tow_bar tow_truck towed towing
+      transmission truck_payment truck_wash tubeless tune_up tyre tyre_change
+      tyre_repair tyre_rotation valeting van_insurance vehicle_inspection
+      vulcanizing warrant_of_fitness washer_fluid water_pump wheel
+      wheel_alignment wheel_balancing wheel_bearing windscreen
+      windscreen_repair windshield wing_mirror winter_tires winter_tyres wiper
+      wiper_blades wipers wof`,
+    flights: `
+      air_fare air_ticket airfare airline baggage carry_on excess_baggage
+      extra_legroom flight flights floatplane plane_ticket priority_boarding
+      seaplane`,
     lodging: `
-      accommodation b_&_b bnb cabin campground campsite caravan chalet cottage
-      gite guesthouse homestay hostel hotel inn lodge motel motel_6 resort
-      super_8 villa`,
+      accommodation aparthotel b_&_b backpackers bed_and_breakfast bnb
+      bunkhouse cabin campground campsite caravan caravan_park chalet cottage
+      dorm_bed gite glamping guest_house guesthouse holiday_let holiday_park
+      homestay hostel hotel inn late_checkout lodge motel motel_6 resort
+      resort_fee riad rv_park ryokan super_8 timeshare villa`,
     travel: `
-      adapter_plug airport_transfer baggage_fee boat_ticket boat_trip
-      border_fee car_hire car_rental checked_bag city_pass city_tax cruise
-      day_tour duty_free e_visa entry_visa esta evisa excursion ferry_crossing
-      guidebook guided_tour hand_luggage left_luggage lounge_pass luggage
-      luggage_storage national_park overnight_train package_holiday park_pass
-      passport rental_car road_trip safari seat_selection sightseeing
-      sleeper_train souvenir suitcase tour tourist_tax travel_adapter
-      travel_agent travel_insurance travel_pillow trek_permit visa_fee
-      walking_tour`,
+      adapter_plug airport_lounge airport_transfer all_inclusive baggage_fee
+      boat_ticket boat_trip border_fee bus_tour campervan car_hire car_rental
+      checked_bag city_pass city_tax cruise day_tour duty_free e_visa
+      entry_visa esta evisa excursion ferry_crossing fridge_magnet guidebook
+      guided_tour hand_luggage hire_car left_luggage lounge_pass luggage
+      luggage_storage motorhome national_park overnight_train package_holiday
+      packing_cubes park_pass passport pilgrimage postcards rental_car
+      road_trip safari seat_selection sightseeing sleeper_train souvenir
+      suitcase tour tour_guide tourist_tax tourist_visa travel_adapter
+      travel_agent travel_insurance travel_money travel_pillow travel_sim
+      trek_permit umrah visa_application visa_fee walking_tour`,
+    transport: `car_club car_share van_hire van_rental`,
   },
   shop: {
     fuel: `gas_station petrol_station`,
     vehicle: `
-      bicycle bike car dealership garage motorbike motorcycle truck ute van`,
+      bicycle bike car dealership garage minivan motorbike motorcycle
+      pickup_truck scooty sedan suv trailer truck ute van`,
     travel: `airport holiday trip vacation`,
     lodging: `nights`,
   },
   destined: {
     vehicle: `
-      audi bakkie bmw car civic corolla ford honda hyundai jeep kia mazda
-      motorbike motorcycle nissan prius subaru tesla toyota ute van volvo vw`,
+      activa audi bakkie bmw camry car chevy citroen civic corolla ford hilux
+      honda hyundai jeep kia lexus maruti mazda mercedes minivan moped
+      motorbike motorcycle nissan peugeot prius renault scooty skoda subaru
+      suzuki tesla toyota ute van vauxhall volvo vw yamaha`,
   },
 };

@@ -3,43 +3,51 @@ import type {Vocabulary} from '../vocabulary';
 export const INCOME: Vocabulary = {
   income: {
     salary: `
-      assegno_di_ricerca borsa_di_dottorato busta_paga cedolino emolumenti
-      liquidazione mensilita netto_in_busta noipa paga quattordicesima
-      retribuzione salario stipendio tfr tredicesima cassa_edile
-      acconto_stipendio anticipo_stipendio arretrati_stipendio buoni_pasto
-      diaria fuori_busta mesata paga_settimanale`,
-    bonus: `bonus premio_(di_produzione|produzione|aziendale)`,
+      acconto_stipendio anticipo_stipendio arretrati_stipendio
+      assegno_di_ricerca borsa_di_dottorato buoni_pasto buonuscita busta_paga
+      cassa_edile cedolino diaria emolumenti ferie_non_godute fringe_benefit
+      fuori_busta indennita_di_turno liquidazione mensilita mesata
+      netto_in_busta noipa paga paga_mensile paga_settimanale quattordicesima
+      quindicina retribuzione salario stipendio straordinari_pagati tfr
+      tredicesima`,
+    bonus: `
+      bonus gratifica premio_(di_produzione|produzione|aziendale)
+      premio_di_risultato premio_presenza premio_risultato`,
     tips: `mance`,
     pension: `
-      accompagnamento arretrati assegni_familiari assegno_familiare
-      assegno_unico bonus_(nido|bebe) bonus_mamme cassa_integrazione congedo
-      disoccupazione indennita invalidita invalidita_civile maternita naspi
-      pensione reversibilita sussidio
+      accompagnamento ape_sociale arretrati assegni_familiari assegni_figli
       assegno_(di_inclusione|sociale|di_invalidita|di_maternita)
-      bonus_(asilo|affitto|psicologo) carta_dedicata disoccupazione_agricola
-      indennita_di_(malattia|disoccupazione) reddito_di_cittadinanza
-      rendita_inail`,
+      assegno_di_accompagnamento assegno_familiare assegno_figli assegno_unico
+      bonus_(asilo|affitto|psicologo) bonus_(nido|bebe) bonus_bollette
+      bonus_mamme bonus_sociale carta_acquisti carta_dedicata
+      cassa_integrazione cassa_pensione cig congedo contributo_affitto
+      dis_coll disoccupazione disoccupazione_agricola indennita
+      indennita_di_(malattia|disoccupazione) invalidita invalidita_civile
+      maternita naspi pensione prestazione_complementare
+      prestazioni_complementari reddito_di_cittadinanza rendita_ai rendita_avs
+      rendita_inail reversibilita social_card sussidio`,
     refund: `
-      (mi_ha|mi_hanno)_(restituito|ridato|reso) caparra_restituita cashback
-      cauzione_restituita conguaglio_a_credito indennizzo mi_ha_liquidato reso
-      riaccreditat(o|i) rimborsat(o|a|i|e) rimborsi rimborso risarcimento
-      stornato storno accredito_730 caparra_indietro conguaglio_a_favore
-      rimborsino soldi_indietro storni`,
+      (mi_ha|mi_hanno)_(restituito|ridato|reso) accredito_730 caparra_indietro
+      caparra_restituita cashback cauzione_restituita conguaglio_a_credito
+      conguaglio_a_favore indennizzo liquidazione_sinistro mi_ha_liquidato
+      nota_di_credito reso riaccreditat(o|i) riaccredito rimborsat(o|a|i|e)
+      rimborsi rimborsino rimborso rimborso_spese risarcimento risarcita
+      risarciti risarcito ristorno soldi_indietro stornato storni storno`,
     sales: `
       cedut(o|a|i|e) dato_via piazzato ricavat(o|i) rivenduto vendita
       vendut(o|a|i|e)`,
     interest: `cedola cedole interessi`,
     dividends: `dividendi dividendo`,
     investments: `
-      affitto_(del_monolocale|incassato|ricevuto) btp buoni_postali
-      buono_fruttifero buono_postale canone_di_locazione gain gse inquilina
-      inquilino interessi_maturati obbligazioni plusvalenza plusvalenze
-      rendita`,
+      affitto_(del_monolocale|incassato|ricevuto) affittuaria affittuario
+      bot_scaduti btp buoni_postali buono_fruttifero buono_postale
+      canone_di_locazione cct gain gse inquilina inquilino interessi_maturati
+      obbligazioni plusvalenza plusvalenze rendita scambio_sul_posto`,
     work: `
-      cachet diritti_d_autore guadagnat(o|i) in_nero incassat(o|a|i|e) incasso
-      ingaggio provvigion(e|i) saldo_(lavori|fattura) tutorato
-      compenso_ricevuto gettone_di_presenza giornata_pagata onorario
-      parcella_(incassata|pagata) prestazione_occasionale royalties`,
+      cachet compenso_ricevuto diritti_d_autore gettone_di_presenza
+      giornata_pagata guadagnat(o|i) in_nero incassat(o|a|i|e) incasso
+      ingaggio onorario parcella_(incassata|pagata) prestazione_occasionale
+      provvigion(e|i) royalties saldo_(lavori|fattura) tutorato`,
     gifts: `eredita mancetta paghetta`,
     other: `alimenti assegno_di_mantenimento borsa_di_studio vincita`,
   },

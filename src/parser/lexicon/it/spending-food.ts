@@ -3,95 +3,130 @@ import type {Vocabulary} from '../vocabulary';
 export const SPENDING_FOOD: Vocabulary = {
   expense: {
     groceries: `
-      acciuga acciughe aceto acqua_minerale affettati aglio agnello albicocca
-      albicocche alici alimentari amaretti anacardi ananas anguria aragosta
-      arancia aringhe arrosto asiago asparagi avena avocado baccala baccelli
-      banane barbabietole basilico besciamella bietole biscotti biscottini
-      bistecca bistecche bottarga braciole branzino bresaola broccoletti
-      broccoli brodo bufala burrata burro cacao cachi caciotta caffe_macinato
-      calamari calamaro camomilla cannella canocchie capperi capretto capsule
-      carbonella carciofini carciofo carne carne_trita carota carote
-      cassa_d_acqua castagnaccio castagne cavolfiore cavolini cavolo ceci
-      cedro cereali cetrioli cetriolo cialde cicerchie cicoria ciliegia
-      ciliegie cime_di_rapa cipolla cipolle clementine colomba conserve coppa
-      coscette costine cotechino cozze cracker crauti crescenza crostini
-      cruschi curcuma dado datteri emmental fagiano fagioli fagiolini farina
-      farro fave fecola fegatini fesa fette_biscottate fettine fichi
-      fichi_d_india fico filetto filone finocchio fiocchi_di_latte fiordilatte
-      fontina formaggio fragola fragole friarielli frise frollini frutta
-      funghi fusilli gallette gamberetti gamberi gnocchi gorgonzola grana
-      grana_padano grissini guanciale indivia infusi insalata involtini kiwi
-      lamponi lardo latte latte_di_(soia|mandorla|avena) latticini lattuga
-      legumi lenticchie lievito limone limoni lonza macinato maiale maionese
-      mais mandaranci mandarino mandorle manzo margarina marmellata mascarpone
-      mela melagrana melanzana melanzane mele melone menta merendine merluzzo
-      michette miele mirtilli mirtillo miscela mortadella moscardini mostarda
-      nduja nespole nocciole noce_moscata noci olio olive orata orecchiette
-      origano ortaggi ortolano orzo_perlato ossobuco paccheri pancarre
-      pancetta pandoro pane pane_integrale panettone pangasio pangrattato
-      panna papaia parmigiano passata pasta_fresca pasta_sfoglia patata patate
-      pecorino pelati penne pepe peperoncino peperone peperoni pera pere pesca
-      pesce pesce_spada pesche petto_di_pollo piadine pinoli piselli pistacchi
-      polenta pollo polpette polpo pomodori pomodorini pomodoro pompelmo
-      porchetta porcini porri prezzemolo primo_sale prosciutto
-      prosciutto_(cotto|crudo) provola provolone provviste prugne puntarelle
-      radicchio ravanelli ravioli ricciarelli ricotta rigatoni riso robiola
-      rosette rosmarino rucola salame sale salmone salsicce salsiccia salumi
-      salvia sambuco sardine scalogno scamorza scarola scorte sedano seitan
-      semola senape seppie sgombro sofficini sogliola soppressata sottilette
-      sottoli spaghetti speck spesa spezie spezzatino spiedini spinaci
-      stoccafisso stracchino strutto sugo surgelati susine tacchino
-      tagliatelle taleggio taralli tartufo tisane tonno tonno_in_scatola
-      tortellini totani trippa trofie trota uova uovo_di_pasqua uva uvetta
-      vaniglia verdura verza vino_sfuso vitello vongole wurstel zafferano
-      zampone zenzero zucca zucchero zucchina zucchine`,
+      acciuga acciughe aceto aceto_balsamico acqua_frizzante acqua_minerale
+      acqua_naturale affettati aglio agnello agnolotti albicocca albicocche
+      albumi alette alici alimentari amaretti anacardi ananas anguria arachidi
+      aragosta arancia aringhe arista arrosto asiago asparagi avena avocado
+      baccala baccelli banane barbabietole basilico bastoncini_di_pesce
+      besciamella bietole biscotti biscottini bistecca bistecche bollito
+      borlotti bottarga braciole branzino bresaola broccoletti broccoli brodo
+      bucatini bufala burrata burro bustine_di_te cacao cacciatorino cachi
+      caciocavallo caciotta caffe_macinato calamari calamaro camomilla
+      cannella canocchie capesante capocollo capperi cappone capretto caprino
+      capsule carbonella carciofini carciofo carne carne_trita carota carote
+      cassa_d_acqua casse_d_acqua castagnaccio castagne catalogna cavolfiore
+      cavolini cavolo ceci cedro cereali cetrioli cetriolo champignon cialde
+      cibarie cicerchie cicoria ciliegia ciliegie cime_di_rapa cipolla cipolle
+      cipollotti clementine cocomero colomba companatico confettura conserve
+      coppa coppa_di_testa corn_flakes cosce_di_pollo coscette costine
+      cotechino cotolette cous_cous cozze cracker crauti crema_spalmabile
+      crescenza crostini cruschi culatello curcuma dadi_da_brodo dado datteri
+      dolcificante emmental erbette fagiano fagioli fagiolini faraona
+      fardello_d_acqua farina farro fave fecola fegatini fesa fesa_di_tacchino
+      fette_biscottate fettine fettuccine fichi fichi_d_india fico filetto
+      filone finocchio fiocchi_d_avena fiocchi_di_latte fiordilatte fontina
+      formaggella formaggini formaggino formaggio fragola fragole friarielli
+      frise frollini frutta frutta_secca funghi fusilli gallette gamberetti
+      gamberi gnocchi gorgonzola grana grana_padano granchio grissini gruviera
+      guanciale indivia infusi insalata involtini kiwi lamponi lardo latte
+      latte_di_(soia|mandorla|avena) latte_intero latticini lattuga legumi
+      lenticchie lievito limone limoni linguine lombata lombo lonza luganega
+      luganighe luganighetta maccheroni macinato maiale maionese mais
+      mandaranci mandarino mandorle manzo margarina marmellata mascarpone
+      mazzancolle mela melagrana melanzana melanzane mele melone menta
+      merendine merluzzo michetta michette miele minestrone mirtilli mirtillo
+      miscela mortadella moscardini mostarda nasello nduja nespole nettarine
+      nocciole noce_moscata noci olio olio_di_semi olio_evo olive orata
+      orecchiette origano ortaggi ortolano orzo_perlato ossobuco paccheri
+      pagnotta pan_bauletto pancarre pancetta pandoro pane pane_integrale
+      panettone pangasio pangoccioli pangrattato panna panna_da_cucina papaia
+      pappardelle parmigiano passata pasta_brisee pasta_fresca pasta_frolla
+      pasta_sfoglia patata patate pecorino pelati penne pepe peperoncino
+      peperone peperoni pera pere pesca pesce pesce_azzurro pesce_spada pesche
+      pesche_noci petto_di_pollo piadine pinoli piselli pistacchi platessa
+      polenta pollo polpa_di_pomodoro polpette polpo pomodori pomodorini
+      pomodoro pompelmo porchetta porcini porcino porri prezzemolo primo_sale
+      prosciutto prosciutto_(cotto|crudo) provola provolone provviste prugne
+      puntarelle radicchio ragu ravanelli ravioli ribes ricciarelli ricotta
+      rigatoni riso robiola rosette rosmarino rucola salame salamelle salamino
+      sale salmone salsicce salsiccia salumi salvia sambuco sardine savoiardi
+      scalogno scamorza scampi scarola scatolame scorte sedano seitan semola
+      senape seppie sgombro sofficini sogliola songino soppressata sottaceti
+      sottilette sottoli sovracosce spaghetti speck spesa spesuccia spezie
+      spezzatino spiedini spigola spinaci stoccafisso stracchino strutto sugo
+      surgelati surimi susine tacchino tagliatelle taleggio taralli tartufo
+      telline tisane tomini tomino tonno tonno_in_scatola topinambur
+      tortellini tortelloni totani trippa trofie trota uova uovo_di_pasqua uva
+      uvetta valerianella vaniglia verdura verza vino_sfuso vitello viveri
+      vongole wafer wurstel zafferano zampone zenzero zucca zucchero zucchina
+      zucchine`,
     coffee: `
-      caffe caffettino cioccolata_calda colazione ginseng marocchino orzo
-      tisana`,
+      caffe caffe_corretto caffelatte caffettino capo_in_b cioccolata_calda
+      colazioncina colazione crema_caffe crema_di_caffe deca decaffeinato
+      ginseng latte_macchiato marocchino mocaccino orzo shakerato tisana`,
     restaurant: `
-      agriturismo all_you_can_eat amatriciana antipasto apericena arancina
-      arancine arancini arancino arrosticini bacaro bagna_cauda baita bistrot
-      bombette brodetto cacciucco cacio_e_pepe calzone canederli canederlo
-      caponata cappelletti casoncelli cena cena_fuori cenetta cinese coperto
-      cotoletta crescentina culurgiones cuoppo erbazzone farinata fiorentina
-      focaccia fonduta fraschetta frico fritto fritto_misto frittura
-      giapponese gnocco_fritto grigliata hamburgeria insalatona kebabbaro
-      lampredotto locanda malga mensa mensa_aziendale menu ostriche
-      pane_ca_meusa panelle paninaro panini panino paninoteca panzerotto
-      parmigiana pausa_pranzo piada piadina pici pinsa piola pizza_fritta
-      pizzata pizze pizzetta pizzoccheri poke_bowl pranzetto pranzo
-      pranzo_fuori primo_e_secondo ristorante rosticceria sarde_in_saor
-      schiacciata seadas self_service sfincione stigghiola suppli sushi_bar
-      tagliata tagliere tavola_calda tigelle toast tortelli tramezzini
-      tramezzino trancio trattorie`,
-    takeaway: `asporto delivery domicilio`,
+      abbuffata agriturismo all_you_can_eat amatriciana antipasto apericena
+      arancina arancine arancini arancino arrosticini bacaro bagna_cauda baita
+      bettola bisteccheria bistrot bombette braceria braciolata brodetto
+      bruschetta bruschette cacciucco cacio_e_pepe calzone canederli canederlo
+      caponata cappelletti capricciosa casoncelli cecina cena cena_fuori
+      cenetta cenone cinese coperto cotoletta crescentina crocche crotto
+      culurgiones cuoppo diavola erbazzone etnico farinata fiorentina
+      focacceria focaccia fonduta fraschetta frico friggitoria fritto
+      fritto_misto frittura giapponese gnocco_fritto grigliata grotto
+      hamburgeria indiano insalatona kebabbaro lampredotto locanda malga
+      mangiata mensa mensa_aziendale menu menu_del_giorno menu_fisso messicano
+      olive_ascolane osmiza ostriche pane_ca_meusa panelle paninaro panineria
+      panini panino paninoteca panzerotto parmigiana pausa_pranzo piada
+      piadina piadineria piatto_del_giorno pici pinsa piola pizza_al_taglio
+      pizza_fritta pizzata pizze pizzetta pizzicheria pizzoccheri poke_bowl
+      pokeria polentata pollo_allo_spiedo pollo_arrosto pranzetto pranzo
+      pranzo_di_lavoro pranzo_fuori primo_e_secondo puccia ristorante
+      ristorantino rosticceria rustico_leccese sarde_in_saor schiacciata
+      schiscetta seadas self_service sfincione sgabeo spaghettata spaghetteria
+      stigghiola suppli sushi_bar tagliata tagliere taverna tavola_calda
+      thailandese tigelle toast tortelli tramezzini tramezzino trancio
+      trattorie trattoriola`,
+    takeaway: `asporto da_asporto delivery domicilio pizza_a_domicilio`,
     snacks: `
-      baba barretta bigne bombolone bomboloni caldarroste cannolo cantucci
-      caramelle cassata cassatelle chiavetta_caffe ciambella cioccolata
-      cioccolatini cioccolato cono coppetta cornetti cornetto crespelle
-      crostata distributore_(automatico|reparto) dolce dolci frappe frittelle
-      ghiacciolo gomme_da_masticare granita krapfen liquirizia lupini
-      macchinette maritozzo mentine merenda merendina noccioline pastarelle
-      paste pasticcini pasticciotti pasticciotto pastiera patatine salatini
-      schiacciatina sfogliatella sfogliatelle spuntino strudel tarallo
-      tiramisu torta zeppole zucchero_filato`,
+      baba barretta bigne biscotteria bombolone bomboloni briochina brioscia
+      caldarroste cannolo cantucci caramelle cassata cassatelle castagnole
+      chiavetta_caffe ciambella cicche cioccolata cioccolatini cioccolato cono
+      coppetta cornetti cornetto crespelle crostata
+      distributore_(automatico|reparto) dolce dolcetto dolci fagottino frappe
+      frittelle ghiacciolo gianduiotti gomme_da_masticare graffa granita
+      krapfen lecca_lecca liquirizia lupini macchinette maritozzo mentine
+      merenda merendina meringhe nachos noccioline pastarelle paste pasticcini
+      pasticcino pasticciotti pasticciotto pastiera patatine pop_corn praline
+      saccottino salatini schiacciatina semifreddo sfogliatella sfogliatelle
+      sfogliatina snackino sorbetto spuntino strudel tarallini tarallo
+      tiramisu torrone torta zeppola zeppole zucchero_filato`,
     drinks: `
-      acqua_tonica amaro ape aperitivo aperol aranciata barolo bevuta bevute
-      bianchino bibita birra birre birretta bollicine bottiglietta calice
-      campari chianti chinotto cicchetti crodino digestivo drink estathe
-      franciacorta gassosa gin_tonic gottino grappa hugo lambrusco limoncello
-      media_chiara mezzo_litro_di_vino mirto nebbiolo ombra pinta pinte pirlo
-      prosecchino quartino rosso_della_casa sambuca shottini spremuta spumante
-      succo tajut te_freddo the_freddo vermentino vino`,
+      acqua_e_menta acqua_tonica amaro ammazzacaffe analcolico ape aperitivo
+      aperol aranciata barbera barolo bevuta bevute bianchino bibita birra
+      birra_media birre birretta birrozza boccale bollicine bottiglia_di_vino
+      bottiglietta brunello calice campari cedrata chianti chinotto chupito
+      cicchetti cicchetto consumazione crodino damigiana digestivo drink
+      estathe falanghina franciacorta gassosa gazzosa gin_tonic giro_di_birre
+      gottino grappa hugo lambrusco lattina limonata limoncello liquore
+      media_chiara mezzo_litro_di_vino mirto moscato nebbiolo ombra passito
+      pinta pinte pirlo prosecchino quartino rosso_della_casa sambuca
+      sanbitter shottini spina_media spremuta sprizz spumante succo tajut
+      te_freddo the_freddo verdicchio vermentino vin_brule vinello vino
+      vino_bianco vino_rosso`,
     food: `cibo mangiare`,
   },
   shop: {
     groceries: `
-      caseificio crocchette discount fornaio forno frantoio fruttivendolo
-      gastronomia macellaio macelleria mercato ortofrutta panetteria
-      panettiere panificio pescheria salumeria salumiere super supermercato`,
+      caseificio contadino crocchette discount drogheria fornaio forno
+      frantoio fruttarolo fruttivendolo gastronomia gruppo_d_acquisto
+      ipermercato latteria macellaio macelleria mercato minimarket norcineria
+      ortofrutta panetteria panettiere panificio pastificio pescheria
+      pescivendolo polleria salumeria salumiere super supermercato verduraio
+      verduriere`,
     coffee: `bar caffetteria macchinetta`,
-    snacks: `gelateria pasticceria`,
-    drinks: `birreria cantina enoteca`,
+    snacks: `
+      chiosco cioccolateria cornetteria gelateria pasticceria yogurteria`,
+    drinks: `birreria birrificio cantina chiringuito enoteca vineria`,
   },
 };

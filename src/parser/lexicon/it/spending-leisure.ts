@@ -3,55 +3,74 @@ import type {Vocabulary} from '../vocabulary';
 export const SPENDING_LEISURE: Vocabulary = {
   expense: {
     events: `
-      abbonamento_(teatro|stadio|cinema) acquapark acquario autoscontro balera
-      balletto biennale biglietto_(cinema|teatro|concerto|museo|stadio)
-      bioparco bowling cabaret cineforum cinema cinemino circo circolo
-      concerto concertone curva derby discoteca escape_room evento festival
-      fiera_del_libro gardaland giostre gonfiabili ingresso karaoke kart
-      laser_game lettini lido lotteria luna_park minigolf mostra mostre musei
-      museo musical ombrellone opera_lirica osservatorio paintball palazzetto
-      parco_(acquatico|divertimenti|avventura) partita_allo_stadio
-      pattinaggio_sul_ghiaccio pinacoteca planetario prevendita prosa rassegna
-      sagra sala_giochi scavi sdraio serata_(disco|danzante) spettacolo
-      spiaggia stabilimento stadio stagione_teatrale teatro tombola
-      visita_guidata zoo biglietti_(concerto|teatro|stadio|cinema|museo)
-      cinema_all_aperto festa_della_birra
-      ingresso_(museo|discoteca|terme|parco) parco_faunistico`,
+      abbonamento_(teatro|stadio|cinema) abbonamento_curva acquapark acquario
+      aquafan arena_estiva audioguida autoscontro balera balletto biennale
+      biglietti_(concerto|teatro|stadio|cinema|museo)
+      biglietto_(cinema|teatro|concerto|museo|stadio) biliardino bioparco
+      bowling cabaret calcio_balilla cineforum cinema cinema_all_aperto
+      cinemino cinepanettone circo circolo concerto concertone curva derby
+      discoteca dj_set escape_room evento fattoria_didattica festa_della_birra
+      festival fiera_del_libro gardaland giostra giostre go_kart gonfiabili
+      gradinata guardaroba ingresso ingresso_(museo|discoteca|terme|parco)
+      karaoke kart laser_game leolandia lettini lido loggione lotteria
+      lucca_comics luna_park lunapark minigolf mirabilandia mostra mostre
+      multisala musei musei_vaticani museo musical ombrellone opera_lirica
+      osservatorio paintball palazzetto
+      parco_(acquatico|divertimenti|avventura) parco_faunistico parco_giochi
+      partita_allo_stadio pattinaggio_sul_ghiaccio pesca_di_beneficenza
+      pinacoteca pista_di_pattinaggio planetario prevendita prosa rassegna
+      ruota_panoramica sagra sala_giochi scavi sdraio serata_(disco|danzante)
+      spettacolo spiaggia stabilimento stabilimento_balneare stadio
+      stagione_teatrale teatro tombola trenino_turistico tribuna uffizi
+      veglione visita_guidata zoo zoomarine`,
     sport: `
-      abbonamento_(palestra|piscina|sci) bastoncini bollino_(cai|del_cai)
-      borraccia_bici cai casco_bici
-      corso_di_(nuoto|yoga|pilates|tennis|danza|ballo) costume_piscina cuffia
-      cuffia_piscina elastici guantoni imbrago incordatura
-      ingresso_(piscina|palestra) iscrizione_(gara|maratona)
-      lezione_di_(tennis|padel|sci|yoga|pilates) maestro_di_sci maschera muta
-      noleggio_(campo|bici) noleggio_sci occhialini palline pallone palloni
-      parastinchi pattini pettorale pinne prenotazione_campo proteine
-      quota_(calcetto|sociale|associativa) quota_campo racchetta ramponi
-      scarpini skateboard skipass tappetino tavola_da_surf tessera_cai
-      tesseramento affitto_campo
-      campo_(da_padel|da_tennis|padel|tennis|calcetto)
-      certificato_(agonistico|sportivo) ingressi_piscina mensile_palestra
-      quota_(palestra|gara|torneo) skipass_giornaliero`,
+      abbonamento_(palestra|piscina|sci) affitto_campo bastoncini
+      bollino_(cai|del_cai) borraccia_bici cai
+      campo_(da_padel|da_tennis|padel|tennis|calcetto) cardiofrequenzimetro
+      casco_bici certificato_(agonistico|sportivo) circolo_tennis
+      corda_arrampicata corso_di_(nuoto|yoga|pilates|tennis|danza|ballo)
+      costume_piscina cuffia cuffia_piscina elastici guantoni imbrago
+      incordatura ingressi_piscina ingresso_(piscina|palestra)
+      iscrizione_(gara|maratona) kimono
+      lezione_di_(tennis|padel|sci|yoga|pilates) maestro_di_sci
+      maestro_di_tennis magnesite maschera mensile_palestra moschettoni muta
+      noleggio_(campo|bici) noleggio_sci occhialini pala_padel palline pallone
+      palloni paradenti parastinchi pattini pettorale pinne prenotazione_campo
+      proteine quota_(calcetto|sociale|associativa)
+      quota_(palestra|gara|torneo) quota_calcio quota_campo racchetta ramponi
+      scarpette_arrampicata scarpini scarponi_da_sci sciolina skateboard
+      skipass skipass_giornaliero societa_sportiva stagionale_sci tappetino
+      tappetino_yoga tavola_da_surf tessera_cai tesseramento`,
     books: `
-      corriere_della_sera cruciverba dizionario fumetto gazzetta giornale
-      libri libro manga quotidiano repubblica rivista romanzo
-      settimana_enigmistica settimanale tascabile vocabolario`,
+      audiolibro corriere_della_sera cruciverba dizionario dylan_dog e_book
+      enciclopedia enigmistica fumetteria fumetto gazzetta giornale libri
+      libro manga periodico quotidiano repubblica ricettario rivista romanzo
+      settimana_enigmistica settimanale tascabile topolino vocabolario`,
     games: `
-      bingo fantacalcio gioco_da_tavolo gratta_e_vinci lotto puzzle robux
-      schedina scommessa skin slot superenalotto v_bucks videogioco`,
+      bingo bolletta_calcio bustine_pokemon carte_da_gioco carte_pokemon
+      casino_online dieci_e_lotto eurojackpot fantacalcio gioco_da_tavolo
+      gioco_di_societa gratta_e_vinci gratta_vinci grattaevinci lotto puzzle
+      robux schedina scommessa skin slot slot_machine superenalotto swisslos
+      totocalcio v_bucks videogame videogioco videopoker`,
     hobbies: `
-      acquerelli acrilici aghi album amplificatore ance bacchette binocolo
-      bottoni canna_da_pesca cartoncini cavalletto cd cerniera chitarra colori
-      colori_a_olio corde cotone creta dadi das disco esca esche
-      ferri_da_maglia filati fili fisarmonica galleggianti gomitoli lana lenza
-      licenza_di_pesca locomotiva macchina_da_cucire mattoncini merceria
-      miniature modellino modellismo mulinello pastelli pedale pennello
-      perline pianola plastico plettri ricamo rullino sacco_a_pelo scampoli
-      spartiti spartito stampa_foto stoffa sviluppo_foto tela tele tempere
-      tenda_da_campeggio tessuto ukulele uncinetto vagoni vinile violino`,
+      accordatore accordatura acquerelli acrilici aghi album ami_da_pesca
+      amplificatore ance argilla bacchette basso_elettrico bigattini binocolo
+      bottoni canna_da_pesca carboncino cartamodello cartoncini cavalletto cd
+      cerniera chitarra clarinetto colori colori_a_olio corde cotone creta
+      dadi das decoupage disco esca esche ferri_da_maglia filamento filati
+      fili filo_da_ricamo fisarmonica flauto fodera galleggianti gomitoli
+      imbottitura lana leggio lenza licenza_di_caccia licenza_di_pesca liutaio
+      locomotiva macchina_da_cucire matite_colorate mattoncini merceria
+      metronomo miniature modellino modellismo mulinello pastelli pastura
+      pedale pennello perline pianoforte pianola plastico plettri punto_croce
+      ricamo rullino sacco_a_pelo sassofono scampoli spartiti spartito
+      stampa_foto stoffa sviluppo_foto tastiera_musicale tela tele
+      tele_per_dipingere telescopio tempere tenda_da_campeggio
+      tesserino_funghi tesserino_venatorio tessuto ukulele uncinetto vagoni
+      vinile violino`,
     leisure: `
-      abbonamento_(rivista|giornale) biliardo
-      gita_(sociale|parrocchiale|organizzata) kickstarter
+      abbonamento_(rivista|giornale) biliardo bocciofila centro_anziani
+      dopolavoro gita_(sociale|parrocchiale|organizzata) kickstarter narghile
       noleggio_(canoa|sup|pedalo) pedalo quota_gita
       tessera_(arci|circolo|pro_loco)`,
   },
