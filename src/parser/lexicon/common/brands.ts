@@ -5,26 +5,27 @@ export const BRANDS: Vocabulary = {
     groceries: `
       7_eleven albert_heijn albertsons aldi aligro amul asda auchan basko
       bennet biedronka big_bazaar bigbasket bjs blinkit booths budgens cadoro
-      carrefour centra checkers co_op coles conad coop coop_alleanza
-      coop_pronto cortilia costco costcutter countdown crai d_mart d_piu deco
-      delhaize denner despar dmart dpiu dunnes dunzo eataly edeka ekom
-      esselunga eurospar eurospin everli fairprice famila farm_boy farmfoods
-      food_4_less food_basics food_lion foodland foodworks fred_meyer freshco
-      getir giant_eagle gousto grocery_outlet h_e_b h_mart hannaford
-      harris_farm harris_teeter heb hello_fresh hellofresh heron_foods hmart
-      hy_vee iceland_foods iga il_gigante in_s instacart instamart intermarche
-      interspar iper iperal ipercoop italmark jewel_osco jiomart jumbo
-      kaufland king_soopers kroger leclerc licious lidl loblaws londis longos
-      m_&_s market_basket md megamark meijer mercadona migrolino migros
-      milkbasket morrisons mother_dairy naturasi nisa no_frills nova_coop
-      ocado pak_n_save pam pam_local penny penny_market pewex picard
-      pick_n_pay piggly_wiggly price_chopper prix provigo publix puregold
-      ralphs reliance_fresh rewe safeway sainsbury sainsburys sam_s_club
-      save_a_lot save_on_foods scotmid shop_rite shoprite sidis sigma
-      smart_&_final sobeys spar sprouts_market stater_bros stop_&_shop
-      superstore supervalu tesco tesco_express tigros todis tosano trader_joe
-      trader_joes tuodi unes unicoop volg vons waitrose wegmans whole_foods
-      winco winn_dixie woolies woolworths zehrs zepto`,
+      carrefour centra checkers co_op coles conad continente coop
+      coop_alleanza coop_pronto cortilia costco costcutter countdown crai
+      d_mart d_piu deco delhaize denner despar dmart dpiu dunnes dunzo eataly
+      edeka ekom esselunga eurospar eurospin everli fairprice famila farm_boy
+      farmfoods food_4_less food_basics food_lion foodland foodworks
+      fred_meyer freshco getir giant_eagle gousto grocery_outlet h_e_b h_mart
+      hannaford harris_farm harris_teeter heb hello_fresh hellofresh
+      heron_foods hmart hy_vee iceland_foods iga il_gigante in_s instacart
+      instamart intermarche interspar iper iperal ipercoop italmark jewel_osco
+      jiomart jumbo kaufland king_soopers kroger leclerc licious lidl loblaws
+      londis longos m_&_s market_basket md megamark meijer mercadona migrolino
+      migros milkbasket morrisons mother_dairy naturasi nisa no_frills
+      nova_coop ntuc ocado pak_n_save pam pam_local penny penny_market pewex
+      picard pick_n_pay piggly_wiggly pingo_doce price_chopper prix provigo
+      publix puregold ralphs reliance_fresh rewe safeway sainsbury sainsburys
+      sam_s_club save_a_lot save_on_foods scotmid sheng_siong shop_rite
+      shoprite sidis sigma smart_&_final sobeys spar sprouts_market
+      stater_bros stop_&_shop superstore supervalu tesco tesco_express tigros
+      todis tosano trader_joe trader_joes tuodi unes unicoop volg vons
+      waitrose wegmans whole_foods winco winn_dixie woolies woolworths zehrs
+      zepto`,
     coffee: `
       blue_tokai cafe_coffee_day caffe_nero caribou_coffee ccd chaayos
       coffee_club costa dunkin dutch_bros gails gloria_jeans illy
@@ -114,16 +115,16 @@ export const BRANDS: Vocabulary = {
       stihl toolstation total_tools wurth`,
     clothes: `
       abercrombie adidas ajio alcott american_eagle aritzia asics asos
-      banana_republic bata benetton bershka birkenstock boohoo c_&_a
+      banana_republic bata benetton bershka birkenstock boohoo brooks c_&_a
       calzedonia carhartt clarks converse cotton_on depop dr_martens fabindia
       fat_face foot_locker geox goldenpoint gucci gymshark h_&_m hoka
       hollister intimissimi j_crew jd_sports kiabi lacoste levis lululemon
       macys mango_store matalan new_balance new_look nike nordstrom north_face
       old_navy ovs pantaloons patagonia penneys piazza_italia pittarosso
-      primark pull_&_bear puma ralph_lauren reebok river_island salomon
-      scarpe_&_scarpe schuh shein skechers stradivarius superdry swarovski
-      terranova tezenis timberland tj_maxx tk_maxx ugg under_armour uniqlo
-      upim urban_outfitters vinted yamamay zalando zara`,
+      primark pull_&_bear puma ralph_lauren red_wing reebok river_island
+      salomon saucony scarpe_&_scarpe schuh shein skechers stradivarius
+      superdry swarovski terranova tezenis timberland tj_maxx tk_maxx ugg
+      under_armour uniqlo upim urban_outfitters vinted yamamay zalando zara`,
     electronics: `
       airpods anker apple_store asus back_market backmarket best_buy bose cex
       croma currys euronics fitbit fust garmin gopro harvey_norman huawei
@@ -132,21 +133,21 @@ export const BRANDS: Vocabulary = {
       samsung sonos trony unieuro wacom xbox xiaomi`,
     shopping: `
       aliexpress amazon an_post argos auspost b_&_m big_lots big_w bol_._com
-      canada_post cisalfa david_jones dealz debenhams decathlon dhl digitec
-      dollar_general dollar_tree dollarama ebay etsy evri fedex five_below
-      flipkart galaxus globus go_outdoors home_bargains inpost john_lewis
-      jumia kmart kohls lazada manor marktplaats marshalls meesho mercari
-      mountain_warehouse mr_price myer myntra nkd office_depot officeworks
-      parcelforce pepco poshmark poundland qvc rei reject_shop rinascente
-      royal_mail ryman selfridges shopee snapdeal sportler sports_direct
-      staples takealot temu tiger tiktok_shop usps wallapop walmart whsmith
-      wish_._com`,
+      canada_post carousell cisalfa craigslist david_jones dealz debenhams
+      decathlon dhl digitec dollar_general dollar_tree dollarama ebay etsy
+      evri fedex five_below flipkart galaxus globus go_outdoors gumtree
+      home_bargains inpost john_lewis jumia kijiji kmart kohls lazada manor
+      marktplaats marshalls meesho mercari mountain_warehouse mr_price myer
+      myntra nkd office_depot officeworks parcelforce pepco poshmark poundland
+      qvc rei reject_shop rinascente royal_mail ryman selfridges shopee
+      snapdeal sportler sports_direct staples takealot temu tiger tiktok_shop
+      usps wallapop walmart whsmith wish_._com`,
     pharmacy: `
       amavita apollo_pharmacy boots chemist_warehouse cvs holland_&_barrett
       iherb jean_coutu kruidvat lloyds_pharmacy london_drugs medplus
       mercury_drug netmeds pharmeasy priceline redcare rexall rite_aid
-      rossmann shoppers_drug_mart sun_store superdrug terry_white walgreens
-      watsons`,
+      rossmann shoppers shoppers_drug_mart sun_store superdrug terry_white
+      walgreens watsons`,
     beauty: `
       bottega_verde cerave clinique douglas erbolario kiko loreal lush
       marionnaud mecca_cosmetica nivea nykaa pinalli sephora ulta wycon
@@ -180,11 +181,11 @@ export const BRANDS: Vocabulary = {
       tiscali tpg upc virgin_media xfinity`,
     electricity: `
       a_2_a acea agl airtricity alperia bc_hydro bescom comed con_ed
-      con_edison dolomiti_energia duke_energy edf edison electric_ireland enel
-      energyaustralia engie eon ergon esb eskom hera hydro_one illumia iren
-      meralco msedcl national_grid octopus_energy origin_energy ovo pg_&_e
-      plenitude scottish_power servizio_elettrico sorgenia sse tata_power tneb
-      utilita xcel`,
+      con_edison dolomiti_energia duke_energy edf edison electric_ireland
+      endesa enel energyaustralia engie eon ergon esb eskom hera hydro_one
+      iberdrola illumia iren meralco msedcl national_grid octopus_energy
+      origin_energy ovo pg_&_e plenitude scottish_power servizio_elettrico
+      sorgenia sse tata_power tneb utilita xcel`,
     heating: `
       bharat_gas bord_gais british_gas butangas calor enbridge flogas indane
       italgas liquigas socalgas`,
@@ -201,7 +202,7 @@ export const BRANDS: Vocabulary = {
     courses: `byjus codecademy coursera duolingo skillshare udemy unacademy`,
     sport: `
       activ_fitness anytime_fitness cult_fit cultfit david_lloyd fitactive
-      goodlife gym_group la_fitness mcfit myprotein orangetheory
+      golds goodlife gym_group la_fitness mcfit myprotein orangetheory
       planet_fitness playtomic puregym strava virgin_active`,
     materials: `
       bigmat buildbase chadwicks city_plumbing edmundson howdens jewson rexel

@@ -4,45 +4,47 @@ export const INCOME: Vocabulary = {
   income: {
     salary: `
       advance_on_pay back_pay back_wages backpay basic_pay biweekly_pay
-      direct_deposit final_pay fortnightly_pay gross_pay holiday_pay
-      leave_loading month_pay monthly_pay my_pay net_pay overtime_paid
-      overtime_pay pay_check pay_cheque pay_packet pay_received pay_slip
-      pay_stub paycheck paycheque payday payroll payrun payslip paystub
-      penalty_rates per_diem redundancy_pay remuneration salary severance
-      shift_allowance shift_pay stipend take_home take_home_pay vacation_pay
-      wage wage_packet wages weekly_pay`,
+      direct_dep direct_deposit final_pay fortnightly_pay gross_pay
+      holiday_pay leave_loading month_pay monthly_pay my_pay net_pay
+      overtime_paid overtime_pay pay_check pay_cheque pay_packet pay_received
+      pay_slip pay_stub paycheck paycheque payday payroll payrun payslip
+      paystub penalty_rates per_diem redundancy_pay remuneration salary
+      severance shift_allowance shift_pay stipend take_home take_home_pay
+      vacation_pay wage wage_packet wages weekly_pay`,
     bonus: `bonus commission`,
     tips: `gratuities tip_jar tip_out tip_pool tip_share tips tronc`,
     pension: `
       abstudy age_pension allowance_payment annuity attendance_allowance
-      austudy benefit benefits bereavement_payment carbon_rebate carer_payment
-      carer_s_allowance carers_allowance ccb centrelink child_benefit
-      child_tax_credit children_s_allowance childrens_allowance
-      cold_weather_payment cpp disability disability_check dla dole dwp ebt
-      ei_payment esa family_allowance family_tax_benefit food_stamps
-      fuel_allowance gis government_payout govt_payout gst_credit
-      housing_benefit illness_benefit income_support jobseeker jobseekers jsa
-      mat_pay maternity_allowance maternity_pay medicare_rebate newstart oas
-      odsp old_age_pension parental_leave_pay parenting_payment paternity_pay
-      pension pension_credit pip pm_kisan rent_assistance sick_pay smp
-      snap_benefits social_security social_welfare ssdi ssi ssp state_pension
-      stimulus subsidy superannuation survivor_benefit tanf tax_credit(|s)
-      trillium unemployment universal_credit va_check va_disability
-      warm_home_discount welfare wic widow_s_pension winter_fuel workers_comp
-      working_family_payment youth_allowance`,
+      austudy baby_bonus benefit benefits bereavement_payment c_p_p
+      carbon_rebate carer_payment carer_s_allowance carers_allowance ccb
+      centrelink child_benefit child_tax_credit children_s_allowance
+      childrens_allowance cold_weather_payment cpf_payout cpp disability
+      disability_check dla dole dwp ebt ei_payment esa family_allowance
+      family_tax_benefit food_stamps fuel_allowance gis government_payout
+      govt_payout gst_credit housing_benefit illness_benefit income_support
+      jobseeker jobseekers jsa mat_pay maternity_allowance maternity_pay
+      medicare_rebate newstart oas odsp old_age_pension parental_leave_pay
+      parenting_payment paternity_pay pension pension_credit pip pm_kisan
+      rent_assistance sick_pay smp snap_benefits social_security
+      social_welfare ssdi ssi ssp state_pension stimulus student_allowance
+      studylink subsidy super_payment superannuation survivor_benefit tanf
+      tax_credit(|s) trillium unemployment universal_credit va_check
+      va_disability warm_home_discount welfare wic widow_s_pension winter_fuel
+      workers_comp working_family_payment youth_allowance`,
     refund: `
       back_from bond_back bottle_deposit bottle_return cash_back cashback
-      chargeback claim_payout compensation credit_note delay_repay
-      deposit_back deposit_returned expense_claim expenses_back expenses_claim
-      gave_me_back gave_us_back give_me_back goodwill_payment got_back
-      insurance_claim insurance_payout mileage_claim money_back overpayment
-      paid_(me|us)_back price_adjustment rebate refund refunded reimbursed
-      reimbursement returned reversal store_credit tax_back tax_return
-      warranty_claim`,
+      chargeback claim_payout compensation credit_note credited_back
+      credited_me_back delay_repay deposit_back deposit_returned expense_claim
+      expenses_back expenses_claim gave_me_back gave_us_back give_me_back
+      goodwill_payment got_back insurance_claim insurance_payout mileage_claim
+      money_back overpayment paid_(me|us)_back price_adjustment rebate refund
+      refunded reimb reimbursed reimbursement returned reversal store_credit
+      tax_back tax_return warranty_claim`,
     sales: `
       car_boot consignment_payout depop_sale ebay_sale etsy_sale fetched
-      flogged garage_sale payout resold scrap sold trade_in vinted_sale
-      yard_sale`,
+      flogged garage_sale honesty_box marketplace_sale poshmark_sale raddiwala
+      resold scrap scrap_yard scrapyard sold trade_in vinted_sale went_on_ebay
+      went_on_vinted yard_sale`,
     interest: `interest`,
     dividends: `distribution dividend dividends`,
     investments: `
@@ -53,11 +55,12 @@ export const INCOME: Vocabulary = {
       t_bill tenant treasury treasury_bond`,
     work: `
       ad_revenue adsense appearance_fee behind_the_chair book_advance
-      booking_fee busking cash_job commission_paid consulting_fee day_s_pay
-      day_s_takings earned earnings fares_today fiverr freelance freelance_pay
-      gig_fee gig_money honorarium invoice_paid lesson_money market_takings
-      milk_check milk_cheque odd_jobs patreon_payout residuals retainer_paid
-      royalties royalty session_fee side_gig side_hustle speaking_fee sponsors
+      booking_fee busking cash_job commission_paid consulting_fee counter_sale
+      counter_sales day_s_pay day_s_takings earned earnings fares_today
+      final_draw fiverr freelance freelance_pay gig_fee gig_money honorarium
+      invoice_paid lesson_money market_takings milk_check milk_cheque odd_jobs
+      patreon_payout payout progress_payment residuals retainer_paid royalties
+      royalty session_fee side_gig side_hustle speaking_fee sponsors
       sponsorship_money stream_donations takings took_in tutoring_money
       twitch_payout upwork`,
     gifts: `

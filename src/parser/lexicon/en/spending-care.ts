@@ -3,19 +3,19 @@ import type {Vocabulary} from '../vocabulary';
 export const SPENDING_CARE: Vocabulary = {
   expense: {
     pharmacy: `
-      band_aids bandages bandaid chemist cod_liver_oil cough_mixture drugstore
-      medical_store pharmacy plasters prescription rehydration sun_cream
-      throat_sweets`,
+      band_aids bandages bandaid chemist cod_liver_oil cough_mixture
+      dispensing drugstore medical_store pharmacy plasters prescription
+      rehydration sun_cream throat_sweets`,
     doctor: `
       co_pay consultation copay gap_fee gp homeopath naturopath pathology
       telehealth walk_in_clinic`,
     dentist: `
-      braces crown dental dentist filling hygienist night_guard orthodontist
-      root_canal teeth_whitening veneers`,
+      braces crown dental dentist denture filling hygienist night_guard
+      orthodontist reline root_canal teeth_whitening veneers`,
     optician: `
       bifocals contact_lenses contact_solution contacts eye_exam eye_test
       eyeglasses glasses lasik lens_solution lenses optician optometrist
-      spectacles varifocals`,
+      spectacle spectacles varifocals`,
     therapy: `
       acupuncture chiro chiropractor counseling counselling cupping
       dry_needling osteo osteopath physio physiotherapy psychologist
@@ -23,32 +23,32 @@ export const SPENDING_CARE: Vocabulary = {
     hair: `
       balayage barber barbers beard_trim blow_dry blowdry box_dye braids
       buzz_cut buzzcut colorist colourist cornrows cut_and_colour dreadlocks
-      extensions fade fringe_trim hair hair_clippers hair_colour hair_cut
-      hair_dye haircut hairdo hairdresser hairdressers hairstylist highlights
-      locs lowlights perm relaxer retwist root_touch_up roots_done salon
-      shampoo_and_set shave silk_press skin_fade stylist trim wash_and_set`,
+      extensions fringe_trim hair hair_clippers hair_colour hair_cut hair_dye
+      haircut hairdo hairdresser hairdressers hairstylist highlights locs
+      lowlights perm relaxer retwist root_touch_up roots_done salon
+      shampoo_and_set shave silk_press skin_fade stylist wash_and_set`,
     beauty: `
       acrylic_nails acrylics aesthetician aftershave aftersun anti_aging
       bath_bomb bath_salts bb_cream beard_oil beautician beauty_parlour biab
-      blow_out blowout blush body_butter body_lotion body_spray botox braiding
-      brazilian bronzer brow_lamination brow_tint brows cleanser cologne
-      concealer contour cosmetics curler curling_iron cuticle_oil day_cream
-      dermaplaning epilator essential_oils esthetician exfoliator eye_cream
-      eye_liner eyebrow_threading eyebrows eyelashes eyeliner eyeshadow
-      face_cream face_mask face_oil face_scrub facial fake_tan false_lashes
-      foundation fragrance gel_nails gel_polish gel_set hair_braiding
-      hair_mask hair_oil hair_straighteners hairbrush hairdryer hammam henna
-      highlighter hot_towel_shave hydrafacial infills kajal keratin
-      laser_hair_removal lash lash_extensions lash_lift lash_serum lashes
-      lip_balm lip_filler lip_gloss lip_liner lipstick make_up makeup
-      makeup_remover mani manicure mascara massage mehndi micellar_water
-      microblading microneedling moisturiser moisturizer nail_appointment
-      nail_bar nail_file nail_polish nail_salon nail_tech nail_varnish
-      nails_done night_cream parlor parlour pedi pedi_mani pedicure perfume
-      piercing press_ons rebond retinol sauna self_tan serum setting_spray
-      sheet_mask shellac skincare spa spf spray_tan straighteners sunbed
-      sunblock suncream tanning tattoo threading tweezers wax waxing weave
-      wig_install`,
+      bikini_wax blow_out blowout blush body_butter body_lotion body_spray
+      botox braiding brazilian bronzer brow_lamination brow_tint brow_wax
+      brows cleanser cologne concealer contour cosmetics curler curling_iron
+      cuticle_oil day_cream deep_tissue dermaplaning epilator essential_oils
+      esthetician exfoliator eye_cream eye_liner eyebrow_threading eyebrow_wax
+      eyebrows eyelashes eyeliner eyeshadow face_cream face_mask face_oil
+      face_scrub facial fake_tan false_lashes foundation fragrance gel_nails
+      gel_polish gel_set hair_braiding hair_mask hair_oil hair_straighteners
+      hairbrush hairdryer hammam henna highlighter hot_towel_shave hydrafacial
+      infills kajal keratin laser_hair_removal lash lash_extensions lash_lift
+      lash_serum lashes leg_wax lip_balm lip_filler lip_gloss lip_liner
+      lip_wax lipstick make_up makeup makeup_remover mani manicure mascara
+      massage mehndi micellar_water microblading microneedling moisturiser
+      moisturizer nail_appointment nail_bar nail_file nail_polish nail_salon
+      nail_tech nail_varnish nails_done night_cream parlor parlour pedi
+      pedi_mani pedicure perfume piercing press_ons rebond retinol sauna
+      self_tan serum setting_spray sheet_mask shellac skincare spa spf
+      spray_tan straighteners sunbed sunblock suncream tanning tattoo
+      threading tweezers waxing weave wig_install`,
     toiletries: `
       antiperspirant beard_trimmer body_wash bubble_bath bug_spray chapstick
       comb conditioner condoms cotton_buds cotton_pads cotton_wool deodorant
@@ -56,8 +56,8 @@ export const SPENDING_CARE: Vocabulary = {
       hand_wash handwash insect_repellent loofah lotion menstrual_cup
       mouthwash nail_clippers pads panty_liners period_pants pomade q_tips
       razor razor_blades razors sanitary_pads sanitary_towels sanitiser
-      shampoo shaver shaving_cream shaving_foam shaving_gel shower shower_gel
-      soap sunscreen talc tampons toiletries toothbrush toothpaste vaseline`,
+      shampoo shaver shaving_cream shaving_foam shaving_gel shower_gel soap
+      sunscreen talc tampons toiletries toothbrush toothpaste vaseline`,
     health: `
       acupuncturist allergy_meds ambulance_bill ankle_brace antiseptic
       arch_supports back_brace bandage blister_plasters blood_pressure_monitor
@@ -76,5 +76,11 @@ export const SPENDING_CARE: Vocabulary = {
       splint sports_massage support_bandage tens_machine test_strips
       thermometer vision_plan walker walking_frame walking_stick wheelchair
       wrist_brace x_rays zimmer`,
+  },
+  shop: {
+    pharmacy: `at_boots from_boots in_boots`,
+    beauty: `wax`,
+    hair: `fade trim`,
+    toiletries: `shower`,
   },
 };

@@ -3,34 +3,37 @@ import type {Vocabulary} from '../vocabulary';
 export const SPENDING_FAMILY: Vocabulary = {
   expense: {
     courses: `
-      art_lessons babbel certification coaching_class coaching_fees
-      conference_ticket course dance_lessons diploma driving_instructor
-      driving_lesson driving_school driving_test drum_lesson drum_lessons
-      english_lesson evening_class exam_fee exam_registration first_aid_course
-      french_lesson gmat gre grinds guitar_lessons ielts irish_dancing
-      italian_lesson italki kumon language_class language_course
-      learner_permit lessons masterclass mock_test music_lessons music_teacher
-      neet night_class night_school online_course piano_lesson piano_lessons
-      piano_teacher preply provisional_licence resit riding_lessons seminar
-      singing_lesson singing_lessons spanish_lesson study_materials
-      summer_school swim_lessons swimming_lessons tennis_lessons test_fee
-      test_series theory_test toefl tuition tutor tutor_fee tutorial tutoring
-      upsc violin_lesson violin_lessons webinar_fee workshop`,
+      art_lessons babbel cello_lesson certification coaching_class
+      coaching_fees conference_ticket course dance_lessons diploma
+      driving_instructor driving_lesson driving_school driving_test
+      drum_lesson drum_lessons english_lesson evening_class exam_fee
+      exam_registration first_aid_course flute_lesson french_lesson gmat gre
+      grinds guitar_lessons harp_lesson ielts irish_dancing italian_lesson
+      italki kumon language_class language_course learner_permit lessons
+      masterclass mock_test music_lessons music_teacher neet night_class
+      night_school online_course piano_lesson piano_lessons piano_teacher
+      preply provisional_licence resit riding_lessons seminar singing_lesson
+      singing_lessons spanish_lesson study_materials summer_school
+      swim_lessons swimming_lessons tennis_lessons test_fee test_series
+      theory_test toefl tuition tutor tutor_fee tutorial tutoring upsc
+      violin_lesson violin_lessons webinar_fee workshop`,
     school: `
-      admission_fee application_fee binding book_fair campus_card cap_and_gown
-      class_trip college_fee college_fees course_books course_fees
-      course_reader coursebook dissertation_printing enrollment enrolment
-      exam_fees exercise_books field_trip flashcards geometry_set
-      graduation_fee graduation_gown hecs highlighters lab_coat lab_fee
-      lunch_money maths_tutor past_papers pe_kit pencil_case photocopies
-      photocopy photocopying printing_credit printout protractor pta
-      revision_guide school_bag school_books school_bus school_camp
-      school_dinners school_disco school_excursion school_fee school_fees
-      school_lunch school_meals school_photos school_supplies school_trip
-      school_uniform schoolbag schoolbooks semester semester_contribution
-      semester_fee student_fees student_loan student_union term_fees textbook
-      textbooks thesis tuition_fees uni_fees uniform voluntary_contribution
-      workbook xerox yearbook`,
+      act_fee admission_fee application_fee assessment_books binding book_fair
+      campus_card cap_and_gown class_trip college_fee college_fees
+      course_books course_fees course_reader coursebook diss
+      dissertation_printing enrollment enrolment exam_fees exercise_books
+      field_trip flashcards geometry_set graduation_fee graduation_gown hecs
+      highlighters lab_coat lab_fee library_fine lunch_money maths_tutor
+      past_papers pe_kit pencil_case photocopies photocopy photocopying
+      poster_board printing_credit printout protractor pta revision_books
+      revision_guide sat_fee scantron school_bag school_books school_bus
+      school_camp school_dinners school_disco school_excursion school_fee
+      school_fees school_lunch school_meals school_photos school_supplies
+      school_trip school_uniform schoolbag schoolbooks science_fair semester
+      semester_contribution semester_fee student_fees student_loan
+      student_union term_fees textbook textbooks thesis tuition_fees u_3_a
+      uni_fees uniform voluntary_contribution workbook worksheets xerox
+      yearbook`,
     childcare: `
       after_school_care after_school_club aftercare afterschool au_pair ayah
       babysitter babysitting breakfast_club childcare childminder childminding
@@ -74,12 +77,13 @@ export const SPENDING_FAMILY: Vocabulary = {
       cat_flap cat_litter cat_sitter cat_toy cat_tree cattery chew_toy collar
       dog_bed dog_coat dog_crate dog_daycare dog_grooming dog_lead dog_sitter
       dog_toy dog_training dog_walker dog_walking doggy_daycare farrier
-      fish_tank flea flea_collar flea_drops groomer grooming hamster_cage
-      harness hay_bale hoof horseshoes hutch kennel kennels kitty_litter leash
-      litter litter_box litter_tray livery microchip muzzle neutering
-      pet_carrier pet_insurance pet_shop pet_sitter pet_store poo_bags
-      poop_bags puppy_class puppy_pads scratching_post spay stabling terrarium
-      tick_treatment vet_bill vivarium worming`,
+      fish_tank flea flea_collar flea_drops flea_meds flea_tablets groomer
+      grooming hamster_cage harness hay_bale hoof horseshoes hutch kennel
+      kennels kitty_litter leash litter litter_box litter_tray livery
+      microchip muzzle neutering pet_carrier pet_insurance pet_meds pet_shop
+      pet_sitter pet_store poo_bags poop_bags puppy_class puppy_pads
+      scratching_post spay stabling terrarium tick_meds tick_treatment
+      vet_bill vivarium worming worming_tablets`,
   },
   shop: {
     school: `class college lesson school uni university`,
@@ -94,5 +98,7 @@ export const SPENDING_FAMILY: Vocabulary = {
       lurcher moggy parrot pet pony poodle pug pup puppy rabbit retriever
       spaniel staffy terrier tortoise whippet`,
     courses: `course`,
+    vet: `vet vets`,
+    family: `for_the_baby`,
   },
 };

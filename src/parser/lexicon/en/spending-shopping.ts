@@ -4,16 +4,16 @@ export const SPENDING_SHOPPING: Vocabulary = {
   expense: {
     clothes: `
       abaya activewear agbada alterations ankara ankle_boots anklet anorak
-      apparel apron backpack bag balaclava ballet_flats bandana bangles
-      base_layer bathers bathrobe beanie belt beret bikini blazer blouse
-      board_shorts bodysuit bomber bow_tie boxers bra bracelet bralette
-      briefcase briefs brogues brooch bum_bag cagoule camisole cap cape
-      cardigan cargo_pants chappals chinos churidar cleats clogs clothes
-      clothing clutch_bag coat cobbler costume crocs crossbody cufflinks
-      culottes dhoti dress dressing_gown dressmaker duffel dungarees dupatta
-      earmuffs earrings espadrilles fancy_dress fascinator fedora flannel
-      fleece flip_flops footwear footy_boots gilet gloves gown gumboots
-      hair_clips handbag hat headband headscarf heels hem hemmed hemming hijab
+      apparel apron backpack balaclava ballet_flats bandana bangles base_layer
+      bathers bathrobe beanie belt beret bikini blazer blouse board_shorts
+      bodysuit bomber boots bow_tie boxers bra bracelet bralette briefcase
+      briefs brogues brooch bum_bag cagoule camisole cap cape cardigan
+      cargo_pants chappals chinos churidar cleats clogs clothes clothing
+      clutch_bag coat cobbler costume crocs crossbody cufflinks culottes dhoti
+      dress dressing_gown dressmaker duffel dungarees dupatta earmuffs
+      earrings espadrilles fancy_dress fascinator fedora flannel fleece
+      flip_flops footwear footy_boots gilet gloves gown gumboots hair_clips
+      handbag hat headband headscarf heels hem hemmed hemming hijab
       hiking_boots holdall hoodie hosiery jacket jandals jeans jeggings jersey
       jewellery jewelry joggers jumper jumpsuit kilt kimono knickers knitwear
       kurta kurti lace laces lanyard leather_boots leggings lehenga lingerie
@@ -29,10 +29,10 @@ export const SPENDING_SHOPPING: Vocabulary = {
       snowsuit socks sports_bra sportswear stilettos stitching stockings suit
       sun_hat sundress sunglasses sunnies suspenders sweater sweatpants
       sweatshirt swimming_costume swimsuit swimwear t_shirt tailor tailoring
-      tank_top tee thermals thong tie tights togs tops toque tote trackies
-      tracksuit tracksuit_bottoms trainers trench_coat trousers trunks tshirt
-      tuque turtleneck tux tuxedo umbrella underwear undies veil vest
-      waistcoat walking_boots watch_battery watch_strap waterproofs
+      takkies tank_top tee thermals thong tie tights togs tops toque tote
+      trackies tracksuit tracksuit_bottoms trainers trench_coat trousers
+      trunks tshirt tuque turtleneck tux tuxedo umbrella underwear undies veil
+      vest waistcoat walking_boots watch_battery watch_strap waterproofs
       wedding_dress wedges wellies wellingtons wig windbreaker winter_boots
       wristwatch`,
     electronics: `
@@ -47,13 +47,14 @@ export const SPENDING_SHOPPING: Vocabulary = {
       laptop_repair lens lightning_cable memory_card memory_stick mic
       microphone modem monitor motherboard mouse mousepad nas new_phone pc
       pen_drive pendrive phone phone_case phone_charger phone_cover
-      phone_holder phone_repair phone_screen power_bank power_supply printer
-      projector radio ram remote_control ring_light router sat_nav scanner
-      screen_protector screen_repair sd_card security_camera set_top_box
-      smart_bulb smart_plug smart_speaker smart_watch smartphone smartwatch
-      soundbar speaker ssd stylus subwoofer surge_protector tablet television
-      tempered_glass thumb_drive trackpad tripod turntable tv usb usb_c
-      usb_stick vr_headset walkie_talkie webcam wifi_extender`,
+      phone_holder phone_repair phone_screen phone_screen_repair power_bank
+      power_supply printer projector radio ram remote_control ring_light
+      router sat_nav scanner screen_protector screen_repair sd_card
+      security_camera set_top_box smart_bulb smart_plug smart_speaker
+      smart_watch smartphone smartwatch soundbar speaker ssd stylus subwoofer
+      surge_protector tablet television tempered_glass thumb_drive trackpad
+      tripod turntable tv usb usb_c usb_stick vr_headset walkie_talkie webcam
+      wifi_extender`,
     tobacco: `
       baccy beedi bidi cigar cigarets cigarettes cigarillos ciggies cigs
       dip_can durries e_liquid fags gutka nicotine_pouches paan pack_of_smokes
@@ -67,43 +68,46 @@ export const SPENDING_SHOPPING: Vocabulary = {
       ring_binder scissors sellotape sharpie shipping stamps stapler
       stationery sticky_notes string superglue tape thermos torch travel_mug`,
     presents: `
-      ang_bao anniversary_card anniversary_present baby_gift baby_shower_gift
-      birthday_cake birthday_card bouquet carnations chrissy_presents
-      christening_gift christmas_box christmas_cards christmas_presents
-      corsage eidi engagement_gift father_s_day fathers_day florist flowers
-      get_well_card gift gift_bag gift_basket gift_card gift_voucher giftcard
-      gifts graduation_gift greeting_card greetings_card hamper
-      housewarming_gift leaving_card leaving_collection leaving_gift
-      leaving_present lilies mass_card mother_s_day mothers_day
+      ang_bao angbao anniversary_card anniversary_present baby_gift
+      baby_shower_gift birthday_cake birthday_card bouquet carnations
+      chrissy_presents christening_gift christmas_box christmas_cards
+      christmas_presents corsage eidi engagement_gift father_s_day fathers_day
+      florist flowers get_well_card gift gift_bag gift_basket gift_card
+      gift_voucher giftcard gifts graduation_gift greeting_card greetings_card
+      hamper hongbao housewarming_gift leaving_card leaving_collection
+      leaving_gift leaving_present lilies mass_card mother_s_day mothers_day
       office_collection poinsettia present presents pressie prezzie rakhi
-      red_envelope red_packet registry retirement_gift roses secret_santa
-      shagun stocking_fillers sympathy_card teacher_gift thank_you_card tulips
-      valentines voucher wedding_gift wedding_present whip_round
-      wrapping_paper wreath xmas_presents`,
+      red_envelope red_packet registry retirement_cake retirement_gift roses
+      secret_santa shagun stocking_fillers sympathy_card teacher_gift
+      thank_you_card tulips valentines voucher wedding_gift wedding_present
+      whip_round wrapping_paper wreath xmas_presents`,
     charity: `
       air_ambulance alms animal_shelter beggar big_issue busker
       cancer_research charity child_sponsorship church_collection
       church_envelope collection_basket collection_box collection_plate
       collection_tin crowdfunder dakshina disaster_relief donated donation
       food_bank food_drive foodbank fundraiser fundraising fundraising_page
-      gofundme homeless hospice hundi justgiving langar lifeboats movember
-      offering offertory oxfam poppy puja red_cross rnli rough_sleeper sadaqa
-      sadaqah salvation_army sponsor_a_child sponsored sponsored_walk
-      sponsorship tithe tithes toy_drive tzedakah unicef zakat`,
+      gofundme homeless hospice hundi justgiving koha langar lifeboat
+      lifeboats movember offering offertory oxfam poppy puja red_cross rnli
+      rough_sleeper sadaqa sadaqah salvation_army sponsor_a_child sponsored
+      sponsored_walk sponsorship tithe tithes toy_drive tzedakah unicef zakat`,
   },
   shop: {
     shopping: `
       bazaar boutique charity_shop department_store dollar_store flea_market
       jumble_sale mall marketplace newsagent newsagents op_shop pound_shop
-      shop shopping store target_run thrift_store`,
+      sale shop shopping store target_run thrift_store`,
     presents: `
       anniversary baby_shower baptism bar_mitzvah bday birthday bridal_shower
       christening christmas diwali eid hanukkah housewarming wedding`,
     charity: `chapel church gurdwara mosque parish synagogue temple`,
+    clothes: `bag`,
   },
+  generic: `sale`,
   destined: {
     presents: `
-      for_(her|his|our|their)_(birthday|anniversary) for_christmas gift gifts
-      present presents`,
+      father_s_day fathers_day for_(her|his|our|their)_(birthday|anniversary)
+      for_christmas gift gifts mother_s_day mothers_day present presents
+      secret_santa valentines`,
   },
 };

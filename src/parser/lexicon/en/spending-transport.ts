@@ -3,23 +3,23 @@ import type {Vocabulary} from '../vocabulary';
 export const SPENDING_TRANSPORT: Vocabulary = {
   expense: {
     fuel: `
-      charging cng diesel e_10 ev_charge ev_charging fast_charger fill_up fuel
+      charging cng diesel ev_charge ev_charging fast_charger fill_up fuel
       fuel_top_up fueled fuelled full_tank gas gas_fill gasoline gassed_up
       jerry_can lpg petrol premium_unleaded rapid_charger refuel refueled
-      refuelled supercharging tank unleaded unleaded_95`,
+      refuelled supercharging tank topped_off unleaded unleaded_95`,
     transit: `
       airport_bus airport_train auto_fare autorickshaw bike_share boda bus
       bus_card bus_fare bus_pass bus_ride bus_ticket busfare cable_car
-      campus_bus carpool clipper coach coach_ticket commute commuter_rail
-      commuter_train danfo day_pass day_rider dayrider deutschlandticket dlr
-      e_rickshaw e_scooter ez_link ezlink fare ferry ferry_fare ferry_ticket
-      funicular go_card go_train gondola_ticket hop_card hovercraft jeepney
-      keke light_rail local_train lrt matatu metro metro_card metro_fare
-      metro_pass metro_rail metro_ticket minibus monorail month_ticket
-      monthly_pass monthly_ticket mrt myki_card navigo night_bus off_peak
-      okada orca overground park_and_ride rail rail_fare rail_pass rail_ticket
-      railcard railway return_ticket rickshaw scooter season_ticket share_auto
-      shuttle single_fare skytrain sleeper_bus smartcard smartrider streetcar
+      campus_bus carpool clipper coach_ticket commute commuter_rail
+      commuter_train danfo day_rider dayrider deutschlandticket dlr e_rickshaw
+      e_scooter ez_link ezlink fare ferry ferry_fare ferry_ticket funicular
+      go_card go_train gondola_ticket hop_card hovercraft jeepney keke
+      light_rail local_train lrt matatu metro metro_card metro_fare metro_pass
+      metro_rail metro_ticket minibus monorail month_ticket monthly_pass
+      monthly_ticket mrt myki_card navigo night_bus off_peak okada orca
+      overground park_and_ride rail rail_fare rail_pass rail_ticket railcard
+      railway return_ticket rickshaw scooter season_ticket share_auto shuttle
+      single_fare skytrain sleeper_bus smartcard smartrider streetcar
       subway_fare subway_ticket suica tag_on tatkal train train_fare
       train_pass train_ride train_ticket tram tram_fare tram_ticket transit
       transit_pass travel_card travel_pass travelcard tricycle_fare tube
@@ -29,11 +29,11 @@ export const SPENDING_TRANSPORT: Vocabulary = {
       taxi_fare`,
     parking: `
       airport_parking car_park carpark multi_storey parkade parking
-      parking_garage parking_meter parking_pass parking_permit pay_and_display
-      resident_permit residents_permit valet`,
+      parking_app parking_garage parking_meter parking_pass parking_permit
+      pay_and_display resident_permit residents_permit valet`,
     tolls: `
-      clean_air_zone congestion congestion_charge dart_charge e_toll etag toll
-      toll_tag tolls tollway turnpike ulez vignette`,
+      clean_air_zone congestion congestion_charge dart_charge e_toll etag
+      peage toll toll_tag tolls tollway turnpike ulez vignette`,
     vehicle: `
       adblue air_filter alignment alloy alternator antifreeze auto_insurance
       auto_loan axle ball_joint battery_replacement bike_battery bike_chain
@@ -50,8 +50,8 @@ export const SPENDING_TRANSPORT: Vocabulary = {
       exhaust fan_belt floor_mats fuel_filter fuel_pump gearbox glow_plugs
       green_slip handlebar_tape head_gasket headlamp headlight helmet hubcap
       indicator_bulb inner_tube inspection_sticker jump_leads jump_start
-      jumper_cables licence_disc licence_plate license_plate mechanic moped
-      mot motor_insurance motor_oil motor_tax mudguards muffler nct
+      jumper_cables licence_disc licence_plate license_plate m_o_t mechanic
+      moped mot motor_insurance motor_oil motor_tax mudguards muffler nct
       number_plate oil_change oil_filter panel_beater panniers pedals
       pink_slip plate_renewal puc puncture recovery_truck regas rego respray
       retread road_tax roadside_assistance roadworthy roof_box roof_rack
@@ -66,9 +66,9 @@ export const SPENDING_TRANSPORT: Vocabulary = {
       windscreen_repair windshield wing_mirror winter_tires winter_tyres wiper
       wiper_blades wipers wof`,
     flights: `
-      air_fare air_ticket airfare airline baggage carry_on excess_baggage
-      extra_legroom flight flights floatplane plane_ticket priority_boarding
-      seaplane`,
+      air_fare air_ticket airfare airline bag_fee baggage cabin_bag carry_on
+      excess_baggage extra_legroom flight flights floatplane hold_bag
+      plane_ticket priority_boarding seaplane`,
     lodging: `
       accommodation aparthotel b_&_b backpackers bed_and_breakfast bnb
       bunkhouse cabin campground campsite caravan caravan_park chalet cottage
@@ -78,15 +78,16 @@ export const SPENDING_TRANSPORT: Vocabulary = {
     travel: `
       adapter_plug airport_lounge airport_transfer all_inclusive baggage_fee
       boat_ticket boat_trip border_fee bus_tour campervan car_hire car_rental
-      checked_bag city_pass city_tax cruise day_tour duty_free e_visa
-      entry_visa esta evisa excursion ferry_crossing fridge_magnet guidebook
-      guided_tour hand_luggage hire_car left_luggage lounge_pass luggage
-      luggage_storage motorhome national_park overnight_train package_holiday
-      packing_cubes park_pass passport pilgrimage postcards rental_car
-      road_trip safari seat_selection sightseeing sleeper_train souvenir
-      suitcase tour tour_guide tourist_tax tourist_visa travel_adapter
-      travel_agent travel_insurance travel_money travel_pillow travel_sim
-      trek_permit umrah visa_application visa_fee walking_tour`,
+      checked_bag city_pass city_tax coach_tour coach_trip cruise day_tour
+      duty_free e_visa entry_visa esta evisa excursion ferry_crossing
+      fridge_magnet guidebook guided_tour hand_luggage hire_car left_luggage
+      lounge_pass luggage luggage_storage motorhome national_park
+      overnight_train package_holiday packing_cubes park_pass passport
+      pilgrimage postcards rental_car road_trip safari seat_selection
+      sightseeing sleeper_train souvenir suitcase tour tour_guide tourist_tax
+      tourist_visa travel_adapter travel_agent travel_insurance travel_money
+      travel_pillow travel_sim trek_permit umrah visa_application visa_fee
+      walking_tour`,
     transport: `car_club car_share van_hire van_rental`,
   },
   shop: {
@@ -96,6 +97,7 @@ export const SPENDING_TRANSPORT: Vocabulary = {
       pickup_truck scooty sedan suv trailer truck ute van`,
     travel: `airport holiday trip vacation`,
     lodging: `nights`,
+    transit: `coach concession day_pass`,
   },
   destined: {
     vehicle: `

@@ -3,13 +3,13 @@ import type {Vocabulary} from '../vocabulary';
 export const INCOME: Vocabulary = {
   income: {
     salary: `
-      acconto_stipendio anticipo_stipendio arretrati_stipendio
-      assegno_di_ricerca borsa_di_dottorato buoni_pasto buonuscita busta_paga
-      cassa_edile cedolino diaria emolumenti ferie_non_godute fringe_benefit
-      fuori_busta indennita_di_turno liquidazione mensilita mesata
-      netto_in_busta noipa paga paga_mensile paga_settimanale quattordicesima
-      quindicina retribuzione salario stipendio straordinari_pagati tfr
-      tredicesima`,
+      acconto_stipendio anticipo_stipendio arretrati_contratto
+      arretrati_stipendio assegno_di_ricerca borsa_di_dottorato buoni_pasto
+      buonuscita busta_paga cassa_edile cedolino diaria emolumenti
+      ferie_non_godute fringe_benefit fuori_busta indennita_di_turno
+      indennita_festivi liquidazione mensilita mesata netto_in_busta noipa
+      paga paga_mensile paga_settimanale quattordicesima quindicina
+      retribuzione salario stipendio straordinari_pagati tfr tredicesima`,
     bonus: `
       bonus gratifica premio_(di_produzione|produzione|aziendale)
       premio_di_risultato premio_presenza premio_risultato`,
@@ -23,19 +23,20 @@ export const INCOME: Vocabulary = {
       cassa_integrazione cassa_pensione cig congedo contributo_affitto
       dis_coll disoccupazione disoccupazione_agricola indennita
       indennita_di_(malattia|disoccupazione) invalidita invalidita_civile
-      maternita naspi pensione prestazione_complementare
+      maternita naspi pensione pensione_minima prestazione_complementare
       prestazioni_complementari reddito_di_cittadinanza rendita_ai rendita_avs
       rendita_inail reversibilita social_card sussidio`,
     refund: `
       (mi_ha|mi_hanno)_(restituito|ridato|reso) accredito_730 caparra_indietro
       caparra_restituita cashback cauzione_restituita conguaglio_a_credito
-      conguaglio_a_favore indennizzo liquidazione_sinistro mi_ha_liquidato
-      nota_di_credito reso riaccreditat(o|i) riaccredito rimborsat(o|a|i|e)
-      rimborsi rimborsino rimborso rimborso_spese risarcimento risarcita
-      risarciti risarcito ristorno soldi_indietro stornato storni storno`,
+      conguaglio_a_favore dato_indietro indennizzo liquidazione_sinistro
+      nota_di_credito reso riaccreditat(o|i) riaccredito ridato_indietro
+      rimborsat(o|a|i|e) rimborsi rimborsino rimborso rimborso_spese
+      risarcimento risarcita risarciti risarcito ristorno soldi_indietro
+      stornato storni storno tornati_indietro`,
     sales: `
-      cedut(o|a|i|e) dato_via piazzato ricavat(o|i) rivenduto vendita
-      vendut(o|a|i|e)`,
+      cedut(o|a|i|e) dato_via piazzato ricavat(o|i) rivenduto rottamaio
+      vendita vendut(o|a|i|e)`,
     interest: `cedola cedole interessi`,
     dividends: `dividendi dividendo`,
     investments: `
@@ -49,6 +50,7 @@ export const INCOME: Vocabulary = {
       ingaggio onorario parcella_(incassata|pagata) prestazione_occasionale
       provvigion(e|i) royalties saldo_(lavori|fattura) tutorato`,
     gifts: `eredita mancetta paghetta`,
-    other: `alimenti assegno_di_mantenimento borsa_di_studio vincita`,
+    other: `
+      alimenti assegno_di_mantenimento borsa_cantonale borsa_di_studio vincita`,
   },
 };

@@ -20,8 +20,8 @@ export const SPENDING_CARE: Vocabulary = {
       acconciatore acconciatura balayage barba barberia barbiere capelli
       cheratina coiffeur colore_capelli colpi_di_luce colpi_di_sole extension
       meches messa_in_piega parrucca parrucchiera parrucchiere permanente
-      piega ricrescita shampoo_e_piega shatush spuntatina tagliacapelli taglio
-      tinta treccine`,
+      piega ricrescita sfumatura shampoo_e_piega shatush spuntatina
+      tagliacapelli taglio tinta treccine`,
     beauty: `
       abbronzante acetone acqua_di_colonia acqua_micellare anticellulite
       antirughe arricciacapelli asciugacapelli autoabbronzante baffetti
@@ -29,15 +29,15 @@ export const SPENDING_CARE: Vocabulary = {
       ciglia cipria contorno_occhi correttore cosmetici crema
       crema_(corpo|idratante|antirughe) crema_(viso|solare|mani) depilazione
       dopobarba doposole epilatore epilazione estetista extension_ciglia
-      eyeliner fard fondotinta gel_unghie laminazione lampada_solare laser
+      eyeliner fard fondotinta gel_unghie karite laminazione lampada_solare
       latte_detergente limetta luce_pulsata lucidalabbra manicure mascara
       maschera_(viso|capelli) massaggiatrice massaggio matita_occhi nail_art
-      olio_corpo ombretto onicotecnica pedicure phon piastra_capelli pinzette
-      pressoterapia profumeria profumo protezione_solare
-      pulizia_(viso|del_viso) refill ricostruzione_unghie rossetto sauna scrub
-      semipermanente siero smalto solarium sopracciglia spa spazzola
-      struccante tatuaggio tatuatore terme tonico trattamento_viso truccatrice
-      trucchi trucco unghie`,
+      olio_corpo olio_di_mandorle ombretto onicotecnica pedicure phon
+      piastra_capelli pinzette pressoterapia profumeria profumo
+      protezione_solare pulizia_(viso|del_viso) ricostruzione_unghie rossetto
+      sauna scrub semipermanente siero smalto solarium sopracciglia spa
+      spazzola struccante tatuaggio tatuatore terme trattamento_viso
+      truccatrice trucchi trucco unghie`,
     toiletries: `
       antizanzare assorbenti bagnodoccia bagnoschiuma balsamo borotalco
       cera_capelli collutorio coppetta_mestruale cotton_fioc dentifricio
@@ -61,10 +61,12 @@ export const SPENDING_CARE: Vocabulary = {
       sedia_a_rotelle sfigmomanometro siringhe solette soluzione_fisiologica
       stampelle strisce_reattive tutore`,
     doctor: `
-      intramoenia naturopata omeopata poliambulatorio
+      certificato_agonistico certificato_sportivo intramoenia naturopata
+      omeopata poliambulatorio
       ticket_(visita|analisi|esami|sanitario|ospedale|asl) visita_privata`,
   },
   shop: {
     doctor: `ticket`,
+    beauty: `laser refill tonico`,
   },
 };

@@ -6,7 +6,7 @@ export const SPENDING_FAMILY: Vocabulary = {
       accademia autoscuola certificazione conservatorio corsi corso
       corso_(online|di_inglese|di_cucina|di_fotografia|di_lingua)
       esame_(patente|di_guida) esame_di_stato esame_di_teoria foglio_rosa
-      guide insegnante_privata italki
+      guida_con_l_istruttore guide insegnante_privata italki
       lezione_di_(piano|chitarra|guida|inglese) lezione_privata
       lezioni_private maestro_di_musica master patente_nautica patentino
       ripetizioni scuola_di_(musica|danza|lingue) scuola_guida scuola_serale
@@ -26,14 +26,14 @@ export const SPENDING_FAMILY: Vocabulary = {
       mensa_(scolastica|scuola|dei_bambini|dei_bimbi|bimbi|bambini) pennarelli
       pergamena pre_scuola prescuola pulmino quaderni quaderno quadernoni
       raccoglitore refezione retta retta_universitaria righello rilegatura
-      scuolabus squadrette stampa_tesi sussidiario
+      sbobine scuolabus squadrette stampa_tesi sussidiario
       tassa_(d_esame|di_iscrizione|regionale) tassa_semestrale
       tassa_universitaria tasse_scolastiche tasse_uni tasse_universitarie
       temperino trasporto_scolastico unibo universita uscita_didattica
       viaggio_d_istruzione zaino_scuola`,
     childcare: `
       asilo asilo_nido baby_parking baby_sitter babysitter bambinaia
-      campo_estivo campus_estivo centri_estivi centro_estivo doposcuola
+      campo_estivo campus_estivo centri_estivi centro_estivo doposcuola kita
       ludoteca mamma_diurna nido ragazza_alla_pari scuola_dell_infanzia
       scuola_materna tagesmutter tata`,
     toys: `
@@ -51,9 +51,9 @@ export const SPENDING_FAMILY: Vocabulary = {
       corredino culla fascia_porta_bebe fasciatoio girello grest isofix
       latte_artificiale latte_in_polvere lettino mantenimento
       marsupio_porta_bebe omogeneizzati omogeneizzato oratorio ovetto paghetta
-      pannolini pannolino pappe passeggino pastina rsa salviette scaldabiberon
-      scout scuola_calcio sdraietta seggiolino seggiolino_auto seggiolone
-      sterilizzatore tettarelle tiralatte vasino`,
+      pannolini pannolino pappe paracapezzoli passeggino pastina premaman rsa
+      salviette scaldabiberon scout scuola_calcio sdraietta seggiolino
+      seggiolino_auto seggiolone sterilizzatore tettarelle tiralatte vasino`,
     vet: `
       antifilaria antiparassitario antipulci castrazione clinica_veterinaria
       filaria pipette vermifugo veterinaria veterinario`,
@@ -61,9 +61,9 @@ export const SPENDING_FAMILY: Vocabulary = {
       becchime bustine_gatto cibo_(per_il|del|per)_(cane|gatto) cibo_cane
       cibo_gatti cibo_gatto croccantini
       crocchette_(per_il|per_la|del)_(cane|gatto|gatta)
-      crocchette_(per|del)_(cane|gatto) erba_gatta granaglie mangime_galline
-      mangime_pesci pappa_cane pappa_gatto sacco_di_crocchette scatolette
-      scatolette_gatto umido_(gatto|cane)`,
+      crocchette_(per|del)_(cane|gatto) erba_gatta fieno granaglie mangime
+      mangime_galline mangime_pesci pappa_cane pappa_gatto sacco_di_crocchette
+      scatolette scatolette_gatto umido_(gatto|cane)`,
     pets: `
       addestratore antizecche bocconcini cappottino_cane ciotola collare
       collare_antipulci croccanti cuccia dog_sitter educatore_cinofilo
@@ -87,5 +87,7 @@ export const SPENDING_FAMILY: Vocabulary = {
       micetto micia micio pappagallo pesce_rosso pesci_rossi
       porcellino_d_india tartaruga`,
     courses: `corsi corso lezioni`,
+    vet: `veterinaria veterinario`,
+    family: `moneygram per_il_bebe per_il_bimbo per_la_bimba western_union`,
   },
 };

@@ -18,16 +18,16 @@ export const SPENDING_FOOD: Vocabulary = {
       cavolini cavolo ceci cedro cereali cetrioli cetriolo champignon cialde
       cibarie cicerchie cicoria ciliegia ciliegie cime_di_rapa cipolla cipolle
       cipollotti clementine cocomero colomba companatico confettura conserve
-      coppa coppa_di_testa corn_flakes cosce_di_pollo coscette costine
-      cotechino cotolette cous_cous cozze cracker crauti crema_spalmabile
-      crescenza crostini cruschi culatello curcuma dadi_da_brodo dado datteri
-      dolcificante emmental erbette fagiano fagioli fagiolini faraona
-      fardello_d_acqua farina farro fave fecola fegatini fesa fesa_di_tacchino
-      fette_biscottate fettine fettuccine fichi fichi_d_india fico filetto
-      filone finocchio fiocchi_d_avena fiocchi_di_latte fiordilatte fontina
-      formaggella formaggini formaggino formaggio fragola fragole friarielli
-      frise frollini frutta frutta_secca funghi fusilli gallette gamberetti
-      gamberi gnocchi gorgonzola grana grana_padano granchio grissini gruviera
+      coppa_di_testa corn_flakes cosce_di_pollo coscette costine cotechino
+      cotolette cous_cous cozze cracker crauti crema_spalmabile crescenza
+      crostini cruschi culatello curcuma dadi_da_brodo datteri dolcificante
+      emmental erbette fagiano fagioli fagiolini faraona fardello_d_acqua
+      farina farro fave fecola fegatini fesa fesa_di_tacchino fette_biscottate
+      fettine fettuccine fichi fichi_d_india fico filetto filone finocchio
+      fiocchi_d_avena fiocchi_di_latte fiordilatte fontina formaggella
+      formaggini formaggino formaggio fragola fragole friarielli frise
+      frollini frutta frutta_secca funghi fusilli gallette gamberetti gamberi
+      gnocchi gorgonzola grana grana_padano granchio grissini gruviera
       guanciale indivia infusi insalata involtini kiwi lamponi lardo latte
       latte_di_(soia|mandorla|avena) latte_intero latticini lattuga legumi
       lenticchie lievito limone limoni linguine lombata lombo lonza luganega
@@ -35,12 +35,12 @@ export const SPENDING_FOOD: Vocabulary = {
       mandaranci mandarino mandorle manzo margarina marmellata mascarpone
       mazzancolle mela melagrana melanzana melanzane mele melone menta
       merendine merluzzo michetta michette miele minestrone mirtilli mirtillo
-      miscela mortadella moscardini mostarda nasello nduja nespole nettarine
-      nocciole noce_moscata noci olio olio_di_semi olio_evo olive orata
-      orecchiette origano ortaggi ortolano orzo_perlato ossobuco paccheri
-      pagnotta pan_bauletto pancarre pancetta pandoro pane pane_integrale
-      panettone pangasio pangoccioli pangrattato panna panna_da_cucina papaia
-      pappardelle parmigiano passata pasta_brisee pasta_fresca pasta_frolla
+      mortadella moscardini mostarda nasello nduja nespole nettarine nocciole
+      noce_moscata noci olio_di_semi olio_evo olive orata orecchiette origano
+      ortaggi ortolano orzo_perlato ossobuco paccheri pagnotta pan_bauletto
+      pancarre pancetta pandoro pane pane_integrale panettone pangasio
+      pangoccioli pangrattato panna panna_da_cucina papaia pappardelle
+      parmigiano passata_di_pomodoro pasta_brisee pasta_fresca pasta_frolla
       pasta_sfoglia patata patate pecorino pelati penne pepe peperoncino
       peperone peperoni pera pere pesca pesce pesce_azzurro pesce_spada pesche
       pesche_noci petto_di_pollo piadine pinoli piselli pistacchi platessa
@@ -56,22 +56,23 @@ export const SPENDING_FOOD: Vocabulary = {
       spezzatino spiedini spigola spinaci stoccafisso stracchino strutto sugo
       surgelati surimi susine tacchino tagliatelle taleggio taralli tartufo
       telline tisane tomini tomino tonno tonno_in_scatola topinambur
-      tortellini tortelloni totani trippa trofie trota uova uovo_di_pasqua uva
-      uvetta valerianella vaniglia verdura verza vino_sfuso vitello viveri
-      vongole wafer wurstel zafferano zampone zenzero zucca zucchero zucchina
-      zucchine`,
+      tortellini tortelloni totani trentingrana trippa trofie trota uova
+      uovo_di_pasqua uva uvetta valerianella vaniglia verdura verza vino_sfuso
+      vitello viveri vongole wafer wurstel zafferano zampone zenzero zucca
+      zucchero zucchina zucchine`,
     coffee: `
-      caffe caffe_corretto caffelatte caffettino capo_in_b cioccolata_calda
-      colazioncina colazione crema_caffe crema_di_caffe deca decaffeinato
-      ginseng latte_macchiato marocchino mocaccino orzo shakerato tisana`,
+      bicerin caffe caffe_corretto caffelatte caffettino capo_in_b
+      cioccolata_calda colazioncina colazione crema_caffe crema_di_caffe deca
+      decaffeinato ginseng latte_macchiato marocchino mocaccino orzo shakerato
+      tisana`,
     restaurant: `
-      abbuffata agriturismo all_you_can_eat amatriciana antipasto apericena
-      arancina arancine arancini arancino arrosticini bacaro bagna_cauda baita
-      bettola bisteccheria bistrot bombette braceria braciolata brodetto
-      bruschetta bruschette cacciucco cacio_e_pepe calzone canederli canederlo
-      caponata cappelletti capricciosa casoncelli cecina cena cena_fuori
-      cenetta cenone cinese coperto cotoletta crescentina crocche crotto
-      culurgiones cuoppo diavola erbazzone etnico farinata fiorentina
+      abbuffata all_you_can_eat amatriciana antipasto apericena arancina
+      arancine arancini arancino arrosticini bacaro bagna_cauda baita bettola
+      bisteccheria bistrot bombette braceria braciolata brodetto bruschetta
+      bruschette cacciucco cacio_e_pepe calzone canederli canederlo caponata
+      cappelletti capricciosa cartoccio casoncelli cecina cena cena_fuori
+      cenetta cenone cinese coperto cotoletta crescentina crescia crocche
+      crotto culurgiones cuoppo diavola erbazzone etnico farinata fiorentina
       focacceria focaccia fonduta fraschetta frico friggitoria fritto
       fritto_misto frittura giapponese gnocco_fritto grigliata grotto
       hamburgeria indiano insalatona kebabbaro lampredotto locanda malga
@@ -84,9 +85,9 @@ export const SPENDING_FOOD: Vocabulary = {
       pranzo_di_lavoro pranzo_fuori primo_e_secondo puccia ristorante
       ristorantino rosticceria rustico_leccese sarde_in_saor schiacciata
       schiscetta seadas self_service sfincione sgabeo spaghettata spaghetteria
-      stigghiola suppli sushi_bar tagliata tagliere taverna tavola_calda
-      thailandese tigelle toast tortelli tramezzini tramezzino trancio
-      trattorie trattoriola`,
+      stigghiola strangozzi suppli sushi_bar tagliata tagliere taverna
+      tavola_calda thailandese tigelle toast tortelli tramezzini tramezzino
+      trancio trattorie trattoriola`,
     takeaway: `asporto da_asporto delivery domicilio pizza_a_domicilio`,
     snacks: `
       baba barretta bigne biscotteria bombolone bomboloni briochina brioscia
@@ -94,39 +95,43 @@ export const SPENDING_FOOD: Vocabulary = {
       chiavetta_caffe ciambella cicche cioccolata cioccolatini cioccolato cono
       coppetta cornetti cornetto crespelle crostata
       distributore_(automatico|reparto) dolce dolcetto dolci fagottino frappe
-      frittelle ghiacciolo gianduiotti gomme_da_masticare graffa granita
-      krapfen lecca_lecca liquirizia lupini macchinette maritozzo mentine
-      merenda merendina meringhe nachos noccioline pastarelle paste pasticcini
-      pasticcino pasticciotti pasticciotto pastiera patatine pop_corn praline
-      saccottino salatini schiacciatina semifreddo sfogliatella sfogliatelle
-      sfogliatina snackino sorbetto spuntino strudel tarallini tarallo
-      tiramisu torrone torta zeppola zeppole zucchero_filato`,
+      frittelle ghiacciolo gianduiotti gipfel gomme_da_masticare graffa
+      granita grattachecca krapfen lecca_lecca liquirizia lupini macchinette
+      maritozzo mentine merenda merendina meringhe nachos noccioline
+      pastarelle paste pasticcini pasticcino pasticciotti pasticciotto
+      pastiera patatine pop_corn praline saccottino salatini schiacciatina
+      semifreddo sfogliatella sfogliatelle sfogliatina snackino sorbetto
+      spuntino strudel tarallini tarallo tavoletta_di_cioccolato
+      tavolette_di_cioccolato tiramisu torrone torta zeppola zeppole
+      zucchero_filato`,
     drinks: `
-      acqua_e_menta acqua_tonica amaro ammazzacaffe analcolico ape aperitivo
-      aperol aranciata barbera barolo bevuta bevute bianchino bibita birra
-      birra_media birre birretta birrozza boccale bollicine bottiglia_di_vino
-      bottiglietta brunello calice campari cedrata chianti chinotto chupito
-      cicchetti cicchetto consumazione crodino damigiana digestivo drink
-      estathe falanghina franciacorta gassosa gazzosa gin_tonic giro_di_birre
-      gottino grappa hugo lambrusco lattina limonata limoncello liquore
-      media_chiara mezzo_litro_di_vino mirto moscato nebbiolo ombra passito
-      pinta pinte pirlo prosecchino quartino rosso_della_casa sambuca
-      sanbitter shottini spina_media spremuta sprizz spumante succo tajut
-      te_freddo the_freddo verdicchio vermentino vin_brule vinello vino
-      vino_bianco vino_rosso`,
+      acqua_e_menta acqua_tonica aglianico amaro ammazzacaffe analcolico ape
+      aperitivo aperol aranciata barbaresco barbera barolo bevuta bevute
+      bianchino bibita birra birra_media birre birretta birrozza boccale
+      bollicine bottiglia_di_vino bottiglietta brunello calice campari cedrata
+      chianti chinotto chupito cicchetti cicchetto consumazione crodino
+      damigiana digestivo drink estathe falanghina franciacorta gassosa
+      gazzosa gin_tonic giro_di_birre gottino grappa hugo lambrusco lattina
+      limonata limoncello liquore media_chiara mezzo_litro_di_vino mirto
+      montepulciano_d_abruzzo moscato nebbiolo nero_d_avola ombra passito
+      pinta pinte pirlo prosecchino quartino radler rosso_della_casa sambuca
+      sanbitter sangiovese shottini spina_media spremuta spriz sprizz spuma
+      spumante succo tajut te_freddo the_freddo valpolicella verdicchio
+      vermentino vermut vin_brule vinello vino vino_bianco vino_rosso`,
     food: `cibo mangiare`,
   },
   shop: {
     groceries: `
-      caseificio contadino crocchette discount drogheria fornaio forno
-      frantoio fruttarolo fruttivendolo gastronomia gruppo_d_acquisto
+      caseificio contadino coppa crocchette dado discount drogheria fornaio
+      forno frantoio fruttarolo fruttivendolo gastronomia gruppo_d_acquisto
       ipermercato latteria macellaio macelleria mercato minimarket norcineria
-      ortofrutta panetteria panettiere panificio pastificio pescheria
-      pescivendolo polleria salumeria salumiere super supermercato verduraio
-      verduriere`,
+      olio ortofrutta panetteria panettiere panificio passata pastificio
+      pescheria pescivendolo polleria salumeria salumiere super supermercato
+      verduraio verduriere`,
     coffee: `bar caffetteria macchinetta`,
     snacks: `
       chiosco cioccolateria cornetteria gelateria pasticceria yogurteria`,
     drinks: `birreria birrificio cantina chiringuito enoteca vineria`,
+    restaurant: `agriturismo`,
   },
 };

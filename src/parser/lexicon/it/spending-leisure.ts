@@ -27,25 +27,24 @@ export const SPENDING_LEISURE: Vocabulary = {
       abbonamento_(palestra|piscina|sci) affitto_campo bastoncini
       bollino_(cai|del_cai) borraccia_bici cai
       campo_(da_padel|da_tennis|padel|tennis|calcetto) cardiofrequenzimetro
-      casco_bici certificato_(agonistico|sportivo) circolo_tennis
-      corda_arrampicata corso_di_(nuoto|yoga|pilates|tennis|danza|ballo)
-      costume_piscina cuffia cuffia_piscina elastici guantoni imbrago
-      incordatura ingressi_piscina ingresso_(piscina|palestra)
-      iscrizione_(gara|maratona) kimono
-      lezione_di_(tennis|padel|sci|yoga|pilates) maestro_di_sci
+      casco_bici circolo_tennis corda_arrampicata
+      corso_di_(nuoto|yoga|pilates|tennis|danza|ballo) costume_piscina cuffia
+      cuffia_piscina elastici guantoni imbrago incordatura ingressi_piscina
+      ingresso_(piscina|palestra) iscrizione_(gara|maratona) iscrizione_torneo
+      kimono lezione_di_(tennis|padel|sci|yoga|pilates) maestro_di_sci
       maestro_di_tennis magnesite maschera mensile_palestra moschettoni muta
       noleggio_(campo|bici) noleggio_sci occhialini pala_padel palline pallone
       palloni paradenti parastinchi pattini pettorale pinne prenotazione_campo
       proteine quota_(calcetto|sociale|associativa)
       quota_(palestra|gara|torneo) quota_calcio quota_campo racchetta ramponi
       scarpette_arrampicata scarpini scarponi_da_sci sciolina skateboard
-      skipass skipass_giornaliero societa_sportiva stagionale_sci tappetino
-      tappetino_yoga tavola_da_surf tessera_cai tesseramento`,
+      skipass skipass_giornaliero societa_sportiva stagionale stagionale_sci
+      tappetino tappetino_yoga tavola_da_surf tessera_cai tesseramento`,
     books: `
       audiolibro corriere_della_sera cruciverba dizionario dylan_dog e_book
       enciclopedia enigmistica fumetteria fumetto gazzetta giornale libri
-      libro manga periodico quotidiano repubblica ricettario rivista romanzo
-      settimana_enigmistica settimanale tascabile topolino vocabolario`,
+      libro manga periodico quotidiano ricettario rivista romanzo
+      settimana_enigmistica tascabile topolino vocabolario`,
     games: `
       bingo bolletta_calcio bustine_pokemon carte_da_gioco carte_pokemon
       casino_online dieci_e_lotto eurojackpot fantacalcio gioco_da_tavolo
@@ -77,6 +76,6 @@ export const SPENDING_LEISURE: Vocabulary = {
   shop: {
     events: `biglietti biglietto`,
     sport: `calcetto campo palestra piscina tessera`,
-    books: `edicola libreria`,
+    books: `edicola libraio libreria repubblica settimanale`,
   },
 };

@@ -66,15 +66,15 @@ export const SPENDING_SHOPPING: Vocabulary = {
       regalat(o|i) regali regalino regalo regalo_maestre rose smartbox
       stella_di_natale strenna tulipani`,
     charity: `
-      adozione_a_distanza airc alluvionati amnesty avis banco_alimentare
-      beneficenza candela_in_chiesa canile caritas ceri cero chierichetto
-      clochard contributo_(al|alla)_(comitato|parrocchia|festa) croce_rossa
-      crowdfunding donato donazione elemosina emergency enpa gattile
-      greenpeace intenzione_messa lilt lumini medici_senza_frontiere
-      mendicante messa_in_suffragio missionari oblazione obolo offerta
-      offerte_in_chiesa offertorio onlus parrocchia parroco prete pro_loco
-      protezione_civile questua raccolta_fondi save_the_children senzatetto
-      telethon terremotati unicef wwf`,
+      adottato_a_distanza adozione_a_distanza airc alluvionati amnesty avis
+      banco_alimentare beneficenza candela_in_chiesa canile caritas ceri cero
+      chierichetto clochard contributo_(al|alla)_(comitato|parrocchia|festa)
+      croce_rossa crowdfunding dire_una_messa donando donato donazione
+      elemosina emergency enpa gattile greenpeace intenzione_messa lilt lumini
+      medici_senza_frontiere mendicante messa_in_suffragio missionari
+      oblazione obolo offerta offerte_in_chiesa offertorio onlus parrocchia
+      parroco prete pro_loco protezione_civile questua raccolta_fondi
+      save_the_children senzatetto telethon terremotati unicef wwf`,
   },
   shop: {
     tobacco: `tabaccaio tabaccheria tabacchi`,
@@ -82,13 +82,13 @@ export const SPENDING_SHOPPING: Vocabulary = {
       bancarella bazar centro_commerciale emporio grandi_magazzini mercatino
       negozio outlet saldi shopping`,
     presents: `
-      anniversario battesimo befana compleanno comunione cresima
+      anniversario battesimo befana compleanno comunione cresima diciottesimo
       festa_del_papa festa_della_mamma laurea matrimonio nozze onomastico
       san_valentino`,
     charity: `chiesa santuario`,
     clothes: `boutique gioielleria orefice orologiaio pelletteria`,
   },
   destined: {
-    presents: `regali regalino regalo`,
+    presents: `pensierino per_il_compleanno per_natale regali regalino regalo`,
   },
 };

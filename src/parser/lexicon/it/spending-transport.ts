@@ -4,8 +4,8 @@ export const SPENDING_TRANSPORT: Vocabulary = {
   expense: {
     fuel: `
       adblue benza benzina carburante colonnina diesel gasolio gasolio_auto
-      gpl metano nafta pieno ricarica_(auto|elettrica) ricarica_colonnina
-      rifornimento senza_piombo tanica wallbox`,
+      gpl metano miscela nafta pieno ricarica_(auto|elettrica)
+      ricarica_colonnina rifornimento senza_piombo tanica wallbox`,
     transit: `
       abbonamento_(bus|treno|metro|mezzi|autobus|atm)
       abbonamento_(trenord|trenitalia|atac|gtt|regionale)
@@ -14,11 +14,11 @@ export const SPENDING_TRANSPORT: Vocabulary = {
       biglietto_(bus|treno|metro|autobus|tram) biglietto_atm bike_sharing bus
       bussino cabinovia car_sharing carnet carta_giornaliera circumvesuviana
       corriera corsa_semplice cotral cumana filobus freccia frecciabianca
-      frecciargento funicolare funivia intercity interregionale
+      frecciargento funicolare funivia halbtax intercity interregionale
       leonardo_express malpensa_express metrebus metro metropolitana mezzi
-      monopattino motonave navetta ovovia pullman regionale regionale_veloce
-      seggiovia teleferica tessera_bus tessera_metro torpedone traghetto tram
-      treno vaporetto`,
+      minimetro monopattino motonave navetta ovovia pullman regionale
+      regionale_veloce seggiovia teleferica tessera_bus tessera_metro
+      torpedone traghetto tram treno vaporetto`,
     taxi: `ncc tassi tassista taxi`,
     parking: `
       autorimessa autosilo box_auto garage garagista gratta_e_sosta grattino
@@ -26,8 +26,8 @@ export const SPENDING_TRANSPORT: Vocabulary = {
       permesso_(ztl|residenti|sosta) posteggiatore posteggio posto_auto sosta
       strisce_blu`,
     tolls: `
-      area_b area_c autostrada casello pedaggio pedemontana telepedaggio
-      traforo tunnel viacard vignetta`,
+      area_b area_c autostrada autostradale casello pedaggio pedemontana
+      tangenziale telepedaggio traforo tunnel viacard vignetta`,
     vehicle: `
       additivo alternatore ammortizzatore ammortizzatori antifurto_bici
       antigelo aspiratore assicurazione_(auto|moto|furgone|macchina)
@@ -82,11 +82,11 @@ export const SPENDING_TRANSPORT: Vocabulary = {
     fuel: `benzinaio distributore`,
     vehicle: `
       auto automobile autovettura bici camion concessionaria concessionario
-      furgone macchina moto motorino officina scooter`,
+      furgone macchina moto motorino officina ricambista scooter`,
     travel: `
       aeroporto noleggio settimana_bianca vacanza vacanze viaggio
       villeggiatura`,
-    transit: `actv amat amt anm ctm`,
+    transit: `actv amat amt anm arcobaleno arst bikemi ctm`,
     lodging: `notti`,
   },
   destined: {
@@ -94,5 +94,6 @@ export const SPENDING_TRANSPORT: Vocabulary = {
       auto automobile camion camper clio dacia doblo ducato fiat fiorino
       furgone giulietta lambretta macchina moto motocarro motorino opel panda
       qashqai scooter twingo vespa volkswagen yaris ypsilon`,
+    lodging: `notti`,
   },
 };
