@@ -1,11 +1,7 @@
 /** Runs `work` once the next frame is on screen. Gives a way to call it off. */
 export const afterPaint = (work: () => void): (() => void) => {
-  let timer: ReturnType<typeof setTimeout>;
-  const frame = requestAnimationFrame(() => {
-    timer = setTimeout(work);
+  let frame = requestAnimationFrame(() => {
+    frame = requestAnimationFrame(work);
   });
-  return () => {
-    cancelAnimationFrame(frame);
-    clearTimeout(timer);
-  };
+  return () => cancelAnimationFrame(frame);
 };

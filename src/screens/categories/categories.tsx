@@ -1,4 +1,5 @@
 import {useIsFocused} from '@react-navigation/native';
+import {useDeferredValue} from 'react';
 import {ScrollView, StyleSheet} from 'react-native';
 
 import QuietText from '../../components/quiet-text';
@@ -10,7 +11,8 @@ import CategoryTile from './category-tile';
 import FirstPages from './first-pages';
 
 // Out of sight, every write would read the seven lists again.
-const PagesWhileShown = () => useIsFocused() && <FirstPages />;
+const PagesWhileShown = () =>
+  useDeferredValue(useIsFocused()) && <FirstPages />;
 
 const Categories = () => {
   const {t, date, today} = useFormat();

@@ -12,6 +12,7 @@ import BubbleList from './bubble-list';
 import Composer, {type ComposerHandle} from './composer';
 import FirstSteps from './first-steps';
 import PendingCount from './pending-count';
+import {useWarmParser} from './use-warm-parser';
 
 const Chat = () => {
   const {t} = useFormat();
@@ -21,6 +22,7 @@ const Chat = () => {
   // Null while the search bar is closed.
   const [typed, setTyped] = useState<string | null>(null);
   const search = typed?.trim();
+  useWarmParser();
   return (
     <Screen
       tab

@@ -1,7 +1,20 @@
+import {original} from '@reduxjs/toolkit';
+
 import {afterPaint} from '../../device/after-paint';
-import {journalApi, paging, reading, running, writing} from '../journal';
+import {FIRST_PAGE} from '../../domain/paging';
+import {
+  EVERYTHING,
+  journalApi,
+  paging,
+  reading,
+  running,
+  type StoreServices,
+  writing,
+} from '../journal';
 import {answerCategory, answerMoney, fileSentence} from './chat.effects';
 import {
+  type Bubble,
+  bubblesOf,
   countPending,
   previewSentence,
   readBubbles,
@@ -9,26 +22,27 @@ import {
 } from './chat.reads';
 
 const bubblesApi = journalApi.injectEndpoints({
-  endpoints: build => ({
-    bubbles: build.infiniteQuery({
-      ...paging(readBubbles),
-      providesTags: ['bubbles'],
-    }),
-  }),
+  endpoints: build => ({bubbles: build.infiniteQuery(paging(readBubbles))}),
 });
 
-const {getRunningQueriesThunk, invalidateTags, updateQueryData} =
-  bubblesApi.util;
-
-// Sending scrolls to the newest bubble, so the pages scrolled past need not be read again.
-const dropOlderPages = updateQueryData('bubbles', {show: 'all'}, chat => {
-  chat.pages.length = 1;
-  chat.pageParams.length = 1;
-});
+/** Sending scrolls to the new bubble, so the pages scrolled past are let go. */
+const showNewest = (bubble: Bubble) =>
+  bubblesApi.util.updateQueryData('bubbles', {show: 'all'}, chat => {
+    const page = original(chat)?.pages[0];
+    if (!page || page.rows[0]?.entry.id === bubble.entry.id) {
+      return chat;
+    }
+    const next = page.next && {...page.next, offset: page.next.offset + 1};
+    return {
+      pages: [{rows: [bubble, ...page.rows], next}],
+      pageParams: [FIRST_PAGE],
+    };
+  });
 
 export const {
   useBubblesInfiniteQuery,
   usePendingCountQuery,
+  usePrefetch,
   usePreviewQuery,
   useMoneyHintsQuery,
   useFileSentenceMutation,
@@ -41,14 +55,21 @@ export const {
     moneyHints: build.query(reading(readMoneyHints)),
     fileSentence: build.mutation({
       queryFn: running(fileSentence, 'writeFailed'),
-      // The new bubble is drawn first, as the other tabs' reads would hold it up.
-      onQueryStarted: async (_, {dispatch, queryFulfilled}) => {
-        if (await queryFulfilled.catch(() => null)) {
-          dispatch(dropOlderPages);
-          dispatch(invalidateTags(['bubbles']));
-          await Promise.all(dispatch(getRunningQueriesThunk()));
-          afterPaint(() => dispatch(invalidateTags(['others'])));
+      // The stored bubble is drawn first, as refreshing every tab would hold it up.
+      onQueryStarted: async (_, {dispatch, extra, queryFulfilled}) => {
+        try {
+          const {data: entry} = await queryFulfilled;
+          const journal = await (extra as StoreServices).journal();
+          const [bubble] = entry
+            ? await journal.read(tables => bubblesOf(tables, [entry]))
+            : [];
+          if (bubble) {
+            dispatch(showNewest(bubble));
+          }
+        } catch {
+          // A failed write has been told already, and the refresh tells of a failed read.
         }
+        afterPaint(() => dispatch(journalApi.util.invalidateTags(EVERYTHING)));
       },
     }),
     answerCategory: build.mutation(writing(answerCategory)),

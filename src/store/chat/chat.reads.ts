@@ -54,33 +54,37 @@ const entriesIn = (
     : tables.entries.inChat(slice);
 };
 
+export const bubblesOf = async (
+  tables: Tables,
+  entries: Entry[],
+): Promise<Bubble[]> => {
+  const filed = await withRecords(tables, entries);
+  const exercises = await exercisesIn(
+    tables,
+    filed.flatMap(({sets}) => sets),
+  );
+  return filed.map(({entry, ...records}) => {
+    const draft = draftOfFiled({entry, ...records}) ?? draftOfEntry(entry);
+    return {
+      entry,
+      draft,
+      dated: entry.date !== null || draft.date !== entry.writtenOn,
+      exercises: exercises.filter(({id}) =>
+        draft.sets.some(set => set.exerciseId === id),
+      ),
+    };
+  });
+};
+
 export const readBubbles = (
   journal: Journal,
   view: ChatView,
   cursor: Cursor,
 ): Promise<Page<Bubble>> =>
   journal.read(tables =>
-    readPage(cursor, async slice => {
-      const filed = await withRecords(
-        tables,
-        await entriesIn(tables, view, slice),
-      );
-      const exercises = await exercisesIn(
-        tables,
-        filed.flatMap(({sets}) => sets),
-      );
-      return filed.map(({entry, ...records}) => {
-        const draft = draftOfFiled({entry, ...records}) ?? draftOfEntry(entry);
-        return {
-          entry,
-          draft,
-          dated: entry.date !== null || draft.date !== entry.writtenOn,
-          exercises: exercises.filter(({id}) =>
-            draft.sets.some(set => set.exerciseId === id),
-          ),
-        };
-      });
-    }),
+    readPage(cursor, async slice =>
+      bubblesOf(tables, await entriesIn(tables, view, slice)),
+    ),
   );
 
 export const countPending = (journal: Journal): Promise<number> =>

@@ -4,6 +4,7 @@ export {
   useBubblesInfiniteQuery,
   useFileSentenceMutation,
   usePendingCountQuery,
+  usePrefetch,
   usePreviewQuery,
   useMoneyHintsQuery,
 } from './chat.api';

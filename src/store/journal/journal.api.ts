@@ -9,11 +9,8 @@ export interface StoreServices {
   journal(): Promise<Journal>;
 }
 
-type Tag = 'bubbles' | 'others';
-
 // Reads are cheap and only those on screen are run again, so any write refreshes them all.
-// The bubbles have a tag of their own only so that sending can refresh them first.
-export const EVERYTHING: Tag[] = ['bubbles', 'others'];
+export const EVERYTHING = ['journal' as const];
 
 /** Each feature adds its endpoints to this. */
 export const journalApi = createApi({
@@ -58,7 +55,7 @@ export const running =
 
 interface Reading<Input, Result> {
   queryFn: QueryFn<Input, Result>;
-  providesTags: Tag[];
+  providesTags: typeof EVERYTHING;
 }
 
 /** For `build.query`. */
@@ -67,13 +64,13 @@ export const reading = <Input = void, Result = unknown>(
   otherwise: Reason = 'readFailed',
 ): Reading<Input, Result> => ({
   queryFn: running(useCase, otherwise),
-  providesTags: ['others'],
+  providesTags: EVERYTHING,
 });
 
 /** For `build.mutation`. */
 export const writing = <Input = void, Result = unknown>(
   useCase: UseCase<Input, Result>,
-): {queryFn: QueryFn<Input, Result>; invalidatesTags: Tag[]} => ({
+): {queryFn: QueryFn<Input, Result>; invalidatesTags: typeof EVERYTHING} => ({
   queryFn: running(useCase, 'writeFailed'),
   invalidatesTags: EVERYTHING,
 });
