@@ -19,21 +19,21 @@ export const SPENDING_FAMILY: Vocabulary = {
       violin_lesson violin_lessons webinar_fee workshop`,
     school: `
       act_fee admission_fee application_fee assessment_books binding book_fair
-      campus_card cap_and_gown class_trip college_fee college_fees
-      course_books course_fees course_reader coursebook diss
-      dissertation_printing enrollment enrolment exam_fees exercise_books
-      field_trip flashcards geometry_set graduation_fee graduation_gown hecs
+      campus_card cap_and_gown class_trip college_fees course_books
+      course_fees course_reader coursebook diss dissertation_printing
+      enrollment enrolment exam_fees exercise_books field_trip flashcards
+      geometry_set graduation_fee graduation_gown graduation_photos hecs
       highlighters lab_coat lab_fee library_fine lunch_money maths_tutor
       past_papers pe_kit pencil_case photocopies photocopy photocopying
-      poster_board printing_credit printout protractor pta revision_books
-      revision_guide sat_fee scantron school_bag school_books school_bus
-      school_camp school_dinners school_disco school_excursion school_fee
-      school_fees school_lunch school_meals school_photos school_supplies
-      school_trip school_uniform schoolbag schoolbooks science_fair semester
-      semester_contribution semester_fee student_fees student_loan
-      student_union term_fees textbook textbooks thesis tuition_fees u_3_a
-      uni_fees uniform voluntary_contribution workbook worksheets xerox
-      yearbook`,
+      poster_board printing_credit printout prom_ticket protractor pta
+      revision_books revision_guide sat_fee scantron sch_fees school_bag
+      school_books school_bus school_dinners school_disco school_excursion
+      school_fee school_fees school_lunch school_meals school_photos
+      school_supplies school_trip school_uniform schoolbag schoolbooks
+      schoolfees science_fair semester semester_contribution semester_fee
+      student_fees student_loan student_union term_fees textbook textbooks
+      thesis tuition_fees u_3_a uni_books uni_fees uniform
+      voluntary_contribution workbook worksheets xerox yearbook`,
     childcare: `
       after_school_care after_school_club aftercare afterschool au_pair ayah
       babysitter babysitting breakfast_club childcare childminder childminding
@@ -74,16 +74,15 @@ export const SPENDING_FAMILY: Vocabulary = {
       wet_food`,
     pets: `
       adoption_fee agistment aquarium_filter bird_cage boarding bridle
-      cat_flap cat_litter cat_sitter cat_toy cat_tree cattery chew_toy collar
-      dog_bed dog_coat dog_crate dog_daycare dog_grooming dog_lead dog_sitter
-      dog_toy dog_training dog_walker dog_walking doggy_daycare farrier
-      fish_tank flea flea_collar flea_drops flea_meds flea_tablets groomer
-      grooming hamster_cage harness hay_bale hoof horseshoes hutch kennel
-      kennels kitty_litter leash litter litter_box litter_tray livery
-      microchip muzzle neutering pet_carrier pet_insurance pet_meds pet_shop
-      pet_sitter pet_store poo_bags poop_bags puppy_class puppy_pads
-      scratching_post spay stabling terrarium tick_meds tick_treatment
-      vet_bill vivarium worming worming_tablets`,
+      cat_flap cat_litter cat_toy cat_tree cattery chew_toy collar dog_bed
+      dog_coat dog_grooming dog_lead dog_sitter dog_toy dog_training
+      dog_walker dog_walking doggy_daycare farrier fish_tank flea flea_collar
+      flea_drops flea_meds flea_tablets groomer grooming hamster_cage harness
+      hay_bale hoof horseshoes hutch kennel kennels leash litter litter_tray
+      livery microchip muzzle neutering pet_carrier pet_insurance pet_shop
+      pet_sitter poo_bags poop_bags puppy_class puppy_pads scratching_post
+      spay stabling terrarium tick_meds tick_treatment vet_bill vivarium
+      worming worming_tablets`,
   },
   shop: {
     school: `class college lesson school uni university`,

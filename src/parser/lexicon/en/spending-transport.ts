@@ -9,86 +9,81 @@ export const SPENDING_TRANSPORT: Vocabulary = {
       refuelled supercharging tank topped_off unleaded unleaded_95`,
     transit: `
       airport_bus airport_train auto_fare autorickshaw bike_share boda bus
-      bus_card bus_fare bus_pass bus_ride bus_ticket busfare cable_car
-      campus_bus carpool clipper coach_ticket commute commuter_rail
-      commuter_train danfo day_rider dayrider deutschlandticket dlr e_rickshaw
-      e_scooter ez_link ezlink fare ferry ferry_fare ferry_ticket funicular
-      go_card go_train gondola_ticket hop_card hovercraft jeepney keke
-      light_rail local_train lrt matatu metro metro_card metro_fare metro_pass
-      metro_rail metro_ticket minibus monorail month_ticket monthly_pass
-      monthly_ticket mrt myki_card navigo night_bus off_peak okada orca
-      overground park_and_ride rail rail_fare rail_pass rail_ticket railcard
-      railway return_ticket rickshaw scooter season_ticket share_auto shuttle
-      single_fare skytrain sleeper_bus smartcard smartrider streetcar
-      subway_fare subway_ticket suica tag_on tatkal train train_fare
-      train_pass train_ride train_ticket tram tram_fare tram_ticket transit
-      transit_pass travel_card travel_pass travelcard tricycle_fare tube
-      tube_fare tuk_tuk water_bus water_taxi weekly_ticket`,
-    taxi: `
-      auto_ride bike_taxi black_cab cab cabbie minicab rideshare taxi
-      taxi_fare`,
+      bus_card bus_fare bus_pass bus_ticket bus_tix busfare busses cable_car
+      campus_bus carpool clipper coach_ticket commute commuter_rail danfo
+      day_rider dayrider deutschlandticket dlr e_scooter ez_link ezlink fare
+      ferry ferry_fare ferry_ticket funicular go_card gondola_ticket hop_card
+      hovercraft jeepney keke light_rail lrt matatu metro metro_card
+      metro_fare metro_pass metro_rail metro_ticket minibus monorail
+      month_ticket monthly_pass monthly_ticket mrt myki_card navigo night_bus
+      off_peak okada orca overground park_and_ride rail rail_fare rail_pass
+      rail_ticket railcard railpass railway return_ticket rickshaw scooter
+      season_ticket share_auto shuttle skytrain sleeper_bus smartcard
+      smartrider streetcar subway_fare subway_pass subway_ticket suica tag_on
+      tatkal train train_fare train_pass train_ticket tram tram_fare
+      tram_ticket transit transit_pass travel_card travel_pass travelcard
+      tricycle_fare tube tube_fare tuk_tuk water_taxi weekly_ticket`,
+    taxi: `auto_ride cab cabbie minicab rideshare taxi taxi_fare`,
     parking: `
       airport_parking car_park carpark multi_storey parkade parking
-      parking_app parking_garage parking_meter parking_pass parking_permit
-      pay_and_display resident_permit residents_permit valet`,
+      parking_garage parking_meter parking_pass parking_permit pay_and_display
+      resident_permit residents_permit valet`,
     tolls: `
-      clean_air_zone congestion congestion_charge dart_charge e_toll etag
-      peage toll toll_tag tolls tollway turnpike ulez vignette`,
+      clean_air_zone congestion congestion_charge dart_charge etag peage toll
+      tolls tollway turnpike ulez vignette`,
     vehicle: `
-      adblue air_filter alignment alloy alternator antifreeze auto_insurance
-      auto_loan axle ball_joint battery_replacement bike_battery bike_chain
-      bike_emi bike_insurance bike_lights bike_lock bike_pump bike_rack
-      bike_repair bike_service bike_shop bike_tune_up bike_tyre body_shop
-      bodywork brake_blocks brake_cable brake_discs brake_fluid brake_light
-      brake_pads brakes breakdown_cover bumper calipers cambelt car_battery
-      car_detailing car_emi car_finance car_inspection car_insurance car_lease
+      adblue air_filter alignment alloy alternator antifreeze axle ball_joint
+      battery_replacement bike_chain bike_emi bike_insurance bike_lights
+      bike_lock bike_pump bike_repair bike_service bike_tune_up body_shop
+      bodywork brake_blocks brake_cable brake_fluid brake_light brake_pads
+      brakes breakdown_cover breakdown_recovery bumper calipers cambelt
+      car_battery car_detailing car_inspection car_insurance car_lease
       car_loan car_mats car_note car_parts car_payment car_registration
-      car_rego car_repair car_service car_tax car_valet car_wash carwash
-      cassette catalytic_converter chain chain_lube clutch coolant ctp
-      cv_joint def_fluid dent derailleur detailing discs dpf drivers_license
-      driving_licence e_bike_battery ebike emissions emissions_test engine_oil
-      exhaust fan_belt floor_mats fuel_filter fuel_pump gearbox glow_plugs
-      green_slip handlebar_tape head_gasket headlamp headlight helmet hubcap
-      indicator_bulb inner_tube inspection_sticker jump_leads jump_start
-      jumper_cables licence_disc licence_plate license_plate m_o_t mechanic
+      car_rego car_repair car_service car_tax car_valet car_wash carburetor
+      carburettor carwash cassette catalytic_converter chain chain_lube clutch
+      coolant ctp cv_joint def_fluid dent derailleur detailer detailing discs
+      dpf drivers_license driving_licence e_bike_battery ebike emissions
+      emissions_test engine_oil exhaust fan_belt floor_mats fuel_filter
+      fuel_pump gearbox glow_plugs green_slip handlebar_tape head_gasket
+      headlamp headlight helmet hubcap immobiliser indicator_bulb inner_tube
+      inspection_sticker jump_leads jump_start jumper_cables key_fob
+      licence_disc licence_plate license_plate logbook_service m_o_t mechanic
       moped mot motor_insurance motor_oil motor_tax mudguards muffler nct
       number_plate oil_change oil_filter panel_beater panniers pedals
       pink_slip plate_renewal puc puncture recovery_truck regas rego respray
       retread road_tax roadside_assistance roadworthy roof_box roof_rack
-      rotors saddle scooter_service screenwash seat_covers serpentine_belt
-      servicing shock_absorbers smog_check snow_chains spare_wheel spark_plugs
-      spokes sprocket starter_motor struts suspension tag_renewal tail_light
-      taillight tailpipe timing_belt tire tow tow_bar tow_truck towed towing
-      transmission truck_payment truck_wash tubeless tune_up tyre tyre_change
-      tyre_repair tyre_rotation valeting van_insurance vehicle_inspection
-      vulcanizing warrant_of_fitness washer_fluid water_pump wheel
-      wheel_alignment wheel_balancing wheel_bearing windscreen
-      windscreen_repair windshield wing_mirror winter_tires winter_tyres wiper
-      wiper_blades wipers wof`,
+      rotors rustproofing saddle scooter_service screenwash seat_covers
+      serpentine_belt servicing shock_absorbers smog_check snow_chains
+      solenoid spare_wheel spark_plugs spokes sprocket starter_motor struts
+      suspension tag_renewal tail_light taillight tailpipe timing_belt tire
+      tow towed towing transmission truck_payment truck_wash tubeless tune_up
+      tyre tyre_change tyre_repair tyre_rotation undercoating valeting
+      van_insurance vehicle_inspection vulcanizing warrant_of_fitness
+      washer_fluid water_pump wheel wheel_alignment wheel_balancing
+      wheel_clamp windscreen windscreen_repair windscreen_wash windshield
+      wing_mirror winter_tires winter_tyres wiper wiper_blades wipers wof`,
     flights: `
       air_fare air_ticket airfare airline bag_fee baggage cabin_bag carry_on
-      excess_baggage extra_legroom flight flights floatplane hold_bag
-      plane_ticket priority_boarding seaplane`,
+      extra_legroom flight flights floatplane hold_bag plane_ticket
+      priority_boarding seaplane`,
     lodging: `
       accommodation aparthotel b_&_b backpackers bed_and_breakfast bnb
-      bunkhouse cabin campground campsite caravan caravan_park chalet cottage
-      dorm_bed gite glamping guest_house guesthouse holiday_let holiday_park
-      homestay hostel hotel inn late_checkout lodge motel motel_6 resort
-      resort_fee riad rv_park ryokan super_8 timeshare villa`,
+      bunkhouse cabin campground campsite caravan chalet cottage dorm_bed gite
+      glamping guest_house guesthouse holiday_let holiday_park homestay hostel
+      hotel inn late_checkout lodge motel motel_6 resort riad rv_park ryokan
+      super_8 timeshare villa`,
     travel: `
-      adapter_plug airport_lounge airport_transfer all_inclusive baggage_fee
-      boat_ticket boat_trip border_fee bus_tour campervan car_hire car_rental
-      checked_bag city_pass city_tax coach_tour coach_trip cruise day_tour
-      duty_free e_visa entry_visa esta evisa excursion ferry_crossing
-      fridge_magnet guidebook guided_tour hand_luggage hire_car left_luggage
-      lounge_pass luggage luggage_storage motorhome national_park
-      overnight_train package_holiday packing_cubes park_pass passport
-      pilgrimage postcards rental_car road_trip safari seat_selection
-      sightseeing sleeper_train souvenir suitcase tour tour_guide tourist_tax
-      tourist_visa travel_adapter travel_agent travel_insurance travel_money
-      travel_pillow travel_sim trek_permit umrah visa_application visa_fee
-      walking_tour`,
-    transport: `car_club car_share van_hire van_rental`,
+      adapter_plug airport_transfer all_inclusive baggage_fee boat_ticket
+      boat_trip border_fee campervan car_hire car_rental checked_bag city_pass
+      city_tax coach_trip cruise day_tour duty_free e_visa entry_visa esta
+      evisa excursion ferry_crossing fridge_magnet guidebook guided_tour
+      hand_luggage hire_car left_luggage lounge_pass luggage luggage_storage
+      motorhome national_park overnight_train package_holiday packing_cubes
+      park_pass passport pilgrimage postcards rental_car road_trip safari
+      seat_selection sightseeing sleeper_train souvenir suitcase tour
+      tourist_tax tourist_visa travel_adapter travel_agent travel_insurance
+      travel_money travel_pillow travel_sim trek_permit umrah visa_application
+      visa_fee walking_tour`,
   },
   shop: {
     fuel: `gas_station petrol_station`,

@@ -9,9 +9,7 @@ export const SPENDING_CARE: Vocabulary = {
       apparecchio dentista detartrasi devitalizzazione igiene_dentale
       odontotecnico ortodontista otturazione protesi_dentaria
       pulizia_(denti|dei_denti) sbiancamento`,
-    optician: `
-      lenti lenti_a_contatto lenti_progressive liquido_lenti montatura
-      occhiali optometrista ottico`,
+    optician: `lenti lenti_a_contatto montatura occhiali optometrista ottico`,
     therapy: `
       fisio fisioterapia fisioterapista linfodrenaggio logopedia logopedista
       massofisioterapista massoterapista onde_d_urto osteopata psicologa
@@ -43,9 +41,8 @@ export const SPENDING_CARE: Vocabulary = {
       cera_capelli collutorio coppetta_mestruale cotton_fioc dentifricio
       deodorante detergente_intimo dischetti doccia docciaschiuma
       filo_interdentale gel_capelli igienizzante lacca lamette ovatta pettine
-      preservativi rasoio regolabarba repellente salvaslip sapone
-      sapone_liquido saponetta schiuma_da_barba scovolini shampoo spazzolino
-      tagliaunghie talco tampax`,
+      preservativi rasoio regolabarba repellente salvaslip sapone saponetta
+      schiuma_da_barba scovolini shampoo spazzolino tagliaunghie talco tampax`,
     health: `
       acqua_ossigenata ambulanza_privata analisi_private apparecchio_acustico
       apparecchio_aerosol assicurazione_sanitaria benda borsa_dell_acqua_calda

@@ -24,13 +24,12 @@ export const SPENDING_FAMILY: Vocabulary = {
       libri_universitari libro_delle_vacanze libro_di_testo manuale
       materiale_scolastico matite
       mensa_(scolastica|scuola|dei_bambini|dei_bimbi|bimbi|bambini) pennarelli
-      pergamena pre_scuola prescuola pulmino quaderni quaderno quadernoni
-      raccoglitore refezione retta retta_universitaria righello rilegatura
-      sbobine scuolabus squadrette stampa_tesi sussidiario
-      tassa_(d_esame|di_iscrizione|regionale) tassa_semestrale
-      tassa_universitaria tasse_scolastiche tasse_uni tasse_universitarie
-      temperino trasporto_scolastico unibo universita uscita_didattica
-      viaggio_d_istruzione zaino_scuola`,
+      pergamena prescuola pulmino quaderni quaderno quadernoni raccoglitore
+      refezione retta righello rilegatura sbobine scuolabus squadrette
+      stampa_tesi sussidiario tassa_(d_esame|di_iscrizione|regionale)
+      tassa_semestrale tassa_universitaria tasse_scolastiche tasse_uni
+      tasse_universitarie temperino trasporto_scolastico unibo universita
+      uscita_didattica viaggio_d_istruzione zaino_scuola`,
     childcare: `
       asilo asilo_nido baby_parking baby_sitter babysitter bambinaia
       campo_estivo campus_estivo centri_estivi centro_estivo doposcuola kita
@@ -38,12 +37,11 @@ export const SPENDING_FAMILY: Vocabulary = {
       scuola_materna tagesmutter tata`,
     toys: `
       album_da_colorare altalena aquilone bambola bambolotto barbie
-      bici_senza_pedali biglie bolle_di_sapone casa_delle_bambole
-      cavallo_a_dondolo costruzioni dido dinosauro figurine giocattoli
-      giocattolo giochi giochino gioco_in_scatola lego macchinine orsacchiotto
-      ovetto_kinder palloncini peluche piscinetta pista_macchinine plastilina
-      pongo pupazzo secchiello_e_paletta soldatini sonaglio sorpresine trenino
-      triciclo trottola`,
+      bici_senza_pedali biglie bolle_di_sapone cavallo_a_dondolo costruzioni
+      dido dinosauro figurine giocattoli giocattolo giochi giochino
+      gioco_in_scatola lego macchinine orsacchiotto ovetto_kinder palloncini
+      peluche piscinetta plastilina pongo pupazzo secchiello_e_paletta
+      soldatini sonaglio sorpresine trenino triciclo trottola`,
     family: `
       animatore animatrice assistenza_domiciliare babysitting badante
       bavaglini bavaglino biberon bodini body box_bimbo carrozzina
@@ -55,23 +53,22 @@ export const SPENDING_FAMILY: Vocabulary = {
       salviette scaldabiberon scout scuola_calcio sdraietta seggiolino
       seggiolino_auto seggiolone sterilizzatore tettarelle tiralatte vasino`,
     vet: `
-      antifilaria antiparassitario antipulci castrazione clinica_veterinaria
-      filaria pipette vermifugo veterinaria veterinario`,
+      antifilaria antiparassitario antipulci castrazione filaria pipette
+      vermifugo veterinaria veterinario`,
     petfood: `
       becchime bustine_gatto cibo_(per_il|del|per)_(cane|gatto) cibo_cane
       cibo_gatti cibo_gatto croccantini
       crocchette_(per_il|per_la|del)_(cane|gatto|gatta)
       crocchette_(per|del)_(cane|gatto) erba_gatta fieno granaglie mangime
-      mangime_galline mangime_pesci pappa_cane pappa_gatto sacco_di_crocchette
-      scatolette scatolette_gatto umido_(gatto|cane)`,
+      pappa_cane pappa_gatto sacco_di_crocchette scatolette umido_(gatto|cane)`,
     pets: `
-      addestratore antizecche bocconcini cappottino_cane ciotola collare
-      collare_antipulci croccanti cuccia dog_sitter educatore_cinofilo
-      ferratura gabbia gabbietta gattaiola guinzaglio lettiera maniscalco
-      microchip museruola negozio_di_animali pensione_(cane|per_cani)
+      addestratore antizecche bocconcini ciotola collare collare_antipulci
+      croccanti cuccia dog_sitter educatore_cinofilo ferratura gabbia
+      gabbietta gattaiola guinzaglio lettiera maniscalco microchip museruola
+      negozio_di_animali pensione_(cane|per_cani)
       pensione_(del|per_il)_(cane|gatto) pettorina sabbietta sacchettini
       scuderizzazione sterilizzazione sverminazione terrario tiragraffi
-      toeletta toelettatore toelettatura tosatura_cane trasportino traversine
+      toeletta toelettatore toelettatura trasportino traversine
       vaccino_(cane|gatto|del_cane|del_gatto) voliera`,
   },
   shop: {

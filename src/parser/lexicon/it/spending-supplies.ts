@@ -5,14 +5,13 @@ export const SPENDING_SUPPLIES: Vocabulary = {
     tools: `
       abbacchiatore accetta antinfortunistiche atomizzatore attrezzatura
       attrezzi attrezzo avvitatore badile betoniera brugole cacciavite camice
-      carriola cassetta_attrezzi cazzuola cercafase cesoie chiave_inglese
-      chiavi_inglesi coltelli compressore cricchetto decespugliatore
-      demolitore dischi dischi_da_taglio distanziometro divisa elmetto
-      flessibile flessometro fonendoscopio forbici frattazzo fresa fresatrice
-      generatore guanti_da_lavoro idropulitrice lame levigatrice livella
-      martello morsa motosega motozappa multimetro pialla piccone pinza
-      pistola_silicone punte roncola saldatore saldatrice scalpello
-      scarpe_antinfortunistiche sega_circolare seghetto seghetto_alternativo
+      carriola cazzuola cercafase cesoie chiave_inglese chiavi_inglesi
+      coltelli compressore cricchetto decespugliatore demolitore dischi
+      distanziometro divisa elmetto flessibile flessometro fonendoscopio
+      forbici frattazzo fresa fresatrice generatore guanti_da_lavoro
+      idropulitrice lame levigatrice livella martello morsa motosega motozappa
+      multimetro pialla piccone pinza pistola_silicone punte roncola saldatore
+      saldatrice scalpello scarpe_antinfortunistiche sega_circolare seghetto
       smerigliatrice spatola spelafili tassellatore tenaglie tester
       trabattello trapano troncatrice tronchesi tuta_da_lavoro utensili vanga
       zappa zoccoli`,
@@ -32,9 +31,8 @@ export const SPENDING_SUPPLIES: Vocabulary = {
       staffe stucco tasselli teflon tondini toner travetti travi trementina
       truciolare tubi valvola verderame vinavil viteria viti zolfo`,
     software: `
-      abbonamento_adobe aruba dominio dominio_sito fatturazione_elettronica
-      fatture_in_cloud gestionale hetzner licenza licenza_office pec server
-      software vps`,
+      abbonamento_adobe aruba dominio fatturazione_elettronica
+      fatture_in_cloud gestionale hetzner licenza pec server software vps`,
     work: `
       affitto_(sala|poltrona|capannone|terreno|magazzino)
       affitto_(ufficio|studio|negozio) albo annunci biglietti_da_visita
