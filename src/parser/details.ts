@@ -6,6 +6,7 @@ import {
   type TargetKind,
 } from '../domain/records';
 import type {Findings} from './findings';
+import type {Amount} from './money/amount';
 import {isByAnother} from './money/verbs';
 import type {Reading} from './reading';
 import {
@@ -44,6 +45,30 @@ export const targetKindOf = (
 ): TargetKind =>
   cents ? 'amount' : metres ? 'distance' : seconds ? 'duration' : 'percent';
 
+/** Outside Money, a number with no currency needs some word of money to be an amount. */
+export const amountUnder = (
+  {sentence, amount, support, setting, movement}: Findings,
+  category: Category,
+): Amount | null => {
+  if (amount?.form === 'named') {
+    return amount;
+  }
+  if (category === 'money') {
+    const isUnderstood =
+      setting.money ||
+      support === 'sure' ||
+      sentence.tokens.some(token => token.kind === 'word' && token.listed);
+    return isUnderstood ? amount : null;
+  }
+  const mayHoldAmount =
+    category === 'note'
+      ? setting.money || movement.state !== 'implied'
+      : category === 'work' || category === 'goals';
+  const isTalkedOf =
+    amount?.form === 'priced' || setting.money || movement.state !== 'implied';
+  return support === 'sure' && mayHoldAmount && isTalkedOf ? amount : null;
+};
+
 /** With no verb to say when, a result is in the past and an appointment is to come. */
 export const isRecord = (findings: Findings, category: Category): boolean => {
   const {
@@ -57,7 +82,12 @@ export const isRecord = (findings: Findings, category: Category): boolean => {
   if (category === 'money') {
     return movement.state !== 'owed';
   }
-  if (category === 'goals' || category === 'note' || findings.hasClockTime) {
+  if (
+    category === 'goals' ||
+    category === 'note' ||
+    findings.hasClockTime ||
+    (has.fixture && !durationSec)
+  ) {
     return false;
   }
   const hasResult =

@@ -1,3 +1,4 @@
+import type {Category} from '../domain/categories';
 import type {ExerciseSet} from '../domain/records';
 import {type Lessons, recall} from './learning';
 import {type Amount, amountOf} from './money/amount';
@@ -57,7 +58,9 @@ export const findAll = (
   );
   dropCorrectedFigures(sentence);
   const measurement =
-    context.category === 'money' ? null : readMeasurement(sentence, setting);
+    context.category === 'money' || context.category === 'training'
+      ? null
+      : readMeasurement(sentence, setting);
   const sets = readSets(sentence, setting);
   const dates = findDateMentions(sentence, setting.past);
   const distanceM = readDistance(sentence, setting);
@@ -99,3 +102,13 @@ export const findAll = (
     movement,
   };
 };
+
+/** The sentence turned out to be about something that no word of it said, which gives "3x10" or "45m" a meaning. */
+export const needsSecondLook = (
+  {sentence, setting}: Findings,
+  category: Category,
+): boolean =>
+  sentence.hasNumber &&
+  ((category === 'training' && !setting.sport) ||
+    (category === 'work' && !setting.work) ||
+    (category === 'health' && !setting.body));

@@ -1,6 +1,14 @@
+import type {Category} from '../domain/categories';
 import {classify} from './classifier/classify';
-import {healthKindOf, isDone, isRecord, moodOf, targetKindOf} from './details';
-import {findAll} from './findings';
+import {
+  amountUnder,
+  healthKindOf,
+  isDone,
+  isRecord,
+  moodOf,
+  targetKindOf,
+} from './details';
+import {findAll, type Findings, needsSecondLook} from './findings';
 import type {Senses} from './lexicon/roles';
 import {purposeOf} from './money/purpose';
 import {readClient} from './readers/client';
@@ -28,21 +36,29 @@ export const readSentence = (
   text: string,
   context: ReadingContext,
 ): Reading => {
-  const sentence = tokenise(text, context.language, ownNames(context));
-  const findings = findAll(sentence, context);
-  const verdict = classify(findings);
   const answer = context.category;
+  const findUnder = (under?: Category): Findings =>
+    findAll(
+      tokenise(text, context.language, ownNames(context)),
+      under === answer ? context : {...context, category: under},
+    );
+  const atFirst = findUnder(answer);
+  const verdict = classify(atFirst);
   const category = answer ?? verdict.category;
+  const findings =
+    !answer && needsSecondLook(atFirst, category)
+      ? findUnder(category)
+      : atFirst;
 
   const {
+    sentence,
     movement: {state, direction},
     wallets,
     lessons,
     durationSec,
   } = findings;
   const isMoney = category === 'money';
-  const amount =
-    answer === 'money' || findings.support === 'sure' ? findings.amount : null;
+  const amount = amountUnder(findings, category);
   const amountCents = amount?.cents ?? null;
   const unpaid = isMoney && state === 'owed';
   const purpose = isMoney

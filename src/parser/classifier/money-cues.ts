@@ -10,6 +10,9 @@ const MOVED = 40;
 /** In tokens. */
 const LONGEST_JOTTING = 7;
 
+/** In cents: a smaller "offerta" is a donation, or a round of drinks. */
+const LEAST_OFFER = 50_000;
+
 const isPayment = ({
   sentence: {tokens, has, hasNumber},
   movement,
@@ -74,6 +77,7 @@ const isTarget = ({
   const isWished =
     Number(has.intention) >= 2 ||
     has.heading === 'goals' ||
+    (Number(tokens[0]?.is.goals) >= 3 && !tokens[0]?.tense) ||
     (!!has.goals && hasDeadline && !has.bill && !has.owed);
   const first = tokens.find(
     token => token.is.intention ?? token.is.heading === 'goals',
@@ -91,21 +95,32 @@ const isOfWork = ({tokens, has}: Sentence): boolean =>
   !(has.expense ?? has.shop) &&
   (!!has.payer || tokens.some(token => Number(token.is.work) >= 3));
 
-/** A quote, an invoice sent, or a figure from the day's work. */
+/** "The bid went out at 31,000", "mandata offerta da 18k": what was sent is paper. */
+const isQuote = ({sentence: {has}, amount, movement}: Findings): boolean =>
+  (has.paperwork === 'quote' ||
+    (!!has.offer &&
+      !!amount &&
+      amount.cents >= LEAST_OFFER &&
+      movement.state !== 'unspent')) &&
+  !has.receive &&
+  !movement.verbs.some(
+    verb => plays(verb, 'give', 'receive') || verb.is.spend === 'bought',
+  ) &&
+  (movement.state !== 'stated' || (amount?.cents ?? 0) >= LEAST_OFFER);
+
+/** An invoice sent, or a figure from the day's work. */
 const isBusiness = ({
   sentence,
   setting,
   movement: {state},
 }: Findings): boolean => {
   const {has} = sentence;
-  if (has.paperwork === 'quote') {
-    return true;
-  }
   const isReceived = sentence.tokens.some(
     token =>
       token.is.paperwork &&
       (token.next.is.from ||
-        (token.next.is.of && token.next.next.is.expense)) &&
+        token.prev.is.expense ||
+        (token.next.is.of && plays(token.next.next, 'expense', 'shop'))) &&
       !token.next.next.inFigure,
   );
   if (has.bill || isReceived || (has.owed === 'out' && !has.payer)) {
@@ -138,9 +153,9 @@ export const weighMoney = (findings: Findings, evidence: Evidence): void => {
   } else if (isTarget(findings)) {
     evidence.add('goals', 3);
     evidence.add('money', 2);
-  } else if (state === 'stated') {
+  } else if (state === 'stated' && !isQuote(findings)) {
     evidence.add('money', MOVED);
-  } else if (isBusiness(findings)) {
+  } else if (isQuote(findings) || isBusiness(findings)) {
     evidence.add('work', 4);
     evidence.add('money', 3);
   } else if (state === 'unspent') {

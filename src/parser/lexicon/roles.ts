@@ -19,8 +19,12 @@ export interface TopicRoles extends Record<Category, `${number}`> {
   bill: true;
   /** A quote's or an invoice's figure is not money that has moved. */
   paperwork: 'quote' | 'invoice';
+  /** Beside a large figure, it makes a quote of it. */
+  offer: true;
   /** Money lent or borrowed, which is no gift. */
   loan: true;
+  /** After "to", another account of the writer's: "to personal". */
+  own: true;
   /** Someone whose payments come in. */
   payer: true;
   person: true;
@@ -32,6 +36,8 @@ export interface TopicRoles extends Record<Category, `${number}`> {
   race: `${number}`;
   /** A sport whose "m" is metres even in small numbers. */
   inLanes: true;
+  /** A contest, which is noted beforehand unless it has a result. */
+  fixture: true;
   /** Turns sport into something watched. */
   spectator: true;
   healthKind: HealthKind;
@@ -115,6 +121,8 @@ interface GrammarRoles {
   feast: string;
   which: 'last' | 'this' | 'next';
   endOf: true;
+  /** Today, unless another day follows: "EOD Tuesday". */
+  endOfDay: true;
   on: true;
   deadline: 'by' | 'due' | 'until';
   ago: true;
@@ -127,6 +135,10 @@ interface GrammarRoles {
   clock: true;
   /** An hour with a name: "noon". */
   hour: `${number}`;
+  /** Minutes from the hour that follows: "half past". */
+  pastHour: `${number}`;
+  /** Comes before the minutes that an hour lacks: "le otto meno dieci". */
+  short: true;
   between: true;
   meridiem: 'am' | 'pm' | 'either';
 
@@ -145,6 +157,8 @@ interface GrammarRoles {
   currency: string;
   /** A currency only where nothing else makes sense: "65e". */
   maybeCurrency: string;
+  /** A letter that is a currency when glued to the front of a price: "R350". */
+  currencyLetter: string;
   /** A hundredth of this currency, or of `any`. */
   cent: string;
   /** A word that is a whole amount: "tenner". */
@@ -164,8 +178,14 @@ interface GrammarRoles {
   give: true;
   /** A verb that takes money out of a wallet, or a thing off a shelf. */
   take: true;
+  /** A verb that gives back, so that whoever else does it pays the writer. */
+  repay: true;
   toMe: 'before' | 'after';
-  transfer: 'move' | 'withdraw' | 'deposit';
+  transfer: 'move' | 'withdraw' | 'deposit' | 'internal';
+  /** After a figure that is taken, it makes a withdrawal: "took 50 out". */
+  outward: true;
+  /** Both a card and the machine that takes it: "bancomat". */
+  dispenser: true;
   wallet: WalletKind;
   walletId: string;
   /** Money that has still to go out or come in. */

@@ -21,6 +21,8 @@ export interface Amount {
 
 const MOST_FIGURES = 40;
 const MOST_BOUGHT = 60;
+/** A larger measure is a size: "tv 55 pollici a 379". */
+const MOST_MEASURED = 24;
 const MOST_BOUGHT_EACH = 1000;
 const FORMS = ['named', 'priced', 'bare'] as const;
 
@@ -28,15 +30,17 @@ const FORMS = ['named', 'priced', 'bare'] as const;
 const isSerial = (token: Token): boolean =>
   !!(token.next.is.month ?? token.prev.is.paperwork) ||
   isLabelled(token) ||
+  token.prev.is.article === 'indefinite' ||
+  (token.glued && !token.prev.is.times && token.prev.kind !== 'mark') ||
   (!!token.prev.is.clock && !plays(token.prev, 'of', 'from'));
 
 /** "3 coffees", "x3", "2 da", "3 @", but not "5 kg" or "analisi 2 a". */
 const countsThings = ({prev, next}: Token): boolean => {
-  const isSize =
+  const isMeasure =
     plays(next, 'kilos', 'metres', 'seconds') || (next.glued && !next.is.times);
   const isPriceNext = !!next.is.at && !(next.is.to && isNoun(prev));
   return (
-    !isSize &&
+    !isMeasure &&
     (isNoun(next) ||
       isPriceNext ||
       plays(next, 'times', 'unit', 'period', 'of') ||
@@ -44,10 +48,20 @@ const countsThings = ({prev, next}: Token): boolean => {
   );
 };
 
+/** "Da 128 GB", "60x120". */
+const isSize = ({prev, next}: Token, price: Figure): boolean =>
+  (!!prev.is.at && !!next.is.unit) ||
+  (!!next.is.times && !!next.next.numeral && next.next !== price.first) ||
+  (!!prev.is.times && !!prev.prev.numeral);
+
 /** A rate takes any measure, as in "12.5 litres"; another price takes a whole count. */
 const isCountFor = (token: Token, price: Figure): boolean => {
-  const most = price.last.next.is.each ? MOST_BOUGHT_EACH : MOST_BOUGHT;
-  if (!token.numeral || isSerial(token)) {
+  const most = price.last.next.is.each
+    ? MOST_BOUGHT_EACH
+    : token.next.is.unit
+    ? MOST_MEASURED
+    : MOST_BOUGHT;
+  if (!token.numeral || isSerial(token) || isSize(token, price)) {
     return false;
   }
   return isRate(price)
@@ -77,7 +91,10 @@ const countFor = (
     return next.next.value;
   }
   const isEach =
-    isRate(price) || !!next.is.each || (!!prev.is.times && !prev.is.stop);
+    isRate(price) ||
+    !!next.is.each ||
+    (!!prev.is.times &&
+      (!prev.is.stop || (prev.text === 'x' && !!prev.prev.numeral)));
   if (!isEach && !(prev.is.at && !has.total)) {
     return 1;
   }

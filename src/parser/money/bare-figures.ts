@@ -15,23 +15,29 @@ const COUNTABLE: Senses['expense'][] = [
 ];
 
 /** The only number of a line, with a noun after it: "paid 20 plumber", "15 taxi", "tesco 43 groceries". */
-const isLonePrice = ({first: {prev}, last: {next}}: Figure): boolean => {
+const isLonePrice = ({first: {prev, value}, last: {next}}: Figure): boolean => {
   const isSingular = !next.text.endsWith('s');
   const opensLine =
     prev.kind !== 'word' &&
     namesPurchase(next) &&
+    !next.is.generic &&
     !COUNTABLE.includes(next.is.expense);
   return (
     (namesPurchase(prev) && !(prev.is.expense && next.is.expense)) ||
     prev.is.spend === 'paid' ||
+    (value > TWO_DOZEN &&
+      (isSingular || !next.listed) &&
+      (!!prev.is.give || prev.is.receive === 'surely')) ||
     (isSingular &&
-      (opensLine || plays(prev, 'income', 'bill', 'money', 'paperwork')))
+      (opensLine ||
+        (value > TWO_DOZEN && !!next.tense) ||
+        plays(prev, 'income', 'bill', 'money', 'paperwork')))
   );
 };
 
 /** One of several numbers, with a noun after it: "wings 16 beers 21". */
 const isListedPrice = ({first: {prev, value}, last: {next}}: Figure): boolean =>
-  !!prev.is.expense ||
+  (!!prev.is.expense && !(next.next.is.generic && !next.is.expense)) ||
   (value > TWO_DOZEN && isNoun(prev) && !next.text.endsWith('s'));
 
 /** A whole number in front of a noun counts it: "2 cinema tickets". */
@@ -63,6 +69,11 @@ const closesItem = ({first, last: {next}}: Figure): boolean => {
     namesPurchase(before(first, 'copula')) ||
     prev.is.spend === 'paid' ||
     (prev.kind === 'word' && !prev.listed) ||
+    (isNoun(prev) &&
+      (prev.prev.inFigure || (prev.index === 0 && !!next.is.and))) ||
+    (!!prev.is.at &&
+      !!prev.prev.is.expense &&
+      !!before(prev.prev, 'article').is.and) ||
     (!!prev.is.for &&
       namesPurchase(prev.prev) &&
       first.value > MOST_OF_A_THING);
@@ -78,7 +89,7 @@ const closesItem = ({first, last: {next}}: Figure): boolean => {
 const isAdded = ({first: {prev}, last: {next}}: Figure): boolean =>
   prev.text === '+' ||
   (!!next.is.and && (next.text === '+' || next.next.inFigure)) ||
-  (!!prev.is.and && plays(next, 'of', 'for', 'on', 'money'));
+  (!!prev.is.and && plays(next, 'of', 'for', 'on', 'money', 'day', 'weekday'));
 
 /** With no surer figure about, the last number will do, or one by a verb, or the only one that is no count. */
 const isLikeliest = (figure: Figure, figures: Figure[]): boolean =>
@@ -91,8 +102,13 @@ const isLikeliest = (figure: Figure, figures: Figure[]): boolean =>
     isMoneyVerb(before(figure.first, 'toMe', 'article')) ||
     figures.every(other => other === figure || isCount(other, false)));
 
+/** "Our French one". */
+const isPronoun = ({first}: Figure): boolean =>
+  first.kind === 'spelled' && first.value === 1 && !first.prev.is.expense;
+
 /** Whether a number with no currency and no cents stands where a price would. */
 export const couldBePrice = (figure: Figure, figures: Figure[]): boolean =>
+  !isPronoun(figure) &&
   !isCount(figure, figures.length === 1) &&
   !leadsToPrice(figure, figures) &&
   (closesItem(figure) || isAdded(figure) || isLikeliest(figure, figures));

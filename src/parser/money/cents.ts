@@ -1,3 +1,4 @@
+import type {Language} from '../../domain/language';
 import {fractionAfter, type Quantity} from '../readers/quantity';
 import {isMeasured, isWhole, plays, type Token} from '../text/token';
 
@@ -35,7 +36,11 @@ const countsSomething = (rest: Token): boolean =>
   rest.value < 10;
 
 /** The cents that follow a whole part, which ends at its number, scale or currency. */
-export const centsAfter = (number: Token, end: Token): Quantity | null => {
+export const centsAfter = (
+  number: Token,
+  end: Token,
+  language: Language,
+): Quantity | null => {
   const half = fractionAfter(end);
   if (half) {
     return isMeasured(half.last) ? null : {...half, value: half.value * 100};
@@ -48,9 +53,12 @@ export const centsAfter = (number: Token, end: Token): Quantity | null => {
   if (rest.next.is.cent) {
     return {value: rest.value, last: rest.next};
   }
-  const closesPrice = rest.next.is.currency && rest.prev === number;
+  // "Twelve fifty euros", but not "per due trenta euro".
+  const closesPrice =
+    language === 'en' && rest.next.is.currency && rest.prev === number;
   const isOwnFigure =
     (isMeasured(rest) && !closesPrice) ||
+    (rest.value < 10 && (rest.prev === end || !!rest.next.is.of)) ||
     (rest.next.is.times && !rest.next.is.stop) ||
     countsSomething(rest);
   return !isOwnFigure && soundsLikeCents(number, end, rest)

@@ -11,6 +11,8 @@ import {
 } from '../text/token';
 import {namesPurchase} from './things';
 
+const LEAST_LETTERED = 25;
+
 /** "Two pounds of beans", unless those pounds are the only money there is. */
 const weighsGoods = (unit: Token, {tokens}: Sentence): boolean =>
   unit.next.next.is.expense === 'groceries' ||
@@ -54,7 +56,7 @@ const isWeight = (
 };
 
 export const currencyOf = ({is}: Token): string | null =>
-  is.currency ?? is.maybeCurrency ?? null;
+  is.currency ?? is.maybeCurrency ?? is.currencyLetter ?? null;
 
 /** The one currency on offer that a word stands for: "kr" needs a wallet to say which. */
 export const settleCurrency = (
@@ -104,12 +106,33 @@ export const currencyAfter = (
     : null;
 };
 
-export const currencyBefore = ({prev: unit}: Token): Token | null => {
+/** "R350", but not the "R16" of a tyre or the "N205" of a bus. */
+const isLetterOfPrice = (
+  {prev, text, value, next}: Token,
+  {has}: Sentence,
+  setting: Setting,
+): boolean =>
+  !!prev.is.currencyLetter &&
+  !prev.prev.is.label &&
+  (/[.,]/.test(text) ||
+    !!next.is.scale ||
+    (setting.money && !has.currency) ||
+    (value >= LEAST_LETTERED && !has.currency && !!(has.expense ?? has.shop)));
+
+export const currencyBefore = (
+  number: Token,
+  sentence: Sentence,
+  setting: Setting,
+): Token | null => {
+  const {prev: unit} = number;
+  const isPrefix = number.glued && !(unit.glued && unit.prev.kind !== 'mark');
   const isCode =
     unit.is.maybeCurrency &&
     unit.text.length > 1 &&
-    unit.prev.is.spend === 'paid';
-  return (unit.is.currency || isCode) && !unit.claimed && !unit.is.kilos
-    ? unit
-    : null;
+    (unit.prev.is.spend === 'paid' || isPrefix);
+  const isCurrency =
+    (unit.is.currency && (!unit.is.ambiguous || !!number.numeral?.fraction)) ||
+    isCode ||
+    (isPrefix && isLetterOfPrice(number, sentence, setting));
+  return isCurrency && !unit.claimed && !unit.is.kilos ? unit : null;
 };

@@ -2,7 +2,7 @@ import type {LearnedWord} from '../../domain/records';
 import {after, before, plays, type Sentence, type Token} from '../text/token';
 import {fitsDirection, groupTaught} from './taught';
 import {isNoun, namesPurchase} from './things';
-import {bringsIn, subjectOf} from './verbs';
+import {bringsIn, isHandedByName, subjectOf} from './verbs';
 
 /** "Salary paid today" and "storno addebito" are about the income that opens them. */
 const outweighsIncome = (verb: Token, {tokens}: Sentence): boolean => {
@@ -23,34 +23,81 @@ const arrives = (verb: Token, {tokens, has}: Sentence): boolean => {
     verb.is.receive !== 'perhaps' ||
     has.expense === 'fines' ||
     subjectOf(verb) ||
-    plays(verb.prev, 'expense', 'give')
+    (plays(verb.prev, 'expense', 'give') && !verb.next.is.toMe)
   ) {
     return false;
   }
-  const object = after(verb, 'about', 'article');
+  const object = after(verb, 'about', 'article', 'toMe');
+  if (object.is.give && !verb.is.take) {
+    return true;
+  }
   return object.inFigure && !(verb.is.take && isNoun(object.next))
     ? !(has.bill && (verb.is.take || verb.prev.is.bill)) &&
         !tokens.some(token => token.is.from && token.next.is.toMe)
     : !has.bill && !verb.is.take && !tokens.some(namesPurchase);
 };
 
-/** "Presi 40 euro", with nothing bought. */
-const isTakenIn = (verb: Token, {tokens}: Sentence): boolean =>
-  !!verb.is.take &&
-  !verb.is.receive &&
-  verb.next.inFigure &&
-  !plays(verb.next.next, 'to', 'in') &&
-  !tokens.some(
-    token => token.is.expense ?? (token.is.of && token.prev.inFigure),
+/** "Presi 40 euro", with nothing bought after it, but not "the gas company took 40". */
+const isTakenIn = (verb: Token, {tokens, language}: Sentence): boolean => {
+  const {is, prev, next} = verb;
+  const hasSubject =
+    language === 'en' &&
+    prev.kind === 'word' &&
+    !prev.is.stop &&
+    !prev.claimed &&
+    !prev.is.work;
+  return (
+    !!is.take &&
+    !is.receive &&
+    !hasSubject &&
+    next.inFigure &&
+    !next.next.is.to &&
+    !(next.next.is.in && !next.next.next.is.wallet) &&
+    !isNoun(next.next) &&
+    !tokens.some(
+      token =>
+        (token.is.expense &&
+          (token.index > verb.index || !!prev.is.auxiliary)) ||
+        (token.is.of && token.prev.inFigure),
+    )
   );
+};
 
-const isFromSomeone = (token: Token): boolean =>
-  !!token.is.from &&
-  token.prev.inFigure &&
-  plays(after(token, 'possessive', 'article'), 'payer', 'person');
+/** "50 from gran", "gift from gran 50", but not "cena da nonna 20". */
+const isFromSomeone = (token: Token): boolean => {
+  const {is, prev} = token;
+  return (
+    !!is.from &&
+    (prev.inFigure ||
+      (prev.index === 0 &&
+        (prev.is.expense === 'presents' || plays(prev, 'money', 'wallet')))) &&
+    plays(after(token, 'possessive', 'article'), 'payer', 'person')
+  );
+};
+
+/** "Customer tip 5", "client deposit 200". */
+const isPayersMoney = ({is, index, next}: Token): boolean =>
+  index === 0 &&
+  !!is.payer &&
+  !!next.is.money &&
+  !next.is.expense &&
+  next.next.inFigure;
+
+/** "Overtime was paid", "consegne pagate": it is work that was paid for, and nobody bought anything. */
+export const isWorkPaid = (verb: Token, sentence: Sentence): boolean => {
+  const {tokens, has} = sentence;
+  return (
+    verb.is.spend === 'paid' &&
+    !!verb.is.give &&
+    !(has.bill ?? has.paperwork ?? has.money) &&
+    !verb.prev.is.self &&
+    !tokens.some(token => token.is.expense) &&
+    tokens.slice(0, verb.index).some(token => Number(token.is.work) >= 2)
+  );
+};
 
 /** "Mum sent 20", "bonifico da Acme". */
-const isGivenBySomeone = (token: Token): boolean => {
+const isGivenBySomeone = (token: Token, sentence: Sentence): boolean => {
   if (!token.is.give) {
     return false;
   }
@@ -60,7 +107,7 @@ const isGivenBySomeone = (token: Token): boolean => {
     token.next.is.from &&
     giver.kind === 'word' &&
     !plays(giver, 'wallet', 'walletId', 'currency');
-  return !!isSentBy || !!subjectOf(token);
+  return !!isSentBy || !!subjectOf(token) || isHandedByName(token, sentence);
 };
 
 /** "+200", and not the plus of a sum. */
@@ -78,8 +125,13 @@ const isHandedOver = (verb: Token): boolean =>
     (verb.index === 0 && verb.tense === 'past' && !verb.next.is.income));
 
 const namesIncome = ({tokens, has}: Sentence): boolean =>
-  tokens.some(token => token.is.income && (!token.is.expense || has.receive)) &&
-  !tokens.some(isHandedOver);
+  tokens.some(
+    token =>
+      token.is.income &&
+      (!token.is.expense || has.receive) &&
+      !token.is.asidePrevious &&
+      !before(token, 'article').is.clock,
+  ) && !tokens.some(isHandedOver);
 
 /** Of money that is not a transfer: whether it comes in. */
 export const isIncome = (
@@ -92,7 +144,7 @@ export const isIncome = (
     token => bringsIn(token) || outweighsIncome(token, sentence),
   );
   if (verb) {
-    return bringsIn(verb);
+    return bringsIn(verb) || isWorkPaid(verb, sentence);
   }
   if (has.owed === 'in' || (has.owed === 'out' && !has.income)) {
     return has.owed === 'in';
@@ -106,7 +158,8 @@ export const isIncome = (
         (arrives(token, sentence) && !tokens.some(isHandedOver)) ||
         isTakenIn(token, sentence) ||
         isFromSomeone(token) ||
-        isGivenBySomeone(token) ||
+        isPayersMoney(token) ||
+        isGivenBySomeone(token, sentence) ||
         isSigned(token),
     )
   );

@@ -58,6 +58,7 @@ const smallChangeAt = (first: Token, setting: Setting): Figure | null => {
     !next.is.cent ||
     !isWhole(first, 1, 999) ||
     first.prev.is.currency ||
+    (first.glued && first.prev.kind === 'word') ||
     (next.is.ambiguous && (setting.body || isLabelled(first)))
   ) {
     return null;
@@ -67,7 +68,10 @@ const smallChangeAt = (first: Token, setting: Setting): Figure | null => {
 };
 
 /** The digits and what multiplies them: "14 500", "2k", "two and a half grand". */
-const wholePartAt = (number: Token): {numeral: Numeral; last: Token} | null => {
+const wholePartAt = (
+  number: Token,
+  leading: Token | null,
+): {numeral: Numeral; last: Token} | null => {
   const {numeral, prev, next} = number;
   if (!numeral) {
     return meansOne(number) && !isNegated(number)
@@ -77,8 +81,7 @@ const wholePartAt = (number: Token): {numeral: Numeral; last: Token} | null => {
   // After a noun the first number may be part of its name: "iphone 15 899 euro".
   const isSpaced =
     next.kind === 'digits' &&
-    !isNoun(prev) &&
-    (prev.is.currency ?? next.next.is.currency);
+    (leading ?? (!isNoun(prev) && next.next.is.currency));
   const grouped = isSpaced && readNumeral(`${number.text} ${next.text}`);
   if (grouped) {
     return {numeral: grouped, last: next};
@@ -107,26 +110,37 @@ const isLabelBeforePrice = (number: Token): boolean => {
   );
 };
 
+/** The Swiss "106.-". */
+const isRounded = ({next}: Token): boolean =>
+  next.text === '.' && next.next.text === '-' && next.next.glued;
+
 const figureAt = (
   number: Token,
   sentence: Sentence,
   setting: Setting,
 ): Figure | null => {
-  const whole = isLabelBeforePrice(number) ? null : wholePartAt(number);
+  const leading = currencyBefore(number, sentence, setting);
+  const whole =
+    !leading && isLabelBeforePrice(number)
+      ? null
+      : wholePartAt(number, leading);
   if (!whole) {
     return null;
   }
-  const leading = currencyBefore(number);
   const trailing =
     leading && whole.last.next.next.numeral
       ? null
       : currencyAfter(whole.last, sentence, setting);
-  const rest = centsAfter(number, trailing ?? whole.last);
+  const rest = centsAfter(number, trailing ?? whole.last, sentence.language);
   const closing =
     rest && !trailing ? currencyAfter(rest.last, sentence, setting) : null;
   const currency = currencyOf(trailing ?? leading ?? closing ?? number);
   const {scale} = whole.last.is;
-  const isPriced = scale || rest || whole.numeral.fraction.length === 2;
+  const isPriced =
+    scale ||
+    (rest && !rest.last.is.fraction) ||
+    isRounded(number) ||
+    whole.numeral.fraction.length === 2;
   // "One sixty" is a hundred and sixty when it is a bill, or has its currency last.
   const isHundreds =
     rest?.last === number.next &&

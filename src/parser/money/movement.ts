@@ -8,7 +8,7 @@ import {
   type Token,
 } from '../text/token';
 import {isIncome} from './direction';
-import {bringsIn, isUndone, takesOut} from './verbs';
+import {bringsIn, isPromised, isUndone, takesOut} from './verbs';
 import type {WalletUse} from './wallets';
 
 /** What the sentence says became of the money. */
@@ -50,7 +50,12 @@ const stateByVerbs = (
   if (
     opening?.is.owed &&
     !done.includes(opening) &&
-    !done.some(verb => nearby(verb, 'next', 5, it => it.inFigure))
+    !done.some(
+      verb =>
+        !verb.prev.is.owed &&
+        verb.term.verbForm !== 'infinitive' &&
+        nearby(verb, 'next', 5, it => it.inFigure),
+    )
   ) {
     return 'owed';
   }
@@ -80,7 +85,7 @@ const isIdle = (verb: Token, {has}: Sentence): boolean =>
   ].some(token => token.inFigure);
 
 const isOwed = (
-  {tokens, has}: Sentence,
+  {tokens, has, past}: Sentence,
   done: Token[],
   direction: TransactionType,
   isDue: boolean,
@@ -92,23 +97,31 @@ const isOwed = (
         !done.some(hint => plays(hint, 'give', 'transfer') && !has.toMe);
   const isBillIn =
     has.bill && has.receive && !has.spend && direction === 'expense';
-  const isPromised = tokens.some(
-    token => token.is.modal && token.next.inFigure,
-  );
+  const isStillToGive =
+    has.modal && tokens.some(token => token.inFigure && isPromised(token));
+  const isAwaited =
+    direction === 'income' &&
+    !past &&
+    done.length === 0 &&
+    tokens.some(token => token.tense === 'future');
   return (
-    !!isSaidOwed || !!isBillIn || isPromised || (isDue && done.length === 0)
+    isAwaited ||
+    !!isSaidOwed ||
+    !!isBillIn ||
+    !!isStillToGive ||
+    (isDue && done.length === 0)
   );
 };
 
 /** "Might get one for 40", "the refund hasn't come". */
-const isInProspect = ({tokens, has}: Sentence): boolean =>
+const isInProspect = ({tokens, has, past}: Sentence): boolean =>
   tokens.some(
     token =>
       token.is.modal &&
       !token.is.month &&
       (has.bill ??
         nearby(token, 'next', 12, it => it.inFigure) ??
-        nearby(token, 'prev', 12, it => it.inFigure)),
+        (!past && nearby(token, 'prev', 12, it => it.inFigure))),
   ) || !!(has.income && has.negation);
 
 /** With no verb of money, by everything else: "due", "saw", "took", "arrived". */
@@ -128,6 +141,7 @@ const stateByHints = (
   );
   if (
     has.unspent === 'surely' &&
+    !(has.owed === 'out' && isDue) &&
     !done.some(hint => plays(hint, 'give', 'transfer'))
   ) {
     return 'unspent';

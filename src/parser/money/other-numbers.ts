@@ -1,5 +1,5 @@
 import {yearAt} from '../readers/calendar-dates';
-
+import {isMoneyWord} from '../readers/setting';
 import {before, isMeasured, plays, type Token} from '../text/token';
 import {namesPurchase} from './things';
 
@@ -11,7 +11,11 @@ export const isLabelled = (token: Token): boolean => {
   // A mark or a short code may part them: "flight UA 1482".
   const isParted =
     /^[:=.]$/.test(lead.text) || (!lead.listed && lead.text.length <= 2);
+  // "Caparra stanza 550" is what the room costs.
+  const isPaidFor =
+    lead.is.expense && (isMoneyWord(lead.prev) || token.next.is.owed);
   return (
+    !isPaidFor &&
     /^[^.,']*$/.test(token.text) &&
     !token.numeral?.fraction &&
     !!(isParted ? lead.prev : lead).is.label
@@ -25,12 +29,23 @@ const isJoint = (mark: Token): boolean =>
   !!mark.prev.numeral &&
   !!mark.next.numeral;
 
+/** "2x11,90". */
+const isPriceOfSeveral = ({prev, numeral}: Token): boolean =>
+  !!prev.is.times && prev.prev.value < 10 && numeral?.fraction.length === 2;
+
 /** "39a", "r15", "24-17". */
 const isPartOfCode = (first: Token, last: Token): boolean =>
-  (first.glued && first.prev.kind === 'word') ||
+  (first.glued && first.prev.kind === 'word' && !isPriceOfSeveral(first)) ||
   (last.next.glued && last.next.kind === 'word' && !last.next.is.times) ||
   isJoint(first.prev) ||
   isJoint(last.next);
+
+/** "F-250", "unit C-118". */
+const followsLetter = ({prev, value}: Token): boolean =>
+  value >= 100 &&
+  /^[b-dfghj-rtv]$/.test(prev.text) &&
+  !prev.glued &&
+  !prev.is.stop;
 
 /** "x2", "3 x". */
 const isMultiplier = (token: Token): boolean =>
@@ -66,6 +81,13 @@ const isDimension = (token: Token): boolean => {
   return !!is.dimension && !is.expense;
 };
 
+/** "26 and 18 inch". */
+const sharesUnit = ({prev, next}: Token): boolean =>
+  !!next.is.and &&
+  !prev.is.expense &&
+  !!next.next.numeral &&
+  !!next.next.next.is.unit;
+
 /** "Room 4.12", "version 2.10". */
 const isVersion = ({text, prev}: Token): boolean =>
   /^\d\d?\.\d\d$/.test(text) &&
@@ -81,10 +103,12 @@ export const isOtherNumber = (
 ): boolean =>
   (isMeasured(last) && !last.next.is.each) ||
   isPartOfCode(first, last) ||
+  sharesUnit(last) ||
   isVersion(first) ||
   isDimension(first) ||
   (isWholeNumber &&
     (isLabelled(first) ||
       isMultiplier(first) ||
       isSerial(first) ||
+      followsLetter(first) ||
       (!!first.is.ambiguous && !plays(first.prev, 'expense', 'spend'))));

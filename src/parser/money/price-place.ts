@@ -83,6 +83,12 @@ const standsApart = (figure: Figure, sentence: Sentence): boolean => {
   );
 };
 
+/** "Hotel 2 notti a 80". */
+const isPriceOfSeveral = (figure: Figure): boolean =>
+  !!figure.first.prev.is.at &&
+  isAtEnd(figure) &&
+  !!nearby(figure.first.prev, 'prev', 3, it => it.value >= 2 && it.value <= 12);
+
 /** Where a price stands: by its thing, by its verb, or apart. */
 export const standsAsPrice = (
   figure: Figure,
@@ -106,6 +112,7 @@ export const standsAsPrice = (
     (isTaught || namesAnything(sentence)) &&
     (standsApart(figure, sentence) ||
       isTaken ||
+      isPriceOfSeveral(figure) ||
       plays(next, 'each', 'per', 'total'))
   );
 };

@@ -3,10 +3,11 @@ import {couldBePrice} from './bare-figures';
 import type {Figure} from './figures';
 import {isNoun} from './things';
 
-/** "Down from 60", "5 change". */
+/** "Down from 60", "5 change", "26, not 24". */
 export const isSetAside = ({first, last}: Figure): boolean =>
   !!(
     first.prev.is.asideNext ??
+    (first.prev.prev.is.pause && first.prev.is.negation) ??
     before(first, 'of', 'article', 'about', 'copula').is.asideNext ??
     after(last, 'of', 'in').is.asidePrevious
   );
@@ -20,6 +21,17 @@ const namesRace = ({form, last}: Figure, figures: Figure[]): boolean =>
   figures.length > 1 &&
   !!last.is.metres &&
   isNoun(last.next);
+
+/** "Paid 30 of the 100", "acconto 100 su 500", "50 deposit, 200 still to pay". */
+const isStillOpen = ({first, last}: Figure): boolean => {
+  const lead = before(first, 'article');
+  return (
+    (plays(lead, 'of', 'over') &&
+      lead.prev.inFigure &&
+      !(lead.prev.value >= first.value)) ||
+    after(last, 'about', 'asidePrevious').is.owed === 'out'
+  );
+};
 
 /** Narrows the figures to those that pass, unless none does. */
 const prefer = (
@@ -57,11 +69,16 @@ export const pricesAmong = (
   if (candidates.length < 2) {
     return candidates;
   }
-  // "It was 100, paid 70".
-  const isStated = candidates.some(({first}) => first.prev.is.give);
+  // "It was 100, paid 70", but not "it was 38 and I tipped 8".
+  const isStated = candidates.some(
+    ({first}) => first.prev.is.give && !before(first.prev, 'self').is.and,
+  );
   const paid = prefer(
     candidates,
-    figure => !isSetAside(figure) && !(isStated && figure.first.prev.is.copula),
+    figure =>
+      !isSetAside(figure) &&
+      !isStillOpen(figure) &&
+      !(isStated && figure.first.prev.is.copula),
   );
   const final = finalAmong(paid, sentence);
   // Beside what was paid, a price per litre or a closing "20 each" only explains it.

@@ -1,5 +1,6 @@
 import {isMoneyVerb, isMoneyWord, type Setting} from '../readers/setting';
 import {
+  after,
   endsClause,
   isTerse,
   plays,
@@ -11,6 +12,7 @@ import type {Figure} from './figures';
 import type {Movement} from './movement';
 import {isHandedOver, isNear, standsAsPrice} from './price-place';
 import {namesPurchase} from './things';
+import {isPromised} from './verbs';
 
 /** Whether the sentence's number is money at all. */
 export type Support = 'sure' | 'possible' | 'none';
@@ -22,6 +24,9 @@ interface Surroundings {
   /** The user has taught one of its words as money. */
   isTaught: boolean;
 }
+
+/** A smaller number before "due" is more likely a chapter or an essay. */
+const LEAST_DEBT = 30;
 
 /** Nothing else in the line would have a number: no sport, body or note. */
 const isPlainJotting = ({sentence, setting}: Surroundings): boolean =>
@@ -43,6 +48,7 @@ const isPricedMoney = (figure: Figure, surroundings: Surroundings): boolean => {
     movement.direction !== 'expense' ||
     tokens.some(namesPurchase) ||
     isHandedOver(figure) ||
+    isPromised(figure.first) ||
     (figure.last.is.scale ? isTarget : isPlainJotting(surroundings))
   );
 };
@@ -65,9 +71,17 @@ const isDoseOrResult = ({first}: Figure, {tokens, has}: Sentence): boolean => {
 };
 
 /** "One of them", "the 3", "we were 8". */
-const isTally = ({first}: Figure, setting: Setting): boolean =>
+const isTally = (
+  {first}: Figure,
+  setting: Setting,
+  sentence: Sentence,
+): boolean =>
   (first.kind === 'spelled' && first.value < 3 && !first.prev.is.expense) ||
   (!!first.prev.is.copula && !!first.prev.prev.is.self) ||
+  (!!first.prev.is.with &&
+    !setting.money &&
+    !sentence.has.spend &&
+    !sentence.has.transfer) ||
   (plays(first.prev, 'of', 'article') &&
     !setting.money &&
     !(setting.past && first.prev.prev.is.expense));
@@ -87,6 +101,32 @@ const changesHands = (figure: Figure, sentence: Sentence): boolean => {
     !isDose
   );
 };
+
+/** "The gate code at the depot is 7720", "taglia anello mamma 14". */
+const isFactKept = (
+  {first}: Figure,
+  {tokens}: Sentence,
+  setting: Setting,
+): boolean =>
+  !setting.money &&
+  !first.numeral?.fraction &&
+  tokens.some(
+    token =>
+      token.is.label &&
+      token.index < first.index &&
+      !token.next.numeral &&
+      !namesPurchase(token) &&
+      (token.is.note ??
+        (token.index === 0 && !token.next.is.generic && !token.tense)),
+  );
+
+/** "Finanziaria 149 scade il 27", "must give back 80 to Imran". */
+const isDebt = (figure: Figure, setting: Setting): boolean =>
+  !setting.body &&
+  !setting.sport &&
+  !setting.work &&
+  figure.first.value >= LEAST_DEBT &&
+  (!!after(figure.last, 'pause').is.owed || isPromised(figure.first));
 
 const isInMoneyTalk = (
   figure: Figure,
@@ -110,10 +150,15 @@ const bareSupport = (figure: Figure, surroundings: Surroundings): Support => {
   if (changesHands(figure, sentence)) {
     return 'sure';
   }
-  if (isDoseOrResult(figure, sentence) || isTally(figure, setting)) {
+  if (
+    isDoseOrResult(figure, sentence) ||
+    isTally(figure, setting, sentence) ||
+    isFactKept(figure, sentence, setting)
+  ) {
     return 'none';
   }
   if (
+    isDebt(figure, setting) ||
     isInMoneyTalk(figure, surroundings) ||
     standsAsPrice(figure, sentence, surroundings.isTaught)
   ) {

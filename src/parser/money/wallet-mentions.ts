@@ -1,5 +1,6 @@
 import type {WalletMention} from '../reading';
 import {before, plays, type Token} from '../text/token';
+import {isNoun} from './things';
 
 /** The first token of each wallet that the money left or reached. */
 export interface Ends {
@@ -16,9 +17,16 @@ const opensOwnWallet = (token: Token): boolean =>
   !(token.prev.is.copula && token.prev.prev.is.person) &&
   !(token.next.is.of && plays(token.next.next, 'possessive', 'person'));
 
-/** The word that introduces a wallet: "into" in "into my tax savings". */
-export const leadOf = (token: Token): Token =>
+const leadAcross = (token: Token): Token =>
   before(token, 'article', 'possessive', 'about', 'of', 'toMe', 'bill');
+
+/** The word that introduces a wallet: "into" in "into my holiday savings". */
+export const leadOf = (token: Token): Token => {
+  const lead = leadAcross(token);
+  return isNoun(lead) && lead.prev.is.possessive && !lead.is.person
+    ? leadAcross(lead)
+    : lead;
+};
 
 export const isSource = (token: Token): boolean =>
   leadOf(token).is.from === true;

@@ -1,5 +1,6 @@
 import type {Reading} from '../reading';
 import {before, plays, type Sentence, type Token} from '../text/token';
+import {namesPurchase} from './things';
 import {
   type Ends,
   endsAmong,
@@ -18,7 +19,9 @@ const isSavings = (wallet?: Token): boolean =>
 
 /** Money from outside, unless the writer is only banking it: "ho versato l'incasso sul conto". */
 const isEarned = ({has}: Sentence, {target}: Ends): boolean =>
-  (!!has.income || has.toMe === 'before' || has.receive === 'surely') &&
+  (!!has.income ||
+    has.toMe === 'before' ||
+    (has.receive === 'surely' && has.transfer !== 'withdraw')) &&
   !(has.transfer && has.self && !has.toMe && target);
 
 /** "Paid" buys something, except in "paid into my savings" and between two wallets. */
@@ -32,14 +35,32 @@ const isPurchase = ({tokens}: Sentence, {source, target}: Ends): boolean => {
   );
 };
 
+/** A thing named, and not just what the cash is for. */
+const isBought = (token: Token): boolean =>
+  !!token.is.expense && !before(token, 'article').is.for;
+
 const isWithdrawal = (
   {has, tokens}: Sentence,
   {source, target}: Ends,
 ): boolean => {
   // "Ritirato" is also said of a parcel: it withdraws only a figure.
   const withdraws = ({is, next}: Token): boolean =>
-    is.transfer === 'withdraw' && (!is.take || (next.inFigure && !has.expense));
-  if (tokens.some(withdraws)) {
+    is.transfer === 'withdraw' &&
+    (is.take
+      ? next.inFigure && !tokens.some(isBought)
+      : !(has.unspent && has.copula && has.expense));
+  const isOnlyMachine =
+    tokens[0]?.is.dispenser &&
+    tokens.slice(1).every(token => token.claimed || token.is.stop);
+  const isTakenOut = tokens.some(
+    ({is, prev}) =>
+      is.outward &&
+      has.take &&
+      prev.inFigure &&
+      !has.expense &&
+      (tokens[0]?.is.take ?? tokens[0]?.is.self),
+  );
+  if (isOnlyMachine || isTakenOut || tokens.some(withdraws)) {
     return true;
   }
   if (has.expense ?? has.person) {
@@ -78,6 +99,20 @@ const movesToOwn = (
       (has.spend === 'handed' && !has.take && leadOf(target) !== target.prev)
     );
   }
+  // "From my account to my other one", "dal conto della ditta al mio", "biz account to personal".
+  const goesToOwn = tokens.some(({is, next}) =>
+    next.is.own
+      ? is.to
+      : (is.to ?? is.in) && next.is.possessive && next.is.self,
+  );
+  if (
+    source &&
+    goesToOwn &&
+    (isSource(source) || source.index === 0) &&
+    !tokens.some(namesPurchase)
+  ) {
+    return true;
+  }
   const isKept =
     !has.give || tokens.some(token => token.is.to && token.next.is.possessive);
   return !!has.transfer && !!source && (source.is.wallet === 'cash' || isKept);
@@ -86,7 +121,7 @@ const movesToOwn = (
 const isBetweenWallets = (sentence: Sentence, ends: Ends): boolean => {
   const {source, target} = ends;
   const {transfer, expense} = sentence.has;
-  if (isSavings(target)) {
+  if (isSavings(target) || (transfer === 'internal' && sentence.hasNumber)) {
     return true;
   }
   return source && target
@@ -108,7 +143,7 @@ const withdrawal = ({source, target}: Ends): WalletUse => {
 
 export const readWallets = (sentence: Sentence): WalletUse => {
   const {tokens, has} = sentence;
-  if (!(has.wallet ?? has.walletId ?? has.transfer)) {
+  if (!(has.wallet ?? has.walletId ?? has.transfer ?? has.outward)) {
     return {isTransfer: false, wallet: null, toWallet: null};
   }
   const ends = endsAmong(tokens);

@@ -35,20 +35,24 @@ const fullYear = (written: Token): number => {
   return written.text.length === 2 ? year + (year > 60 ? 1900 : 2000) : year;
 };
 
-/** "1/2 mile", "pain 7/10". */
-const isRatio = (first: Token, second: Token): boolean =>
-  (first.value < second.value &&
-    second.value <= 4 &&
-    (isMeasured(second) || !!second.next.is.of)) ||
-  (second.value === 10 &&
-    plays(
-      before(first, 'copula', 'about', 'article', 'pause'),
-      'mood',
-      'label',
-    )) ||
-  (second.value === 10 &&
-    before(first, 'copula', 'about', 'article', 'pause').is.healthKind ===
-      'symptom');
+/** "1/2 mile", "pain 7/10", "6/10 today". */
+const isRatio = (first: Token, second: Token): boolean => {
+  if (second.value !== 10) {
+    const isFraction = first.value < second.value && second.value <= 4;
+    return (
+      (isFraction && (isMeasured(second) || !!second.next.is.of)) ||
+      (first.value < second.value &&
+        first.prev.kind === 'digits' &&
+        second.value > 12)
+    );
+  }
+  const lead = before(first, 'copula', 'about', 'article', 'pause');
+  return (
+    plays(lead, 'mood', 'label') ||
+    lead.is.healthKind === 'symptom' ||
+    !!second.next.is.day
+  );
+};
 
 const numericDate = (first: Token): CalendarDate | null => {
   const mark = first.next;
@@ -84,7 +88,7 @@ const numericDate = (first: Token): CalendarDate | null => {
 /** "By 31.03", "12.05. at 8": only a lead-in or a closing point tells it from a price. */
 const dottedDate = (token: Token): CalendarDate | null => {
   const {whole: day, fraction: month} = token.numeral ?? {};
-  if (month?.length !== 2 || !token.text.includes('.')) {
+  if (!month || month.length > 2 || !token.text.includes('.')) {
     return null;
   }
   const isClosed =
@@ -94,7 +98,8 @@ const dottedDate = (token: Token): CalendarDate | null => {
   const isLedIn =
     before(token, 'article').is.deadline ||
     (token.prev.is.on && token.prev.is.article);
-  return (isLedIn || (isClosed && token.next.next.is.clock)) &&
+  return ((isLedIn && (month.length === 2 || !!token.prev.is.article)) ||
+    (isClosed && token.next.next.is.clock)) &&
     !isMeasured(token)
     ? {day: Number(day), month: Number(month), year: null, last: token}
     : null;
@@ -167,7 +172,13 @@ const dayThenMonth = (first: Token): CalendarDate | null => {
     return null;
   }
   const month = after(number.last, 'of');
-  if (month.is.month && !(month.is.modal && month.next.is.auxiliary)) {
+  // "Uno su e uno giù".
+  const isWords = first.is.ambiguous && month.text.length <= 3;
+  if (
+    month.is.month &&
+    !isWords &&
+    !(month.is.modal && month.next.is.auxiliary)
+  ) {
     return withYear(number.day, month, month);
   }
   return isDayAlone(first, number)

@@ -11,7 +11,7 @@ import {
   type Sentence,
   type Token,
 } from '../text/token';
-import {fractionAfter, type Quantity} from './quantity';
+import {fractionAfter, type Quantity, quantityAt} from './quantity';
 import type {Setting} from './setting';
 
 interface ClockTime {
@@ -42,6 +42,12 @@ const minutesAfter = (hour: Token): Quantity => {
   if (fraction) {
     return {value: fraction.value * 60, last: fraction.last};
   }
+  if (hour.next.is.short) {
+    const short = quantityAt(after(hour.next, 'article'));
+    return short
+      ? {value: -short.value * (short.value < 1 ? 60 : 1), last: short.last}
+      : {value: 0, last: hour};
+  }
   const spoken = after(hour, 'and');
   return hour.kind === 'spelled' &&
     spoken.kind === 'spelled' &&
@@ -52,11 +58,11 @@ const minutesAfter = (hour: Token): Quantity => {
 };
 
 const mayOpenTime = ({numeral, is}: Token): unknown =>
-  numeral ?? is.hour ?? is.fraction;
+  numeral ?? is.hour ?? is.fraction ?? is.pastHour;
 
 const clockTimeAt = (first: Token): ClockTime | null => {
-  const isHalfPast = first.is.fraction === '0.5';
-  const hour = isHalfPast ? after(first, 'offset') : first;
+  const past = first.is.fraction === '0.5' ? '30' : first.is.pastHour;
+  const hour = past ? after(first, 'offset') : first;
   const hours = hour.is.hour ? Number(hour.is.hour) : Math.floor(hour.value);
   if (
     !(hours <= 24) ||
@@ -76,7 +82,7 @@ const clockTimeAt = (first: Token): ClockTime | null => {
       ? (hours % 12) + (meridiem === 'pm' ? 12 : 0)
       : hours;
   return {
-    minutes: onDial * 60 + (isHalfPast ? 30 : value),
+    minutes: onDial * 60 + Number(past ?? value),
     first,
     last: meridiem ? last.next : last,
     certain: !!meridiem || !!afterColon(hour),
@@ -118,6 +124,10 @@ const isSpan = (
 
 const minutesBetween = (start: ClockTime, end: ClockTime): number => {
   const gap = end.minutes - start.minutes;
+  // "8 to 11:45 pm" says its "pm" once.
+  if (gap > HALF_DAY && end.last.is.meridiem && !start.last.is.meridiem) {
+    return gap - HALF_DAY;
+  }
   const isFullDial = start.minutes >= HALF_DAY + 60 || !!end.last.is.meridiem;
   return gap > 0 ? gap : gap + HALF_DAY * (isFullDial ? 2 : 1);
 };
@@ -155,7 +165,7 @@ const isAppointment = ({first, last}: ClockTime, setting: Setting): boolean => {
     isPlanned &&
     prev.claimed &&
     (!!prev.is.weekday || isDayAhead(prev)) &&
-    endsClause(last.next);
+    (endsClause(last.next) || !!last.next.is.with);
   const leadsDay =
     first.text.includes('.') &&
     (isDayAhead(last.next) || (isPlanned && !!last.next.is.weekday));

@@ -49,7 +49,7 @@ const liesAhead = (first: Token, unit: Token, past: boolean): boolean => {
       it => it.tense === 'future' || it.is.deadline || it.is.copula,
     );
   return (
-    (!!lead.is.hence && !isSpan) ||
+    (!!lead.is.hence && !isSpan && !plays(lead.prev, 'metres', 'unit')) ||
     lead.is.deadline === 'by' ||
     (!!unit.next.is.hence && !!unit.next.is.offset)
   );
@@ -133,10 +133,12 @@ export const findDateMentions = (
   past: boolean,
 ): DateMention[] =>
   gather(sentence, mayOpenDate, first => {
+    const day = first.is.endOfDay ? after(first, 'on') : first;
     const match =
+      namedDay(day) ??
+      calendarDay(day) ??
+      weekdayAt(day) ??
       namedDay(first) ??
-      calendarDay(first) ??
-      weekdayAt(first) ??
       countedDays(first, past) ??
       periodEnd(first);
     if (!match) {

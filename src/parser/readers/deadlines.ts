@@ -20,7 +20,7 @@ const isHour = ({claimed, value, next}: Token): boolean =>
 /** "Due", wherever it stands, and "by" before a clock time: "by 5pm on Friday". */
 const reachesFar = ({is, next}: Token): boolean =>
   is.deadline === 'due' ||
-  (is.deadline === 'by' && (!!is.clock || isHour(next)));
+  (is.deadline === 'by' && (!!is.clock || !!next.is.hour || isHour(next)));
 
 /** The word that may make a deadline of the date at this token. */
 export const deadlineCue = (first: Token): Token | undefined => {

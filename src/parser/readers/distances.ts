@@ -25,6 +25,7 @@ import type {Setting} from './setting';
 /** Below this, a bare "m" in a workout is minutes. */
 const FEWEST_METRES = 100;
 const LONGEST_K = 200;
+const RACE_KILOMETRES = [5, 10, 15, 20, 21];
 /** In tokens: only in a short line does a time belong to the length beside it. */
 const LONGEST_LOG = 40;
 
@@ -34,6 +35,13 @@ const isTimed = ({tokens}: Sentence): boolean =>
     token =>
       afterColon(token) || (token.is.seconds === '60' && !token.is.metres),
   );
+
+/** "My first 10K", "the Rodeo 5k", but not "a 10k bonus". */
+const namesRace = (first: Token): boolean =>
+  RACE_KILOMETRES.includes(first.value) &&
+  (first.next.next.kind !== 'word' || !!first.next.next.is.stop) &&
+  (!first.prev.is.stop || !!first.prev.is.article) &&
+  !!nearby(first, 'prev', 2, it => it.is.ordinal ?? it.is.article);
 
 /** "5k" on foot, and not "5k saved" or "10k steps". */
 const meansKilometres = (
@@ -45,7 +53,7 @@ const meansKilometres = (
   !first.prev.is.currency &&
   !(plays(first.next.next, 'currency', 'unit') && isMeasured(first.next)) &&
   !setting.money &&
-  (setting.sport || (!setting.work && isTimed(sentence)));
+  (setting.sport || (!setting.work && (isTimed(sentence) || namesRace(first))));
 
 /** "400m" and not "45m", which is minutes. */
 const meansMetres = (

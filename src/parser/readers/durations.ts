@@ -4,10 +4,8 @@ import {
   claim,
   endsClause,
   gather,
-  isFreeNumber,
   isMeasured,
   isWhole,
-  nearby,
   plays,
   type Sentence,
   type Token,
@@ -23,17 +21,15 @@ import {
   unitAfter,
 } from './quantity';
 import type {Setting} from './setting';
-
-const HOUR = '3600';
-/** In metres a second. Any faster, and "1:45" was hours and minutes. */
-const FASTEST_PACE = 12;
+import {HOUR, stopwatchTimeAt} from './stopwatch';
 
 /** "45m" and "45'" are minutes only where time is being spent. */
 const meansMinutes = (first: Token, unit: Token, setting: Setting): boolean =>
   first.prev.is.seconds === HOUR ||
   ((setting.sport || setting.work || setting.body) &&
     isWhole(first, 5, 180) &&
-    !after(unit, 'of').is.dimension);
+    !after(unit, 'of').is.dimension &&
+    (setting.sport || !unit.next.is.of));
 
 const secondsIn = (unit: Token, first: Token, setting: Setting): number => {
   if (unit.is.metres || unit.text === "'") {
@@ -41,7 +37,11 @@ const secondsIn = (unit: Token, first: Token, setting: Setting): number => {
   }
   const isOrdinary =
     unit.is.ambiguous &&
-    !(first.numeral && (setting.sport || unit.text.length > 1));
+    !(
+      first.numeral &&
+      (setting.sport ||
+        (unit.text.length > 1 && !first.glued && first.kind === 'digits'))
+    );
   return isOrdinary ? 0 : Number(unit.is.seconds ?? 0);
 };
 
@@ -74,11 +74,15 @@ const isTimeSpent = (first: Token, last: Token, setting: Setting): boolean => {
   const lead = before(first, 'about');
   const isAhead =
     lead.is.hence &&
-    !(lead.is.in && (setting.past || setting.sport || lead.prev.claimed));
+    !(
+      lead.is.in &&
+      (setting.past || setting.sport || lead.prev.claimed || lead.prev.is.spend)
+    );
   const isRate =
     first.is.article && (lead.is.currency || lead.numeral) && !lead.is.clock;
   const isClockTime =
-    lead.is.clock && !plays(lead, 'seconds', 'at', 'of', 'from');
+    (lead.is.clock && !plays(lead, 'seconds', 'at', 'of', 'from')) ||
+    (lead.is.weekday && first.value > 12 && first.next.text === 'h');
   return !(
     isAhead ||
     isRate ||
@@ -88,9 +92,26 @@ const isTimeSpent = (first: Token, last: Token, setting: Setting): boolean => {
   );
 };
 
+/** An adjective may come between: "three long hours". */
+const timeUnitAfter = (quantity: Quantity): Token => {
+  const unit = unitAfter(quantity);
+  const {next} = unit;
+  const isAdjective =
+    unit.kind === 'word' &&
+    !unit.term.isGrammar &&
+    !unit.is.expense &&
+    quantity.value > 1;
+  return isAdjective &&
+    next.is.seconds &&
+    next.text.length > 4 &&
+    !next.is.ambiguous
+    ? next
+    : unit;
+};
+
 const countedTimeAt = (first: Token, setting: Setting): number | null => {
   const quantity = quantityAt(first);
-  const unit = quantity && unitAfter(quantity);
+  const unit = quantity && timeUnitAfter(quantity);
   const seconds = unit && !unit.claimed ? secondsIn(unit, first, setting) : 0;
   if (
     !quantity ||
@@ -109,49 +130,15 @@ const countedTimeAt = (first: Token, setting: Setting): number | null => {
     : null;
 };
 
-/** A time that is one word: "mezzora". */
-const namedTimeAt = (token: Token, setting: Setting): number | null =>
-  token.is.lasts && isTimeSpent(token, token, setting)
-    ? Number(token.is.lasts)
+/** A time with no number: "mezzora", "hour and a half". */
+const namedTimeAt = (token: Token, setting: Setting): number | null => {
+  const rest = token.is.seconds === HOUR ? fractionAfter(token) : null;
+  const seconds = rest
+    ? (1 + rest.value) * Number(HOUR)
+    : Number(token.is.lasts);
+  return seconds && isTimeSpent(token, rest?.last ?? token, setting)
+    ? seconds
     : null;
-
-const isPace = (first: Token, last: Token): boolean =>
-  last.next.text === '/' ||
-  plays(last.next, 'per', 'pace') ||
-  !!last.next.next.is.pace ||
-  !!nearby(first, 'prev', 2, it => it.is.pace);
-
-/** A time off a stopwatch: "24:30", "1:38:45". */
-const stopwatchTimeAt = (
-  first: Token,
-  sentence: Sentence,
-  setting: Setting,
-  metres: number | null,
-): number | null => {
-  const second =
-    isFreeNumber(first) && afterColon(first.prev.prev) !== first
-      ? afterColon(first)
-      : null;
-  if (!second || first.prev.is.clock || second.next.is.meridiem) {
-    return null;
-  }
-  const third = afterColon(second);
-  const last = third ?? second;
-  const inHours =
-    before(first, 'about').is.healthKind === 'sleep' ||
-    last.next.is.seconds === HOUR;
-  const isTimed =
-    metres ||
-    inHours ||
-    (setting.sport && (third || first.prev.is.in || sentence.has.exercise));
-  if (!isTimed || isPace(first, last)) {
-    return null;
-  }
-  claim(first, last.next.is.seconds ? last.next : last);
-  const short = first.value * 60 + second.value;
-  return third || inHours || (metres ?? 0) / short > FASTEST_PACE
-    ? short * 60 + (third?.value ?? 0)
-    : short;
 };
 
 /** "40 minutes of step and 10 of stretching" says its unit once. */
@@ -181,7 +168,7 @@ export const readDuration = (
   const spans = readClockSpans(sentence, setting);
   const timed = gather(
     sentence,
-    token => mayOpenQuantity(token) || token.is.lasts,
+    token => mayOpenQuantity(token) || (token.is.lasts ?? token.is.seconds),
     token =>
       stopwatchTimeAt(token, sentence, setting, metres) ??
       countedTimeAt(token, setting) ??

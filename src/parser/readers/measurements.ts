@@ -12,7 +12,7 @@ import {
   type Sentence,
   type Token,
 } from '../text/token';
-import {fractionAfter, type Quantity} from './quantity';
+import {fractionAfter, type Quantity, withHundreds} from './quantity';
 import type {Setting} from './setting';
 
 export type Measurement = Pick<
@@ -37,12 +37,6 @@ const single = (
   measureUnit: MeasureUnit,
   measureValue: number,
 ): Measurement => ({measure, measureUnit, measureValue, diastolic: null});
-
-/** Dictation leaves out the hundred: "one twenty eight". */
-const withHundreds = (token: Token): Quantity =>
-  token.kind === 'spelled' && token.value <= 2 && token.next.kind === 'spelled'
-    ? {value: token.value * 100 + token.next.value, last: token.next}
-    : {value: token.value, last: token};
 
 /** "38 e mezzo", "64 chili e due". */
 const withDecimals = (first: Token): Quantity => {

@@ -50,6 +50,16 @@ export const quantityAt = (token: Token): Quantity | null => {
   return {value: token.value + (rest?.value ?? 0), last: rest?.last ?? token};
 };
 
+/** Dictation leaves out the hundred: "one twenty eight". */
+export const withHundreds = (token: Token): Quantity =>
+  token.kind === 'spelled' &&
+  isWhole(token, 1, 9) &&
+  token.next.kind === 'spelled' &&
+  token.next.value >= 10 &&
+  token.next.value < 100
+    ? {value: token.value * 100 + token.next.value, last: token.next}
+    : {value: token.value, last: token};
+
 /** Where the unit of a quantity would be. */
 export const unitAfter = ({last, value}: Quantity): Token =>
   Number.isInteger(value) ? after(last, 'about') : after(last, 'of', 'article');

@@ -8,7 +8,7 @@ import {
   type Sentence,
   type Token,
 } from '../text/token';
-import {fractionAfter} from './quantity';
+import {fractionAfter, withHundreds} from './quantity';
 
 /** Sets that share a load, with the repetitions of each. */
 export interface Block {
@@ -23,8 +23,9 @@ const MOST_SETS = 15;
 const MOST_REPS = 500;
 
 export const kilosAt = (token: Token): number => {
-  const whole = token.numeral ? token.value : 1;
-  const unit = token.next;
+  const {value, last} = withHundreds(token);
+  const whole = token.numeral ? value : 1;
+  const unit = last.next;
   const half = (fractionAfter(unit) ?? fractionAfter(token))?.value ?? 0;
   return Math.round((whole + half) * Number(unit.is.kilos ?? 1) * 10) / 10;
 };
@@ -37,19 +38,19 @@ const repeat = (count: number, reps: Token): number[] =>
   Array<number>(count).fill(reps.value);
 
 /** "3x8", "12x45kg", "60kg x 8", "100x5x3". */
-const crossed = (first: Token): Block | null => {
+const crossed = (first: Token, {has}: Sentence): Block | null => {
   const cross = after(first, 'kilos', 'reps');
   const second = cross.next;
   if (
     !(cross.is.times || (cross.is.for && first.value > MOST_SETS)) ||
+    first.prev.is.currency ||
     !isFreeNumber(second)
   ) {
     return null;
   }
   const isRepsByLoad =
     second.next.is.kilos ||
-    (first.value > 5 &&
-      second.value > 20 &&
+    (second.value > (first.value > 5 ? 20 : has.kilos ? 50 : MOST_REPS) &&
       !second.next.is.times &&
       !isMeasured(second));
   if (
@@ -156,7 +157,7 @@ const listed = (first: Token): Block | null => {
     : null;
 };
 
-export const blockAt = (token: Token, {has}: Sentence): Block | null =>
+export const blockAt = (token: Token, sentence: Sentence): Block | null =>
   spelledOut(token) ??
-  (isFreeNumber(token) ? crossed(token) : null) ??
-  (has.exercise || has.reps ? listed(token) : null);
+  (isFreeNumber(token) ? crossed(token, sentence) : null) ??
+  (sentence.has.exercise || sentence.has.reps ? listed(token) : null);

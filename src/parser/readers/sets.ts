@@ -10,7 +10,7 @@ import {
   type Sentence,
   type Token,
 } from '../text/token';
-import {mayOpenQuantity} from './quantity';
+import {mayOpenQuantity, withHundreds} from './quantity';
 import {type Block, blockAt, kilosAt} from './set-blocks';
 import type {Setting} from './setting';
 
@@ -46,8 +46,10 @@ const takeLoad = (block: Block, tokens: Token[]): number => {
   if (!load) {
     return 0;
   }
-  claim(load, load.next.is.kilos ? load.next : load);
-  return kilosAt(load);
+  const kilos = kilosAt(load);
+  const {last} = withHundreds(load);
+  claim(load, last.next.is.kilos ? last.next : last);
+  return kilos;
 };
 
 export const readSets = (

@@ -13,8 +13,12 @@ const namesOneDay = (token: Token): boolean => {
   ) {
     return false;
   }
+  if (token.text.length <= 3 && next.is.and && next.next.is.weekday) {
+    return false;
+  }
   return (
     !token.is.ambiguous ||
+    (!!token.is.tense && !token.tense) ||
     !!prev.is.on ||
     (next.kind === 'digits' && !isMeasured(next)) ||
     !!next.is.meridiem ||

@@ -1,11 +1,17 @@
 import {remembering} from './memo';
 import {Tally} from './tally';
-import {makeTerm, valueOf} from './terms';
+import {makeTerm, TERMS, valueOf} from './terms';
 import {Token} from './token';
 
 /** "Hundred" may open a number, but "k" and "grand" only scale the one before. */
 const startsNumber = ({is}: Token, previous?: Token): boolean =>
   !!is.number || (!!is.scale && !is.ambiguous && previous?.kind !== 'digits');
+
+/** Mixed into Italian, "due" is not two: "bolletta 90 due venerdì". */
+const isEnglishDue = (word: Token, previous?: Token, next?: Token): boolean =>
+  word.text === 'due' &&
+  !!(previous?.numeral ?? previous?.is.currency) &&
+  !!(next?.is.weekday ?? next?.is.day ?? (next?.is.on && next.is.article));
 
 /** Adds the words from `start` to the tally, and says where they end. */
 const readWhole = (tokens: Token[], start: number, tally: Tally): number => {
@@ -52,17 +58,16 @@ export const joinNumberWords = (tokens: Token[]): Token[] => {
   const joined: Token[] = [];
   let at = 0;
   for (let first = tokens[0]; first; first = tokens[at]) {
-    if (!startsNumber(first, joined[joined.length - 1])) {
-      joined.push(first);
+    const previous = joined[joined.length - 1];
+    const isDue = isEnglishDue(first, previous, tokens[at + 1]);
+    if (isDue || !startsNumber(first, previous)) {
+      joined.push(isDue ? new Token(TERMS.en(first.text)) : first);
       at += 1;
       continue;
     }
     const tally = new Tally();
     const {digits, end} = readDecimals(tokens, readWhole(tokens, at, tally));
-    if (
-      first.is.scale &&
-      joined[joined.length - 1]?.is.article === 'indefinite'
-    ) {
+    if (first.is.scale && previous?.is.article === 'indefinite') {
       joined.pop();
     }
     const text = tokens

@@ -48,6 +48,10 @@ const PARTS: Record<Language, (phrase: Term) => Term[]> = {
   it: remembering(phrase => partsOf(phrase, 'it')),
 };
 
+/** "S$5" is Singapore's, and "Joe's $5" is not. */
+const isApart = (opening: Term, next: Token): boolean =>
+  next.text === '$' && !next.glued && opening.text.length === 1;
+
 /** Takes the longest phrase at each place, so that "ran into" is not a run. */
 export const joinPhrases = (words: Token[], language: Language): Token[] => {
   const tokens: Token[] = [];
@@ -61,7 +65,7 @@ export const joinPhrases = (words: Token[], language: Language): Token[] => {
       longer?.extend && next;
       next = words[end]
     ) {
-      longer = longer.extend(next.term);
+      longer = isApart(longer, next) ? null : longer.extend(next.term);
       end += 1;
       if (longer?.listed) {
         phrase = longer;

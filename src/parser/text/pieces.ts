@@ -7,10 +7,13 @@ const JOINER =
 
 /** Digits, a word or a mark, with the white space before it. */
 const PIECE =
-  /\s*(?:(?:\d{1,3}\s+(?=0\d\d\b)|(?<=[$£€])\.)?\d+(?:[.,']\d+)*|\p{L}+(?:'t\b)?|\S)/gu;
+  /\s*(?:(?:\d{1,3}\s+(?=0\d\d\b)|(?<=[$£€]|@\s{0,9})\.)?\d+(?:[.,']\d+)*|\p{L}+(?:'t\b)?|\S)/gu;
 
 /** Text of these characters alone needs only lower case, which most typing is. */
 const PLAIN = /^[\w €$£.,:!?+/@%]*$/;
+
+/** India groups by twos above the thousands: "3,00,000". */
+const LAKHS = /^\d\d?(,\d\d)+,\d{3}(\.\d\d)?$/;
 
 export const cutUp = (text: string): string[] =>
   (PLAIN.test(text) ? text.toLowerCase() : fold(text).replace(JOINER, ' '))
@@ -25,6 +28,9 @@ export const spell = (piece: string): string[] => {
     .replace(/[\u2013\u2014]/, '-');
   if (!/\d/.test(text)) {
     return [text.replace("'t", 't')];
+  }
+  if (LAKHS.test(text)) {
+    return [text.replace(/,/g, '').replace(/\d(?=(\d{3})+\b)/g, '$&,')];
   }
   return readNumeral(text)
     ? [text]

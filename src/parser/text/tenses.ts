@@ -21,7 +21,19 @@ const tenseByEnding = (token: Token): Token['tense'] => {
   }
 };
 
+/** "We sat", "sat by the lake", but not "party sat" or "sat 8am". */
+const isWeekday = ({is, prev, next}: Token): boolean =>
+  !!is.weekday &&
+  !plays(prev, 'self', 'and', 'person') &&
+  (next.kind !== 'word' ||
+    plays(prev, 'on', 'which', 'deadline') ||
+    !next.is.stop) &&
+  !(prev.kind === 'edge' && next.next.is.seconds);
+
 export const tenseOf = (token: Token): Token['tense'] => {
+  if (isWeekday(token)) {
+    return undefined;
+  }
   const tense = token.is.tense ?? tenseByEnding(token);
   // A participle after a modal is still to come: "will be held", "va consegnata".
   if (tense === 'past' && token.prev.is.modal) {

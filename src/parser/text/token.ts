@@ -148,9 +148,10 @@ export const nearby = (
   return undefined;
 };
 
-const endsDenial = ({is}: Token): unknown =>
+// "È" folds to "e": after a negation it is the verb.
+const endsDenial = ({is, prev}: Token): unknown =>
   is.negation ??
-  is.and ??
+  (is.auxiliary && prev.is.negation ? undefined : is.and) ??
   is.contrast ??
   !(is.stop ?? is.about ?? is.auxiliary ?? is.modal ?? is.spend);
 

@@ -8,7 +8,7 @@ export const SYMBOLS: Vocabulary = {
   to: `-_> =_> > →`,
   times: `* x ×`,
   over: `/`,
-  total: `tot`,
+  total: `= tot`,
   unit: `
     % bpm cal cl cm dl dpi ft g gb gr hz iu kcal km_/_h kmh kw kwh l lt mah mb
     mcg mg mg_/_dl ml mm mmhg mmol mmq mph mq oz pcs px pz rpm tb ug ui v w °
@@ -34,28 +34,28 @@ export const SYMBOLS: Vocabulary = {
   },
   meridiem: {
     am: `a_._m a_._m_.`,
-    pm: `p_._m p_._m_. pm`,
+    pm: `p_._m p_._m_. p_m pm`,
   },
   reps: `rep reps`,
   sets: `set sets`,
   currency: {
-    EUR: `eruo eu eur euri euro euros eurp €`,
+    EUR: `eruo eruos eu euo euor eur euri euro euros eurp eurro eurso uero €`,
     USD: `$ us_$ usd_$`,
     GBP: `£`,
     JPY: `yen ¥`,
     INR: `₹`,
     KRW: `₩`,
-    CHF: `sfr`,
-    CAD: `c_$ ca_$`,
-    AUD: `au_$`,
+    CHF: `chf_. fr_. frs sfr sfr_.`,
+    CAD: `c_$ ca_$ cad_$ can_$`,
+    AUD: `a_$ au_$ aud_$`,
     NZD: `nz_$`,
     BRL: `r_$ reais`,
-    PLN: `zloty zł`,
-    CNY: `rmb yuan`,
+    PLN: `zl zloty zlotych zł`,
+    CNY: `kuai renminbi rmb yuan`,
     THB: `baht ฿`,
-    AED: `dirham dirhams`,
-    MXN: `pesos`,
-    ZAR: `rand`,
+    AED: `dhs dirham dirhams`,
+    MXN: `mx_$ pesos`,
+    ZAR: `rand rands`,
     BGN: `lev leva лв`,
     RUB: `₽`,
     TRY: `₺`,
@@ -66,9 +66,9 @@ export const SYMBOLS: Vocabulary = {
     PHP: `₱`,
     CZK: `kc`,
     HKD: `hk_$`,
-    SGD: `sg_$`,
-    BDT: `taka`,
-    GHS: `cedis`,
+    SGD: `s_$ sg_$`,
+    BDT: `taka tk ৳`,
+    GHS: `cedi cedis gh_₵ ghc ₵`,
     KZT: `tenge`,
     ETB: `birr`,
     AZN: `manat`,
@@ -91,18 +91,27 @@ export const SYMBOLS: Vocabulary = {
     uh xd`,
   wallet: {
     account: `
-      aib bancoposta barclays bnl bper fineco hsbc hype intesa lloyds
-      mediolanum monzo n_26 natwest paypal revolut santander satispay starling
-      unicredit venmo wise`,
+      absa aib ally anz asb axis_bank bancoposta
+      bank_of_(america|ireland|scotland) barclays bbva bdo bmo bnl bnp bnz
+      bofa bper bpi bunq caixa capital_one capitec cibc citi citibank commbank
+      commerzbank credem credit_agricole dbs deutsche_bank dkb fineco
+      first_direct fnb gtbank halifax hdfc hsbc hype icici illimity ing intesa
+      isybank kiwibank kotak lloyds maybank mediolanum monte_paschi monzo mps
+      n_26 nab nationwide natwest nedbank ocbc opay paypal posb postfinance
+      ptsb rabobank raiffeisen rbc revolut santander satispay sbi schwab
+      scotiabank sparkasse starling td_bank tsb twint ubank ubs unicredit uob
+      usaa venmo webank westpac widiba wise`,
     card: `amex apple_pay contactless google_pay mastercard pos postepay visa`,
     cash: `cash`,
   },
   transfer: {
-    withdraw: `atm`,
+    withdraw: `a_t_m atm`,
   },
   pace: `/_km /_mi min_/_km pace`,
   maybeCurrency: {
     EUR: `e`,
+    MYR: `rm`,
+    IDR: `rp`,
     ALL: `lek leke`,
     GEL: `lari`,
     KRW: `won`,

@@ -3,23 +3,23 @@ import type {Vocabulary} from '../vocabulary';
 export const GRAMMAR: Vocabulary = {
   stop: `
     a about across after afternoon again against all along also although
-    always am an and another any anyone anything are around as at away back bc
-    be because been before behind being between bit both but by can cause cos
-    could d did do does done down during each else even evening evenings ever
-    every everybody everyone everything few for fridays from get getting go
-    goes going gonna had has have having he her here hers herself hes him
-    himself his how i if im in inside into is it its itself ive just lately
-    let lets like ll lot lots m many may me midnight might mine mondays more
-    morning mornings most much must my myself n near never night no nobody
-    noon not nothing now of off often on once only onto or other our ours
-    ourselves out outside over own past per plus pretty quite rather re really
-    recently s same saturdays shall she shes should since so some somebody
-    someone something sometimes soon still such sundays than that thats the
-    their them themselves then there theres these they theyre this those
-    though through thru thursdays til till time to too toward towards tuesdays
-    twice under until up upon us ve very via w was we wednesdays weekends were
-    weve what whats when where which while who whom whose why will with within
-    without would yes yet you your youre`,
+    always am an and and_back another any anyone anything are around as at
+    away back bc be because been before behind being between bit both but by
+    can cause cos could d did do does done down during each else even evening
+    evenings ever every everybody everyone everything few for fridays from get
+    getting go goes going gonna had has have having he her here hers herself
+    hes him himself his how i if im in inside into is it its itself ive just
+    lately let lets like ll lot lots m many may me midnight might mine mondays
+    more morning mornings most much must my myself n near never night no
+    nobody noon not nothing now of off often on once only onto or other our
+    ours ourselves out outside over own past per plus pretty quite rather re
+    really recently s same saturdays shall she shes should since so some
+    somebody someone something sometimes soon still such sundays than that
+    thats the their them themselves then there theres these they theyre this
+    those though through thru thursdays til till time to too toward towards
+    tuesdays twice under until up upon us ve very via w was we wednesdays
+    weekends were weve what whats when where which while who whom whose why
+    will with within without without_asking would yes yet you your youre`,
   filler: `
     actually ah_sure alright anyway as_above as_before basically
     can_you_hear_me ditto dunno er erm fine forget_it go_on grand_so hang_on
@@ -31,7 +31,7 @@ export const GRAMMAR: Vocabulary = {
     thingy uhm um umm usual wait we_ll_see well whatever whatnot whatsit
     where_was_i whoa yeah yep you_know yous yup`,
   self: `i im ive me mine my myself our ourselves us we weve`,
-  possessive: `her his my our own their`,
+  possessive: `her his its my our own their`,
   article: {
     definite: `that the`,
     indefinite: `a an`,
@@ -45,7 +45,7 @@ export const GRAMMAR: Vocabulary = {
   and: `and n plus`,
   of: `of worth_of`,
   from: `from out_of`,
-  to: `into to`,
+  to: `into onto to`,
   in: `in`,
   for: `for`,
   with: `holding using w w_/ with`,
@@ -71,16 +71,19 @@ export const GRAMMAR: Vocabulary = {
       understood ve was wasnt went were werent weve woke won wore written
       wrote`,
     future: `
-      are_on arranged booked booking can cant_wait coming due_for first_thing
-      fixed_for flying getting going going_to gonna got_to gotta has_to
-      have_to having heading is_on leaving ll looking_forward moved_to must
-      must_be need_to needs_to planned postponed remind rescheduled scheduled
-      shall should should_be signed_up starts teaching to_be upcoming will
-      will_be wont`,
+      am_on am_to are_on arranged booked booking can cant_wait comes coming
+      due_for first_thing fixed_for flying getting going going_to gonna got_to
+      gotta has_to have_to having heading hopefully
+      i_(see|start|fly|leave|meet|sign|begin) im_on is_on ive_got lands
+      leaving ll looking_forward m_on moved_to must must_be need_to needs_to
+      planned postponed re_on remind rescheduled rostered s_got scheduled
+      shall should should_be signed_up starts teaching to_be upcoming ve_got
+      visits will will_be wont`,
     none: `
-      based bed blessed bored called_the excited exhausted feed hundred iced
-      indeed interested married mixed naked need overwhelmed red sacred scared
-      seed shed speed stressed tired unlimited used_to wicked worried`,
+      based bed blessed bored called_the excited exhausted fasted feed
+      fingers_crossed hundred iced indeed interested married mixed naked need
+      overwhelmed red sacred scared seed shed speed stressed tired unlimited
+      used_to wicked worried`,
   },
   modal: `
     about_to be going_to gonna got_to gotta has_to have_to ll may might must

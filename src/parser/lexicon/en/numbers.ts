@@ -81,12 +81,12 @@ export const NUMBERS: Vocabulary = {
     1609.344: `mi mile miler miles`,
   },
   kilos: {
-    0.45359237: `pound pounds`,
+    0.45359237: `pound pounder pounders pounds`,
     1: `kilo kilogram(|s) kilos`,
   },
   unit: `
     acres amps arrives attendees beats_per_minute bedrooms beds breaths calls
-    calories centimet(re|er)(|s) characters covers cups degree degrees
+    calories centimet(re|er)(|s) characters covers cups degree degrees denier
     downloads drops emails feet flights_of_stairs floors follower followers
     foot gal gallon(|s) goals goes gram(|s) guests hectares inch inches kids
     kilowatt(|s) laps leaves lengths likes lines listeners liter(|s) litre(|s)
@@ -97,17 +97,18 @@ export const NUMBERS: Vocabulary = {
     stitches stone stops students subscribers tablespoons tablets tbsp
     teaspoons times tsp units views volts votes watts words year_old years_old
     yo`,
-  sets: `rounds_of series`,
+  sets: `lots_of rounds_of series`,
   reps: `repetitions`,
   label: `
-    age aged aisle apartment apt band bay carriage channel chapter
-    coach_number code combination combo episode exit ext extension factor flat
-    flight floor gate grade hole id issue junction lane lesson level line
-    locker model module no_. number pace page part passcode password phase
-    pitch_number platform plot rank ranked rated reading ref reference room
-    round route row score scored season seat series shelf size spf split
-    sprint stage step suite table terminal track turned turning turns type
-    unit version vol volume ward year_group zone`,
+    age aged aisle apartment apt band bay berth bin cabin car_number carriage
+    certificate channel chapter coach_number code combination combo episode
+    exit ext extension factor flat flight floor gate grade hole id issue
+    junction lane lesson level line locker machine model module no_. number
+    pace page part passcode password phase pitch_number plate platform plot
+    pnr policy_number postcode rank ranked rated reading ref reference room
+    round route row score scored season seat serial series shelf size spf
+    split sprint stage stall_number step suite table terminal track turned
+    turning turns type unit version vol volume ward year_group zip zone`,
   dimension: `
     altitude apart ascent cable climb climbing deep elevation extension_lead
     fabric fence fencing gain height high hose lead length long_by pipe rope

@@ -5,13 +5,14 @@ export const PAYMENTS: Vocabulary = {
     bill class lesson membership pass seats shop shopping store subscription
     ticket tickets tix`,
   currency: {
-    USD: `buck bucks dollar dollars us_dollars`,
-    GBP: `pound pounds pounds_sterling quid sterling`,
-    CHF: `franc francs swiss_francs`,
+    USD: `
+      american_dollars buck bucks dolars dollar dollars dollers us_dollars`,
+    GBP: `british_pounds pound pounds pounds_sterling quid sterling`,
+    CHF: `franc francs stutz swiss_franc swiss_francs`,
     INR: `rs rs_. rupee rupees`,
     CAD: `canadian_dollars`,
     AUD: `aussie_dollars australian_dollars`,
-    NZD: `new_zealand_dollars`,
+    NZD: `kiwi_dollars new_zealand_dollars`,
     SEK: `kronor swedish_(kronor|crowns) swedish_krona`,
     NOK: `norwegian_krone norwegian_kroner`,
     DKK: `danish_krone danish_kroner`,
@@ -21,7 +22,7 @@ export const PAYMENTS: Vocabulary = {
     NGN: `naira`,
     ILS: `shekels`,
     KRW: `korean_won`,
-    SGD: `singapore_dollars`,
+    SGD: `sing_dollars singapore_dollars`,
     MYR: `ringgit`,
     IDR: `rupiah`,
     VND: `dong`,
@@ -41,8 +42,13 @@ export const PAYMENTS: Vocabulary = {
     THB: `thai_baht`,
     PLN: `polish_zloty zlotys`,
     RSD: `serbian_dinars`,
-    KES: `kenyan_shillings ksh`,
+    KES: `kenyan_shillings ksh kshs`,
     'KES TZS UGX': `shilling(|s)`,
+  },
+  currencyLetter: {
+    ZAR: `r`,
+    NGN: `n`,
+    PHP: `p`,
   },
   cent: {
     GBP: `p pence`,
@@ -58,12 +64,13 @@ export const PAYMENTS: Vocabulary = {
     per_(litre|liter|gallon|kilo|kg|pound|lb|hour|night|day|metre|meter|mile|km|unit|ticket|session|lesson)`,
   total: `
     all_in all_together altogether came_to comes_to in_all in_total my_half
-    my_part my_share one_way round_trip total totalling`,
+    my_part my_share one_way round_trip that_makes total totalling which_makes`,
   asideNext: `
     balance budget discount down_from full_price inc incl including instead_of
     leaving listed_for marked marked_down_from normally originally rather_than
     reduced_from rrp saved saving ticket_price usually with_a`,
-  asidePrevious: `change cheaper discount left off remaining saved`,
+  asidePrevious: `
+    change cheaper coupon discount left off remaining saved voucher`,
   shared: `between_us split splitting went_halves`,
   spend: {
     paid: `
@@ -74,25 +81,29 @@ export const PAYMENTS: Vocabulary = {
       forked_over get_paid gone_on gone_out got_charged got_paid gpayed
       had_to_(pay|spend|fork_out|shell_out) has_gone i_pay i_spend invested
       laid_out lent loaned made_a_payment made_the_payment paid paid_back
-      paid_off parted_with payed payment_made ran_(me|us) recharged
-      relieved_me_of renewed repaid set_(me|us)_back settled settled_up
-      shelled_out shouted spent splashed_out splurged sprung_for stumped_up
-      stung_me taken_out_for tipped treated upi_d venmo_d venmoed was_charged
-      was_on_me wasted we_pay went_off went_out went_through went_thru zelled`,
+      paid_in_(full|cash|advance) paid_off parted_with payed payment_made
+      ran_(me|us) recharged relieved_me_of renewed repaid robbed_me_of
+      set_(me|us)_back settled settled_up shelled_out shouted spent
+      splashed_out splurged sprung_for stumped_up stung_me taken_out_for
+      tipped tithed treated upi_d venmo_d venmoed was_charged was_on_me wasted
+      we_pay went_off went_out went_through went_thru zelled`,
     bought: `
       bought buyed filled_up grabbed had_to_buy had_to_get had_to_replace
       hired i_buy ordered picked_up preordered purchased rented snagged
-      subscribed`,
+      subscribed thrifted`,
+    returned: `gave_back`,
     handed: `
-      booked chucked dropped filled gave handed left lost popped pulled put
-      sended sent slipped stuck threw took top_up topped_up topup transferred
-      tucked wired`,
+      booked chucked dropped filled gave handed left lost paynow popped pulled
+      put remitted sended sent slipped stuck threw took top_up topped_up topup
+      transferred tucked wired`,
   },
   give: `
-    bunged cashapped chipped_in contributed e_transferred etransferred gave
-    gifted given handed left lent loaned paid payed payment paypalled repaid
-    sended sent settled slipped tipped transferred venmo_d venmoed wired
+    bunged cashapped chipped_in contributed e_transfer e_transferred etransfer
+    etransferred gave gave_back gifted given handed interac left lent loaned
+    paid paid_back payed payment paynow paypalled remitted repaid sended sent
+    settled settled_up slipped tipped transferred venmo_d venmoed wired zelle
     zelled`,
+  repay: `gave_back paid_back repaid settled_up`,
   toMe: {
     after: `me us`,
   },
@@ -110,27 +121,34 @@ export const PAYMENTS: Vocabulary = {
   },
   transfer: {
     move: `
-      cashed_out converted exchanged move moved put_aside put_away set_aside
-      shifted stashed swept switched transfer transferred xfer`,
+      cashed_out converted exchanged move moved put_away shifted stashed swept
+      switched transfer transferred xfer`,
+    internal: `
+      between_(my|our)_accounts between_accounts internal_transfer put_aside
+      set_aside`,
     withdraw: `
-      cash_machine cash_out cash_point cashpoint drew_out got_out
-      hole_in_the_wall took_out withdraw withdrawal withdrawn withdrew`,
+      (from|out_of)_the_(machine|wall) cash_machine cash_out cash_point
+      cash_withdrawal cashpoint drew_out got_out hole_in_the_wall took_out
+      withdraw withdrawal withdrawn withdrew`,
     deposit: `
       banked cash_in deposited loaded lodged ricarica top_up topped_up topup`,
   },
+  outward: `out`,
   wallet: {
     account: `
-      acc account acct bank bank_account brokerage business_acc
-      business_account cash_app cashapp chase checking chequing current
-      current_account current_acct everyday_account gcash joint_account
-      joint_acct m_pesa main_account main_acct mpesa paytm personal_acc
-      personal_account salary_account wells_fargo`,
+      acc account acct bank bank_account biz_(account|acct) brokerage
+      business_acc business_account cash_app cashapp chase checking chequing
+      current current_account current_acct eftpos_(account|acct)
+      everyday_account gcash joint_account joint_acct m_pesa main_account
+      main_acct mpesa paytm personal_acc personal_account salary_account
+      spending_account wells_fargo`,
     savings: `
-      401_k cpf credit_union emergency_fund epf fixed_deposit high_yield
-      holiday_fund hysa investment_account ira isa money_market pension_pot
-      piggy_bank pillar pillar_3_a pot ppf rainy_day_fund roth rrsp
-      saving_account savings savings_acct savings_pot sipp t_f_s_a tax_pot
-      tax_savings tax_savings_account tfsa tsp vault`,
+      401_k cpf credit_union emergency_fund epf fixed_deposit help_to_save
+      high_yield holiday_fund hysa investment_account ira isa kiwisaver
+      lifetime_isa money_market pension_pot piggy_bank pillar pillar_3_a pot
+      ppf premium_bonds rainy_day_fund roth rrsp saver saving_account savings
+      savings_acct savings_pot sinking_fund sipp t_f_s_a tax_pot tax_savings
+      tax_savings_account tfsa tsp vault`,
     card: `card cc credit_card debit debit_card`,
     cash: `petty_cash purse wallet`,
   },
@@ -143,30 +161,36 @@ export const PAYMENTS: Vocabulary = {
       re_owed repay_me still_owed still_owes to_be_refunded
       yet_to_(repay|pay_me|refund)`,
     either: `
-      awaiting due expecting iou not_yet outstanding overdue pending renews
-      unpaid waiting_for waiting_on will_renew yet_to`,
+      awaiting due expecting iou last_date not_yet outstanding overdue pending
+      renews unpaid waiting_for waiting_on will_renew yet_to`,
   },
   unspent: {
     surely: `
-      almost_bought almost_got almost_paid almost_spent apparently are_asking
-      asked asking balance_is cant_afford cheaper_at cheapest costs could_get
-      could_have didnt_buy didnt_get didnt_order eyeing eyeing_up go_for
-      go_on_sale goes_for goes_on_sale going_for gone_up i_want_is if_i
-      in_the_window is_now jackpot just_looking just_to_note left_in
-      left_it_there listed_at looking_for_(about|around) lusting maybe_later
-      might_(buy|get) nearly_bought nearly_spent net_worth not_buying
-      not_pulling_the_trigger only_looked price_of priced priced_at prices
-      quoted_me raise re_looking_for reached remaining retails sell_for
-      selling_for sells_for shop_window so_i_remember tempted they_want
-      thinking_(about|of) thinking_it_over to_buy too_expensive too_much
-      too_pricey valued waiting_for_(a|the)_sale want_for wanted_for
-      was_about_to was_going_to_buy went_up will_cost window_shopping
-      wish_list wishlist worth would_be would_cost would_have
-      would_set_(me|us)_back`,
+      (goes|going|is_going|go)_up_to (has|have)_gone_up_to almost_bought
+      almost_got almost_paid almost_spent apparently are_asking asked asking
+      balance_is can_not_afford cant_afford cant_justify cheaper_at cheapest
+      costs could_get could_have daylight_robbery didnt_buy didnt_get
+      didnt_order eyeing eyeing_up go_for go_on_sale goes_for goes_on_sale
+      going_for gone_up i_need_(about|around|another) i_want_is if_i
+      in_my_(basket|cart) in_the_window is_it_worth is_now jackpot
+      just_looking just_to_note left_in left_it_there listed_at
+      looking_for_(about|around) lusting maybe_later might_(buy|get)
+      nearly_bought nearly_spent net_worth no_chance no_thanks
+      not_(getting|paying_that) not_buying not_pulling_the_trigger on_my_list
+      only_looked out_of_(budget|my_budget) price_of price_rise priced
+      priced_at prices quoted_me raise re_looking_for remaining retails
+      saving_up sell_for selling_for sells_for shop_window should_i
+      sleep_on_it so_i_remember tempted they_want thinking_(about|of)
+      thinking_it_over to_buy too_dear too_expensive too_much too_pricey
+      too_steep valued wait_for_(a|the)_sale wait_for_black_friday
+      wait_for_sale waiting_for_(a|the)_sale waiting_for_sale
+      want_(it|them|one) want_for wanted_for was_about_to was_going_to_buy
+      went_up will_cost will_think window_shopping wish_list wishlist worth
+      would_be would_cost would_have would_set_(me|us)_back`,
     perhaps: `
-      are balance budget buy charge charges is limit maybe noticed offer
-      offered on_offer on_sale one_day price saw says seen someday spotted
-      wants`,
+      are balance budget buy charge charges hmm hmmm is limit listed maybe
+      noticed offer offered on_offer on_sale one_day price reached saw says
+      seen someday spotted thinking wants`,
   },
   money: {
     2: `
@@ -179,6 +203,8 @@ export const PAYMENTS: Vocabulary = {
     instalment insurance licence license mortgage premium rates rent repayment
     statement subscription tax taxes tuition_fees`,
   loan: `borrow borrowed lend lent loan loaned`,
+  own: `business joint main personal`,
+  offer: `est listed offer offered offering offers`,
   payer: `
     agency boss buyer client clients company contractor customer customers
     employer guest guests insurer lodger mart passenger publisher pupil

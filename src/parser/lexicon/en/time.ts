@@ -3,22 +3,29 @@ import type {Vocabulary} from '../vocabulary';
 export const TIME: Vocabulary = {
   day: {
     '-2': `day_before_yesterday night_before_last`,
-    '-1': `last_evening last_night last_nite yday yest yesterday ytd`,
+    '-1': `
+      last_evening last_night last_nite yday yday_night ydy yest yestday
+      yesterday yesturday ytd`,
     0: `
-      2_day close_of_business cob end_of_day end_of_play eod tdy
-      this_afternoon this_am this_arvo this_evening this_lunchtime
-      this_morning today tonight tonite`,
-    1: `2_moro tmr tmrw tmw tommorow tomo tomorow tomorrow tomoz`,
+      2_day 2_night 2_nite close_of_business cob end_of_day end_of_play eod
+      tday tdy this_aft this_afternoon this_am this_arvo this_avo this_eve
+      this_evening this_lunchtime this_morn this_morning this_pm toady today
+      todya tonght tonight tonite`,
+    1: `
+      2_moro 2_morrow tmoro tmr tmrrw tmrw tmw tommorow tommorrow tomo tomorow
+      tomorrow tomorrw tomoz tomrw`,
     2: `day_after_tomorrow`,
   },
   weekday: {
     1: `mon monday`,
-    2: `tue tues tuesday`,
-    3: `wed wednesday weds`,
-    4: `thu thur thurs thursday`,
-    5: `fri friday`,
-    6: `sat saturday`,
-    7: `sun sunday`,
+    2: `teusday tue tues tuesday tusday`,
+    3: `wed wedensday wednesday wednsday weds wendsday wensday`,
+    4: `thrusday thu thur thurday thurs thursay thursday`,
+    5: `firday fri friday fridy`,
+    6: `
+      sat sat_(night|morning|afternoon|evening|arvo|eve|morn) saterday satuday
+      saturday`,
+    7: `sun sun_(night|morning|afternoon|evening|arvo|eve|morn) sunday`,
   },
   month: {
     1: `jan january`,
@@ -51,12 +58,16 @@ export const TIME: Vocabulary = {
     this: `coming this this_coming`,
     next: `next`,
   },
+  endOfDay: `close_of_business cob end_of_day end_of_play eod`,
   endOf: `end the_end`,
   deadline: {
     by: `before by no_later_than within`,
-    due: `closes deadline due due_date expire expires expiring expiry runs_out`,
+    due: `
+      closes closing_date cut_off cutoff deadline due due_date expire expires
+      expiring expiry last_date runs_out`,
     until: `til till until`,
   },
+  fixture: `comp competition match race regatta tournament`,
   ago: `ago`,
   hence: `from_now in within`,
   every: `daily each every every_other monthly weekly`,
@@ -67,9 +78,14 @@ export const TIME: Vocabulary = {
     at departs half_past kicks_off lands past quarter_past quarter_to
     reservation_for since table_booked_for table_for til till until`,
   meridiem: {
-    am: `am in_the_morning`,
+    am: `a_m am in_the_morning`,
     pm: `at_night in_the_afternoon in_the_evening`,
     either: `ish o_clock oclock`,
+  },
+  pastHour: {
+    '-15': `quarter_to`,
+    15: `quarter_past`,
+    30: `half_past`,
   },
   hour: {
     12: `midday noon`,

@@ -69,12 +69,13 @@ export const GRAMMAR: Vocabulary = {
       smesso spendendo spesi speso stata state stati stato successo tornata
       trascorso uscita_con venuta venuti vinto vista visto`,
     future: `
-      andiamo andra andro arrivera avra avro bisogna ci_sara comincia deve
-      devo devono dobbiamo dovra dovro fara faro fissata fissato
-      ho_appuntamento inizia iniziera inizio non_vedo_l_ora partiamo parto
-      prenotata prenotato prevista previsto programmata programmato ricomincio
-      ricordami rimandata rimandato saro spostata_a spostato_a tengo tornera
-      tornero torno va vado vanno vengono verra viene`,
+      andiamo andra andro arriva arrivano arrivera avra avro bisogna ci_sara
+      comincia cominciamo deve devo devono dobbiamo dovra dovro fara faro
+      firmo fissata fissato ho_appuntamento inizia iniziamo iniziera inizio
+      mi_aspetta mi_tocca non_vedo_l_ora partiamo parto prenotata prenotato
+      prevista previsto programmata programmato ricomincio ricordami rimandata
+      rimandato saro si_parte spostata_a spostato_a tengo tornera tornero
+      torno va vado vanno vedo vengono verra viene`,
     none: `
       affettato aiuto allegato appetito apprendistato artigianato attestato
       avvocato battito bucato campionato certificato cimitero cioccolato

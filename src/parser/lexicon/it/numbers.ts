@@ -39,7 +39,7 @@ export const NUMBERS: Vocabulary = {
     1000: `mila mille`,
     1000000: `milione milioni`,
   },
-  ambiguous: `dom gio lun mar mer sab secondo sei uno ven`,
+  ambiguous: `fr gio mar mer secondo sei uno`,
   ordinal: {
     1: `primo`,
   },
@@ -66,21 +66,22 @@ export const NUMBERS: Vocabulary = {
   },
   unit: `
     alunni battiti battute buche bustine calorie cartelle centimetri cfu
-    compresse coperti crediti cucchiai cucchiaini e_lode ettari etti etto
-    ferma fette follower giornate giri gocce gradi grammi invitati iscritti
-    litri litro metri_quadri microgrammi milligrammi millilitri millimetri
-    notti pagine parole partecipanti passa passi pastiglie per_cento percento
-    persone pezzi piani pollici porzioni posti punti quintali reel righe
-    riprese round stelle studenti unita vasche visualizzazioni volt volte watt`,
+    compresse coperti crediti cucchiai cucchiaini den denari e_lode ettari
+    etti etto ferma fette follower giornate giri gocce gradi grammi invitati
+    iscritti litri litro metri_quadri microgrammi milligrammi millilitri
+    millimetri notti pagine parole partecipanti passa passi pastiglie
+    per_cento percento persone pezzi piani pollici porzioni posti punti
+    quintali reel righe riprese round sacchi stelle studenti unita vasche
+    visualizzazioni volt volte watt`,
   sets: `serie`,
   reps: `colpi rip ripetizioni ripetute`,
   label: `
     armadietto aula binario camera canale capitolo carrozza civico classe
     codice combinazione compie compiuto episodio fatt fila frequenza interno
     lettura linea livello lotto_n matricola media misura modello modulo num
-    numero pag pagina passo password piano posto preso_un puntata ritmo sala
-    scala settore stagione stanza taglia targa tavolo uscita versione vol volo
-    volume voto zona`,
+    numero pag pagina passo password pensilina piano posto preso_un puntata
+    ritmo sala scala seriale settore stagione stanza taglia targa tavolo
+    telaio uscita versione vol volo volume voto zona`,
   dimension: `
     alta altezza alto canalina cavo corda dislivello filo larga larghezza
     largo lunga lunghezza lungo profondo prolunga quota recinzione rete stoffa

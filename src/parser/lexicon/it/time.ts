@@ -5,9 +5,10 @@ export const TIME: Vocabulary = {
     '-2': `altro_ieri altroieri avantieri ieri_l_altro`,
     '-1': `ieri iersera la_notte_scorsa la_scorsa_notte`,
     0: `
-      oggi oggi_pomeriggio questa_mattina questa_notte questa_sera
-      questo_pomeriggio stamane stamani stamattina stanotte stasera`,
-    1: `domani domattina`,
+      ogg oggi oggi_pomeriggio oggii questa_mattina questa_notte questa_sera
+      questo_pomeriggio sta_(mattina|sera|notte) stamane stamani stamatina
+      stamatt stamattina stamattino stanotte staser stasera`,
+    1: `dmn doman domani domatina domattina domni`,
     2: `dopo_domani dopodomani`,
   },
   weekday: {
@@ -56,6 +57,7 @@ export const TIME: Vocabulary = {
       scadenza scadono scadra termine_ultimo`,
     until: `fino_(a|al|all|alle|alla)`,
   },
+  fixture: `campionato gara granfondo partita raduno regata ritrovo torneo`,
   ago: `fa`,
   hence: `entro fra tra`,
   every: `ogni tutte_le tutti_i`,
@@ -65,11 +67,12 @@ export const TIME: Vocabulary = {
     rinviato slitta slittata spostata spostato`,
   clock: `
     alle dalle delle entro_le fino_alle h le_ore ore per_le prenotazione_per
-    tavolo_per verso_le`,
+    ritrovo tavolo_per verso_le`,
   meridiem: {
     am: `del_mattino di_mattina`,
     pm: `del_pomeriggio di_sera`,
   },
+  short: `meno`,
   hour: {
     1: `una`,
     12: `mezzogiorno`,

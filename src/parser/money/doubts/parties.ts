@@ -1,8 +1,10 @@
 import {after, plays, type Token} from '../../text/token';
-import {namesPurchase} from '../things';
+import {isWorkPaid} from '../direction';
+import {isNoun, namesPurchase} from '../things';
 import {
   bringsIn,
   isByAnother,
+  isHandedByName,
   isPaidByAnother,
   subjectOf,
   takesOut,
@@ -32,11 +34,14 @@ const spendsAnIncome: Doubt = ({sentence: {tokens, has}, movement}) =>
   movement.direction === 'expense' &&
   tokens.some(({is, prev}) => is.income && !is.expense && prev.inFigure);
 
-/** "Refunded a customer 30". */
+/** "Refunded a customer 30", "charged the client 300". */
 const refundsAnother: Doubt = ({movement: {verbs}}) =>
   verbs.some(
     verb =>
-      verb.is.income === 'refund' &&
+      (verb.is.income === 'refund' ||
+        (takesOut(verb) &&
+          !verb.is.give &&
+          !!after(verb, 'article', 'possessive').is.client)) &&
       plays(after(verb, 'article', 'possessive', 'to'), 'payer', 'person'),
   );
 
@@ -85,7 +90,41 @@ const mayHaveComeIn: Doubt = ({
         (isByAnother(token) || (!has.self && lacksGiver(token, !!has.to)))),
   );
 
+/** "Stipendio commessa pagato" is an employer's line, and "overtime paid" may be one. */
+const mayBeAnothersWage: Doubt = ({sentence, movement: {verbs}}) =>
+  verbs.some(
+    verb =>
+      takesOut(verb) &&
+      (isWorkPaid(verb, sentence) ||
+        sentence.tokens.some(
+          ({is, index, prev, next}) =>
+            is.income === 'salary' &&
+            index < verb.index &&
+            (isNoun(prev) || isNoun(next)),
+        )),
+  );
+
+const comesFromStranger: Doubt = ({sentence}) =>
+  sentence.has.give &&
+  !sentence.has.toMe &&
+  sentence.tokens.some(
+    token =>
+      token.is.give && isHandedByName(token, sentence) && !subjectOf(token),
+  );
+
+/** "Invoice 31 paid, 3,200": the writer's own, or one that they received? */
+const isEitherInvoice: Doubt = ({sentence: {tokens, has}, movement}) =>
+  has.paperwork === 'invoice' &&
+  movement.direction === 'expense' &&
+  !has.self &&
+  !has.bill &&
+  !tokens.some(namesPurchase) &&
+  movement.verbs.every(verb => verb.index > 0);
+
 export const ABOUT_PARTIES = [
+  isEitherInvoice,
+  comesFromStranger,
+  mayBeAnothersWage,
   goesBothWays,
   isAnothersMoney,
   spendsAnIncome,

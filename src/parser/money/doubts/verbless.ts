@@ -51,10 +51,11 @@ const isDenied: Doubt = ({sentence: {tokens, has}, amount: {largest}}) =>
       .slice(largest.last.index)
       .some(
         token =>
-          isDenial(token) &&
-          (token.tense === 'past' ||
-            token.prev.is.about ||
-            nearby(token, 'next', 3, it => it.tense === 'past')),
+          (token.is.negation && token.next.kind === 'edge') ||
+          (isDenial(token) &&
+            (token.tense === 'past' ||
+              token.prev.is.about ||
+              nearby(token, 'next', 3, it => it.tense === 'past'))),
       ));
 
 /** "Zia Franca 150 euro": who gave it to whom? */
@@ -70,16 +71,6 @@ const opensWithPerson: Doubt = ({
 
 /** "Mi ha riaccreditato", with a verb that the lexicon lacks. */
 const isDoneToWriter: Doubt = ({sentence: {has}}) => has.toMe === 'before';
-
-/** "1,104 sul conto", "400 from one account to the other". */
-const landsInWallet: Doubt = ({sentence: {tokens, has}}) =>
-  has.wallet &&
-  tokens.some(
-    token =>
-      token.is.wallet === 'savings' ||
-      (token.is.wallet === 'account' &&
-        plays(before(token, 'possessive', 'article'), 'to', 'on', 'in')),
-  );
 
 /** "Bancomat 40" may be a withdrawal. */
 const namesOnlyWallet: Doubt = ({sentence: {tokens, has}, isTaught}) =>
@@ -141,9 +132,19 @@ const isUnexplained: Doubt = ({sentence, amount, isTaught}) => {
   }
   const isPlain = things.length > 0 || !(has.self ?? has.copula ?? past);
   return (
-    !isTerse(sentence) || !isPlain || (!isModest && isInHardCurrency(amount))
+    !isTerse(sentence) ||
+    !isPlain ||
+    (!isModest && (isInHardCurrency(amount) || !amount.currency))
   );
 };
+
+/** "The plumber comes Friday, 80". */
+const liesAhead: Doubt = ({sentence: {tokens, past}, amount: {largest}}) =>
+  !past &&
+  tokens.some(
+    ({tense, is, index}) =>
+      tense === 'future' && !is.spend && index < largest.first.index,
+  );
 
 export const WITHOUT_VERB = [
   couldGoEitherWay,
@@ -154,9 +155,9 @@ export const WITHOUT_VERB = [
 export const OF_EXPENSE_WITHOUT_VERB = [
   opensWithPerson,
   isDoneToWriter,
-  landsInWallet,
   namesOnlyWallet,
   leavesTask,
+  liesAhead,
   hasStrangeVerb,
   isUnexplained,
 ];

@@ -1,0 +1,81 @@
+import {before, plays} from '../../text/token';
+import {namesPurchase} from '../things';
+import {leadOf} from '../wallet-mentions';
+import type {Doubt} from './doubt';
+
+/** The words say that the price was only seen or talked about. */
+const mayNotHaveMoved: Doubt = ({movement}) => movement.state === 'unspent';
+
+/** "1,104 sul conto", "put 50 in the jar from my account": it may have come in, or stayed the writer's. */
+const touchesOwnWallet: Doubt = ({sentence: {tokens, has}}) =>
+  has.wallet &&
+  tokens.some(token => {
+    const lead = token.is.wallet && leadOf(token);
+    const isReached =
+      lead && token.is.wallet === 'account' && plays(lead, 'to', 'on', 'in');
+    const isLeft = lead && lead.is.from && !has.expense && !has.person;
+    return token.is.wallet === 'savings' || isReached || isLeft;
+  });
+
+/** "Cashback on the new phone 40", "bonus bollette 120". */
+const namesIncomeToo: Doubt = ({sentence: {tokens}, isTaught}) =>
+  !isTaught &&
+  tokens.some(
+    token =>
+      token.is.income &&
+      !token.is.expense &&
+      !token.is.asidePrevious &&
+      !token.prev.is.possessive &&
+      !before(token, 'article').is.clock,
+  );
+
+/** "Put 50 by", "messi 200": an everyday verb, with nothing bought and nobody to receive it. */
+const goesNowhere: Doubt = ({sentence: {tokens, has}, movement, isTaught}) =>
+  movement.state === 'stated' &&
+  !isTaught &&
+  !(has.person ?? has.bill ?? has.money ?? has.to ?? has.for) &&
+  !tokens.some(namesPurchase);
+
+/** "Bonifico da Verdi", "50 from Raj for the saddle". */
+const comesFromName: Doubt = ({sentence: {tokens, has}}) =>
+  has.from &&
+  has.give &&
+  tokens.some(
+    ({is, prev, next}) =>
+      is.from &&
+      (prev.is.give ?? prev.inFigure) &&
+      next.kind === 'word' &&
+      !next.listed,
+  );
+
+/** "Presi 40": nothing but the verb says that it came in. */
+const isMerelyTaken: Doubt = ({sentence: {has}}) =>
+  has.take &&
+  !has.receive &&
+  !has.income &&
+  (has.expense ?? !(has.payer ?? has.person ?? has.work));
+
+/** "Ticket arretrati: 23", "refund policy 30": a word of income with a bare number and other things besides. */
+const mayCountOtherThings: Doubt = ({
+  sentence: {tokens, has},
+  amount,
+  movement,
+  isTaught,
+}) =>
+  movement.state === 'implied' &&
+  amount.form === 'bare' &&
+  !isTaught &&
+  has.income !== 'refund' &&
+  has.income !== 'sales' &&
+  !!tokens[0] &&
+  namesPurchase(tokens[0]) &&
+  !tokens[0].is.income;
+
+export const ABOUT_ANY_WAY = [mayNotHaveMoved];
+
+/** Where no verb says "paid", "bought" or "received" in so many words. */
+export const ABOUT_WAY = {
+  expense: [touchesOwnWallet, namesIncomeToo, goesNowhere, comesFromName],
+  income: [isMerelyTaken, mayCountOtherThings],
+  transfer: [],
+};
