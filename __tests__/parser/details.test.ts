@@ -159,3 +159,13 @@ test.each([
 ])('the client of "%s" is %s', (text, client) => {
   expect(read(text, {language: 'it'}).client).toBe(client);
 });
+
+test.each([
+  ['shift 7am-3pm', 8 * 3600],
+  ['worked 8 to 11:45 pm', 3.75 * 3600],
+  ['corsa dalle sette alle otto meno dieci', 50 * 60],
+  ['ran 5k in 24.30', 24.5 * 60],
+  ['corsa 10 km in 48:12 passo 4:49', 48 * 60 + 12],
+])('"%s" lasts %s seconds', (text, durationSec) => {
+  expect(read(text).durationSec).toBe(durationSec);
+});

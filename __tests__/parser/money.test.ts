@@ -163,3 +163,22 @@ test.each(['borrowed 100 from Dad', 'lent my brother 50'])(
     expect(read(text).group).toBe('other');
   },
 );
+
+test.each([
+  ['petrol R900', 'expense', 90000, 'ZAR'],
+  ['toast S$3.60', 'expense', 360, 'SGD'],
+  ["groceries at Joe's $86.12", 'expense', 8612, 'USD'],
+  ['paid ₹3,00,000 for the car', 'expense', 30_000_000, 'INR'],
+  ['biglietti 4 x 1,80', 'expense', 720, null],
+  ['mille e due di affitto', 'expense', 120000, null],
+  ['paid 50 deposit, 200 still to pay', 'expense', 5000, null],
+  ['paid 30 of the 100 I owe Tom', 'expense', 3000, null],
+  ['the gym took 35 from my account', 'expense', 3500, null],
+  ['venmo from jess 14 for pizza', 'income', 1400, null],
+  ['sono stato pagato 300 euro', 'income', 30000, 'EUR'],
+  ['the insurer paid back 38 euros', 'income', 3800, 'EUR'],
+  ['took 300 out', 'transfer', 30000, null],
+  ['put 75 into our holiday savings', 'transfer', 7500, null],
+])('%s makes the transaction: %s', (text, type, amountCents, currency) => {
+  expect(read(text)).toMatchObject({type, amountCents, currency});
+});

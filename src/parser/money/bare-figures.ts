@@ -37,7 +37,8 @@ const isLonePrice = ({first: {prev, value}, last: {next}}: Figure): boolean => {
 
 /** One of several numbers, with a noun after it: "wings 16 beers 21". */
 const isListedPrice = ({first: {prev, value}, last: {next}}: Figure): boolean =>
-  (!!prev.is.expense && !(next.next.is.generic && !next.is.expense)) ||
+  (!!prev.is.expense &&
+    !((next.is.generic ?? next.next.is.generic) && !next.is.expense)) ||
   (value > TWO_DOZEN && isNoun(prev) && !next.text.endsWith('s'));
 
 /** A whole number in front of a noun counts it: "2 cinema tickets". */
@@ -102,13 +103,14 @@ const isLikeliest = (figure: Figure, figures: Figure[]): boolean =>
     isMoneyVerb(before(figure.first, 'toMe', 'article')) ||
     figures.every(other => other === figure || isCount(other, false)));
 
-/** "Our French one". */
-const isPronoun = ({first}: Figure): boolean =>
-  first.kind === 'spelled' && first.value === 1 && !first.prev.is.expense;
+/** "Our French one", "cena 120 in 4". */
+const isHeadcount = ({first: {kind, value, prev}}: Figure): boolean =>
+  (kind === 'spelled' && value === 1 && !prev.is.expense) ||
+  (!!prev.is.in && value < 10);
 
 /** Whether a number with no currency and no cents stands where a price would. */
 export const couldBePrice = (figure: Figure, figures: Figure[]): boolean =>
-  !isPronoun(figure) &&
+  !isHeadcount(figure) &&
   !isCount(figure, figures.length === 1) &&
   !leadsToPrice(figure, figures) &&
   (closesItem(figure) || isAdded(figure) || isLikeliest(figure, figures));

@@ -2,7 +2,7 @@ import type {LearnedWord} from '../../domain/records';
 import {after, before, plays, type Sentence, type Token} from '../text/token';
 import {fitsDirection, groupTaught} from './taught';
 import {isNoun, namesPurchase} from './things';
-import {bringsIn, isHandedByName, subjectOf} from './verbs';
+import {bringsIn, isHandedByName, isTakenByAnother, subjectOf} from './verbs';
 
 /** "Salary paid today" and "storno addebito" are about the income that opens them. */
 const outweighsIncome = (verb: Token, {tokens}: Sentence): boolean => {
@@ -38,23 +38,17 @@ const arrives = (verb: Token, {tokens, has}: Sentence): boolean => {
 };
 
 /** "Presi 40 euro", with nothing bought after it, but not "the gas company took 40". */
-const isTakenIn = (verb: Token, {tokens, language}: Sentence): boolean => {
+const isTakenIn = (verb: Token, sentence: Sentence): boolean => {
   const {is, prev, next} = verb;
-  const hasSubject =
-    language === 'en' &&
-    prev.kind === 'word' &&
-    !prev.is.stop &&
-    !prev.claimed &&
-    !prev.is.work;
   return (
     !!is.take &&
     !is.receive &&
-    !hasSubject &&
+    !isTakenByAnother(verb, sentence) &&
     next.inFigure &&
     !next.next.is.to &&
     !(next.next.is.in && !next.next.next.is.wallet) &&
     !isNoun(next.next) &&
-    !tokens.some(
+    !sentence.tokens.some(
       token =>
         (token.is.expense &&
           (token.index > verb.index || !!prev.is.auxiliary)) ||
@@ -74,6 +68,14 @@ const isFromSomeone = (token: Token): boolean => {
     plays(after(token, 'possessive', 'article'), 'payer', 'person')
   );
 };
+
+/** "Venmo from Jess", "20 quid from Dave". In Italian "20 euro da Mario" is a restaurant. */
+const isFromName = ({is, prev, next}: Token, {tokens}: Sentence): boolean =>
+  !!is.from &&
+  isNoun(next) &&
+  !next.listed &&
+  ((prev.index === 0 && !!prev.is.wallet) ||
+    (!is.at && prev.inFigure && !!tokens[0]?.inFigure && prev.index <= 2));
 
 /** "Customer tip 5", "client deposit 200". */
 const isPayersMoney = ({is, index, next}: Token): boolean =>
@@ -158,6 +160,7 @@ export const isIncome = (
         (arrives(token, sentence) && !tokens.some(isHandedOver)) ||
         isTakenIn(token, sentence) ||
         isFromSomeone(token) ||
+        isFromName(token, sentence) ||
         isPayersMoney(token) ||
         isGivenBySomeone(token, sentence) ||
         isSigned(token),

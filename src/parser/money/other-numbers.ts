@@ -1,4 +1,4 @@
-import {yearAt} from '../readers/calendar-dates';
+import {yearAt} from '../readers/numeric-dates';
 import {isMoneyWord} from '../readers/setting';
 import {before, isMeasured, plays, type Token} from '../text/token';
 import {namesPurchase} from './things';

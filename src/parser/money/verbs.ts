@@ -56,6 +56,19 @@ export const isHandedByName = (verb: Token, {language}: Sentence): boolean =>
   (verb.next.inFigure || verb.next.is.article === 'indefinite') &&
   !nearby(verb, 'next', 6, it => it.is.to);
 
+/** "The gym took 35": somebody else did the taking. */
+export const isTakenByAnother = (
+  {is, prev}: Token,
+  {language}: Sentence,
+): boolean =>
+  language === 'en' &&
+  !!is.take &&
+  !is.receive &&
+  prev.kind === 'word' &&
+  !prev.is.stop &&
+  !prev.claimed &&
+  !prev.is.work;
+
 const isByPayer = (verb: Token): boolean => {
   const isPassive = verb.next.is.from || verb.next.is.deadline === 'by';
   return !!(
@@ -103,7 +116,15 @@ const paysEarnings = (verb: Token): boolean =>
 /** "Sent me a quote for 500" and "sent me the bill" send no money. */
 const sendsPaper = (verb: Token): boolean =>
   verb.is.spend !== 'paid' &&
-  !!nearby(verb, 'next', 8, ({is}) => is.paperwork ?? is.owed === 'out');
+  !!nearby(
+    verb,
+    'next',
+    8,
+    ({is}) =>
+      is.paperwork ??
+      (is.owed === 'out' ||
+        (is.expense === 'fines' && verb.is.spend === 'handed')),
+  );
 
 /** "The light bill got paid" is the bill's doing, not the writer's. */
 const isSettled = (verb: Token): boolean =>

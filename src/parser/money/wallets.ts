@@ -1,6 +1,7 @@
 import type {Reading} from '../reading';
 import {before, plays, type Sentence, type Token} from '../text/token';
 import {namesPurchase} from './things';
+import {isTakenByAnother} from './verbs';
 import {
   type Ends,
   endsAmong,
@@ -39,10 +40,8 @@ const isPurchase = ({tokens}: Sentence, {source, target}: Ends): boolean => {
 const isBought = (token: Token): boolean =>
   !!token.is.expense && !before(token, 'article').is.for;
 
-const isWithdrawal = (
-  {has, tokens}: Sentence,
-  {source, target}: Ends,
-): boolean => {
+const isWithdrawal = (sentence: Sentence, {source, target}: Ends): boolean => {
+  const {has, tokens} = sentence;
   // "Ritirato" is also said of a parcel: it withdraws only a figure.
   const withdraws = ({is, next}: Token): boolean =>
     is.transfer === 'withdraw' &&
@@ -67,7 +66,10 @@ const isWithdrawal = (
     return false;
   }
   if (has.take && !has.receive) {
-    return !!(source ?? target);
+    return (
+      !!(source ?? target) &&
+      !tokens.some(token => isTakenByAnother(token, sentence))
+    );
   }
   // "Got 50 from the bank".
   const isIntoCash = !target || target.is.wallet === 'cash';

@@ -14,15 +14,13 @@ import {
 import {fractionAfter, type Quantity, quantityAt} from './quantity';
 import type {Setting} from './setting';
 
-interface ClockTime {
+export interface ClockTime {
   minutes: number;
   first: Token;
   last: Token;
   /** Written as only a time is: "9:30", "7pm". */
   certain: boolean;
 }
-
-const HALF_DAY = 12 * 60;
 
 /** The number after a colon, in "9:30". */
 export const afterColon = ({next}: Token): Token | null =>
@@ -57,10 +55,10 @@ const minutesAfter = (hour: Token): Quantity => {
     : {value: Number(hour.numeral?.fraction ?? 0), last: hour};
 };
 
-const mayOpenTime = ({numeral, is}: Token): unknown =>
+export const mayOpenTime = ({numeral, is}: Token): unknown =>
   numeral ?? is.hour ?? is.fraction ?? is.pastHour;
 
-const clockTimeAt = (first: Token): ClockTime | null => {
+export const clockTimeAt = (first: Token): ClockTime | null => {
   const past = first.is.fraction === '0.5' ? '30' : first.is.pastHour;
   const hour = past ? after(first, 'offset') : first;
   const hours = hour.is.hour ? Number(hour.is.hour) : Math.floor(hour.value);
@@ -88,64 +86,6 @@ const clockTimeAt = (first: Token): ClockTime | null => {
     certain: !!meridiem || !!afterColon(hour),
   };
 };
-
-const endOfSpan = ({
-  first,
-  last: {next: link},
-}: ClockTime): ClockTime | null => {
-  const isLinked =
-    link.is.to ||
-    link.is.deadline === 'until' ||
-    link.text === '-' ||
-    (link.is.and && first.prev.is.between);
-  return isLinked ? clockTimeAt(link.next) : null;
-};
-
-/** "9 to 5" may be a score, a price cut or a dose raised. */
-const isSpan = (
-  start: ClockTime,
-  end: ClockTime,
-  {has}: Sentence,
-  setting: Setting,
-): boolean => {
-  if (start.first.prev.is.label) {
-    return false;
-  }
-  if (start.certain || end.certain || start.last.next.is.deadline === 'until') {
-    return true;
-  }
-  return plays(start.first.prev, 'from', 'between')
-    ? !has.measure &&
-        has.healthKind !== 'medicine' &&
-        (!setting.money || !!start.first.prev.is.clock)
-    : (setting.work || has.healthKind === 'sleep') &&
-        start.first.numeral !== null;
-};
-
-const minutesBetween = (start: ClockTime, end: ClockTime): number => {
-  const gap = end.minutes - start.minutes;
-  // "8 to 11:45 pm" says its "pm" once.
-  if (gap > HALF_DAY && end.last.is.meridiem && !start.last.is.meridiem) {
-    return gap - HALF_DAY;
-  }
-  const isFullDial = start.minutes >= HALF_DAY + 60 || !!end.last.is.meridiem;
-  return gap > 0 ? gap : gap + HALF_DAY * (isFullDial ? 2 : 1);
-};
-
-/** The seconds in each span such as "from 9 to 11:30". */
-export const readClockSpans = (
-  sentence: Sentence,
-  setting: Setting,
-): number[] =>
-  gather(sentence, mayOpenTime, first => {
-    const start = sentence.has.rescheduled ? null : clockTimeAt(first);
-    const end = start && endOfSpan(start);
-    if (!start || !end || !isSpan(start, end, sentence, setting)) {
-      return null;
-    }
-    claim(first, end.last);
-    return minutesBetween(start, end) * 60;
-  });
 
 /** "3 pints at 6.80". */
 const isUnitPrice = ({first, last}: ClockTime): boolean =>

@@ -8,9 +8,10 @@ import {
   type Sentence,
   type Token,
 } from '../text/token';
-import {calendarDateAt, yearAt} from './calendar-dates';
+import {calendarDateAt} from './calendar-dates';
 import {AHEAD, type DayPhrase, type Match} from './day-phrase';
 import {deadlineCue, isDeadline} from './deadlines';
+import {yearAt} from './numeric-dates';
 import {mayOpenQuantity, quantityAt} from './quantity';
 import {weekdayAt} from './weekdays';
 

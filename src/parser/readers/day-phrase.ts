@@ -1,6 +1,6 @@
 import type {Senses} from '../lexicon/roles';
 import type {Token} from '../text/token';
-import type {CalendarDate} from './calendar-dates';
+import type {CalendarDate} from './numeric-dates';
 
 export type Period = NonNullable<Senses['period']>;
 

@@ -10,7 +10,8 @@ import {
   type Sentence,
   type Token,
 } from '../text/token';
-import {afterColon, readClockSpans} from './clock';
+import {afterColon} from './clock';
+import {readClockSpans} from './clock-spans';
 import {
   fractionAfter,
   mayOpenQuantity,
@@ -21,7 +22,7 @@ import {
   unitAfter,
 } from './quantity';
 import type {Setting} from './setting';
-import {HOUR, stopwatchTimeAt} from './stopwatch';
+import {HOUR, stopwatchTimeAt, unitlessTimeAt} from './stopwatch';
 
 /** "45m" and "45'" are minutes only where time is being spent. */
 const meansMinutes = (first: Token, unit: Token, setting: Setting): boolean =>
@@ -172,9 +173,11 @@ export const readDuration = (
     token =>
       stopwatchTimeAt(token, sentence, setting, metres) ??
       countedTimeAt(token, setting) ??
+      unitlessTimeAt(token, metres) ??
       namedTimeAt(token, setting) ??
       elidedTimeAt(token, sentence, setting),
   );
-  // "8 hours, from 9 to 5" says the same thing twice.
-  return sumOrNone(timed.length > 0 ? timed : spans);
+  // "8 hours, from 9 to 5" says the same thing twice; in "9 to 5 with an hour for lunch" the hour is a break.
+  const [counted, spanned] = [sumOrNone(timed), sumOrNone(spans)];
+  return counted && counted * 3 > (spanned ?? 0) ? counted : spanned;
 };

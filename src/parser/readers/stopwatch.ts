@@ -1,6 +1,7 @@
 import {
   before,
   claim,
+  endsClause,
   isFreeNumber,
   nearby,
   type Sentence,
@@ -12,6 +13,7 @@ import type {Setting} from './setting';
 export const HOUR = '3600';
 /** In metres a second. Any faster, and "1:45" was hours and minutes. */
 const FASTEST_PACE = 12;
+const LONGEST_IN_MINUTES = 99;
 
 const isPace = (first: Token, last: Token): boolean =>
   last.next.text === '/' ||
@@ -52,4 +54,28 @@ export const stopwatchTimeAt = (
   return third || inHours || (metres ?? 0) / short > FASTEST_PACE
     ? short * 60 + (third?.value ?? 0)
     : short;
+};
+
+/** "5k in 25", "5k in 24.30". */
+export const unitlessTimeAt = (
+  token: Token,
+  metres: number | null,
+): number | null => {
+  const {numeral, prev, next} = token;
+  const seconds = Number(numeral?.fraction);
+  if (
+    !metres ||
+    !numeral ||
+    !prev.is.in ||
+    !prev.prev.is.metres ||
+    !endsClause(next) ||
+    numeral.fraction.length === 1 ||
+    seconds > 59 ||
+    token.value > LONGEST_IN_MINUTES ||
+    metres / (token.value * 60) > FASTEST_PACE
+  ) {
+    return null;
+  }
+  claim(token);
+  return Number(numeral.whole) * 60 + seconds;
 };

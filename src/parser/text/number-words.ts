@@ -46,6 +46,12 @@ const readDecimals = (
   return {digits, end: digits ? at : point};
 };
 
+/** "Mille e due" is twelve hundred. */
+const withSpokenHundreds = (total: number, link?: Token): number =>
+  link?.is.beforeCents && total > 1000 && total % 1000 < 10
+    ? total + 99 * (total % 1000)
+    : total;
+
 const numberTerm = remembering((ambiguous: boolean | undefined) =>
   makeTerm('', 'spelled', ambiguous ? {ambiguous} : {}, 'en'),
 );
@@ -75,7 +81,8 @@ export const joinNumberWords = (tokens: Token[]): Token[] => {
       .map(word => word.text)
       .join('_');
     const blank = numberTerm(end === at + 1 && first.is.ambiguous);
-    const numeral = {whole: tally.total.toFixed(0), fraction: digits};
+    const total = withSpokenHundreds(tally.total, tokens[end - 2]);
+    const numeral = {whole: total.toFixed(0), fraction: digits};
     joined.push(
       new Token(
         {...blank, text, words: end - at, numeral, value: valueOf(numeral)},

@@ -30,6 +30,8 @@ export const NUMBERS: Vocabulary = {
     70: `seventy`,
     80: `eighty`,
     90: `ninety`,
+    200: `a_couple_hundred couple_hundred`,
+    500: `half_a_grand`,
   },
   scale: {
     100: `hundred`,
@@ -110,9 +112,9 @@ export const NUMBERS: Vocabulary = {
     split sprint stage stall_number step suite table terminal track turned
     turning turns type unit version vol volume ward year_group zip zone`,
   dimension: `
-    altitude apart ascent cable climb climbing deep elevation extension_lead
-    fabric fence fencing gain height high hose lead length long_by pipe rope
-    tall tape vert wide width wire`,
+    altitude apart ascent cable climb climbing d_+ deep elevation
+    extension_lead fabric fence fencing gain height high hose lead length
+    long_by pipe rope tall tape vert wide width wire`,
   slimming: `
     down drop gain gained gaining heavier lighter lose losing lost overweight
     put_on shed`,

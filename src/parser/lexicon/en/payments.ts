@@ -79,14 +79,15 @@ export const PAYMENTS: Vocabulary = {
       debited deducted donated e_transferred
       ended_up_(paying|spending|costing) etransferred fined forked_out
       forked_over get_paid gone_on gone_out got_charged got_paid gpayed
-      had_to_(pay|spend|fork_out|shell_out) has_gone i_pay i_spend invested
-      laid_out lent loaned made_a_payment made_the_payment paid paid_back
-      paid_in_(full|cash|advance) paid_off parted_with payed payment_made
-      ran_(me|us) recharged relieved_me_of renewed repaid robbed_me_of
-      set_(me|us)_back settled settled_up shelled_out shouted spent
-      splashed_out splurged sprung_for stumped_up stung_me taken_out_for
-      tipped tithed treated upi_d venmo_d venmoed was_charged was_on_me wasted
-      we_pay went_off went_out went_through went_thru zelled`,
+      had_to_(pay|spend|fork_out|shell_out) had_to_give has_gone i_pay i_spend
+      invested laid_out lent loaned made_(me|us)_pay made_a_payment
+      made_the_payment paid paid_back paid_in_(full|cash|advance) paid_off
+      parted_with payed payment_made ran_(me|us) recharged relieved_me_of
+      renewed repaid robbed_me_of set_(me|us)_back settled settled_up
+      shelled_out shouted spent splashed_out splurged sprung_for stumped_up
+      stung_me taken_out_for tipped tithed treated upi_d venmo_d venmoed
+      was_charged was_on_me wasted we_pay went_off went_out went_through
+      went_thru zelled`,
     bought: `
       bought buyed filled_up grabbed had_to_buy had_to_get had_to_replace
       hired i_buy ordered picked_up preordered purchased rented snagged
@@ -157,8 +158,9 @@ export const PAYMENTS: Vocabulary = {
       have_to_pay i_owed must_pay need_paying needs_paying owe owing pay
       pay_back payable paying repay to_pay wants_paying we_owed`,
     in: `
-      am_owed is_owed_to_me m_owed owe_(me|us) owed_(me|us) owes owes_(me|us)
-      re_owed repay_me still_owed still_owes to_be_refunded
+      (has|have|needs)_to_(give|pay|return|refund)_(me|us) am_owed
+      is_owed_to_me m_owed owe_(me|us) owed_(me|us) owes owes_(me|us) re_owed
+      repay_me still_owed still_owes to_be_refunded
       yet_to_(repay|pay_me|refund)`,
     either: `
       awaiting due expecting iou last_date not_yet outstanding overdue pending

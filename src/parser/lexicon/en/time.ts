@@ -63,8 +63,8 @@ export const TIME: Vocabulary = {
   deadline: {
     by: `before by no_later_than within`,
     due: `
-      closes closing_date cut_off cutoff deadline due due_date expire expires
-      expiring expiry last_date runs_out`,
+      at_the_latest closes closing_date cut_off cutoff deadline due due_date
+      expire expires expiring expiry last_date runs_out`,
     until: `til till until`,
   },
   fixture: `comp competition match race regatta tournament`,

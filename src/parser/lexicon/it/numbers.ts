@@ -83,9 +83,10 @@ export const NUMBERS: Vocabulary = {
     ritmo sala scala seriale settore stagione stanza taglia targa tavolo
     telaio uscita versione vol volo volume voto zona`,
   dimension: `
-    alta altezza alto canalina cavo corda dislivello filo larga larghezza
+    alta altezza alto canalina cavo corda d_+ dislivello filo larga larghezza
     largo lunga lunghezza lungo profondo prolunga quota recinzione rete stoffa
     tessuto tubo`,
+  pace: `media passo ritmo`,
   lasts: {
     1800: `mezzora mezzoretta`,
   },

@@ -48,15 +48,16 @@ export const PAYMENTS: Vocabulary = {
   shared: `alla_romana divisa divisi diviso`,
   spend: {
     paid: `
+      (dovuto|toccato)_(dare|lasciare|versare)
       (dovuto|toccato)_(pagare|sborsare|spendere) addebitat(o|a|i|e) addebito
       andati anticipati buttati buttato cacciato contribuito corrisposto
-      costat(o|a|i|e) devolut(o|i) donat(o|i) droppato ha_voluto investit(o|i)
-      liquidat(o|a) mi_ha_preso mi_hanno_preso offerto pagando pagat(o|a|i|e)
-      pago partiti prestat(o|i) rinnovat(o|a) saldat(o|a|i|e) satispayato
-      sborsat(o|i) scalat(o|i) scucito se_ne_sono_andati sganciat(o|i)
-      shoppato shottato si_e_pigliat(o|a) si_e_pres(o|a) si_e_trattenut(o|a)
-      spendendo spes(o|i) spillato sputtanato trattenuti twintato usciti
-      versate volati`,
+      costat(o|a|i|e) devolut(o|i) donat(o|i) droppato fatto_pagare ha_voluto
+      investit(o|i) liquidat(o|a) mi_ha_preso mi_hanno_preso offerto pagando
+      pagat(o|a|i|e) pago partiti prestat(o|i) rinnovat(o|a) saldat(o|a|i|e)
+      satispayato sborsat(o|i) scalat(o|i) scucito se_ne_sono_andati
+      sganciat(o|i) shoppato shottato si_e_pigliat(o|a) si_e_pres(o|a)
+      si_e_trattenut(o|a) spendendo spes(o|i) spillato sputtanato trattenuti
+      trattenuto twintato usciti versate volati`,
     bought: `
       (dovuto|toccato)_(comprare|ricomprare|cambiare) acquistat(o|a|i|e)
       comperat(o|a|i|e) comprat(o|a|i|e) noleggiat(o|a) ordinat(o|a|i|e)`,

@@ -53,8 +53,8 @@ export const TIME: Vocabulary = {
   deadline: {
     by: `by entro non_oltre prima_(di|del|della|dell)`,
     due: `
-      consegna da_consegnare deadline due_entro in_scadenza scad scade
-      scadenza scadono scadra termine_ultimo`,
+      al_piu_tardi consegna da_consegnare deadline due_entro in_scadenza scad
+      scade scadenza scadono scadra termine_ultimo`,
     until: `fino_(a|al|all|alle|alla)`,
   },
   fixture: `campionato gara granfondo partita raduno regata ritrovo torneo`,

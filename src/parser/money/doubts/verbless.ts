@@ -142,8 +142,11 @@ const isUnexplained: Doubt = ({sentence, amount, isTaught}) => {
 const liesAhead: Doubt = ({sentence: {tokens, past}, amount: {largest}}) =>
   !past &&
   tokens.some(
-    ({tense, is, index}) =>
-      tense === 'future' && !is.spend && index < largest.first.index,
+    ({tense, is, text, index}) =>
+      tense === 'future' &&
+      !is.spend &&
+      !text.endsWith('ing') &&
+      index < largest.first.index,
   );
 
 export const WITHOUT_VERB = [

@@ -71,7 +71,15 @@ const mayCountOtherThings: Doubt = ({
   namesPurchase(tokens[0]) &&
   !tokens[0].is.income;
 
-export const ABOUT_ANY_WAY = [mayNotHaveMoved];
+/** "Paid the Amex from checking" is a transfer, if the card is a wallet. */
+const paysOwnCard: Doubt = ({sentence: {tokens, has}, movement}) =>
+  has.wallet &&
+  has.from &&
+  movement.direction === 'expense' &&
+  tokens.some(token => token.is.wallet === 'card' && !leadOf(token).is.stop) &&
+  !tokens.some(namesPurchase);
+
+export const ABOUT_ANY_WAY = [mayNotHaveMoved, paysOwnCard];
 
 /** Where no verb says "paid", "bought" or "received" in so many words. */
 export const ABOUT_WAY = {
