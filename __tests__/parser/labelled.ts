@@ -16,12 +16,18 @@ export interface Labelled extends Pick<ReadingContext, 'today' | 'language'> {
   [detail: string]: unknown;
 }
 
-const FOLDER = join(__dirname, 'sentences');
+const filesIn = (folder: string): string[] =>
+  readdirSync(join(__dirname, folder))
+    .sort()
+    .map(file => `${folder}/${file}`);
 
-export const LABELLED_FILES = readdirSync(FOLDER).sort();
+/** The parser was written and fitted with these in view. */
+export const LABELLED_FILES = filesIn('sentences');
+/** It has seen none of these. */
+export const HELD_OUT_FILES = filesIn('held-out');
 
 export const labelledIn = (file: string): Labelled[] =>
-  readFileSync(join(FOLDER, file), 'utf8')
+  readFileSync(join(__dirname, file), 'utf8')
     .trim()
     .split('\n')
     .map(line => JSON.parse(line));

@@ -1,71 +1,101 @@
-import {FILING_CONFIDENCE} from '../../domain/categories';
+import {CATEGORIES, type Category} from '../../domain/categories';
 import type {Findings} from '../findings';
 import type {Reading} from '../reading';
-import {weighDetails} from './detail-cues';
-import {Evidence} from './evidence';
-import {weighMoney} from './money-cues';
-import {isMereTalk, weighShape} from './shape-cues';
-import {weighWords} from './word-cues';
+import {countOf} from '../text/token';
+import {MOVED} from './evidence';
+import {probabilities, sumLeanings} from './leanings';
+
+import {isMereTalk} from './shape-cues';
+import {evidenceOf, OUTCOMES, signsOf} from './signs';
 
 type Verdict = Pick<Reading, 'category' | 'confidence' | 'choices'>;
 
-/** With less evidence than this, nothing is filed. */
-const LEAST_EVIDENCE = 0.85;
-/** The lead over the runner-up at which a sentence is filed. */
-const FILING_LEAD = 0.35;
 const IN_DOUBT = 0.6;
-const CERTAIN = 0.99;
-/** A sentence of learned words alone goes where it was taught to, unless money has moved. */
-const TAUGHT_WHOLE = 14;
+const NOTHING_SAID: Verdict = {
+  category: 'note',
+  confidence: 0.2,
+  choices: ['note', 'life', 'work'],
+};
+/** In log-odds. A sentence of learned words alone goes where it was taught to. */
+const TAUGHT_WHOLE = 40;
+/** A learned word among others counts by its share of them. */
+const TAUGHT_IN_PART = 14;
 
-const weighLessons = (
-  {lessons: {words, share}, support, sentence, movement}: Findings,
-  evidence: Evidence,
-): void => {
-  const latest = words[0];
-  if (!latest) {
-    return;
-  }
+const lessonOf = ({
+  lessons,
+  support,
+  sentence,
+  movement,
+}: Findings): {category: Category; odds: number} | null => {
+  const latest = lessons.words[0];
   // "Coffee with Anna" is no expense, however often coffee was one.
-  const isIncidental = (share < 1 || sentence.past) && support !== 'sure';
+  const isIncidental =
+    (lessons.share < 1 || sentence.past) && support !== 'sure';
   const isUnspent = movement.state === 'unspent' || sentence.has.intention;
-  evidence.addIf(
-    latest.category !== 'money' || !(isIncidental || isUnspent),
-    latest.category,
-    share === 1 ? TAUGHT_WHOLE : 1 + (TAUGHT_WHOLE / 2) * share,
+  if (!latest || (latest.category === 'money' && (isIncidental || isUnspent))) {
+    return null;
+  }
+  const others = countOf(
+    sentence.tokens,
+    token =>
+      token.kind === 'word' &&
+      !token.term.isGrammar &&
+      !lessons.tokens.includes(token),
   );
-};
-
-/** Below the filing mark where cues are few or close; above it, rising with the lead. */
-const confidenceOf = (score: number, lead: number): number => {
-  if (score < LEAST_EVIDENCE) {
-    return 0.2 + (0.4 * score) / LEAST_EVIDENCE;
-  }
-  return lead < FILING_LEAD
-    ? 0.5 + (0.19 * lead) / FILING_LEAD
-    : CERTAIN -
-        (CERTAIN - FILING_CONFIDENCE) * Math.exp((FILING_LEAD - lead) / 2);
-};
-
-export const classify = (findings: Findings): Verdict => {
-  const evidence = new Evidence();
-  if (!isMereTalk(findings)) {
-    weighWords(findings, evidence);
-    weighShape(findings, evidence);
-    weighDetails(findings, evidence);
-    weighMoney(findings, evidence);
-    weighLessons(findings, evidence);
-  }
-  const ranked = evidence.rank();
-  const {category = 'note', score = 0} = ranked[0] ?? {};
-  const confidence = confidenceOf(score, score - (ranked[1]?.score ?? 0));
-  const isGuess = category === 'money' && findings.isGuess;
+  const taught = lessons.tokens.length;
   return {
-    category,
-    confidence:
-      Math.round(
-        100 * (isGuess ? Math.min(confidence, IN_DOUBT) : confidence),
-      ) / 100,
-    choices: ranked.map(it => it.category),
+    category: latest.category,
+    odds:
+      others === 0
+        ? TAUGHT_WHOLE
+        : (TAUGHT_IN_PART * taught) / (taught + others),
   };
+};
+
+/** The three likeliest categories, best first. An unclear line is most often a note or a diary line. */
+const likeliest = (chances: number[]): Category[] => {
+  const unclear = chances[OUTCOMES.indexOf('unclear')] ?? 0;
+  const left = CATEGORIES.map(
+    (category, at) =>
+      (chances[at] ?? 0) +
+      (category === 'note' || category === 'life' ? unclear / 2 : 0),
+  );
+  return [0, 1, 2].map(() => {
+    const best = left.indexOf(Math.max(...left));
+    left[best] = -1;
+    return CATEGORIES[best] as Category;
+  });
+};
+
+/** The confidence is the probability of the likeliest category, unless money would be guessed. */
+export const classify = (findings: Findings): Verdict => {
+  if (isMereTalk(findings)) {
+    return NOTHING_SAID;
+  }
+  const evidence = evidenceOf(findings);
+  const odds = sumLeanings(signsOf(findings, evidence), OUTCOMES);
+  const moneyCue = evidence.scoreOf('money');
+  const hasMoved = moneyCue >= MOVED / 2;
+  const lesson = lessonOf(findings);
+  if (lesson && (lesson.category === 'money' || !hasMoved)) {
+    (odds[CATEGORIES.indexOf(lesson.category)] as number) += lesson.odds;
+  }
+  const chances = probabilities(odds);
+  const choices = likeliest(chances);
+  const category = choices[0] ?? 'note';
+
+  // The rules and the leanings must agree before a transaction is made, or a stated payment passed over.
+  const {amount, movement, isGuess} = findings;
+  const isDisputed =
+    category === 'money'
+      ? isGuess || (!!amount && !hasMoved && movement.state !== 'owed')
+      : !!amount && moneyCue >= MOVED;
+  if (isDisputed && !choices.includes('money')) {
+    choices[2] = 'money';
+  }
+  const confidence = Math.min(
+    chances[CATEGORIES.indexOf(category)] ?? 0,
+    isDisputed ? IN_DOUBT : 1,
+  );
+  return {category, confidence: Math.floor(100 * confidence) / 100, choices};
 };

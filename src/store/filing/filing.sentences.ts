@@ -104,6 +104,7 @@ export const draftOfSentence = (
     ...moneyOf(understood, reading?.currency ?? null),
     category: blank.category,
     text: sentence.text,
+    doneOn: reading?.done ? reading.date ?? sentence.today : null,
   };
 };
 
