@@ -1,6 +1,7 @@
 import {fireEvent, screen, within} from '@testing-library/react-native';
 
 import {MAX_SENTENCE_LENGTH} from '../../src/domain/limits';
+import * as pills from '../../src/screens/chat/detail-pills';
 import {launch, press, send, settle} from '../support/app';
 import {setNow} from '../support/journal';
 import {nodeDriver} from '../support/node-driver';
@@ -82,4 +83,20 @@ test('a database from a newer version shows a message instead of the app', async
   await driver.execute('PRAGMA user_version = 999');
   await launch(driver, 'load-failed');
   expect(screen.getByText(/newer version of the app/)).toBeTruthy();
+});
+
+test('a screen that crashes gives way to a message, and can be tried again', async () => {
+  await launch();
+  await send('coffee 2 euros');
+  jest.spyOn(console, 'error').mockImplementation(() => {});
+  const broken = jest.spyOn(pills, 'detailPills').mockImplementation(() => {
+    throw new Error('broken');
+  });
+  fireEvent.changeText(screen.getByTestId('chat-input'), 'taxi 9');
+  await settle();
+  expect(screen.getByText('Everything you saved is safe.')).toBeTruthy();
+  broken.mockRestore();
+  fireEvent.press(screen.getByText('Try again'));
+  expect(await screen.findByText('coffee 2 euros')).toBeTruthy();
+  jest.restoreAllMocks();
 });

@@ -80,9 +80,16 @@ test('mending an amount does not confirm the guessed subcategory', async () => {
 });
 
 test('one learned word does not drag away sentences that are plainly about something else', async () => {
-  await edit(journal, (await say(journal, 'Lunch with Marco in Milan')).id, {category: 'work'});
+  await edit(journal, (await say(journal, 'Lunch with Marco in Milan')).id, {
+    category: 'work',
+  });
   const filed = [];
-  for (const sentence of ['lunch', 'ran 5 km with Marco', 'doctor in Milan tomorrow', 'Lovely lunch with Mum and the kids']) {
+  for (const sentence of [
+    'lunch',
+    'ran 5 km with Marco',
+    'doctor in Milan tomorrow',
+    'Lovely lunch with Mum and the kids',
+  ]) {
     filed.push((await say(journal, sentence)).category);
   }
   expect(filed).toEqual(['work', 'training', 'health', 'life']);

@@ -62,8 +62,12 @@ test('a training sentence makes its session and sets', async () => {
 });
 
 test('hours worked are done, and a task is not', async () => {
-  expect((await say(journal, 'worked 3 hours on the website yesterday')).doneOn).toBe('2027-01-10');
-  expect((await say(journal, 'send the quote to the client by Friday')).doneOn).toBeNull();
+  expect(
+    (await say(journal, 'worked 3 hours on the website yesterday')).doneOn,
+  ).toBe('2027-01-10');
+  expect(
+    (await say(journal, 'send the quote to the client by Friday')).doneOn,
+  ).toBeNull();
 });
 
 test('blank input stores nothing, and the limit is 2,000 characters', async () => {
