@@ -8,6 +8,7 @@ import {layout} from '../styles';
 import {useJournalTheme} from '../themes/theme';
 import IconAction from './icon-action';
 import Text from './text';
+import {useAnnouncement} from './use-announcement';
 
 /** Tells of any read or write that failed. At the top, where no keyboard hides it. */
 const ProblemNotice = () => {
@@ -16,6 +17,8 @@ const ProblemNotice = () => {
   const {top} = useSafeAreaInsets();
   const dispatch = useStoreDispatch();
   const problem = useStoreSelector(state => state.session.problem);
+  const message = problem && format.problem(problem);
+  useAnnouncement(message);
   return (
     problem && (
       <View
@@ -28,7 +31,7 @@ const ProblemNotice = () => {
           role="alert"
           variant="bodyMedium"
           style={[layout.fill, {color: colors.onErrorContainer}]}>
-          {format.problem(problem)}
+          {message}
         </Text>
         <IconAction
           icon="close"

@@ -1,5 +1,5 @@
 import type {BottomTabBarProps} from '@react-navigation/bottom-tabs';
-import {Pressable, StyleSheet, View} from 'react-native';
+import {Platform, Pressable, StyleSheet, View} from 'react-native';
 
 import {useFormat} from '../context/language-provider';
 import type {TabRoutes} from '../routes';
@@ -15,6 +15,9 @@ const ICONS: Record<keyof TabRoutes, string> = {
   Money: 'wallet',
   Timers: 'timer',
 };
+
+// VoiceOver has no word for a tab, and would not say that it can be pressed.
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
 const TabBar = ({state, navigation, insets}: Props) => {
   const {t} = useFormat();
@@ -38,7 +41,7 @@ const TabBar = ({state, navigation, insets}: Props) => {
         return (
           <Pressable
             key={route.key}
-            role="tab"
+            role={TAB_ROLE}
             aria-selected={selected}
             aria-label={t(`common.tabs.${name}`)}
             onPress={() => navigation.navigate(name)}

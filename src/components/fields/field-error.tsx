@@ -2,6 +2,7 @@ import {StyleSheet} from 'react-native';
 
 import {useJournalTheme} from '../../themes/theme';
 import Text from '../text';
+import {useAnnouncement} from '../use-announcement';
 
 interface Props {
   message?: string;
@@ -9,6 +10,7 @@ interface Props {
 
 const FieldError = ({message}: Props) => {
   const {colors} = useJournalTheme();
+  useAnnouncement(message);
   return message ? (
     <Text
       role="alert"
