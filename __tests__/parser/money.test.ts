@@ -56,6 +56,8 @@ test.each([
   ['I owe Mark 20', 'expense'],
   ['Luca mi deve 20 euro', 'income'],
   ["haven't paid the rent yet, 900", 'expense'],
+  ['I received a bill for £120 from the dentist', 'expense'],
+  ['Ho ricevuto una bolletta di 120 euro', 'expense'],
   ['refund of 36 still not here', 'income'],
 ])('%s has not moved', (text, direction) => {
   expect(read(text)).toMatchObject({

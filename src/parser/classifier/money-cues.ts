@@ -1,5 +1,5 @@
 import type {Findings} from '../findings';
-import {isPaidByAnother} from '../money/verbs';
+import {isPaidByAnother} from '../money/flows';
 import {isMoneyVerb} from '../readers/setting';
 import {plays, type Sentence} from '../text/token';
 import type {Evidence} from './evidence';

@@ -174,6 +174,8 @@ interface GrammarRoles {
   shared: true;
   spend: 'paid' | 'bought' | 'handed' | 'returned';
   receive: 'surely' | 'perhaps';
+  /** A verb of receiving that is said of a bill too. */
+  arrival: true;
   /** A verb that brings money in when it is done to the writer. */
   give: true;
   /** A verb that takes money out of a wallet, or a thing off a shelf. */

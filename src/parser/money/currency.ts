@@ -63,12 +63,13 @@ export const settleCurrency = (
   named: string,
   held: readonly Pick<Wallet, 'currency'>[],
 ): string | null => {
-  const family = named.split(' ');
-  const [only, other] =
-    family.length > 1
-      ? family.filter(code => held.some(({currency}) => currency === code))
-      : family;
-  return only && !other && CURRENCIES.includes(only) ? only : null;
+  if (CURRENCIES.includes(named)) {
+    return named;
+  }
+  const [only, other] = named
+    .split(' ')
+    .filter(code => held.some(({currency}) => currency === code));
+  return only && !other ? only : null;
 };
 
 /** "65e", "spent 12 PEN" and "taxi 40 lei", but not "3 e 50" or "12 pen". */

@@ -2,7 +2,8 @@ import type {LearnedWord} from '../../domain/records';
 import {after, before, plays, type Sentence, type Token} from '../text/token';
 import {fitsDirection, groupTaught} from './taught';
 import {isNoun, namesPurchase} from './things';
-import {bringsIn, isHandedByName, isTakenByAnother, subjectOf} from './verbs';
+import {bringsIn} from './flows';
+import {isHandedByName, isTakenByAnother, subjectOf} from './verbs';
 
 /** "Salary paid today" and "storno addebito" are about the income that opens them. */
 const outweighsIncome = (verb: Token, {tokens}: Sentence): boolean => {
@@ -127,13 +128,29 @@ const isHandedOver = (verb: Token): boolean =>
     (verb.index === 0 && verb.tense === 'past' && !verb.next.is.income));
 
 const namesIncome = ({tokens, has}: Sentence): boolean =>
+  !!has.income &&
   tokens.some(
     token =>
       token.is.income &&
       (!token.is.expense || has.receive) &&
       !token.is.asidePrevious &&
       !before(token, 'article').is.clock,
-  ) && !tokens.some(isHandedOver);
+  ) &&
+  !tokens.some(isHandedOver);
+
+const pointsInward = (token: Token, sentence: Sentence): unknown => {
+  const {is} = token;
+  return (
+    (is.receive &&
+      arrives(token, sentence) &&
+      !sentence.tokens.some(isHandedOver)) ||
+    (is.take && isTakenIn(token, sentence)) ||
+    (is.from && (isFromSomeone(token) || isFromName(token, sentence))) ||
+    (is.payer && isPayersMoney(token)) ||
+    (is.give && isGivenBySomeone(token, sentence)) ||
+    (is.and && isSigned(token))
+  );
+};
 
 /** Of money that is not a transfer: whether it comes in. */
 export const isIncome = (
@@ -155,15 +172,6 @@ export const isIncome = (
   return (
     (!!taught && !fitsDirection(taught, 'expense')) ||
     namesIncome(sentence) ||
-    tokens.some(
-      token =>
-        (arrives(token, sentence) && !tokens.some(isHandedOver)) ||
-        isTakenIn(token, sentence) ||
-        isFromSomeone(token) ||
-        isFromName(token, sentence) ||
-        isPayersMoney(token) ||
-        isGivenBySomeone(token, sentence) ||
-        isSigned(token),
-    )
+    tokens.some(token => pointsInward(token, sentence))
   );
 };

@@ -1,19 +1,11 @@
-import {type Numeral, readNumeral, toUnits} from '../../domain/numerals';
-import {fractionAfter, mayOpenQuantity} from '../readers/quantity';
+import {type Numeral, toUnits} from '../../domain/numerals';
+import {mayOpenQuantity} from '../readers/quantity';
 import type {Setting} from '../readers/setting';
-import {
-  claim,
-  endsClause,
-  gather,
-  isNegated,
-  isWhole,
-  type Sentence,
-  type Token,
-} from '../text/token';
+import {claim, gather, isWhole, type Sentence, type Token} from '../text/token';
 import {centsAfter} from './cents';
 import {currencyAfter, currencyBefore, currencyOf} from './currency';
 import {isLabelled, isOtherNumber} from './other-numbers';
-import {isNoun} from './things';
+import {wholePartAt} from './whole-part';
 
 /** A number that may be money. */
 export interface Figure {
@@ -26,21 +18,12 @@ export interface Figure {
   last: Token;
 }
 
-const ONE: Numeral = {whole: '1', fraction: ''};
 const MOST_DIGITS = 15;
 
 const centsOf = (numeral: Numeral, scale = '1'): number =>
   numeral.whole.length > MOST_DIGITS
     ? NaN
     : Number(toUnits(numeral, scale.length + 1) ?? NaN);
-
-/** "Un euro", "a grand", but not "a grand day". */
-const meansOne = ({is, next}: Token): boolean =>
-  is.article === 'indefinite' &&
-  next.kind === 'word' &&
-  (next.is.scale
-    ? next.text.length > 1 && (!!next.next.is.stop || endsClause(next.next))
-    : !!next.is.currency);
 
 /** "A tenner", "80p", "50 cents". */
 const smallChangeAt = (first: Token, setting: Setting): Figure | null => {
@@ -65,36 +48,6 @@ const smallChangeAt = (first: Token, setting: Setting): Figure | null => {
   }
   const currency = next.is.cent === 'any' ? null : next.is.cent;
   return {cents: first.value, currency, form: 'named', first, last: next};
-};
-
-/** The digits and what multiplies them: "14 500", "2k", "two and a half grand". */
-const wholePartAt = (
-  number: Token,
-  leading: Token | null,
-): {numeral: Numeral; last: Token} | null => {
-  const {numeral, prev, next} = number;
-  if (!numeral) {
-    return meansOne(number) && !isNegated(number)
-      ? {numeral: ONE, last: next.is.scale ? next : number}
-      : null;
-  }
-  // After a noun the first number may be part of its name: "iphone 15 899 euro".
-  const isSpaced =
-    next.kind === 'digits' &&
-    (leading ?? (!isNoun(prev) && next.next.is.currency));
-  const grouped = isSpaced && readNumeral(`${number.text} ${next.text}`);
-  if (grouped) {
-    return {numeral: grouped, last: next};
-  }
-  const half = fractionAfter(number);
-  const scale = (half?.last ?? number).next;
-  if (!scale.is.scale) {
-    return {numeral, last: number};
-  }
-  return {
-    numeral: half ? {...numeral, fraction: `${half.value}`.slice(2)} : numeral,
-    last: scale,
-  };
 };
 
 /** "Size 43 euro 79", "numero trentuno trentanove euro", "vol 14 e 15". */
@@ -161,26 +114,31 @@ const figureAt = (
 const mayOpenFigure = (token: Token): unknown =>
   mayOpenQuantity(token) || token.is.banknote;
 
+const mayHoldFigure = ({has, hasNumber}: Sentence): unknown =>
+  hasNumber || (has.currency ?? has.scale ?? has.banknote);
+
 export const readFigures = (sentence: Sentence, setting: Setting): Figure[] =>
-  gather(sentence, mayOpenFigure, token => {
-    const figure =
-      smallChangeAt(token, setting) ?? figureAt(token, sentence, setting);
-    if (
-      !figure ||
-      (figure.form !== 'named' &&
-        isOtherNumber(figure.first, figure.last, figure.form === 'bare'))
-    ) {
-      return null;
-    }
-    claim(figure.first, figure.last);
-    for (const part of sentence.tokens.slice(
-      figure.first.index,
-      figure.last.index + 1,
-    )) {
-      part.inFigure = true;
-    }
-    return figure;
-  });
+  !mayHoldFigure(sentence)
+    ? []
+    : gather(sentence, mayOpenFigure, token => {
+        const figure =
+          smallChangeAt(token, setting) ?? figureAt(token, sentence, setting);
+        if (
+          !figure ||
+          (figure.form !== 'named' &&
+            isOtherNumber(figure.first, figure.last, figure.form === 'bare'))
+        ) {
+          return null;
+        }
+        claim(figure.first, figure.last);
+        for (const part of sentence.tokens.slice(
+          figure.first.index,
+          figure.last.index + 1,
+        )) {
+          part.inFigure = true;
+        }
+        return figure;
+      });
 
 export const isWithinAny = ({index}: Token, figures: Figure[]): boolean =>
   figures.some(({first, last}) => first.index <= index && index <= last.index);

@@ -8,7 +8,8 @@ import {
   type Token,
 } from '../text/token';
 import {isIncome} from './direction';
-import {bringsIn, isPromised, isUndone, takesOut} from './verbs';
+import {bringsIn, takesOut} from './flows';
+import {isPromised, isUndone} from './verbs';
 import type {WalletUse} from './wallets';
 
 /** What the sentence says became of the money. */
@@ -96,7 +97,10 @@ const isOwed = (
       : has.owed &&
         !done.some(hint => plays(hint, 'give', 'transfer') && !has.toMe);
   const isBillIn =
-    has.bill && has.receive && !has.spend && direction === 'expense';
+    (has.bill ?? has.paperwork) &&
+    has.receive &&
+    !has.spend &&
+    direction === 'expense';
   const isStillToGive =
     has.modal && tokens.some(token => token.inFigure && isPromised(token));
   const isAwaited =
@@ -115,14 +119,16 @@ const isOwed = (
 
 /** "Might get one for 40", "the refund hasn't come". */
 const isInProspect = ({tokens, has, past}: Sentence): boolean =>
-  tokens.some(
-    token =>
-      token.is.modal &&
-      !token.is.month &&
-      (has.bill ??
-        nearby(token, 'next', 12, it => it.inFigure) ??
-        (!past && nearby(token, 'prev', 12, it => it.inFigure))),
-  ) || !!(has.income && has.negation);
+  (!!has.modal &&
+    tokens.some(
+      token =>
+        token.is.modal &&
+        !token.is.month &&
+        (has.bill ??
+          nearby(token, 'next', 12, it => it.inFigure) ??
+          (!past && nearby(token, 'prev', 12, it => it.inFigure))),
+    )) ||
+  !!(has.income && has.negation);
 
 /** With no verb of money, by everything else: "due", "saw", "took", "arrived". */
 const stateByHints = (
@@ -131,11 +137,13 @@ const stateByHints = (
   isDue: boolean,
 ): State => {
   const {tokens, has} = sentence;
-  const hints = tokens.filter(
-    token =>
-      (token.is.spend ?? token.is.receive ?? token.is.transfer) &&
-      !isIdle(token, sentence),
-  );
+  const hints = !(has.spend ?? has.receive ?? has.transfer)
+    ? []
+    : tokens.filter(
+        token =>
+          (token.is.spend ?? token.is.receive ?? token.is.transfer) &&
+          !isIdle(token, sentence),
+      );
   const done = hints.filter(
     hint => !isUndone(hint) && (hint.is.spend || direction !== 'expense'),
   );

@@ -22,10 +22,6 @@ export const subjectOf = (verb: Token): Token | undefined => {
   return plays(subject, 'payer', 'person') && !isObject ? subject : undefined;
 };
 
-const isToMe = (verb: Token): boolean =>
-  verb.next.is.toMe === 'after' ||
-  !!nearby(verb, 'prev', 3, it => it.is.toMe === 'before');
-
 /** Done by somebody other than the writer: "Hendo paid the invoice", "la società ha saldato". */
 export const isByAnother = (verb: Token): boolean => {
   const {prev, next} = verb;
@@ -68,93 +64,6 @@ export const isTakenByAnother = (
   !prev.is.stop &&
   !prev.claimed &&
   !prev.is.work;
-
-const isByPayer = (verb: Token): boolean => {
-  const isPassive = verb.next.is.from || verb.next.is.deadline === 'by';
-  return !!(
-    isPassive ? after(verb.next, 'article', 'possessive') : subjectOf(verb)
-  )?.is.payer;
-};
-
-/** "The insurer paid back", "l'hotel ha saldato", "the school paid my salary", but not "loan paid back". */
-const isPaidToWriter = (verb: Token): boolean => {
-  const {next} = verb;
-  const isThirdPerson = !!before(verb, 'about').is.thirdPerson;
-  const subject = before(verb, 'about', 'thirdPerson');
-  const isOther =
-    subject.kind === 'word' &&
-    !subject.claimed &&
-    !subject.term.isGrammar &&
-    !subject.tense &&
-    !plays(subject, 'bill', 'money', 'loan', 'paperwork');
-  if (isThirdPerson) {
-    return (
-      !nearby(verb, 'next', 4, it => it.is.bill ?? it.is.to) &&
-      (!!verb.is.repay ||
-        !!nearby(verb, 'prev', 5, it => it.is.payer) ||
-        (isOther &&
-          !subject.is.person &&
-          !nearby(verb, 'next', 6, namesPurchase)))
-    );
-  }
-  return (
-    (!!verb.prev.is.copula && verb.prev.index === 0 && next.inFigure) ||
-    (isOther &&
-      ((!!verb.is.repay &&
-        verb.term.verbForm !== 'participle' &&
-        !nearby(verb, 'next', 4, it => it.is.to)) ||
-        (!!next.is.self && !!next.next.is.income) ||
-        (!subject.is.expense && !!next.is.paperwork)))
-  );
-};
-
-/** Someone else paying an invoice or a salary is paying the writer. */
-const paysEarnings = (verb: Token): boolean =>
-  isByAnother(verb) &&
-  !!nearby(verb, 'next', 6, it => it.is.paperwork ?? it.is.income);
-
-/** "Sent me a quote for 500" and "sent me the bill" send no money. */
-const sendsPaper = (verb: Token): boolean =>
-  verb.is.spend !== 'paid' &&
-  !!nearby(
-    verb,
-    'next',
-    8,
-    ({is}) =>
-      is.paperwork ??
-      (is.owed === 'out' ||
-        (is.expense === 'fines' && verb.is.spend === 'handed')),
-  );
-
-/** "The light bill got paid" is the bill's doing, not the writer's. */
-const isSettled = (verb: Token): boolean =>
-  !!verb.is.spend && !!verb.prev.is.bill;
-
-const isReceived = (verb: Token): boolean =>
-  verb.is.receive === 'surely' &&
-  !isSettled(verb) &&
-  !(verb.is.loan && isNoun(verb.prev)) &&
-  !(verb.next.is.from && verb.next.next.is.toMe);
-
-export const bringsIn = (token: Token): boolean =>
-  isReceived(token) ||
-  (!!token.is.give &&
-    (isToMe(token) ||
-      isByPayer(token) ||
-      isPaidToWriter(token) ||
-      paysEarnings(token)) &&
-    !sendsPaper(token));
-
-export const takesOut = (token: Token): boolean =>
-  (token.is.spend === 'paid' || token.is.spend === 'bought') &&
-  !bringsIn(token);
-
-/** "Dad paid", "my wife bought": whose money it was is not said. */
-export const isPaidByAnother = (verb: Token): boolean =>
-  takesOut(verb) &&
-  (verb.is.give || verb.is.spend === 'bought'
-    ? isByAnother(verb)
-    : !!verb.prev.is.thirdPerson);
 
 /** "Haven't paid", "must be paid", "va versato". */
 export const isUndone = (verb: Token): boolean =>

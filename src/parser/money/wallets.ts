@@ -40,26 +40,31 @@ const isPurchase = ({tokens}: Sentence, {source, target}: Ends): boolean => {
 const isBought = (token: Token): boolean =>
   !!token.is.expense && !before(token, 'article').is.for;
 
+/** "Ritirato" is also said of a parcel, and "atm" of a price at the moment. */
+const withdraws = ({is, next}: Token, {tokens, has}: Sentence): boolean =>
+  is.transfer === 'withdraw' &&
+  (is.take
+    ? next.inFigure && !tokens.some(isBought)
+    : !(has.unspent && has.copula && has.expense));
+
+/** "Bancomat 70". */
+const namesOnlyMachine = ({tokens: [first, ...rest]}: Sentence): unknown =>
+  first?.is.dispenser && rest.every(token => token.claimed || token.is.stop);
+
+/** "Took 300 out". */
+const isTakenOut = ({tokens, has}: Sentence): unknown =>
+  has.take &&
+  !has.expense &&
+  (tokens[0]?.is.take ?? tokens[0]?.is.self) &&
+  tokens.some(({is, prev}) => is.outward && prev.inFigure);
+
 const isWithdrawal = (sentence: Sentence, {source, target}: Ends): boolean => {
   const {has, tokens} = sentence;
-  // "Ritirato" is also said of a parcel: it withdraws only a figure.
-  const withdraws = ({is, next}: Token): boolean =>
-    is.transfer === 'withdraw' &&
-    (is.take
-      ? next.inFigure && !tokens.some(isBought)
-      : !(has.unspent && has.copula && has.expense));
-  const isOnlyMachine =
-    tokens[0]?.is.dispenser &&
-    tokens.slice(1).every(token => token.claimed || token.is.stop);
-  const isTakenOut = tokens.some(
-    ({is, prev}) =>
-      is.outward &&
-      has.take &&
-      prev.inFigure &&
-      !has.expense &&
-      (tokens[0]?.is.take ?? tokens[0]?.is.self),
-  );
-  if (isOnlyMachine || isTakenOut || tokens.some(withdraws)) {
+  if (
+    namesOnlyMachine(sentence) ||
+    isTakenOut(sentence) ||
+    tokens.some(token => withdraws(token, sentence))
+  ) {
     return true;
   }
   if (has.expense ?? has.person) {

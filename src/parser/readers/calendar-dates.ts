@@ -88,7 +88,7 @@ const dayThenMonth = (first: Token): CalendarDate | null => {
   }
   const month = after(number.last, 'of');
   // "Uno su e uno giù".
-  const isWords = first.is.ambiguous && month.text.length <= 3;
+  const isWords = first.numeral && first.is.ambiguous && month.text.length <= 3;
   if (
     month.is.month &&
     !isWords &&

@@ -122,6 +122,7 @@ export const claimClockTimes = (
   sentence: Sentence,
   setting: Setting,
 ): boolean =>
+  (sentence.hasNumber || !!sentence.has.hour) &&
   gather(sentence, mayOpenTime, first => {
     const time = clockTimeAt(first);
     const isIntroduced =

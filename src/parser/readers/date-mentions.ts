@@ -129,27 +129,38 @@ const mayOpenDate = (token: Token): unknown => {
   );
 };
 
+const mayHoldDate = ({has, hasNumber}: Sentence): unknown =>
+  hasNumber ||
+  (has.day ??
+    has.weekday ??
+    has.month ??
+    has.period ??
+    has.feast ??
+    has.ordinal);
+
 export const findDateMentions = (
   sentence: Sentence,
   past: boolean,
 ): DateMention[] =>
-  gather(sentence, mayOpenDate, first => {
-    const day = first.is.endOfDay ? after(first, 'on') : first;
-    const match =
-      namedDay(day) ??
-      calendarDay(day) ??
-      weekdayAt(day) ??
-      namedDay(first) ??
-      countedDays(first, past) ??
-      periodEnd(first);
-    if (!match) {
-      return null;
-    }
-    claim(first, match.last);
-    return {
-      phrase: match.phrase,
-      last: match.last,
-      first,
-      isDeadline: isDeadline(first, match.last, sentence),
-    };
-  });
+  !mayHoldDate(sentence)
+    ? []
+    : gather(sentence, mayOpenDate, first => {
+        const day = first.is.endOfDay ? after(first, 'on') : first;
+        const match =
+          namedDay(day) ??
+          calendarDay(day) ??
+          weekdayAt(day) ??
+          namedDay(first) ??
+          countedDays(first, past) ??
+          periodEnd(first);
+        if (!match) {
+          return null;
+        }
+        claim(first, match.last);
+        return {
+          phrase: match.phrase,
+          last: match.last,
+          first,
+          isDeadline: isDeadline(first, match.last, sentence),
+        };
+      });

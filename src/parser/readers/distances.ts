@@ -161,11 +161,13 @@ export const readDistance = (
     : null;
 
 /** The length of a race that is named, unless it is only being prepared for. */
-export const raceDistance = ({tokens}: Sentence): number | null => {
-  const race = tokens.find(
-    token =>
-      token.is.race &&
-      !nearby(token, 'prev', 3, it => it.is.for && !it.prev.is.intention),
-  );
+export const raceDistance = ({tokens, has}: Sentence): number | null => {
+  const race =
+    has.race &&
+    tokens.find(
+      token =>
+        token.is.race &&
+        !nearby(token, 'prev', 3, it => it.is.for && !it.prev.is.intention),
+    );
   return race ? Number(race.is.race) : null;
 };

@@ -166,6 +166,10 @@ export const readDuration = (
   setting: Setting,
   metres: number | null,
 ): number | null => {
+  const {has, hasNumber} = sentence;
+  if (!hasNumber && !(has.seconds ?? has.lasts ?? has.hour)) {
+    return null;
+  }
   const spans = readClockSpans(sentence, setting);
   const timed = gather(
     sentence,

@@ -84,7 +84,7 @@ const summarise = (tokens: Token[], language: Language): Sentence => {
   }
   // Backwards, so that the first token to have a role has the last word.
   for (let at = tokens.length - 1; at >= 0; at -= 1) {
-    for (const {role, value} of tokens[at]?.term.fills ?? []) {
+    for (const {role, value} of (tokens[at] as Token).term.fills) {
       has[role] = value;
     }
   }

@@ -105,17 +105,20 @@ export const PAYMENTS: Vocabulary = {
     settled settled_up slipped tipped transferred venmo_d venmoed wired zelle
     zelled`,
   repay: `gave_back paid_back repaid settled_up`,
+  arrival: `received`,
   toMe: {
     after: `me us`,
   },
   receive: {
     surely: `
-      been_paid borrowed brought_in cashed credited earned fetched flogged
-      gave_me_back gave_us_back get_paid give_me_back got_paid i_was_paid
-      inherited loan_(dropped|landed|came_in|came_through) maintenance_loan
-      money_in netted paid_(me|us)_back paid_in paid_into paid_out paid_up
-      payday pocketed pulled_in raked_in received refunded reimbursed resold
-      sold student_loan_(dropped|landed|came_in|came_through|is_in) took_in`,
+      (i|we)_(was|were)_(given|gifted|awarded|sent|refunded|reimbursed)
+      been_(given|awarded) been_paid borrowed brought_in cashed credited
+      earned fetched flogged gave_me_back gave_us_back get_paid give_me_back
+      got_given got_paid i_was_paid inherited
+      loan_(dropped|landed|came_in|came_through) maintenance_loan money_in
+      netted paid_(me|us)_back paid_in paid_into paid_out paid_up payday
+      pocketed pulled_in raked_in received refunded reimbursed resold sold
+      student_loan_(dropped|landed|came_in|came_through|is_in) took_in`,
     perhaps: `
       arrived back came came_in came_through cleared collected come_in
       come_through deposited found gone_in got hit landed made went_in won`,
@@ -169,30 +172,32 @@ export const PAYMENTS: Vocabulary = {
   unspent: {
     surely: `
       (goes|going|is_going|go)_up_to (has|have)_gone_up_to almost_bought
-      almost_got almost_paid almost_spent apparently are_asking asked asking
-      balance_is can_not_afford cant_afford cant_justify cheaper_at cheapest
-      costs could_get could_have daylight_robbery didnt_buy didnt_get
-      didnt_order eyeing eyeing_up go_for go_on_sale goes_for goes_on_sale
-      going_for gone_up i_need_(about|around|another) i_want_is if_i
-      in_my_(basket|cart) in_the_window is_it_worth is_now jackpot
-      just_looking just_to_note left_in left_it_there listed_at
-      looking_for_(about|around) lusting maybe_later might_(buy|get)
-      nearly_bought nearly_spent net_worth no_chance no_thanks
-      not_(getting|paying_that) not_buying not_pulling_the_trigger on_my_list
-      only_looked out_of_(budget|my_budget) price_of price_rise priced
-      priced_at prices quoted_me raise re_looking_for remaining retails
-      saving_up sell_for selling_for sells_for shop_window should_i
-      sleep_on_it so_i_remember tempted they_want thinking_(about|of)
-      thinking_it_over to_buy too_dear too_expensive too_much too_pricey
-      too_steep valued wait_for_(a|the)_sale wait_for_black_friday
+      almost_got almost_paid almost_spent apparently approved_for are_asking
+      asked asking back_in_the_day balance_is can_not_afford cant_afford
+      cant_justify cheaper_at cheapest costs could_get could_have
+      daylight_robbery didnt_buy didnt_get didnt_order eyeing eyeing_up go_for
+      go_on_sale goes_for goes_on_sale going_for gone_up
+      i_need_(about|around|another) i_want_is if_i in_my_(basket|cart)
+      in_the_window is_it_worth is_now jackpot just_looking just_to_note
+      left_in left_it_there listed_at looking_for_(about|around) lusting
+      maybe_later might_(buy|get) nearly_bought nearly_spent net_worth
+      no_chance no_thanks not_(getting|paying_that) not_buying
+      not_pulling_the_trigger on_my_list only_looked out_of_(budget|my_budget)
+      price_of price_rise priced priced_at prices quoted_me raise
+      re_looking_for refused_to_pay remaining retails saving_up sell_for
+      selling_for sells_for shop_window should_i sleep_on_it so_i_remember
+      tempted they_want thinking_(about|of) thinking_it_over to_buy too_dear
+      too_expensive too_much too_pricey too_steep turned_down
+      used_to_(cost|be) valued wait_for_(a|the)_sale wait_for_black_friday
       wait_for_sale waiting_for_(a|the)_sale waiting_for_sale
       want_(it|them|one) want_for wanted_for was_about_to was_going_to_buy
-      went_up will_cost will_think window_shopping wish_list wishlist worth
-      would_be would_cost would_have would_set_(me|us)_back`,
+      went_up when_i_was_(young|a_kid|a_girl|a_boy|little) will_cost
+      will_think window_shopping wish_list wishlist worth would_be would_cost
+      would_have would_set_(me|us)_back`,
     perhaps: `
       are balance budget buy charge charges hmm hmmm is limit listed maybe
-      noticed offer offered on_offer on_sale one_day price reached saw says
-      seen someday spotted thinking wants`,
+      noticed offer offered on_offer on_sale one_day price reached reckon
+      reckons saw says seen someday spotted thinking wants`,
   },
   money: {
     2: `

@@ -75,6 +75,7 @@ export const PAYMENTS: Vocabulary = {
     prestat(o|i) regalat(o|i) reso restituit(o|i) restituita ridat(o|i)
     saldat(o|a) scucito sganciat(o|i) spedit(o|i) versat(o|a|i)`,
   repay: `restituit(o|i|a) ridat(o|i) saldat(o|a)`,
+  arrival: `ricevut(o|a|i|e)`,
   toMe: {
     before: `
       ci_ha ci_hanno m_ha m_hanno mi_a mi_anno mi_e_stat(o|a) mi_ha mi_hanno
@@ -85,11 +86,11 @@ export const PAYMENTS: Vocabulary = {
       (mi_ha|mi_hanno)_(restituito|ridato|reso)
       (sono|siamo)_stat(o|a|i|e)_pagat(o|a|i|e) accreditat(o|a|i|e) accredito
       caparra_restituita cauzione_restituita cedut(o|a|i|e) dato_via
-      entrat(i|e) ereditato fatto_di_incasso fatto_prestare fruttato
-      guadagnat(o|i) incassat(o|a|i|e) incasso mi_ha_liquidato percepito
-      piazzato portato_a_casa preso_in_prestito racimolato riaccreditat(o|i)
-      ricavat(o|i) ricevut(o|i|e) rimborsat(o|a|i|e) riscoss(o|a|i) rivenduto
-      stornato tirato_su vendut(o|a|i|e)`,
+      entrat(i|e) ereditato fatta_prestare fatto_di_incasso fatto_prestare
+      fruttato guadagnat(o|i) incassat(o|a|i|e) incasso mi_ha_liquidato
+      percepito piazzato portato_a_casa preso_in_prestito racimolato
+      riaccreditat(o|i) ricavat(o|i) ricevut(o|i|e) rimborsat(o|a|i|e)
+      riscoss(o|a|i) rivenduto stornato tirato_su vendut(o|a|i|e)`,
     perhaps: `
       arrivat(o|a|i|e) entrata entrato recuperat(o|i) tornati trovat(o|i)
       vint(o|i)`,
@@ -144,25 +145,26 @@ export const PAYMENTS: Vocabulary = {
     surely: `
       (lo|la|li|le)_(voglio|vorrei|affittano)
       (non|nn)_(lo|la|li|le)_(prendo|compro) (non|nn)_ho_(soldi|i_soldi)
-      abbiamo_chiesto aspetto_(i_saldi|il_black_friday|lo_sconto)
-      aspetto_conferma aumenta aumentat(o|a)_a aumentera aumento avrei_pagato
-      avrei_speso che_mi_piace chiederebbe(|ro) chiedevano chiedono chiesti
-      ci_devo_pensare ci_penso ci_vogliono ci_vorrebbero costa costano costava
-      costavano costera costerebbe costerebbero da_comprare da_prendere
-      da_valutare da_vedere figurati giusto_per_(sapere|saperlo)
-      gli_ho_chiesto ho_chiesto in_vendita in_vetrina jackpot la_fanno
-      la_mettono lasciat(o|a|i|e)_li le_ho_chiesto li_fanno lo_fanno
-      lo_mettono me_lo_sogno mi_restano mi_servirebbero mi_servono montepremi
-      nel_carrello non_me_l(o|a)_posso parte_da partono_da passa_a passera_a
-      per_confrontarl(o|a) per_poco_non prezzi proposto quasi_comprato
+      abbiamo_chiesto ai_miei_tempi
+      aspetto_(i_saldi|il_black_friday|lo_sconto) aspetto_conferma aumenta
+      aumentat(o|a)_a aumentera aumento avrei_pagato avrei_speso che_mi_piace
+      chiederebbe(|ro) chiedevano chiedono chiesti ci_devo_pensare ci_penso
+      ci_vogliono ci_vorrebbero costa costano costava costavano costera
+      costerebbe costerebbero da_comprare da_prendere da_valutare da_vedere
+      figurati giusto_per_(sapere|saperlo) gli_ho_chiesto ho_chiesto
+      in_vendita in_vetrina jackpot la_fanno la_mettono lasciat(o|a|i|e)_li
+      le_ho_chiesto li_fanno lo_fanno lo_mettono me_lo_sogno mi_restano
+      mi_servirebbero mi_servono montepremi nel_carrello non_me_l(o|a)_posso
+      parte_da partono_da passa_a passera_a per_confrontarl(o|a) per_poco_non
+      prezzi proposto quasi_comprato rifiutat(o|a)_di_pagare
       saldo_(del_conto|attuale|disponibile) se_accetta se_avessi servirebbero
       si_aggira solo_guardato stanno_a stavo_per sul_conto_ho sul_volantino
       troppi_soldi troppo_car(o|a|i|e) vale valgono valutat(o|a) vendono
       verrebbe verrebbero viene_sui volevano vorrebbe(|ro)`,
     perhaps: `
-      adocchiato aspetto budget chiede comprare in_offerta listino lordi
-      magari notato prezzo propone salvato sta_a un_giorno viene vist(o|a|i|e)
-      vuole`,
+      adocchiato aspetto budget chiede comprare dice dicono in_offerta listino
+      lordi magari notato prezzo propone salvato sta_a un_giorno viene
+      vist(o|a|i|e) vuole`,
   },
   money: {
     2: `
@@ -175,7 +177,8 @@ export const PAYMENTS: Vocabulary = {
     abbonamento affitto assicurazione bolletta bollette bollettino bollo
     canone cartella condominio conguaglio consorzio_di_bonifica contributi
     f_24 imposta imu mutuo polizza rata rate retta tari tassa tasse utenze`,
-  loan: `fatto_prestare preso_in_prestito prestat(o|i) prestito`,
+  loan: `
+    fatta_prestare fatto_prestare preso_in_prestito prestat(o|i) prestito`,
   offer: `mandato_da offert(a|e|o) offre offrono prev propone propost(o|a) prospettato`,
   payer: `
     acquirente agenzia allievo azienda capo cliente clienti commerciante

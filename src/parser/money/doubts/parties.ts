@@ -1,14 +1,8 @@
 import {after, plays, type Token} from '../../text/token';
 import {isWorkPaid} from '../direction';
 import {isNoun, namesPurchase} from '../things';
-import {
-  bringsIn,
-  isByAnother,
-  isHandedByName,
-  isPaidByAnother,
-  subjectOf,
-  takesOut,
-} from '../verbs';
+import {bringsIn, isPaidByAnother, takesOut} from '../flows';
+import {isByAnother, isHandedByName, subjectOf} from '../verbs';
 import type {Doubt} from './doubt';
 
 const goesBothWays: Doubt = ({sentence, movement: {verbs}}) =>
