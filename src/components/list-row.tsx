@@ -2,7 +2,7 @@ import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {TouchableRipple} from 'react-native-paper';
 
-import {layout, typography} from '../styles';
+import {layout, textRoom, typography} from '../styles';
 import {useJournalTheme} from '../themes/theme';
 import Icon from './icon';
 import QuietText from './quiet-text';
@@ -92,7 +92,7 @@ const ListRow = ({
 
 const styles = StyleSheet.create({
   row: {minHeight: 52, paddingHorizontal: 16, paddingVertical: 8},
-  words: {flexGrow: 1, flexShrink: 1, flexBasis: 110},
+  words: {flexGrow: 1, flexShrink: 1, flexBasis: textRoom(110)},
 });
 
 export default ListRow;

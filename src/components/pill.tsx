@@ -69,6 +69,7 @@ const styles = StyleSheet.create({
   target: {
     minHeight: TOUCH_SIZE,
     minWidth: TOUCH_SIZE,
+    paddingVertical: 2,
     maxWidth: '100%',
     justifyContent: 'center',
   },

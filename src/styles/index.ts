@@ -1,3 +1,3 @@
 export {fields} from './fields';
-export {layout, TOUCH_SIZE} from './layout';
+export {layout, textRoom, TOUCH_SIZE} from './layout';
 export {typography} from './typography';

@@ -1,6 +1,10 @@
-import {StyleSheet} from 'react-native';
+import {PixelRatio, StyleSheet} from 'react-native';
 
 export const TOUCH_SIZE = 44;
+
+/** Room for text grows with the system's text size. */
+export const textRoom = (points: number): number =>
+  points * PixelRatio.getFontScale();
 
 export const layout = StyleSheet.create({
   fill: {flex: 1},
@@ -27,7 +31,7 @@ export const layout = StyleSheet.create({
   },
   /** Fields side by side, each in a `column`; they stack when narrow. */
   columns: {flexDirection: 'row', flexWrap: 'wrap', gap: 12},
-  column: {flexGrow: 1, flexShrink: 1, flexBasis: 140},
+  column: {flexGrow: 1, flexShrink: 1, flexBasis: textRoom(140)},
   centred: {flexGrow: 1, alignItems: 'center', justifyContent: 'center'},
   /** A text input whose container draws its shape. */
   bareInput: {flex: 1, minWidth: 0, outlineWidth: 0, outlineStyle: 'solid'},

@@ -4,7 +4,7 @@ export default {
   empty: 'Nessun lavoro o attività',
   example: 'Inviare il preventivo al cliente entro venerdì',
   totals: {
-    hours: 'Ore',
+    hours: 'Tempo',
     open: 'Da fare',
     overdue: 'In ritardo',
     received: 'Incassato',

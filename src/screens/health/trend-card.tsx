@@ -6,7 +6,7 @@ import QuietText from '../../components/quiet-text';
 import Text from '../../components/text';
 import {useFormat} from '../../context/language-provider';
 import {formatReading, type Trend} from '../../domain/health';
-import {layout, typography} from '../../styles';
+import {layout, textRoom, typography} from '../../styles';
 import TrendLine from './trend-line';
 
 interface Props {
@@ -80,7 +80,7 @@ const TrendCard = ({trend, onOpen}: Props) => {
 };
 
 const styles = StyleSheet.create({
-  small: {flexGrow: 1, flexShrink: 1, flexBasis: 136},
+  small: {flexGrow: 1, flexShrink: 1, flexBasis: textRoom(136)},
   plot: {flexDirection: 'row', gap: 8},
   scale: {justifyContent: 'space-between', marginVertical: -4},
 });

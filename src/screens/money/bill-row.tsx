@@ -10,7 +10,7 @@ import {useFormat} from '../../context/language-provider';
 import {usePurse} from '../../context/purse';
 import {entryText} from '../../domain/draft';
 import type {Entry} from '../../domain/records';
-import {layout, typography} from '../../styles';
+import {layout, textRoom, typography} from '../../styles';
 
 interface Props {
   bill: Entry;
@@ -66,7 +66,7 @@ const styles = StyleSheet.create({
   words: {
     flexGrow: 1,
     flexShrink: 1,
-    flexBasis: 160,
+    flexBasis: textRoom(160),
     paddingLeft: 16,
     paddingRight: 8,
     paddingVertical: 10,

@@ -8,7 +8,7 @@ import Text from '../../../components/text';
 import {useFormat} from '../../../context/language-provider';
 import {usePurse} from '../../../context/purse';
 import type {Transaction} from '../../../domain/records';
-import {layout, typography} from '../../../styles';
+import {layout, textRoom, typography} from '../../../styles';
 import {useJournalTheme} from '../../../themes/theme';
 import IconBadge from '../icon-badge';
 import {describeTransaction} from './describe-transaction';
@@ -72,7 +72,7 @@ const TransactionRow = ({transaction, attached, testID}: Props) => {
 
 const styles = StyleSheet.create({
   row: {minHeight: 60, paddingLeft: 12, paddingRight: 16, paddingVertical: 8},
-  words: {flexGrow: 1, flexShrink: 1, flexBasis: 90},
+  words: {flexGrow: 1, flexShrink: 1, flexBasis: textRoom(90)},
   detail: {flexDirection: 'row', alignItems: 'center', gap: 4},
   figures: {alignItems: 'flex-end', marginLeft: 'auto', maxWidth: '100%'},
 });
