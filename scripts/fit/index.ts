@@ -8,11 +8,11 @@ import {categoryExamples, type Example, groupExamples} from './examples';
 import {fitLeanings} from './regression';
 
 /** The fit saw only some of each sentence's signs at a time; all together they would be too sure. */
-const MODESTY = 0.75;
+const MODESTY = 0.8;
 /** In PARTS. A slighter leaning is not worth its place in the file. */
 const SLIGHTEST = 3;
 
-const describe = (leaning: number[], outcomes: readonly string[]): string =>
+const describe = (leaning: Float64Array, outcomes: readonly string[]): string =>
   outcomes
     .map((outcome, at) => ({
       outcome,

@@ -11,19 +11,19 @@ const HIDDEN_PERCENT = 30;
 const PREFERENCE = 0.1;
 /** How far a sign of each kind moves at a step. Rare ones must learn from few examples. */
 const REACH: Record<string, number> = {
-  word: 1.4,
-  stem: 1.2,
+  word: 1,
+  stem: 0.8,
   first: 0.7,
   found: 0.8,
   role: 0.5,
-  cue: 0.5,
+  cue: 0.8,
 };
 
 interface Fitting {
   name: string;
   isCue: boolean;
   reach: number;
-  leaning: number[];
+  leaning: Float64Array;
   /** The squared slopes so far, by which AdaGrad shortens its steps. */
   travelled: number[];
 }
@@ -48,7 +48,7 @@ const startFitting = (
           name,
           isCue: kind === 'cue',
           reach: REACH[kind] ?? 1,
-          leaning: outcomes.map(() => 0),
+          leaning: new Float64Array(outcomes.length),
           travelled: outcomes.map(() => 0.3),
         },
       ];
@@ -83,7 +83,7 @@ const learn = (
 export const fitLeanings = (
   examples: Example[],
   outcomes: readonly string[],
-): Map<string, number[]> => {
+): Map<string, Float64Array> => {
   const below = seededRandom();
   const isShown = (): boolean => below(100) >= HIDDEN_PERCENT;
   const fitting = startFitting(examples, outcomes);

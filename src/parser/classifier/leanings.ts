@@ -5,7 +5,7 @@ export const PARTS = 20;
 export interface Sign {
   name: string;
   /** Null where it was not seen often enough to tell. */
-  leaning: number[] | null;
+  leaning: Float64Array | null;
   /** The last list that it was put in, so that it counts once in each. */
   listedIn: Sign[] | null;
 }
@@ -16,8 +16,8 @@ export const signsIn = (
   outcomes: readonly string[],
 ): ((name: string) => Sign) => {
   const known = new Map<string, Sign>();
-  const read = (parts: string[]): number[] =>
-    outcomes.map(outcome => {
+  const read = (parts: string[]): Float64Array =>
+    Float64Array.from(outcomes, outcome => {
       const at = parts.indexOf(outcome);
       return at < 0 ? 0 : Number(parts[at + 1]) / PARTS;
     });
@@ -40,13 +40,14 @@ export const sumLeanings = (
   signs: Pick<Sign, 'leaning'>[],
   outcomes: readonly string[],
 ): number[] => {
-  const odds = outcomes.map(() => 0);
-  for (const {leaning} of signs) {
-    for (let at = 0; leaning && at < odds.length; at += 1) {
-      (odds[at] as number) += leaning[at] as number;
+  const sums = new Float64Array(outcomes.length);
+  for (let sign = 0; sign < signs.length; sign += 1) {
+    const leaning = signs[sign]?.leaning;
+    for (let at = 0; leaning && at < leaning.length; at += 1) {
+      (sums[at] as number) += leaning[at] as number;
     }
   }
-  return odds;
+  return outcomes.map((_, at) => sums[at] as number);
 };
 
 export const probabilities = (odds: number[]): number[] => {

@@ -2,11 +2,9 @@ import type {Findings} from '../findings';
 import {isPaidByAnother} from '../money/flows';
 import {isMoneyVerb} from '../readers/setting';
 import {plays, type Sentence} from '../text/token';
-import type {Evidence} from './evidence';
+import {type Evidence, MOVED} from './evidence';
 import {DECLARING} from './word-cues';
 
-/** Money that has moved is Money, whatever it was for: no sum of other cues reaches this. */
-const MOVED = 40;
 /** In tokens. */
 const LONGEST_JOTTING = 7;
 

@@ -15,6 +15,7 @@ import {weighWords} from './word-cues';
 export const OUTCOMES = [...CATEGORIES, 'unclear'] as const;
 
 const CUE_LEVELS = [0.5, 1, 1.5, 2, 2.5, 3, 4, 5, 7, 15, 30];
+const LEAD_LEVELS = [0, 0.5, 1, 2, 3];
 const LENGTH_LEVELS = [2, 3, 5, 8, 12, 20];
 
 interface Level {
@@ -24,6 +25,9 @@ interface Level {
 
 const signNamed = signsIn(leanings, OUTCOMES);
 const signsOfTerm = remembering((term: Term) => termSigns(term).map(signNamed));
+const rolesOfTerm = remembering((term: Term) =>
+  signsOfTerm(term).filter(({name}) => name.startsWith('role:')),
+);
 const signsOfOpening = remembering((term: Term) =>
   openingSigns(term).map(signNamed),
 );
@@ -34,6 +38,7 @@ const levelSigns = (name: string, levels: number[]): Level[] =>
 const CUE_SIGNS = CATEGORIES.map(category => ({
   category,
   levels: levelSigns(`cue:${category}`, CUE_LEVELS),
+  leads: levelSigns(`cue:${category} leads`, LEAD_LEVELS),
 }));
 const LENGTH_SIGNS = levelSigns('found:length', LENGTH_LEVELS);
 
@@ -71,7 +76,8 @@ export const signsOf = (findings: Findings, evidence: Evidence): Sign[] => {
     lessons.words.length > 0 && lessons.words[0]?.category !== 'money';
   for (const token of tokens) {
     if (!(isOverruling && lessons.tokens.includes(token))) {
-      signsOfTerm(token.term).forEach(show);
+      // Which month or unit a reader took says nothing of the category.
+      (token.claimed ? rolesOfTerm : signsOfTerm)(token.term).forEach(show);
       showIf(token.tense === 'future', 'future');
     }
   }
@@ -98,8 +104,11 @@ export const signsOf = (findings: Findings, evidence: Evidence): Sign[] => {
     );
   }
   showLevels(LENGTH_SIGNS, tokens.length);
-  CUE_SIGNS.forEach(({category, levels}) =>
-    showLevels(levels, evidence.scoreOf(category)),
-  );
+  const scores = CATEGORIES.map(category => evidence.scoreOf(category));
+  CUE_SIGNS.forEach(({levels}, at) => showLevels(levels, scores[at] ?? 0));
+  const best = Math.max(...scores);
+  const leader = scores.indexOf(best);
+  scores[leader] = 0;
+  showLevels(CUE_SIGNS[leader]?.leads ?? [], best - Math.max(...scores));
   return signs;
 };

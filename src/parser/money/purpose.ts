@@ -1,6 +1,7 @@
 import {groupOf} from '../../domain/money-groups';
 import type {TransactionType} from '../../domain/records';
 import type {Recalled} from '../learning';
+import {guessGroup} from '../classifier/guess-group';
 import {isAbout} from '../readers/setting';
 import {before, plays, type Sentence, type Token} from '../text/token';
 import type {Amount} from './amount';
@@ -13,8 +14,9 @@ const purposeFrom = (id: string): Purpose => ({
   subcategory: groupOf(id) && id,
 });
 
-const firstThatHolds = (guesses: [unknown, string][]): string =>
-  guesses.find(([holds]) => holds)?.[1] ?? 'other';
+/** Where no rule holds, the words' leanings decide. */
+const firstThatHolds = (guesses: [unknown, string][]): string | undefined =>
+  guesses.find(([holds]) => holds)?.[1];
 
 /** The first thing named; an English compound goes by its last noun: "coffee table". */
 const headOf = ({language}: Sentence, tokens: Token[]): string | undefined => {
@@ -56,7 +58,7 @@ const expenseAmong = (
 };
 
 /** With no thing named, what the rest of the sentence is about. */
-const expenseByTopic = (sentence: Sentence): string => {
+const expenseByTopic = (sentence: Sentence): string | undefined => {
   const {has} = sentence;
   return firstThatHolds([
     [has.healthKind ?? isAbout(sentence, 'health'), 'health'],
@@ -65,12 +67,10 @@ const expenseByTopic = (sentence: Sentence): string => {
     [has.person && has.give && has.spend !== 'paid', 'gifts'],
     [has.paperwork ?? isAbout(sentence, 'work'), 'work'],
     [has.bill, 'bills'],
-    [has.spend === 'bought', 'shopping'],
-    [isAbout(sentence, 'life'), 'leisure'],
   ]);
 };
 
-const incomeOf = (sentence: Sentence): string => {
+const incomeOf = (sentence: Sentence): string | undefined => {
   const {tokens, has} = sentence;
   const isOccasion =
     [has.expense, has.shop, has.destined].includes('presents') && !has.money;
@@ -107,7 +107,10 @@ const wordsOfLargest = (
     : tokens.slice(prices[at - 1]?.last.index ?? 0, largest.first.index);
 };
 
-const expenseOf = (sentence: Sentence, amount: Amount | null): string =>
+const expenseOf = (
+  sentence: Sentence,
+  amount: Amount | null,
+): string | undefined =>
   (amount && amount.prices.length > 1
     ? expenseAmong(sentence, wordsOfLargest(sentence, amount))
     : undefined) ??
@@ -126,7 +129,9 @@ export const purposeOf = (
   return (
     purposeTaught(sentence, direction, found) ??
     purposeFrom(
-      direction === 'income' ? incomeOf(sentence) : expenseOf(sentence, amount),
+      (direction === 'income'
+        ? incomeOf(sentence)
+        : expenseOf(sentence, amount)) ?? guessGroup(sentence, direction),
     )
   );
 };

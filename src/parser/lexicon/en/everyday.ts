@@ -78,7 +78,7 @@ export const EVERYDAY: Vocabulary = {
     religion remain remark remote remove repeat request require rescue respect
     respond response responsible restore result retire retired reveal reward
     rich rise risk road rob rock role roll root rough royal rub rude ruin
-    run_a_bath run_by run_down run_off run_out run_the run_through runner_up
+    run_a_bath run_down run_off run_out run_the run_through runner_up
     running_a running_behind running_costs running_joke running_low
     running_out running_the running_water runs runs_on runs_out rush sack safe
     safely safety sail sample satisfy saturday_night_live say scary scene

@@ -45,7 +45,7 @@ export const SPENDING_BILLS: Vocabulary = {
     taxes: `
       aadhaar apostille ato autonomo bas biometrics birth_certificate
       building_permit capital_gains_tax car_registration_tax citizenship
-      council_tax county_treasurer court_fee cra customs customs_duty dbs
+      council_tax county_treasurer court_fee cra customs customs_duty dbs_check
       death_certificate dog_licence estimated_tax estimated_taxes excise
       green_card_fee gst gst_payment house_tax hst id_card immigration_fee
       import_duty income_tax inheritance_tax inland_revenue land_tax levy lpt

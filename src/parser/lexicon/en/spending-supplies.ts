@@ -10,7 +10,7 @@ export const SPENDING_SUPPLIES: Vocabulary = {
       impact_driver jigsaw_blade knee_pads knives ladder laser_level mallet
       mini_digger miter_saw mitre_saw multimeter multitool nail_gun pickaxe
       planer pliers ppe pressure_washer ratchet respirator router_bits
-      safety_boots safety_glasses sander sanding_discs saw saw_blade sawhorse
+      safety_boots safety_glasses sander sanding_discs saw_blade sawhorse
       screwdriver scrubs shears shovel skid_steer sledgehammer socket_set
       soldering_iron spade spanner spirit_level stanley_knife steel_caps
       steel_toes stethoscope strimmer stud_finder table_saw tape_measure tool
