@@ -184,3 +184,30 @@ test.each([
 ])('%s makes the transaction: %s', (text, type, amountCents, currency) => {
   expect(read(text)).toMatchObject({type, amountCents, currency});
 });
+
+test.each([
+  ['the council received its 230 for the water', 'expense', 23000],
+  ['il corriere ha incassato da me 33 euro', 'expense', 3300],
+  ['ho rimborsato a Chiara 21 euro', 'expense', 2100],
+  ['that puncture left me 22 euros poorer', 'expense', 2200],
+  ['sono stati prelevati 44 euro dal conto per la fibra', 'expense', 4400],
+  ['the client coughed up 400 euros', 'income', 40000],
+  ['riavuti 45 euro dal negozio', 'income', 4500],
+  ['the repair came to 110 euros, of which 60 was labour', 'expense', 11000],
+  ['cena 80 euro compresi 10 di mancia', 'expense', 8000],
+  ['burger 12 fries 4 shake 5.50', 'expense', 2150],
+])('%s is an %s of %i', (text, type, amountCents) => {
+  expect(read(text)).toMatchObject({type, amountCents});
+});
+
+test.each([
+  'a man paid 40 for the old bike',
+  'il meccanico ha incassato 300 euro',
+  'tredicesima alla colf 400',
+  'oggi con le lezioni ho fatto 60 euro',
+  'spent 40, last week it was 30',
+  'la crociera partirebbe da 699 euro',
+])('%s makes no transaction unasked', text => {
+  const {type, confidence} = read(text);
+  expect(type === null || confidence < FILING_CONFIDENCE).toBe(true);
+});

@@ -27,6 +27,12 @@ export interface TopicRoles extends Record<Category, `${number}`> {
   own: true;
   /** Someone whose payments come in. */
   payer: true;
+  /** Marks a thing as one that is sold on, or the one who buys it: "old", "buyer". */
+  secondHand: true;
+  /** Nobody that the writer knows: "someone", "a man". */
+  stranger: true;
+  /** An everyday verb that may bring money in. */
+  gaining: 'made' | 'won';
   person: true;
   mood: `${number}`;
   sport: true;
@@ -70,6 +76,7 @@ interface GrammarRoles {
   filler: true;
   self: true;
   possessive: true;
+  pronoun: 'person' | 'thing';
   article: 'definite' | 'indefinite';
   copula: true;
   /** Comes before a past participle. */
@@ -81,6 +88,8 @@ interface GrammarRoles {
   modal: true;
   and: true;
   contrast: true;
+  /** Opens a supposition: "if". */
+  supposing: true;
   of: true;
   from: true;
   to: true;
@@ -182,6 +191,8 @@ interface GrammarRoles {
   take: true;
   /** A verb that gives back, so that whoever else does it pays the writer. */
   repay: true;
+  /** After a figure, how it left the writer: "20 poorer", "130 up". */
+  outcome: 'worse' | 'better';
   toMe: 'before' | 'after';
   transfer: 'move' | 'withdraw' | 'deposit' | 'internal';
   /** After a figure that is taken, it makes a withdrawal: "took 50 out". */

@@ -42,6 +42,7 @@ const countsThings = ({prev, next}: Token): boolean => {
   return (
     !isMeasure &&
     (isNoun(next) ||
+      (!!next.next.is.at && next.kind === 'word' && !next.is.stop) ||
       isPriceNext ||
       plays(next, 'times', 'unit', 'period', 'of') ||
       !!(prev.is.times ?? next.next.is.of))

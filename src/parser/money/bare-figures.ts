@@ -44,10 +44,12 @@ const isListedPrice = ({first: {prev, value}, last: {next}}: Figure): boolean =>
 /** A whole number in front of a noun counts it: "2 cinema tickets". */
 const isCount = (figure: Figure, isAlone: boolean): boolean => {
   const {
-    first: {value, numeral},
+    first: {value, numeral, prev},
     last: {next},
   } = figure;
-  if (numeral?.fraction) {
+  // "Burger 12 fries 4 shake 5": things and their prices take turns.
+  const isInTurn = prev.is.expense && prev.prev.inFigure && next.next.inFigure;
+  if (numeral?.fraction || isInTurn) {
     return false;
   }
   if (value <= MOST_OF_A_THING) {

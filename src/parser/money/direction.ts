@@ -2,7 +2,7 @@ import type {LearnedWord} from '../../domain/records';
 import {after, before, plays, type Sentence, type Token} from '../text/token';
 import {fitsDirection, groupTaught} from './taught';
 import {isNoun, namesPurchase} from './things';
-import {bringsIn} from './flows';
+import {bringsIn, reachesAnother} from './flows';
 import {isHandedByName, isTakenByAnother, subjectOf} from './verbs';
 
 /** "Salary paid today" and "storno addebito" are about the income that opens them. */
@@ -160,7 +160,10 @@ export const isIncome = (
 ): boolean => {
   const {tokens, has} = sentence;
   const verb = verbs.find(
-    token => bringsIn(token) || outweighsIncome(token, sentence),
+    token =>
+      bringsIn(token) ||
+      reachesAnother(token) ||
+      outweighsIncome(token, sentence),
   );
   if (verb) {
     return bringsIn(verb) || isWorkPaid(verb, sentence);

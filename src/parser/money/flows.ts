@@ -6,6 +6,8 @@ const isToMe = (verb: Token): boolean =>
   verb.next.is.toMe === 'after' ||
   !!nearby(verb, 'prev', 3, it => it.is.toMe === 'before');
 
+const isWriter = ({is}: Token): boolean => !!is.self && !is.possessive;
+
 /** A word that could name whoever paid: not the loan of "loan paid back". */
 const mayBePayer = (subject: Token): boolean =>
   subject.kind === 'word' &&
@@ -51,6 +53,9 @@ const isPaidToWriter = (verb: Token): boolean => {
 
 const isByPayer = (verb: Token): boolean => {
   const isPassive = verb.next.is.from || verb.next.is.deadline === 'by';
+  if (verb.is.repay && verb.next.is.deadline === 'by') {
+    return isNoun(after(verb.next, 'article', 'possessive'));
+  }
   return !!(
     isPassive ? after(verb.next, 'article', 'possessive') : subjectOf(verb)
   )?.is.payer;
@@ -75,8 +80,17 @@ const sendsPaper = (verb: Token): boolean =>
   );
 
 /** "The light bill got paid" is the bill's doing, not the writer's. */
-const isSettled = (verb: Token): boolean =>
-  !!verb.is.spend && !!verb.prev.is.bill;
+const isSettled = (verb: Token): boolean => {
+  if (!verb.is.spend || verb.prev.is.bill) {
+    return !!verb.is.spend;
+  }
+  return (
+    !!nearby(verb, 'prev', 2, it => it.is.auxiliary) &&
+    !nearby(verb, 'prev', 3, it => it.is.self) &&
+    !nearby(verb, 'prev', 10, it => plays(it, 'income', 'paperwork')) &&
+    !!nearby(verb, 'prev', 10, it => plays(it, 'bill', 'expense'))
+  );
+};
 
 /** What comes in the post and is not money: "received a parking fine", "ricevuta la bolletta". */
 const receivesDemand = (verb: Token): boolean => {
@@ -93,29 +107,61 @@ const receivesDemand = (verb: Token): boolean => {
   );
 };
 
+/** "The council received its 200", "ha incassato da me", "ho rimborsato a Chiara": it arrived at the other end. */
+export const reachesAnother = (verb: Token): boolean => {
+  const {is, prev, next} = verb;
+  if (!is.receive || is.give || isToMe(verb)) {
+    return false;
+  }
+  const isRefundTo = (token: Token): unknown =>
+    token.is.to &&
+    (after(token, 'article', 'possessive').is.person ??
+      (isNoun(token.next) && !token.next.listed));
+  return !!(
+    (next.is.possessive && !next.is.self && next.next.inFigure) ||
+    nearby(verb, 'next', 4, it => it.is.from && isWriter(it.next)) ||
+    (is.income === 'refund' &&
+      verb.tense === 'past' &&
+      (prev.index < 0 || prev.is.self) &&
+      nearby(verb, 'next', 4, isRefundTo))
+  );
+};
+
 const isReceived = (verb: Token): boolean =>
   verb.is.receive === 'surely' &&
+  !reachesAnother(verb) &&
   !isSettled(verb) &&
   !receivesDemand(verb) &&
-  !(verb.is.loan && isNoun(verb.prev)) &&
-  !(verb.next.is.from && verb.next.next.is.toMe);
+  !(verb.is.loan && isNoun(verb.prev));
+
+/** "That left me 20 poorer". */
+const leavesPoorer = (verb: Token): boolean =>
+  !!nearby(verb, 'next', 6, it => it.is.outcome === 'worse');
 
 export const bringsIn = (token: Token): boolean =>
   isReceived(token) ||
   (!!token.is.give &&
-    (isToMe(token) ||
+    ((isToMe(token) && !leavesPoorer(token)) ||
       isByPayer(token) ||
       isPaidToWriter(token) ||
       paysEarnings(token)) &&
     !sendsPaper(token));
 
 export const takesOut = (token: Token): boolean =>
-  (token.is.spend === 'paid' || token.is.spend === 'bought') &&
-  !bringsIn(token);
+  reachesAnother(token) ||
+  token.is.outcome === 'worse' ||
+  ((token.is.spend === 'paid' || token.is.spend === 'bought') &&
+    !bringsIn(token));
 
 /** "Dad paid", "my wife bought": whose money it was is not said. */
 export const isPaidByAnother = (verb: Token): boolean =>
   takesOut(verb) &&
+  !verb.is.receive &&
   (verb.is.give || verb.is.spend === 'bought'
     ? isByAnother(verb)
-    : !!verb.prev.is.thirdPerson);
+    : !!(
+        verb.prev.is.thirdPerson ??
+        (!verb.next.is.toMe &&
+          !verb.prev.is.auxiliary &&
+          subjectOf(verb)?.is.person)
+      ));

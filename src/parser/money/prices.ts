@@ -3,11 +3,14 @@ import {couldBePrice} from './bare-figures';
 import type {Figure} from './figures';
 import {isNoun} from './things';
 
-/** "Down from 60", "5 change", "26, not 24". */
+/** "Down from 60", "5 change", "26, not 24", "60, was 90". */
 export const isSetAside = ({first, last}: Figure): boolean =>
   !!(
     first.prev.is.asideNext ??
     (first.prev.prev.is.pause && first.prev.is.negation) ??
+    (first.prev.is.copula && before(first.prev, 'pause').inFigure
+      ? true
+      : undefined) ??
     before(first, 'of', 'article', 'about', 'copula').is.asideNext ??
     after(last, 'of', 'in').is.asidePrevious
   );
@@ -51,6 +54,7 @@ const finalAmong = (paid: Figure[], {tokens}: Sentence): Figure | undefined =>
     const since = tokens.slice(paid[0]?.last.index, first.index);
     return (
       isTotal ||
+      (!!first.prev.is.for && first.prev.prev.is.pronoun === 'thing') ||
       (plays(first.prev, 'for', 'spend', 'about') &&
         since.some(token => token.is.contrast))
     );

@@ -5,18 +5,15 @@ import {guessGroup} from '../classifier/guess-group';
 import {isAbout} from '../readers/setting';
 import {before, plays, type Sentence, type Token} from '../text/token';
 import type {Amount} from './amount';
+import {firstThatHolds, groupFor} from './groups';
+import {incomeOf} from './income-source';
 import {type Purpose, purposeTaught} from './taught';
 import {placeOrHint, thingBought} from './things';
 
-const groupFor = (id: string): string => groupOf(id) ?? id;
 const purposeFrom = (id: string): Purpose => ({
   group: groupFor(id),
   subcategory: groupOf(id) && id,
 });
-
-/** Where no rule holds, the words' leanings decide. */
-const firstThatHolds = (guesses: [unknown, string][]): string | undefined =>
-  guesses.find(([holds]) => holds)?.[1];
 
 /** The first thing named; an English compound goes by its last noun: "coffee table". */
 const headOf = ({language}: Sentence, tokens: Token[]): string | undefined => {
@@ -67,31 +64,6 @@ const expenseByTopic = (sentence: Sentence): string | undefined => {
     [has.person && has.give && has.spend !== 'paid', 'gifts'],
     [has.paperwork ?? isAbout(sentence, 'work'), 'work'],
     [has.bill, 'bills'],
-  ]);
-};
-
-const incomeOf = (sentence: Sentence): string | undefined => {
-  const {tokens, has} = sentence;
-  const isOccasion =
-    [has.expense, has.shop, has.destined].includes('presents') && !has.money;
-  const isAdvance = tokens.some(({is}) => is.dealing && is.money);
-  const isWage = tokens.some(
-    ({is, prev}) => is.spend === 'paid' || (is.for && prev.inFigure),
-  );
-  return firstThatHolds([
-    [tokens.some(({is}) => is.income === 'refund'), 'refund'],
-    [tokens.some(({is}) => is.income === 'investments'), 'investments'],
-    [has.loan, 'other'],
-    [has.expense === 'rent', 'investments'],
-    [has.income, has.income ?? ''],
-    [isOccasion, 'gifts'],
-    [
-      has.payer ?? has.paperwork ?? (isAdvance || isAbout(sentence, 'work')),
-      'work',
-    ],
-    [has.person && !has.shop && !has.expense, 'gifts'],
-    [isWage, 'work'],
-    [has.person, 'gifts'],
   ]);
 };
 

@@ -65,9 +65,24 @@ export const isTakenByAnother = (
   !prev.claimed &&
   !prev.is.work;
 
-/** "Haven't paid", "must be paid", "va versato". */
+/** "Enel ha prelevato", "was withdrawn for my premium": a debit, and no cash for the writer. */
+export const isDrawnByAnother = ({is, prev}: Token, {has}: Sentence): boolean =>
+  is.transfer === 'withdraw' &&
+  !!(
+    prev.is.thirdPerson ??
+    (plays(prev, 'copula', 'auxiliary') &&
+      !prev.is.self &&
+      !prev.prev.is.self &&
+      (has.bill ?? has.expense))
+  );
+
+/** "Haven't paid", "must be paid", "va versato", "non me l'hanno ancora dato". */
 export const isUndone = (verb: Token): boolean =>
-  isNegated(verb) || !!nearby(verb, 'prev', 2, it => it.is.modal);
+  isNegated(verb) ||
+  !!nearby(verb, 'prev', 2, it => it.is.modal) ||
+  (!!verb.prev.is.about &&
+    !!verb.prev.prev.is.thirdPerson &&
+    !!nearby(verb, 'prev', 6, it => it.is.negation));
 
 /** Of a figure's first token: "devo ancora 250", "devo al liutaio 350", "must give back 80 to Imran". */
 export const isPromised = (first: Token): boolean => {

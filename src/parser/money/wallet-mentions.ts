@@ -10,10 +10,11 @@ export interface Ends {
 
 const isWallet = (token: Token): boolean => plays(token, 'wallet', 'walletId');
 
-/** Not "mum's account" or "sul conto di mio figlio". */
+/** Not "in a card", "mum's account" or "sul conto di mio figlio". */
 const opensOwnWallet = (token: Token): boolean =>
   isWallet(token) &&
   !isWallet(token.prev) &&
+  !(token.prev.is.article === 'indefinite' && token.prev.prev.is.in) &&
   !(token.prev.is.copula && token.prev.prev.is.person) &&
   !(token.next.is.of && plays(token.next.next, 'possessive', 'person'));
 

@@ -1,7 +1,7 @@
 import type {Reading} from '../reading';
 import {before, plays, type Sentence, type Token} from '../text/token';
 import {namesPurchase} from './things';
-import {isTakenByAnother} from './verbs';
+import {isDrawnByAnother, isTakenByAnother} from './verbs';
 import {
   type Ends,
   endsAmong,
@@ -26,13 +26,16 @@ const isEarned = ({has}: Sentence, {target}: Ends): boolean =>
   !(has.transfer && has.self && !has.toMe && target);
 
 /** "Paid" buys something, except in "paid into my savings" and between two wallets. */
-const isPurchase = ({tokens}: Sentence, {source, target}: Ends): boolean => {
+const isPurchase = (sentence: Sentence, {source, target}: Ends): boolean => {
+  const {tokens} = sentence;
   const staysOwn = !!target && (!!source || isSavings(target));
   return tokens.some(
-    ({is}) =>
-      is.spend === 'bought' ||
-      is.expense === 'fees' ||
-      (is.spend === 'paid' && !(is.give && staysOwn)),
+    token =>
+      isDrawnByAnother(token, sentence) ||
+      token.is.spend === 'bought' ||
+      token.is.expense === 'fees' ||
+      (token.is.spend === 'paid' &&
+        !((token.is.give ?? sentence.has.transfer) && staysOwn)),
   );
 };
 
@@ -94,7 +97,10 @@ const movesToOwn = (
 ): boolean => {
   if (
     tokens.some(
-      token => isRecipient(token) || (token.is.expense && !token.is.transfer),
+      token =>
+        isRecipient(token) ||
+        token.is.shop === 'transit' ||
+        (token.is.expense && !token.is.transfer),
     )
   ) {
     return false;

@@ -97,4 +97,9 @@ export const GRAMMAR: Vocabulary = {
     perhaps: `actually no wait`,
   },
   contrast: `although but however though whereas`,
+  supposing: `if suppose supposing`,
+  pronoun: {
+    person: `he she`,
+    thing: `it them`,
+  },
 };

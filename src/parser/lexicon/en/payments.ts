@@ -66,32 +66,38 @@ export const PAYMENTS: Vocabulary = {
     all_in all_together altogether came_to comes_to in_all in_total my_half
     my_part my_share one_way round_trip that_makes total totalling which_makes`,
   asideNext: `
-    balance budget discount down_from full_price inc incl including instead_of
-    leaving listed_for marked marked_down_from normally originally rather_than
-    reduced_from rrp saved saving ticket_price usually with_a`,
+    balance before_discount before_tax budget discount down_from excluding
+    full_price inc incl includes including instead_of leaving listed_at
+    listed_for marked marked_down_from normally of_which originally priced_at
+    rather_than reduced_from rrp saved saving tagged ticket_price usually
+    with_a`,
   asidePrevious: `
-    change cheaper coupon discount left off remaining saved voucher`,
+    change cheaper coupon discount gross left off remaining saved voucher`,
   shared: `between_us split splitting went_halves`,
   spend: {
     paid: `
-      autopay been_paid billed_me blew came_out came_to cashapped charged
-      chipped_in contributed cost costed coughed_up debit_order debit_went_off
-      debited deducted donated e_transferred
-      ended_up_(paying|spending|costing) etransferred fined forked_out
-      forked_over get_paid gone_on gone_out got_charged got_paid gpayed
-      had_to_(pay|spend|fork_out|shell_out) had_to_give has_gone i_pay i_spend
-      invested laid_out lent loaned made_(me|us)_pay made_a_payment
+      auto_renewed autopay been_paid billed_me blew burned_through
+      burnt_through came_out came_to cashapped charged chipped_in
+      cleaned_(me|us)_out contributed cost costed coughed_up debit_order
+      debit_went_off debited deducted dinged dished_out docked doled_out
+      donated e_transferred ended_up_(paying|spending|costing) etransferred
+      expended fined footed forked_out forked_over frittered get_paid gone_on
+      gone_out got_charged got_paid got_ripped_off got_slugged got_stung
+      gpayed had_to_(pay|spend|fork_out|shell_out) had_to_give has_gone
+      hit_(me|us)_with i_pay i_spend invested knocked_(me|us)_back laid_out
+      left_my_account lent loaned made_(me|us)_pay made_a_payment
       made_the_payment paid paid_back paid_in_(full|cash|advance) paid_off
-      parted_with payed payment_made ran_(me|us) recharged relieved_me_of
-      renewed repaid robbed_me_of set_(me|us)_back settled settled_up
-      shelled_out shouted spent splashed_out splurged sprung_for stumped_up
-      stung_me taken_out_for tipped tithed treated upi_d venmo_d venmoed
-      was_charged was_on_me wasted we_pay went_off went_out went_through
-      went_thru zelled`,
+      paid_through_the_nose parted_with payed payment_made piad pitched_in
+      plunked_down ran_(me|us) recharged relieved_me_of renewed repaid
+      revoluted robbed_me_of set_(me|us)_back settled settled_up shelled_out
+      shouted slugged spent splashed_out splurged sprung_for squandered
+      stumped_up stung_me swiped taken_out_for there_goes tipped tithed
+      treated upi_d venmo_d venmoed was_charged was_on_me wasted we_pay
+      went_off went_out went_through went_thru worked_out_(at|to) zelled`,
     bought: `
-      bought buyed filled_up grabbed had_to_buy had_to_get had_to_replace
-      hired i_buy ordered picked_up preordered purchased rented snagged
-      subscribed thrifted`,
+      bought buyed copped filled_up grabbed had_to_buy had_to_get
+      had_to_replace hired i_buy nabbed ordered picked_up preordered purchased
+      rented restocked snagged stocked_up subscribed thrifted`,
     returned: `gave_back`,
     handed: `
       booked chucked dropped filled gave handed left lost paynow popped pulled
@@ -99,11 +105,12 @@ export const PAYMENTS: Vocabulary = {
       transferred tucked wired`,
   },
   give: `
-    bunged cashapped chipped_in contributed e_transfer e_transferred etransfer
-    etransferred gave gave_back gifted given handed interac left lent loaned
-    paid paid_back payed payment paynow paypalled remitted repaid sended sent
-    settled settled_up slipped tipped transferred venmo_d venmoed wired zelle
-    zelled`,
+    bunged cashapped chipped_in contributed coughed_up e_transfer
+    e_transferred etransfer etransferred forked_over gave gave_back gifted
+    given handed interac left lent loaned paid paid_back payed payment paynow
+    paypalled pitched_in remitted repaid revoluted sended sent settled
+    settled_up shelled_out slipped stumped_up tipped transferred venmo_d
+    venmoed wired zelle zelled`,
   repay: `gave_back paid_back repaid settled_up`,
   arrival: `received`,
   toMe: {
@@ -112,13 +119,16 @@ export const PAYMENTS: Vocabulary = {
   receive: {
     surely: `
       (i|we)_(was|were)_(given|gifted|awarded|sent|refunded|reimbursed)
-      been_(given|awarded) been_paid borrowed brought_in cashed credited
+      been_(given|awarded) been_paid borrowed brought_home brought_in
+      came_(my|our)_way came_to_(me|us) cashed cashed_in clawed_back credited
       earned fetched flogged gave_me_back gave_us_back get_paid give_me_back
-      got_given got_paid i_was_paid inherited
+      got_given got_paid got_sent got_wired i_was_paid inherited
       loan_(dropped|landed|came_in|came_through) maintenance_loan money_in
-      netted paid_(me|us)_back paid_in paid_into paid_out paid_up payday
-      pocketed pulled_in raked_in received refunded reimbursed resold sold
-      student_loan_(dropped|landed|came_in|came_through|is_in) took_in`,
+      netted offloaded paid_(me|us)_back paid_in paid_into paid_out paid_up
+      pawned payday pocketed pulled_in raked_in received recouped refunded
+      reimbursed resold richer sold
+      student_loan_(dropped|landed|came_in|came_through|is_in) took_home
+      took_in was_given was_handed were_given`,
     perhaps: `
       arrived back came came_in came_through cleared collected come_in
       come_through deposited found gone_in got hit landed made went_in won`,
@@ -131,11 +141,12 @@ export const PAYMENTS: Vocabulary = {
       between_(my|our)_accounts between_accounts internal_transfer put_aside
       set_aside`,
     withdraw: `
-      (from|out_of)_the_(machine|wall) cash_machine cash_out cash_point
-      cash_withdrawal cashpoint drew_out got_out hole_in_the_wall took_out
-      withdraw withdrawal withdrawn withdrew`,
+      (from|out_of)_the_(machine|wall) bank_machine cash_machine cash_out
+      cash_point cash_withdrawal cashpoint drew_out got_out hole_in_the_wall
+      took_out withdraw withdrawal withdrawn withdrew`,
     deposit: `
-      banked cash_in deposited loaded lodged ricarica top_up topped_up topup`,
+      banked cash_in deposited funded loaded lodged ricarica top_up topped_up
+      topup`,
   },
   outward: `out`,
   wallet: {
@@ -153,13 +164,14 @@ export const PAYMENTS: Vocabulary = {
       ppf premium_bonds rainy_day_fund roth rrsp saver saving_account savings
       savings_acct savings_pot sinking_fund sipp t_f_s_a tax_pot tax_savings
       tax_savings_account tfsa tsp vault`,
-    card: `card cc credit_card debit debit_card`,
+    card: `card cc credit_card debit debit_card travel_card`,
     cash: `petty_cash purse wallet`,
   },
   owed: {
     out: `
-      have_to_pay i_owed must_pay need_paying needs_paying owe owing pay
-      pay_back payable paying repay to_pay wants_paying we_owed`,
+      behind_on_(the|my) behind_with_(the|my) have_to_pay i_owed in_arrears
+      must_pay need_paying needs_paying owe owing pay pay_back payable paying
+      repay sent_(a|the|their|its)_bill to_pay wants_paying we_owed`,
     in: `
       (has|have|needs)_to_(give|pay|return|refund)_(me|us) am_owed
       is_owed_to_me m_owed owe_(me|us) owed_(me|us) owes owes_(me|us) re_owed
@@ -175,25 +187,28 @@ export const PAYMENTS: Vocabulary = {
       almost_got almost_paid almost_spent apparently approved_for are_asking
       asked asking back_in_the_day balance_is can_not_afford cant_afford
       cant_justify cheaper_at cheapest costs could_get could_have
-      daylight_robbery didnt_buy didnt_get didnt_order eyeing eyeing_up go_for
-      go_on_sale goes_for goes_on_sale going_for gone_up
-      i_need_(about|around|another) i_want_is if_i in_my_(basket|cart)
-      in_the_window is_it_worth is_now jackpot just_looking just_to_note
-      left_in left_it_there listed_at looking_for_(about|around) lusting
-      maybe_later might_(buy|get) nearly_bought nearly_spent net_worth
-      no_chance no_thanks not_(getting|paying_that) not_buying
-      not_pulling_the_trigger on_my_list only_looked out_of_(budget|my_budget)
-      price_of price_rise priced priced_at prices quoted_me raise
-      re_looking_for refused_to_pay remaining retails saving_up sell_for
-      selling_for sells_for shop_window should_i sleep_on_it so_i_remember
-      tempted they_want thinking_(about|of) thinking_it_over to_buy too_dear
+      daylight_robbery declined didnt_buy didnt_get didnt_order eyeing
+      eyeing_up free_(delivery|shipping)_over go_for go_on_sale goes_for
+      goes_on_sale going_for gone_up i_need_(about|around|another) i_want_is
+      if_i in_my_(basket|cart) in_the_window is_it_worth is_now
+      is_supposed_to_be jackpot just_looking just_to_note left_in
+      left_it_(on|in|at)_the left_it_there left_them_(on|in|at)_the listed_at
+      looking_for_(about|around) lusting maybe_later might_(buy|get)
+      nearly_bought nearly_spent net_worth no_chance no_thanks
+      not_(getting|paying_that) not_buying not_pulling_the_trigger on_my_list
+      only_looked out_of_(budget|my_budget) price_of price_rise priced
+      priced_at prices quoted_me raise re_looking_for refused_to_pay remaining
+      retails rumoured saving_up sell_for selling_for sells_for shop_window
+      should_i sleep_on_it so_i_remember spending_(cap|limit) start_from
+      starting_from starts_from tagged_at tempted they_want
+      thinking_(about|of) thinking_it_over ticketed_at to_buy too_dear
       too_expensive too_much too_pricey too_steep turned_down
       used_to_(cost|be) valued wait_for_(a|the)_sale wait_for_black_friday
       wait_for_sale waiting_for_(a|the)_sale waiting_for_sale
       want_(it|them|one) want_for wanted_for was_about_to was_going_to_buy
       went_up when_i_was_(young|a_kid|a_girl|a_boy|little) will_cost
-      will_think window_shopping wish_list wishlist worth would_be would_cost
-      would_have would_set_(me|us)_back`,
+      will_think window_shopping wish_list wishlist word_is worth would_be
+      would_cost would_have would_set_(me|us)_back`,
     perhaps: `
       are balance budget buy charge charges hmm hmmm is limit listed maybe
       noticed offer offered on_offer on_sale one_day price reached reckon
@@ -217,4 +232,17 @@ export const PAYMENTS: Vocabulary = {
     employer guest guests insurer lodger mart passenger publisher pupil
     student tenant`,
   take: `drew got grabbed pulled took`,
+  secondHand: `
+    auction buyer carousell collector craigslist dealer depop ebay got_rid_of
+    gumtree kijiji marketplace old olx outgrown poshmark unwanted vinted
+    wallapop`,
+  outcome: {
+    worse: `out_of_pocket poorer worse_off`,
+    better: `ahead back up`,
+  },
+  stranger: `bloke chap guy lady man somebody someone stranger woman`,
+  gaining: {
+    made: `made`,
+    won: `won`,
+  },
 };

@@ -3,13 +3,15 @@ import type {Vocabulary} from '../vocabulary';
 export const SPENDING_BILLS: Vocabulary = {
   expense: {
     electricity: `
-      electric electric_bill electricity electricity_bill energy energy_bill
-      hydro leccy lecky meter_top_up nepa power_bill power_top_up`,
+      electric electric_bill electric_key electric_meter electricity
+      electricity_bill energy energy_bill hydro iberdrola leccy lecky
+      meter_top_up nepa power_bill power_top_up`,
     heating: `
       anthracite briquettes butane coal cylinder firewood gas_and_electric
       gas_and_electricity gas_and_leccy gas_bill gas_bottle gas_cylinder
       gas_meter gas_top_up heating heating_oil kerosene logs lpg_cylinder
-      natural_gas oil_delivery paraffin peat propane turf wood_pellets`,
+      natural_gas oil_delivery oil_top_up paraffin peat propane turf
+      wood_pellets`,
     water: `
       sewer sewerage wastewater water_bill water_charges water_company
       water_rates water_tanker`,
@@ -25,12 +27,12 @@ export const SPENDING_BILLS: Vocabulary = {
       liability lic life_assurance life_cover life_insurance phone_insurance
       renters_ins renters_insurance term_plan`,
     fees: `
-      account_fee annual_fee atm_fee bank_charge bank_fee bank_fees card_fee
-      card_interest convenience_fee credit_card_interest
-      foreign_transaction_fee fx_fee interest_charge late_fee loan_interest
-      maintenance_fee monthly_fee mortgage_interest nsf overdraft
-      overdraft_interest processing_fee service_fee surcharge transfer_fee
-      wire_fee`,
+      (card|loan|overdraft)_interest account_fee annual_fee atm_fee
+      bank_charge bank_fee bank_fees card_fee card_interest convenience_fee
+      credit_card_interest foreign_transaction_fee fx_fee interest_charge
+      late_fee loan_interest maintenance_fee monthly_fee mortgage_interest nsf
+      overdraft overdraft_interest processing_fee service_fee surcharge
+      transfer_fee wire_fee`,
     bills: `
       alarm_monitoring bin_charges bin_collection bins broadband_bill
       broadcasting_fee cable_bill cable_tv catalogue_payment cloud_storage

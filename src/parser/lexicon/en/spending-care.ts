@@ -14,7 +14,7 @@ export const SPENDING_CARE: Vocabulary = {
       orthodontist reline root_canal teeth_whitening veneers`,
     optician: `
       bifocals contact_lenses contact_solution contacts eye_exam eye_test
-      eyeglasses glasses lasik lens_solution lenses optician optometrist
+      eyeglasses glasses lasik lens_solution lenses optician optometrist specs
       spectacle spectacles varifocals`,
     therapy: `
       acupuncture chiro chiropractor counseling counselling cupping
@@ -36,7 +36,7 @@ export const SPENDING_CARE: Vocabulary = {
       deep_tissue dermaplaning epilator essential_oils esthetician exfoliator
       eye_cream eye_liner eyebrow_threading eyebrows eyelashes eyeliner
       eyeshadow face_cream face_mask face_oil face_scrub facial fake_tan
-      false_lashes foundation fragrance gel_nails gel_polish gel_set
+      false_lashes foundation fragrance full_set gel_nails gel_polish gel_set
       hair_braiding hair_mask hair_oil hair_straighteners hairbrush hairdryer
       hammam henna highlighter hot_towel_shave hydrafacial infills kajal
       keratin laser_hair_removal lash lash_extensions lash_lift lash_serum
@@ -44,11 +44,11 @@ export const SPENDING_CARE: Vocabulary = {
       lipstick make_up makeup makeup_remover mani manicure manipedi mascara
       massage mehndi micellar_water microblading microneedling moisturiser
       moisturizer nail_appointment nail_bar nail_file nail_polish nail_salon
-      nail_tech nail_varnish nails_done night_cream parlor parlour pedi
-      pedi_mani pedicure perfume piercing press_ons rebond retinol sauna
-      self_tan serum setting_spray sheet_mask shellac skincare spa
-      spa_treatment spf spray_tan straighteners sunbed sunblock suncream
-      tanning tattoo threading tweezers waxing weave wig_install`,
+      nail_tech nail_varnish nails_(did|done) nails_done night_cream parlor
+      parlour pedi pedi_mani pedicure perfume piercing press_ons rebond
+      retinol sauna self_tan serum setting_spray sheet_mask shellac shoeshine
+      skincare spa spa_treatment spf spray_tan straighteners sunbed sunblock
+      suncream tanning tattoo threading tweezers waxing weave wig_install`,
     toiletries: `
       antiperspirant beard_trimmer body_wash bubble_bath bug_spray chapstick
       comb conditioner condoms cotton_buds cotton_pads cotton_wool deodorant
@@ -62,20 +62,21 @@ export const SPENDING_CARE: Vocabulary = {
       acupuncturist allergy_meds ambulance_bill ankle_brace antiseptic
       arch_supports back_brace bandage blister_plasters blood_pressure_monitor
       blood_tests catheters clinic_fee cold_medicine cold_pack commode
-      compression_socks crutches deductible dental_floss dental_insurance
-      dental_plan denture_glue doctor_s_fee ear_plugs earplugs eye_mask
-      eye_patch first_aid_kit gauze glucometer glucose_strips hand_sanitizer
-      health_cover health_insurance hearing_aid hearing_aid_batteries
-      hearing_aids hearing_test heat_patches hospital_bill hospital_fee
-      hot_pack incontinence_pads inhaler_spacer insoles kinesio_tape
-      knee_brace knee_sleeves lab_fees lab_test lancets masks medicaid
-      medical_aid medical_bill medical_insurance medical_supplies medicare
-      mediclaim mobility_scooter mouth_guard nasal_strips neck_pillow orthotic
-      orthotics ostomy_supplies oximeter pill_box pill_organiser
-      pregnancy_tests private_health prosthetic reading_glasses rollator
-      saline sling splint sports_massage support_bandage tens_machine
-      test_strips thermometer vision_plan walker walking_frame walking_stick
-      ward_fee wheelchair wrist_brace x_rays zimmer`,
+      compression_socks creatine crutches deductible dental_floss
+      dental_insurance dental_plan denture_glue doctor_s_fee ear_plugs
+      earplugs eye_mask eye_patch first_aid_kit gauze glucometer
+      glucose_strips hand_sanitizer health_cover health_insurance hearing_aid
+      hearing_aid_batteries hearing_aids hearing_test heat_patches
+      hospital_bill hospital_fee hot_pack incontinence_pads inhaler_spacer
+      insoles kinesio_tape knee_brace knee_sleeves lab_fees lab_test lancets
+      masks medicaid medical_aid medical_bill medical_insurance
+      medical_supplies medicare mediclaim mobility_scooter mouth_guard
+      myprotein nasal_strips neck_pillow orthotic orthotics ostomy_supplies
+      oximeter pill_box pill_organiser pregnancy_tests private_health
+      prosthetic protein_powder reading_glasses rollator saline sling splint
+      sports_massage support_bandage tens_machine test_strips thermometer
+      vision_plan walker walking_frame walking_stick ward_fee wheelchair whey
+      whey_protein wrist_brace x_rays zimmer`,
   },
   shop: {
     pharmacy: `at_boots from_boots in_boots`,

@@ -84,11 +84,11 @@ export const SPENDING_FOOD: Vocabulary = {
       eggs_benedict eggs_on_toast elevenses empanada empanadas enchiladas
       entree fajitas fast_food fillet_roll fish_supper fondue food_court
       food_stall food_truck french_fries fried_chicken fried_rice fries frites
-      fry_up full_english gastropub gelateria golgappa goujons goulash
-      grilled_cheese grub gumbo gyoza gyro hash_browns hawker hoagie hot_pot
-      hotdog hotpot idli indian injera izakaya jacket_potato jollof kathi_roll
-      katsu kebab_shop kimchi kofta korean korean_bbq korma kottu laksa
-      lebanese lobster_roll lunch lunch_deal lunch_special lunches
+      fry_up full_(english|irish) full_english gastropub gelateria golgappa
+      goujons goulash grilled_cheese grub gumbo gyoza gyro hash_browns hawker
+      hoagie hot_pot hotdog hotpot idli indian injera izakaya jacket_potato
+      jollof kathi_roll katsu kebab_shop kimchi kofta korean korean_bbq korma
+      kottu laksa lebanese lobster_roll lunch lunch_deal lunch_special lunches
       mac_and_cheese maggi manchurian meal meal_deal meal_out meatball_sub
       mee_goreng mensa menu_del_dia mess_bill mess_fees mess_hall mexican
       mezze misal momos nachos nasi_goreng nasi_lemak night_market noodle_bar
@@ -103,8 +103,8 @@ export const SPENDING_FOOD: Vocabulary = {
       steak_dinner steakhouse steamboat stir_fry street_food sunday_lunch
       sunday_roast supper suya tagine tamales tandoori taqueria tasting_menu
       tearoom tempura teriyaki thai thali thukpa tiffin tikka tikka_masala
-      toast toastie tostada udon upma uttapam vada vietnamese vindaloo whopper
-      wings wrap wrap_meal yum_cha`,
+      toast toastie tostada udon ulster_fry upma uttapam vada vietnamese
+      vindaloo whopper wings wrap wrap_meal yum_cha`,
     takeaway: `
       carryout chip_shop chipper chippy fish_and_chips food_delivery take_away
       take_out takeaway takeout`,
@@ -125,30 +125,31 @@ export const SPENDING_FOOD: Vocabulary = {
       stroopwafel sundae sweeties sweets tart teacake tim_tams timbits toffee
       trail_mix truffles tuck_shop twix vending vending_machine`,
     drinks: `
-      alcopop ale aperitif baileys beer beers bevs bevvies bevvy booze
+      a_round alcopop ale aperitif baileys beer beers bevs bevvies bevvy booze
       bottle_o bottle_of_water bottled_water bourbon brandy brewskis cabernet
       case_of_beer cava chardonnay cider coconut_water coldies cordial
       craft_beer crate_of_beer daiquiri digestif drink drinks energy_drink
-      g_&_t gatorade grog growler hard_seltzer iced_tea jager jagerbomb
-      jagerbombs jug_of_beer juice keg kombucha lager lemonade liqueur liquor
-      longneck lucozade malbec malt marg margarita martini merlot mezcal
-      milkshake mineral_water minibar mixers mocktail monster naggin nightcap
-      nimbu_pani pale_ale pimms pinot pint pints pitcher plonk port_wine
-      powerade pre_drinks predrinks riesling rioja rose_wine round_of_drinks
-      sake sambuca sancerre sangria sauvignon schooner scotch shandy sherry
-      shiraz shots six_pack slab_of_beer slush slushy soda soju sprite stout
-      stubbies tallboy tender_coconut tinnies toddy tonic two_four vermouth vk
-      water_bottle white_claw whiteclaw wine wkd`,
+      g_&_t gatorade gluhwein grog growler hard_seltzer iced_tea jager
+      jagerbomb jagerbombs jug_of_beer juice keg kombucha lager lemonade
+      liqueur liquor longneck lucozade malbec malt marg margarita martini
+      merlot mezcal milkshake mineral_water minibar mixers mocktail monster
+      mulled_wine naggin nightcap nimbu_pani pale_ale pimms pinot pint pints
+      pitcher plonk port_wine powerade pre_drinks predrinks riesling rioja
+      rose_wine round_of_drinks sake sambuca sancerre sangria sauvignon
+      schooner scotch shandy sherry shiraz shots six_pack slab_of_beer slush
+      slushy soda soju sprite stout stubbies tallboy tender_coconut tinnies
+      toddy tonic two_four vermouth vk water_bottle white_claw whiteclaw wine
+      wkd`,
     food: `food`,
   },
   shop: {
     groceries: `
-      bakers bakery bodega boulangerie butcher butchers cash_and_carry
-      convenience_store corner_shop deli delicatessen depanneur essentials
-      farm_shop farmers_market fishmonger frozen fruit_stall greengrocer
-      grocer grocer_s grocers grocery_store health_food_shop mandi market
-      milk_bar mini_mart minimart oil orange produce rolls sabziwala
-      supermarket veg_stall`,
+      bakers bakery billa bodega boulangerie butcher butchers cash_and_carry
+      checkers convenience_store corner_shop deli delicatessen depanneur
+      essentials farm_shop farmers_market fishmonger frozen fruit_stall
+      greengrocer grocer grocer_s grocers grocery_store health_food_shop mandi
+      market milk_bar mini_mart minimart oil orange pick_n_pay produce rolls
+      sabziwala supermarket veg_stall`,
     coffee: `cafe caff coffee_shop kopitiam tapri`,
     drinks: `
       bar bottle_shop bottlo brewery brewery_tap cans happy_hour liquor_store

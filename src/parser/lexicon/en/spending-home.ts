@@ -44,20 +44,20 @@ export const SPENDING_HOME: Vocabulary = {
       hvac_repair immersion jet_wash joiner junk_removal key_cutting keys_cut
       landscaper lock locksmith locksmiths loft_insulation man_with_a_van
       masking_tape mould_removal movers moving_van nails new_roof odd_job
-      paint paint_brushes paint_cans painter patio paver pest_control pest_man
-      piano_tuner plaster plasterer plumber plumbers plumbing plunger
-      polyfilla pool_chemicals pool_cleaner pool_guy pool_service
-      power_washing pressure_washing refurbishment remodel removalist
-      removalists removals renovation repairman repointing rewire rewiring
-      ro_service rodent_control roller roof roof_leak roof_repair roofer
-      roofers roofing rubbish_removal scaffolder screws septic septic_tank
-      siding skirting_board skylight smoke_alarm snow_plow snow_plowing
-      snow_removal snowplough society_maintenance socket solar_panels
-      spare_key sparky stonemason strata sump_pump surveyor tank_emptying
-      termite thermostat tiler tiles toilet toilet_repair toilet_seat
-      tradesman tradie tv_repair upholsterer upholstery varnish water_heater
-      water_softener waterproofing wd_40 weatherstripping well_pump
-      window_fitter window_repair wood_filler`,
+      paint paint_brushes paint_cans painter patio paver pest_(guy|man)
+      pest_control pest_man piano_tuner plaster plasterer plumber plumbers
+      plumbing plunger polyfilla pool_chemicals pool_cleaner pool_guy
+      pool_pump pool_service power_washing pressure_washing refurbishment
+      remodel removalist removalists removals renovation repairman repointing
+      rewire rewiring ro_service rodent_control roller roof roof_leak
+      roof_repair roofer roofers roofing rubbish_removal scaffolder screws
+      septic septic_tank siding skirting_board skylight smoke_alarm snow_plow
+      snow_plowing snow_removal snowplough society_maintenance socket
+      solar_panels spare_key sparky stonemason strata sump_pump surveyor
+      tank_emptying termite thermostat tiler tiles toilet toilet_repair
+      toilet_seat tradesman tradie tv_repair upholsterer upholstery varnish
+      water_heater water_softener waterproofing wd_40 weatherstripping
+      well_pump window_fitter window_repair wood_filler`,
     household: `
       air_conditioner air_freshener air_fryer air_purifier airer airfryer
       alarm_clock aluminium_foil ant_killer ashtray bakeware baking_paper
@@ -114,11 +114,11 @@ export const SPENDING_HOME: Vocabulary = {
       mowing mows mulch orchid pansies paving perennials petunias plant
       plant_food plant_pot plant_pots planter plants potting_mix
       pruning_shears raised_bed rake rose_bush saplings secateurs seed_order
-      seed_packets seedlings seeds shed shrubs slug_pellets snowblower sod
-      soil sprinkler stump_grinding succulent succulents topsoil tree_removal
-      tree_surgeon tree_trimming trellis turf_rolls water_butt watering_can
-      weed_killer weed_whacker weeding weedkiller whipper_snipper window_box
-      yard_work`,
+      seed_packets seedlings seeds shed shrubs slug_pellets
+      snow_(guy|removal|plow|plough) snowblower sod soil sprinkler
+      stump_grinding succulent succulents topsoil tree_removal tree_surgeon
+      tree_trimming trellis turf_rolls water_butt watering_can weed_killer
+      weed_whacker weeding weedkiller whipper_snipper window_box yard_work`,
     home: `
       armed_response building_charges conservancy factor_fee
       maintenance_charges management_fee syndic watchman`,

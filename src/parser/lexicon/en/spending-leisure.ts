@@ -94,9 +94,9 @@ export const SPENDING_LEISURE: Vocabulary = {
     leisure: `
       annual_pass bar_tab beach_club boat_hire boat_ride bungee club_dues
       deckchairs hobby hookah hot_air_balloon jet_ski kayak_hire library_card
-      museum_pass museumkaart national_trust_membership night_club pedalo
-      photo_booth shisha skydive sun_lounger sun_loungers sunbeds
-      theme_park_pass vip_table zipline zoo_membership`,
+      museum_pass museumkaart national_trust_membership night_club
+      party_supplies pedalo photo_booth shisha skydive sun_lounger
+      sun_loungers sunbeds theme_park_pass vip_table zipline zoo_membership`,
   },
   shop: {
     events: `seats show ticket tickets tix`,

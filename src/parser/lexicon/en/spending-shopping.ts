@@ -52,8 +52,8 @@ export const SPENDING_SHOPPING: Vocabulary = {
       radio ram remote_control ring_light roku router sat_nav scanner
       screen_protector screen_repair sd_card set_top_box smart_bulb smart_plug
       smart_watch smartphone smartwatch soundbar speaker ssd stylus subwoofer
-      surge_protector tablet television tempered_glass thumb_drive trackpad
-      tripod turntable tv usb usb_c vr_headset walkie_talkie webcam
+      surge_protector tablet television telly tempered_glass thumb_drive
+      trackpad tripod turntable tv usb usb_c vr_headset walkie_talkie webcam
       wifi_extender`,
     tobacco: `
       baccy beedi bidi cigar cigarets cigarettes cigarillos ciggies cigs
@@ -61,34 +61,36 @@ export const SPENDING_SHOPPING: Vocabulary = {
       rizla rizlas rollies rolling_papers smokes snuff snus tobacco vape
       vape_juice vapes zyn`,
     shopping: `
-      a_4 biro blu_tack bubble_wrap calendar courier diary envelopes
-      flashlight flask folder gift_wrap glue keychain keyring lighter
-      lunch_bag markers notebook notepad padlock paper parcel pen pencils pens
-      planner post_its post_office postage scissors sellotape sharpie shipping
-      stamps stapler stationery sticky_notes string superglue tape thermos
-      torch travel_mug`,
+      a_4 biro blu_tack book_of_stamps bubble_wrap calendar courier diary
+      envelopes flashlight flask folder gift_wrap glue keychain keyring
+      lighter lunch_bag markers notebook notepad padlock paper parcel pen
+      pencils pens planner post_its post_office postage scissors sellotape
+      sharpie shipping stamps stapler stationery sticky_notes string superglue
+      tape thermos torch travel_mug`,
     presents: `
-      ang_bao angbao anniversary_card baby_gift baby_shower_gift birthday_cake
-      birthday_card bouquet carnations christmas_cards christmas_presents
-      corsage eidi engagement_gift father_s_day fathers_day florist flowers
-      get_well_card gift gift_bag gift_card gift_voucher giftcard gifts
-      greeting_card greetings_card hamper hongbao housewarming_gift
-      leaving_card leaving_collection leaving_gift lilies mass_card
-      mother_s_day mothers_day office_collection poinsettia present presents
-      pressie prezzie rakhi red_envelope red_packet registry retirement_cake
-      retirement_gift roses secret_santa shagun stocking_fillers sympathy_card
-      thank_you_card tulips valentines voucher wedding_gift wedding_present
-      whip_round wrapping_paper wreath`,
+      ang_bao angbao anniversary_card baby_gift baby_shower_gift baksheesh
+      birthday_cake birthday_card bouquet carnations christmas_card
+      christmas_cards christmas_presents corsage eidi engagement_gift
+      father_s_day fathers_day florist flowers get_well_card gift gift_bag
+      gift_card gift_voucher giftcard gifts greeting_card greetings_card
+      hamper hongbao housewarming_gift leaving_card leaving_collection
+      leaving_gift lilies mass_card mother_s_day mothers_day office_birthday
+      office_collection poinsettia present presents pressie prezzie rakhi
+      red_envelope red_packet registry retirement_cake retirement_gift roses
+      secret_santa shagun stocking_fillers sympathy_card thank_you_card tulips
+      valentines voucher wedding_card wedding_gift wedding_present whip_round
+      wrapping_paper wreath`,
     charity: `
       air_ambulance alms animal_shelter beggar big_issue busker
-      cancer_research charity church_collection collection_basket
-      collection_box collection_plate collection_tin crowdfunder dakshina
-      disaster_relief donated donation food_bank food_drive foodbank
-      fundraiser fundraising fundraising_page gofundme homeless hospice hundi
-      justgiving koha langar lifeboat lifeboats movember offering offertory
-      oxfam poppy puja red_cross rnli rough_sleeper sadaqa sadaqah
-      salvation_army sponsor_a_child sponsored sponsored_walk sponsorship
-      tithe tithes toy_drive tzedakah unicef zakat`,
+      cancer_research charity church_appeal church_collection
+      collection_basket collection_box collection_plate collection_tin
+      crowdfunder dakshina disaster_relief donated donation food_bank
+      food_drive foodbank fundraiser fundraising fundraising_page gofundme
+      homeless hospice hundi justgiving koha langar lifeboat lifeboats
+      movember my_pledge offering offertory oxfam poppy puja red_cross rnli
+      roof_appeal rough_sleeper sadaqa sadaqah salvation_army sponsor_a_child
+      sponsored sponsored_walk sponsorship tithe tithed tithes toy_drive
+      tzedakah unicef zakat`,
   },
   shop: {
     shopping: `
@@ -97,7 +99,7 @@ export const SPENDING_SHOPPING: Vocabulary = {
       sale shop shopping store target_run thrift_store`,
     presents: `
       anniversary baby_shower baptism bar_mitzvah bday birthday bridal_shower
-      christening christmas diwali eid hanukkah housewarming wedding`,
+      christening christmas diwali eid hanukkah housewarming newlyweds wedding`,
     charity: `chapel church gurdwara mosque parish synagogue temple`,
     clothes: `bag`,
   },

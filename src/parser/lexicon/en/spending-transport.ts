@@ -3,26 +3,29 @@ import type {Vocabulary} from '../vocabulary';
 export const SPENDING_TRANSPORT: Vocabulary = {
   expense: {
     fuel: `
-      charging cng diesel ev_charge ev_charging fast_charger fill_up fuel
-      fuel_top_up fueled fuelled full_tank gas gas_fill gasoline gassed_up
-      jerry_can lpg petrol premium_unleaded rapid_charger refuel refueled
-      refuelled supercharging tank topped_off unleaded unleaded_95`,
+      charged_the_(ev|car) charging cng diesel ev_charge ev_charging
+      fast_charger fill_up fuel fuel_top_up fueled fuelled full_tank gas
+      gas_fill gasoline gassed_up jerry_can lpg petrol premium_unleaded
+      rapid_charger refuel refueled refuelled supercharger supercharging tank
+      topped_off unleaded unleaded_95`,
     transit: `
+      (opal|oyster|myki|presto|clipper|leap|metro|octopus|hop)_card
       airport_bus airport_train auto_fare autorickshaw bike_share boda bus
       bus_card bus_fare bus_pass bus_ticket bus_tix busfare busses cable_car
       campus_bus carpool clipper coach_ticket commute commuter_rail danfo
       day_rider dayrider deutschlandticket dlr e_scooter ez_link ezlink fare
-      ferry ferry_fare ferry_ticket funicular go_card gondola_ticket hop_card
-      hovercraft jeepney keke light_rail lrt matatu metro metro_card
-      metro_fare metro_pass metro_rail metro_ticket minibus monorail
-      month_ticket monthly_pass monthly_ticket mrt myki_card navigo night_bus
-      off_peak okada orca overground park_and_ride rail rail_fare rail_pass
-      rail_ticket railcard railpass railway return_ticket rickshaw scooter
-      season_ticket share_auto shuttle skytrain sleeper_bus smartcard
-      smartrider streetcar subway_fare subway_pass subway_ticket suica tag_on
-      tatkal train train_fare train_pass train_ticket tram tram_fare
-      tram_ticket transit transit_pass travel_card travel_pass travelcard
-      tricycle_fare tube tube_fare tuk_tuk water_taxi weekly_ticket`,
+      ferry ferry_fare ferry_ticket funicular gautrain go_card gondola_ticket
+      hop_card hovercraft jeepney keke last_train light_rail lrt matatu metro
+      metro_card metro_fare metro_pass metro_rail metro_ticket minibus
+      monorail month_ticket monthly_pass monthly_ticket mrt myki_card navigo
+      night_bus off_peak okada orca ov_chipkaart overground park_and_ride rail
+      rail_fare rail_pass rail_ticket railcard railpass railway return_ticket
+      rickshaw s_bahn scooter season_ticket share_auto shuttle skytrain
+      sleeper_bus smartcard smartrider streetcar subway_fare subway_pass
+      subway_ticket suica tag_on tatkal train train_fare train_pass
+      train_ticket tram tram_fare tram_ticket transit transit_pass travel_card
+      travel_pass travelcard tricycle_fare tube tube_fare tuk_tuk u_bahn
+      water_taxi weekly_ticket`,
     taxi: `auto_ride cab cabbie minicab rideshare taxi taxi_fare`,
     parking: `
       airport_parking car_park carpark multi_storey parkade parking
@@ -83,7 +86,7 @@ export const SPENDING_TRANSPORT: Vocabulary = {
       seat_selection sightseeing sleeper_train souvenir suitcase tour
       tourist_tax tourist_visa travel_adapter travel_agent travel_insurance
       travel_money travel_pillow travel_sim trek_permit umrah visa_application
-      visa_fee walking_tour`,
+      visa_fee visa_on_arrival walking_tour`,
   },
   shop: {
     fuel: `gas_station petrol_station`,

@@ -250,7 +250,7 @@ export const WORK: Vocabulary = {
   client: `client customer`,
   paperwork: {
     quote: `
-      an_offer asking_price ballpark bid contract_worth costed_at
+      a_price_of an_offer asking_price ballpark bid contract_worth costed_at
       counter_offer counteroffer day_rate deal_worth estimate fee_proposal
       made_an_offer my_rate offer_to pitched priced_a priced_the priced_up
       proposal proposed put_in_an_offer quotation quote quoted quotes quoting

@@ -101,4 +101,5 @@ export const GRAMMAR: Vocabulary = {
   },
   thirdPerson: `ha hanno`,
   contrast: `invece ma pero`,
+  supposing: `qualora se`,
 };

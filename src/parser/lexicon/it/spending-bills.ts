@@ -6,8 +6,9 @@ export const SPENDING_BILLS: Vocabulary = {
       allacciamento allaccio azienda_elettrica contatore corrente elettricita
       energia luce voltura`,
     heating: `
-      bolletta_(del_metano|metano) bombola bombolone_gpl cherosene gas
-      gasolio_(da_riscaldamento|riscaldamento) legna legna_da_ardere
+      bolletta_(del_metano|metano) bombola bombolone_gpl cherosene
+      eni_plenitude gas gasolio_(da_riscaldamento|riscaldamento)
+      gasolio_(da|per_il)_riscaldamento legna legna_da_ardere nafta
       olio_combustibile pellet riscaldamento teleriscaldamento tronchetti`,
     water: `
       acqua_potabile acquedotto bolletta_(acqua|dell_acqua) depurazione
@@ -42,14 +43,15 @@ export const SPENDING_BILLS: Vocabulary = {
       passo_carrabile permesso_di_soggiorno rateizzazione ravvedimento
       registrazione_contratto rinnovo_(passaporto|permesso|carta_d_identita)
       ritenuta_d_acconto rottamazione sdoganamento spid successione
-      suolo_pubblico superbollo tari tasi tassa tasse tosap tributi tributo
-      valori_bollati visura voltura_catastale`,
+      suolo_pubblico superbollo tari tasi tassa tassa_di_soggiorno tasse tosap
+      tributi tributo valori_bollati visura voltura_catastale`,
     fines: `
       ammenda autovelox contravvenzione divieto_di_sosta eccesso_di_velocita
       multa rimozione_forzata sanzione sovrattassa verbale_vigili ztl`,
     other: `
       avvocatessa avvocato caf cremazione fondo_pensione funerale lapide
-      marmista necrologio onoranze_funebri pompe_funebri spese_legali`,
+      marmista necrologio onoranze_funebri pompe_funebri raccomandata
+      spese_legali`,
   },
   shop: {
     bills: `abbonamento acqua bolletta bollettino`,

@@ -54,7 +54,7 @@ export const SPENDING_CARE: Vocabulary = {
       iniezioni_a_domicilio lacrime_artificiali lancette mascherine
       massaggio_decontratturante misericordia misurapressione misuratore
       occhiali_da_(vista|lettura) pancera pannolone pannoloni plantare
-      plantari polizza_sanitaria polsiera sanitaria saturimetro
+      plantari polizza_sanitaria polsiera proteine_whey sanitaria saturimetro
       sedia_a_rotelle sfigmomanometro siringhe solette soluzione_fisiologica
       stampelle strisce_reattive tutore`,
     doctor: `

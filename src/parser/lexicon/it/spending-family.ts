@@ -8,7 +8,7 @@ export const SPENDING_FAMILY: Vocabulary = {
       esame_(patente|di_guida) esame_di_stato esame_di_teoria foglio_rosa
       guida_con_l_istruttore guide insegnante_privata italki
       lezione_di_(piano|chitarra|guida|inglese) lezione_privata
-      lezioni_private maestro_di_musica master patente_nautica patentino
+      lezioni_private maestro_di_musica master mba patente_nautica patentino
       ripetizioni scuola_di_(musica|danza|lingue) scuola_guida scuola_serale
       seminario test_d_ingresso tolc unitre universita_della_terza_eta webinar
       workshop`,
@@ -17,8 +17,8 @@ export const SPENDING_FAMILY: Vocabulary = {
       buoni_mensa cancelleria_scuola cartelletta cartellina cassa_di_classe
       compasso contributo_scolastico contributo_volontario copertine
       copisteria corredo_scolastico corso_di_laurea diario_scolastico dispense
-      eserciziario evidenziatori fondo_cassa foto_di_classe fotocopie gita
-      gita_scolastica goniometro grembiule immatricolazione
+      dizionario eserciziario evidenziatori fondo_cassa foto_di_classe
+      fotocopie gita gita_scolastica goniometro grembiule immatricolazione
       iscrizione_(scuola|universita|esame|asilo)
       libri_(di_scuola|scolastici|delle_medie) libri_di_testo libri_scuola
       libri_universitari libro_delle_vacanze libro_di_testo manuale
@@ -29,7 +29,7 @@ export const SPENDING_FAMILY: Vocabulary = {
       stampa_tesi sussidiario tassa_(d_esame|di_iscrizione|regionale)
       tassa_semestrale tassa_universitaria tasse_scolastiche tasse_uni
       tasse_universitarie temperino trasporto_scolastico unibo universita
-      uscita_didattica viaggio_d_istruzione zaino_scuola`,
+      uscita_didattica viaggio_d_istruzione vocabolario zaino_scuola`,
     childcare: `
       asilo asilo_nido baby_parking baby_sitter babysitter bambinaia
       campo_estivo campus_estivo centri_estivi centro_estivo doposcuola kita

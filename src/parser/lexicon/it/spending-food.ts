@@ -43,22 +43,22 @@ export const SPENDING_FOOD: Vocabulary = {
       patate pecorino pelati penne pepe peperoncino peperone peperoni pera
       pere pesca pesce pesce_spada pesche petto_di_pollo piadine pinoli
       piselli pistacchi platessa polenta pollo polpette polpo pomodori
-      pomodori_secchi pomodorini pomodoro pompelmo porchetta porcini porcino
-      porri prezzemolo primo_sale prosciutto prosciutto_(cotto|crudo) provola
-      provolone provviste prugne puntarelle radicchio ragu ravanelli ravioli
-      ribes ricciarelli ricotta rigatoni riso robiola rosette rosmarino rucola
-      salame salamelle salamino sale salmone salsicce salsiccia salsicciotti
-      salumi salvia sambuco sardine savoiardi scalogno scamorza scampi scarola
-      scatolame scorte sedano seitan semola senape seppie sgombro sofficini
-      sogliola songino soppressata sottaceti sottiletta sottilette sottoli
-      sottolio sovracosce spaghetti speck spesa spesaccia spesuccia spezie
-      spezzatino spiedini spigola spinaci stoccafisso stracchino strutto sugo
-      surgelati surimi susine tacchino tagliatelle taleggio taralli tartufo
-      telline tisane tomini tomino tonno tonno_in_scatola topinambur
-      tortellini tortelloni totani trentingrana trippa trofie trota uova uovo
-      uovo_di_pasqua uva uvetta valerianella vaniglia verdura verza vino_sfuso
-      vitello viveri vongole wafer wurstel zafferano zampone zenzero zucca
-      zucchero zucchina zucchine`,
+      pomodori_secchi pomodorini pomodoro pompelmo porceddu porchetta porcini
+      porcino porri prezzemolo primo_sale prosciutto prosciutto_(cotto|crudo)
+      provola provolone provviste prugne puntarelle radicchio ragu ravanelli
+      ravioli ribes ricciarelli ricotta riempito_il_frigo rigatoni riso
+      robiola rosette rosmarino rucola salame salamelle salamino sale salmone
+      salsicce salsiccia salsicciotti salumi salvia sambuco sardine savoiardi
+      scalogno scamorza scampi scarola scatolame scorte sedano seitan semola
+      senape seppie sgombro sofficini sogliola songino soppressata sottaceti
+      sottiletta sottilette sottoli sottolio sovracosce spaghetti speck spesa
+      spesaccia spesuccia spezie spezzatino spiedini spigola spinaci
+      stoccafisso stracchino strutto sugo surgelati surimi susine tacchino
+      tagliatelle taleggio taralli tartufo telline tisane tomini tomino tonno
+      tonno_in_scatola topinambur tortellini tortelloni totani trentingrana
+      trippa trofie trota uova uovo uovo_di_pasqua uva uvetta valerianella
+      vaniglia verdura verza vino_sfuso vitello viveri vongole wafer wurstel
+      zafferano zampone zenzero zucca zucchero zucchina zucchine`,
     coffee: `
       bicerin caffe caffelatte caffettino capo_in_b cioccolata_calda
       colazioncina colazione crema_caffe crema_di_caffe deca decaffeinato
@@ -92,17 +92,18 @@ export const SPENDING_FOOD: Vocabulary = {
     snacks: `
       baba barretta bigne biscotteria bombolone bomboloni briochina brioscia
       caldarroste cannolo cantucci caramelle cassata cassatelle castagnole
-      chiavetta_caffe ciambella cicche cioccolata cioccolatini cioccolato cono
-      coppetta cornetti cornetto crespelle crostata
-      distributore_(automatico|reparto) dolce dolcetto dolci fagottino frappe
-      frittelle ghiacciolo gianduiotti gipfel gomme_da_masticare graffa
-      granita grattachecca krapfen lecca_lecca liquirizia lupini macchinette
-      maritozzo mentine merenda merendina meringhe nachos noccioline
-      pastarelle paste pasticcini pasticcino pasticciotti pasticciotto
-      pastiera patatine pop_corn praline saccottino salatini schiacciatina
-      semifreddo sfogliatella sfogliatelle sfogliatina snackino sorbetto
-      spuntino strudel tarallini tarallo tavoletta_di_cioccolato tiramisu
-      torrone torta zeppola zeppole zucchero_filato`,
+      chiavetta_(macchinette|del_caffe) chiavetta_caffe ciambella cicche
+      cioccolata cioccolatini cioccolato cono coppetta cornetti cornetto
+      crespelle crostata distributore_(automatico|reparto) dolce dolcetto
+      dolci fagottino frappe frittelle ghiacciolo gianduiotti gipfel
+      gomme_da_masticare graffa granita grattachecca krapfen lecca_lecca
+      liquirizia lupini macchinette maritozzo mentine merenda merendina
+      meringhe nachos noccioline pastarelle paste pasticcini pasticcino
+      pasticciotti pasticciotto pastiera patatine pop_corn praline saccottino
+      salatini schiacciatina semifreddo sfogliatella sfogliatelle sfogliatina
+      snackino sorbetto spuntino strudel tarallini tarallo
+      tavoletta_di_cioccolato tiramisu torrone torta zeppola zeppole znuni
+      zucchero_filato`,
     drinks: `
       acqua_e_menta acqua_tonica acquetta aglianico amaro ammazzacaffe
       analcolico ape aperitivo aperol aranciata barbaresco barbera barolo

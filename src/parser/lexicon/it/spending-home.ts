@@ -3,8 +3,8 @@ import type {Vocabulary} from '../vocabulary';
 export const SPENDING_HOME: Vocabulary = {
   expense: {
     rent: `
-      affitto camera locazione padrone_di_casa pigione posto_letto singola
-      stanza studentato subaffitto`,
+      affitto alquiler camera locazione miete padrone_di_casa pigione
+      posto_letto singola stanza studentato subaffitto`,
     mortgage: `interessi_ipotecari ipoteca mutuo`,
     furniture: `
       abat_jour addobbi albero_di_natale amaca appendiabiti applique armadio
@@ -13,22 +13,23 @@ export const SPENDING_HOME: Vocabulary = {
       coperta copridivano copripiumino cornice credenza cucina_nuova cuscino
       divano divano_letto doghe dondolo gazebo lampada lampadario lenzuola
       letto libreria_nuova luci_di_natale madia materassino materasso mensola
-      mobile mobiletto mobili moquette parquet pensile pensili piantana
-      piumone plafoniera plaid poltrona portaombrelli pouf presepe quadretto
-      rete_del_letto scaffalatura scaffale scarpiera scrivania sedia
+      mobile mobiletto mobili mobiliere moquette parquet pensile pensili
+      piantana piumone plafoniera plaid poltrona portaombrelli pouf presepe
+      quadretto rete_del_letto scaffalatura scaffale scarpiera scrivania sedia
       sedia_da_ufficio sedie sgabello soprammobile specchiera specchio tappeto
       tavolino tavolo tenda_da_sole tendaggi tende testiera topper tovaglia
       trapunta vaso veneziane vetrinetta zanzariera zerbino`,
     repairs: `
+      (revisione|manutenzione|controllo|bollino)_(della_caldaia|caldaia)
       antenna antennista antimuffa arrotino ascensorista autoclave autospurgo
       avvolgibile bidet boiler bollino_caldaia box_doccia caldaia caldaista
       cambio_serratura cancello canna_fumaria carpentiere cartongessista
       citofono climatizzatore controllo_fumi copia_chiavi corniciaio
       cornicione cucina_a_gas derattizzazione disinfestazione disotturazione
       doccino duplicato_chiavi elettricista fabbro falegname fossa_biologica
-      fotovoltaico frigorista geometra grondaia idraulico idropittura
-      imbiancatura imbianchino impermeabilizzazione inferriate infissi
-      lattoniere lavabo lavandino lavello maniglia manutentore
+      fotovoltaico frigorista geometra grondai(a|e) grondaia idraulico
+      idropittura imbiancatura imbianchino impermeabilizzazione inferriate
+      infissi lattoniere lavabo lavandino lavello maniglia manutentore
       manutenzione_caldaia miscelatore montaggio_mobili muffa muratore
       parquettista pennelli persiana persiane piastrellista pittore_edile
       pittura pompa_di_calore porta_blindata posatore pozzo_nero
@@ -81,13 +82,13 @@ export const SPENDING_HOME: Vocabulary = {
     garden: `
       alberello annaffiatoio antilumache azalea bonsai bulbi cactus ciclamini
       concime corteccia decespugliamento edera fertilizzante fioriera
-      gelsomino gerani giardinaggio giardiniere innaffiatoio irrigatore
-      irrigazione lavanda lumachicida oleandro orchidee ortensia ortensie
-      pacciamatura petunie pianta piante piante_grasse piantine potatore
-      potatura potatura_siepe prato_sintetico primule rasaerba rastrello
-      rosaio semi sfalcio siepe soffiatore sottovasi stallatico tagliaerba
-      tagliasiepi taglio_erba talee terriccio torba tosaerba tubo_da_giardino
-      vasi viole`,
+      gelsomino gerani geranio giardinaggio giardiniere innaffiatoio
+      irrigatore irrigazione lavanda lumachicida oleandro orchidee ortensia
+      ortensie pacciamatura petunie pianta piante piante_grasse piantine
+      potatore potatura potatura_siepe prato_sintetico primule rasaerba
+      rastrello rosaio semi sfalcio siepe soffiatore sottovasi stallatico
+      tagliaerba tagliasiepi taglio_erba talee terriccio torba tosaerba
+      tubo_da_giardino vasi viole`,
     home: `
       condominio rata_condominiale spese_accessorie spese_condominiali
       spese_straordinarie trasloco`,

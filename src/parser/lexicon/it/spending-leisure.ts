@@ -28,12 +28,13 @@ export const SPENDING_LEISURE: Vocabulary = {
       casco_bici circolo_tennis corda_arrampicata
       corso_di_(nuoto|yoga|pilates|tennis|danza|ballo) costume_piscina cuffia
       cuffia_piscina elastici guantoni imbrago incordatura ingressi_piscina
-      ingresso_(piscina|palestra) iscrizione_(gara|maratona) kimono
+      ingresso_(piscina|palestra) iscrizione_(gara|alla_gara)
+      iscrizione_(gara|maratona) kimono
       lezione_di_(tennis|padel|sci|yoga|pilates) maestro_di_sci
       maestro_di_tennis magnesite maschera mensile_palestra moschettoni muta
-      noleggio_(campo|bici) noleggio_sci occhialini pala_padel palline pallone
-      palloni paradenti parastinchi pattini pettorale pinne prenotazione_campo
-      proteine quota_(calcetto|sociale|associativa)
+      noleggio_(campo|bici) noleggio_sci occhialini ormeggio pala_padel
+      palline pallone palloni paradenti parastinchi pattini pettorale pinne
+      prenotazione_campo proteine quota_(calcetto|sociale|associativa)
       quota_(palestra|gara|torneo) quota_campo racchetta ramponi
       scarpette_arrampicata scarpini scarponi_da_sci sciolina skateboard
       skipass skipass_giornaliero societa_sportiva stagionale tappetino

@@ -10,7 +10,7 @@ export const SPENDING_SHOPPING: Vocabulary = {
       calzino calzolaio camicetta camicia camicia_da_notte camicie camicina
       canotta canottiera canottiere cappellino cappello cappotto cardigan
       casacca catenina cerchietto cerniera_lampo ciabatte cintura ciondolo
-      collana collant coprispalle costume costume_da_bagno cravatta
+      collana collant coprispalle costume costume_da_bagno cravatta cravatte
       cuffia_di_lana decollete dolcevita doposci espadrillas fantasmini felpa
       felpe fermaglio foulard galosce gambaletti giacca giacca_a_vento giacche
       giacchetta giacchetto giaccone gilet gioielli gioiello giubbino

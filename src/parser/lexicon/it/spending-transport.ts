@@ -4,8 +4,9 @@ export const SPENDING_TRANSPORT: Vocabulary = {
   expense: {
     fuel: `
       adblue benza benzina carburante colonnina diesel gasolio gpl metano
-      miscela nafta pieno ricarica_(auto|elettrica) ricarica_colonnina
-      rifornimento senza_piombo tanica wallbox`,
+      miscela nafta pieno ricarica_(alla_colonnina|auto|elettrica)
+      ricarica_(auto|elettrica) ricarica_colonnina rifornimento senza_piombo
+      tanica wallbox`,
     transit: `
       abbonamento_(bus|treno|metro|mezzi|autobus|atm)
       abbonamento_(trenord|trenitalia|atac|gtt|regionale) abbonamento_generale

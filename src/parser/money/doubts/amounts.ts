@@ -1,6 +1,7 @@
-import {nearby} from '../../text/token';
+import {nearby, plays} from '../../text/token';
 import {isWithinAny} from '../figures';
 import {isSetAside} from '../prices';
+import {isNoun, namesPurchase} from '../things';
 import {type Doubt, isInHardCurrency} from './doubt';
 
 /** In cents. */
@@ -58,7 +59,44 @@ const isPartlyOwed: Doubt = ({sentence: {has}, amount: {largest}}) =>
     ({is}) => is.owed === 'in' || is.owed === 'out',
   );
 
+/** "Spent 40, last week it was 30": nothing more is named that the second figure could have bought. */
+const repricesSameThing: Doubt = ({sentence: {tokens}, amount: {prices}}) =>
+  prices.length === 2 &&
+  prices[1]?.first.prev.kind === 'word' &&
+  !tokens
+    .slice((prices[0]?.last.index ?? 0) + 1)
+    .some(
+      token =>
+        (isNoun(token) && !token.tense) ||
+        namesPurchase(token) ||
+        plays(token, 'and', 'money', 'bill', 'income', 'day', 'weekday'),
+    );
+
+/** "30 a testa, eravamo in due": a price for one, and a count that it was not multiplied by. */
+const mayLackCount: Doubt = ({sentence: {tokens}, amount}) =>
+  amount.largest.last.next.is.each &&
+  amount.cents === amount.largest.cents &&
+  tokens.some(
+    token =>
+      token.value >= 2 && !isWithinAny(token, amount.prices) && token.inFigure,
+  );
+
+/** "Phone 600 in 12 instalments of 50": the figure that stands by the thing was passed over for a smaller one. */
+const passesOverPrice: Doubt = ({sentence: {tokens}, amount}) =>
+  amount.form !== 'named' &&
+  tokens.some(
+    token =>
+      token.inFigure &&
+      token.prev.is.expense &&
+      token.value * 100 > amount.cents &&
+      plays(token.next, 'stop', 'pause', 'each') &&
+      !isWithinAny(token, amount.prices),
+  );
+
 export const ABOUT_AMOUNT = [
+  passesOverPrice,
+  mayLackCount,
+  repricesSameThing,
   isIncomplete,
   isFortune,
   isShared,

@@ -1,10 +1,16 @@
 import {ABOUT_AMOUNT} from './amounts';
 import type {Doubt, Proposal} from './doubt';
+import {ABOUT_EARNINGS} from './earnings';
 import {ABOUT_PARTIES} from './parties';
 import {OF_EXPENSE_WITHOUT_VERB, WITHOUT_VERB} from './verbless';
 import {ABOUT_ANY_WAY, ABOUT_WAY} from './ways';
 
-const STATED = [...ABOUT_ANY_WAY, ...ABOUT_AMOUNT, ...ABOUT_PARTIES];
+const STATED = [
+  ...ABOUT_ANY_WAY,
+  ...ABOUT_AMOUNT,
+  ...ABOUT_PARTIES,
+  ...ABOUT_EARNINGS,
+];
 const IMPLIED = [...STATED, ...WITHOUT_VERB];
 const IMPLIED_EXPENSE = [...IMPLIED, ...OF_EXPENSE_WITHOUT_VERB];
 

@@ -115,7 +115,22 @@ const isEitherInvoice: Doubt = ({sentence: {tokens, has}, movement}) =>
   !tokens.some(namesPurchase) &&
   movement.verbs.every(verb => verb.index > 0);
 
+/** "Nico bought my drill", "Helen paid 900 for her oven", "he paid cash". */
+const isPaidByName: Doubt = ({sentence: {tokens, language}, movement}) =>
+  language === 'en' &&
+  movement.direction === 'expense' &&
+  movement.verbs.some(
+    ({is, prev, next}) =>
+      (is.give ?? is.spend === 'bought') &&
+      (prev.is.pronoun === 'person' ||
+        (isNoun(prev) &&
+          !prev.listed &&
+          (next.is.possessive ??
+            tokens.some(it => it.is.possessive && !it.is.self)))),
+  );
+
 export const ABOUT_PARTIES = [
+  isPaidByName,
   isEitherInvoice,
   comesFromStranger,
   mayBeAnothersWage,

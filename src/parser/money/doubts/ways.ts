@@ -79,11 +79,30 @@ const paysOwnCard: Doubt = ({sentence: {tokens, has}, movement}) =>
   tokens.some(token => token.is.wallet === 'card' && !leadOf(token).is.stop) &&
   !tokens.some(namesPurchase);
 
-export const ABOUT_ANY_WAY = [mayNotHaveMoved, paysOwnCard];
+const CONDITIONAL = /..[aei]rebbe(ro)?$/;
+
+/** "Se cambio gestore pago 8 euro", "partirebbe da 699". */
+const isSupposed: Doubt = ({sentence: {tokens, past, language}}) =>
+  !past &&
+  (tokens[0]?.is.supposing ??
+    (language === 'it' && tokens.some(({text}) => CONDITIONAL.test(text))));
+
+/** "Came away 130 up", "49 euro indietro dalla palestra". */
+const isGained: Doubt = ({amount: {largest}}) =>
+  largest.last.next.is.outcome === 'better' &&
+  !plays(largest.last.next.next, 'to', 'at');
+
+export const ABOUT_ANY_WAY = [mayNotHaveMoved, paysOwnCard, isSupposed];
 
 /** Where no verb says "paid", "bought" or "received" in so many words. */
 export const ABOUT_WAY = {
-  expense: [touchesOwnWallet, namesIncomeToo, goesNowhere, comesFromName],
+  expense: [
+    touchesOwnWallet,
+    namesIncomeToo,
+    goesNowhere,
+    comesFromName,
+    isGained,
+  ],
   income: [isMerelyTaken, mayCountOtherThings],
   transfer: [],
 };
