@@ -1,3 +1,3 @@
 export {lexiconKey, teachableWords} from './learning';
 export {readSentence} from './read-sentence';
-export type {Reading, ReadingContext, WalletMention} from './reading';
+export type {Reading, ReadingContext} from './reading';

@@ -8,8 +8,8 @@ import type {
   LearnedWord,
   TransactionType,
   Wallet,
-  WalletKind,
 } from '../domain/records';
+import type {WalletMention} from '../domain/wallet-choice';
 
 export interface ReadingContext {
   today: Day;
@@ -23,9 +23,6 @@ export interface ReadingContext {
   wallets?: readonly Pick<Wallet, 'id' | 'name' | 'currency'>[];
   customExercises?: readonly Pick<Exercise, 'id' | 'name'>[];
 }
-
-/** A wallet as a sentence names it: by its own name, or by kind ("cash", "carta"). */
-export type WalletMention = {id: string} | {kind: WalletKind};
 
 export interface Reading
   extends Pick<

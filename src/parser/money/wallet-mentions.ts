@@ -1,4 +1,4 @@
-import type {WalletMention} from '../reading';
+import type {WalletMention} from '../../domain/wallet-choice';
 import {before, plays, type Token} from '../text/token';
 import {isNoun} from './things';
 

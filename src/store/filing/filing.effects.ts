@@ -4,24 +4,15 @@ import {
   type FiledRef,
   NOTHING_FILED,
 } from '../../domain/draft';
+import {sweepFiles} from '../attachments/attachments.effects';
 import type {Journal} from '../journal';
 import {learnFromForm} from '../learning/learning.effects';
 import {readFiled} from './filing.reads';
 import {type Kept, removeFiled, writeDraft} from './filing.writes';
 
-/** Files go only after the commit. One that will not go is swept up at a later launch. */
-const discardFiles = (
-  journal: Journal,
-  before: Filed,
-  kept: Draft['attachments'],
-): Promise<void> =>
-  journal.files
-    .remove(
-      before.attachments
-        .map(({localUri}) => localUri)
-        .filter(path => !kept.some(({localUri}) => localUri === path)),
-    )
-    .catch(() => {});
+/** Files go only after the commit, and only those whose records went with it. */
+const discardFiles = (journal: Journal, {attachments}: Filed): Promise<void> =>
+  sweepFiles(journal, {among: attachments.map(({localUri}) => localUri)});
 
 export interface Saving {
   ref: FiledRef | null;
@@ -45,8 +36,7 @@ export const saveDraft = async (
     }
     return {before: filed, entry: written};
   });
-  const keepsFiles = draft.category === 'money' && !draft.unpaid;
-  await discardFiles(journal, before, keepsFiles ? draft.attachments : []);
+  await discardFiles(journal, before);
   return entry.id;
 };
 
@@ -59,9 +49,5 @@ export const deleteFiled = async (
     await removeFiled(tables, filed, kept);
     return filed;
   });
-  await discardFiles(
-    journal,
-    before,
-    kept === 'record' ? before.attachments : [],
-  );
+  await discardFiles(journal, before);
 };
