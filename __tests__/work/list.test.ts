@@ -1,4 +1,5 @@
-import {addByForm, freshJournal, setNow} from '../support/journal';
+import {recordPayment} from '../../src/store/work/work.effects';
+import {addByForm, addWallet, freshJournal, setNow} from '../support/journal';
 import {addJob, titlesIn, TODAY, totalsOf} from './work';
 
 let journal;
@@ -62,4 +63,35 @@ test('a job that a backup calls done, with no day, is still listed', async () =>
   await journal.sql("UPDATE jobs SET doneOn = NULL WHERE title = 'Old'");
   expect(await titlesIn(journal)).toContain('Old');
   expect(await totalsOf(journal)).toMatchObject({done: 3});
+});
+
+test('a finished job stays in every month until its last cent is paid, in any currency', async () => {
+  const jobId = await addJob(journal, {
+    title: 'Owed',
+    earningsCents: 30000,
+    doneOn: '2026-10-05',
+  });
+  const pay = (walletId, amountCents) =>
+    recordPayment(journal, {jobId, walletId, amountCents, date: TODAY});
+  await addWallet(journal, {id: 'usd', currency: 'USD', rateToBase: '0.5'});
+  await pay(journal.mainWalletId, 9999);
+  await pay('usd', 40000);
+  expect(await titlesIn(journal)).toEqual([
+    ...OPEN,
+    'Owed',
+    'Finished',
+    'Ticked',
+  ]);
+  expect(await totalsOf(journal)).toMatchObject({open: 5, done: 3});
+  expect(await titlesIn(journal, {month: '2026-10'})).toEqual([
+    ...OPEN,
+    'Owed',
+  ]);
+  expect(await totalsOf(journal, '2026-10')).toMatchObject({done: 1});
+  expect(await titlesIn(journal, {search: 'nicolo'})).toEqual(['Old']);
+
+  await pay('usd', 2);
+  expect(await titlesIn(journal)).toEqual([...OPEN, 'Finished', 'Ticked']);
+  expect(await totalsOf(journal)).toMatchObject({done: 2});
+  expect(await titlesIn(journal, {month: '2026-10'})).toContain('Owed');
 });

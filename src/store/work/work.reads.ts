@@ -3,6 +3,7 @@ import type {Tables} from '../../database/repository';
 import {type Day, type Month, today} from '../../domain/calendar';
 import {
   blankJob,
+  jobBalance,
   type JobValues,
   valuesOfJob,
   valuesOfTask,
@@ -10,6 +11,7 @@ import {
 import {type Cursor, type Page, readPage} from '../../domain/paging';
 import type {Entry, Job, Transaction} from '../../domain/records';
 import type {Journal} from '../journal';
+import {readPurse} from '../purse/purse.reads';
 import type {JobSource} from './work.effects';
 
 export interface JobRow {
@@ -26,11 +28,24 @@ export interface TaskRow {
 export type WorkRow = JobRow | TaskRow;
 
 const jobRows = async (tables: Tables, jobs: Job[]): Promise<JobRow[]> => {
-  const payments = await tables.work.paymentsOf(jobs.map(({id}) => id));
-  return jobs.map(job => ({
-    job,
-    payments: payments.filter(({jobId}) => jobId === job.id),
-  }));
+  const rows = new Map<string | null, JobRow>(
+    jobs.map(job => [job.id, {job, payments: []}]),
+  );
+  for (const payment of await tables.work.paymentsOf(jobs.map(({id}) => id))) {
+    rows.get(payment.jobId)?.payments.push(payment);
+  }
+  return [...rows.values()];
+};
+
+/** Done jobs with money outstanding. SQL cannot convert a foreign payment exactly, so it only narrows them down. */
+const owedJobIds = async (tables: Tables): Promise<string[]> => {
+  const rows = await jobRows(tables, await tables.work.underpaidJobs());
+  const purse = await readPurse(tables);
+  return rows
+    .filter(
+      ({job, payments}) => jobBalance(job, payments, purse).outstanding > 0n,
+    )
+    .map(({job}) => job.id);
 };
 
 const taskRows = async (tables: Tables, tasks: Entry[]): Promise<TaskRow[]> => {
@@ -43,7 +58,7 @@ const taskRows = async (tables: Tables, tasks: Entry[]): Promise<TaskRow[]> => {
   }));
 };
 
-/** What is open, whatever the month, and then what was done in it. */
+/** What is open or still owed, whatever the month, and then what was done in it. */
 export const readWork = (
   journal: Journal,
   scope: WorkScope,
@@ -56,7 +71,11 @@ export const readWork = (
       async slice => jobRows(tables, await work.openJobs(scope.search, slice)),
       async slice =>
         taskRows(tables, await work.openTasks(scope.search, slice)),
-      async slice => jobRows(tables, await work.doneJobs(scope, slice)),
+      async slice =>
+        jobRows(
+          tables,
+          await work.doneJobs(scope, await owedJobIds(tables), slice),
+        ),
       async slice => taskRows(tables, await work.doneTasks(scope, slice)),
     );
   });
@@ -65,7 +84,9 @@ export const readWorkTotals = (
   journal: Journal,
   period: {month: Month; today: Day},
 ): Promise<WorkTotals> =>
-  journal.read(tables => tables.work.totals(period.month, period.today));
+  journal.read(async tables =>
+    tables.work.totals(period.month, period.today, await owedJobIds(tables)),
+  );
 
 export interface JobActivity extends JobRow {
   openTasks: Entry[];
