@@ -1,6 +1,7 @@
 import {baseCurrencyOf, possibleBases} from '../../src/domain/backup/defaults';
 import {dayOf} from '../../src/domain/calendar';
 import {BUILT_IN_EXERCISES} from '../../src/domain/catalogue';
+import {readTrainingTotals} from '../../src/store/training/training.reads';
 import {freshJournal, rowsOf, setNow} from '../support/journal';
 import {bareBackup, bareWith} from './bare-backup';
 import {contentsOf, importInto, inspect, restore} from './support';
@@ -132,4 +133,25 @@ test('subscriptions catch up once they are imported', async () => {
   expect((await rowsOf(journal, 'transactions')).map(({date}) => date)).toEqual(
     ['2027-01-05', '2027-02-11', '2027-03-11'],
   );
+});
+
+test('a Training entry with no session is given one, unless it is pending', async () => {
+  const journal = await freshJournal();
+  const run = {category: 'training', date: '2026-12-30', distanceM: 5000};
+  await importInto(
+    journal,
+    bareWith(({entries}) => {
+      Object.assign(entries[2], run);
+      Object.assign(entries[3], run, {text: 'ran 5k'});
+    }),
+  );
+  const {entries, sessions} = await contentsOf(journal);
+  expect(sessions).toMatchObject([
+    {id: entries[3].linkedId, entryId: 'e4', note: 'ran 5k'},
+    {id: 'w1'},
+  ]);
+  expect(await readTrainingTotals(journal, '2026-12')).toMatchObject({
+    sessions: 1,
+    distanceM: 5000,
+  });
 });

@@ -1,5 +1,6 @@
 import type {Tables} from '../../database/repository';
 import type {Table} from '../../database/table';
+import {newId} from '../../device/new-id';
 import {
   type Completers,
   completersOf,
@@ -11,6 +12,7 @@ import {
   TABLE_NAMES,
   type TableName,
 } from '../../domain/backup/format';
+import {addMissingSessions} from '../../domain/backup/missing-sessions';
 import {
   inPieces,
   type Pace,
@@ -52,6 +54,7 @@ const saveRecords = async (
   backup: Backup,
   {baseCurrency, language, pace}: Restoring,
 ): Promise<void> => {
+  addMissingSessions(backup, newId);
   putInOrder(backup);
   const completers = completersOf(backup, baseCurrency);
   const next = stages(pace, sumOf(TABLE_NAMES.map(it => backup[it].length)));
