@@ -4,6 +4,8 @@ import {ANY_OF, defineTable, type Table} from '../table';
 
 export interface AttachmentTable extends Table<Attachment> {
   ofTransactions(transactionIds: string[]): Promise<Attachment[]>;
+  /** Those of the paths that no record names. */
+  unnamed(paths: string[]): Promise<string[]>;
 }
 
 const attachmentRows = defineTable<Attachment>({
@@ -29,5 +31,13 @@ export const attachmentTable = (sql: Sql): AttachmentTable => {
         : rows.select(`WHERE transactionId IN ${ANY_OF} ORDER BY seq`, [
             JSON.stringify(ids),
           ]),
+    unnamed: async paths => {
+      const strays = await sql<{value: string}>(
+        `SELECT value FROM json_each(?)
+         WHERE NOT EXISTS (SELECT 1 FROM attachments WHERE localUri = value)`,
+        [JSON.stringify(paths)],
+      );
+      return strays.map(({value}) => value);
+    },
   };
 };

@@ -32,9 +32,9 @@ export const sweepFiles = async (
   try {
     const paths = among ?? (await journal.files.list(ATTACHMENTS_FOLDER));
     if (paths.length > 0) {
-      const records = await journal.read(tables => tables.attachments.list());
-      const named = new Set(records.map(({localUri}) => localUri));
-      await journal.files.remove(paths.filter(path => !named.has(path)));
+      await journal.files.remove(
+        await journal.read(tables => tables.attachments.unnamed(paths)),
+      );
     }
   } catch {}
 };
