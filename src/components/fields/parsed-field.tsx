@@ -1,5 +1,5 @@
-import {useReducer, useRef} from 'react';
-import {useController} from 'react-hook-form';
+import {useEffect, useReducer, useRef} from 'react';
+import {useController, useFormContext} from 'react-hook-form';
 
 import {useFormat} from '../../context/language-provider';
 import type {Input} from '../../domain/inputs';
@@ -30,8 +30,25 @@ const ParsedField = <Value,>({
   const [, rerender] = useReducer((count: number) => count + 1, 0);
   const typed = useRef<{text: string; value: Value | null} | null>(null);
 
+  // A value set from outside replaces what was typed, even when both are null. Only typing has a type.
+  const {subscribe} = useFormContext();
+  useEffect(
+    () =>
+      subscribe({
+        name,
+        exact: true,
+        formState: {values: true},
+        callback: event => {
+          if (event.name === name && !event.type && typed.current) {
+            typed.current = null;
+            rerender();
+          }
+        },
+      }),
+    [subscribe, name],
+  );
+
   const textOf = (value: Value | null): string => {
-    // A value set from outside, as by the calculator, replaces what was typed.
     if (typed.current?.value === value) {
       return typed.current.text;
     }
