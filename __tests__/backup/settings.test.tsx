@@ -57,7 +57,7 @@ test('the base currency is asked for where the backup does not tell it', async (
   const {texts, store} = await openSettings();
   picks(bareWith(it => it.wallets.pop()));
   await press('backup-import');
-  await press('backup-base-GBP');
+  await press('currency-GBP');
   await press('backup-import-confirm');
   await screen.findByTestId('backup-import-done');
   expect(await texts()).toHaveLength(4);

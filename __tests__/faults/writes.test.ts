@@ -6,7 +6,7 @@ import {
   postDues,
   saveSubscription,
 } from '../../src/store/subscriptions/subscriptions.effects';
-import {changeBaseCurrency} from '../../src/store/wallets/wallets.effects';
+import {changeBaseCurrency} from '../../src/store/wallets/base-currency.effects';
 import {contentsOf} from '../backup/support';
 import {edit} from '../support/editing';
 import {addWallet, freshJournal, say, setNow} from '../support/journal';

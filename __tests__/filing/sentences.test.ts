@@ -2,7 +2,7 @@ import {FIRST_PAGE} from '../../src/domain/paging';
 import * as reader from '../../src/parser/read-sentence';
 import {answerCategory, answerMoney} from '../../src/store/chat/chat.effects';
 import {countPending, readBubbles} from '../../src/store/chat/chat.reads';
-import {changeBaseCurrency} from '../../src/store/wallets/wallets.effects';
+import {changeBaseCurrency} from '../../src/store/wallets/base-currency.effects';
 import {draftOf} from '../support/editing';
 import {
   addByForm,

@@ -1,7 +1,7 @@
 /** @jest-environment ./__tests__/money/zone-environment.js */
 import {formatMoney} from '../../src/domain/money';
 import {readTrend} from '../../src/store/money/money.reads';
-import {changeBaseCurrency} from '../../src/store/wallets/wallets.effects';
+import {changeBaseCurrency} from '../../src/store/wallets/base-currency.effects';
 import {addWallet, freshJournal, rowsOf, say, setNow} from '../support/journal';
 import {
   addDollars,

@@ -3,7 +3,7 @@ import fc from 'fast-check';
 import {blankDraft} from '../../src/domain/draft';
 import {deleteFiled, saveDraft} from '../../src/store/filing/filing.effects';
 import {readSubcategories, readTrend} from '../../src/store/money/money.reads';
-import {changeBaseCurrency} from '../../src/store/wallets/wallets.effects';
+import {changeBaseCurrency} from '../../src/store/wallets/base-currency.effects';
 import {addWallet, freshJournal, setNow} from '../support/journal';
 import {
   balancesOf,

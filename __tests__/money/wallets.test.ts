@@ -1,8 +1,7 @@
-import {
-  changeBaseCurrency,
-  deleteWallet,
-} from '../../src/store/wallets/wallets.effects';
+import {changeBaseCurrency} from '../../src/store/wallets/base-currency.effects';
+import {deleteWallet} from '../../src/store/wallets/wallets.effects';
 import {addByForm, addWallet, freshJournal, rowsOf} from '../support/journal';
+import {addJob} from '../work/work';
 import {addDollars, editWallet, netWorthOf, spend, subscribe} from './ledger';
 
 let journal;
@@ -48,12 +47,56 @@ test('the default passes on when its wallet goes, and the last wallet stays', as
   await expect(deleteWallet(journal, 'cash')).rejects.toThrow('lastWallet');
 });
 
-test('a base that no wallet has needs its rate', async () => {
+test('a new base takes empty wallets with it, with no rate', async () => {
+  await addWallet(journal, {id: 'cash'});
+  await changeBaseCurrency(journal, {currency: 'CHF'});
+  const francs = {currency: 'CHF', rateToBase: '1'};
+  expect(await rowsOf(journal, 'wallets')).toMatchObject([francs, francs]);
+  expect((await profile()).baseCurrency).toBe('CHF');
+});
+
+test('the only wallet takes the base with it, and a goal stays as it was', async () => {
+  await addByForm(journal, 'goals', {targetKind: 'amount', amountCents: 500});
+  await editWallet(
+    journal,
+    journal.mainWalletId,
+    {currency: 'CHF', openingCents: 900},
+    {makeDefault: true},
+  );
+  expect((await profile()).baseCurrency).toBe('CHF');
+  expect(await netWorthOf(journal)).toBe(900n);
+  expect(await rowsOf(journal, 'entries')).toMatchObject([{currency: 'EUR'}]);
+});
+
+test.each([
+  ['another wallet', () => addWallet(journal, {id: 'cash'})],
+  ['a job', () => addJob(journal)],
+])('with %s, a wallet changes currency alone', async (_, put) => {
+  await put();
+  await editWallet(journal, journal.mainWalletId, {
+    currency: 'USD',
+    rateToBase: '0.9',
+  });
+  expect((await profile()).baseCurrency).toBe('EUR');
+  expect((await rowsOf(journal, 'wallets'))[0].rateToBase).toBe('0.9');
+});
+
+test.each([
+  ['a transaction', () => spend(journal, 100)],
+  ['a subscription', () => subscribe(journal, {active: false})],
+  ['a job', () => addJob(journal)],
+  ['an opening balance', () => addWallet(journal, {id: 'a', openingCents: 1})],
+  ['a foreign wallet', () => addDollars(journal, '0.9')],
+])('with %s, a base that no wallet has needs its rate', async (_, put) => {
+  await put();
   await expect(changeBaseCurrency(journal, {currency: 'GBP'})).rejects.toThrow(
     'notARate',
   );
   await changeBaseCurrency(journal, {currency: 'GBP', rate: '1.25'});
-  expect(await rowsOf(journal, 'wallets')).toMatchObject([{rateToBase: '0.8'}]);
+  expect((await rowsOf(journal, 'wallets'))[0]).toMatchObject({
+    currency: 'EUR',
+    rateToBase: '0.8',
+  });
 });
 
 test('a base that would round a rate to nothing changes nothing', async () => {

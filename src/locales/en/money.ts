@@ -99,6 +99,12 @@ export default {
     message:
       'Totals and net worth will be converted. Each wallet keeps its own currency and balance.',
     confirm: 'Change',
+    use: 'Use {{currency}}?',
+    together_one:
+      'Your wallet is still empty, so it changes to {{currency}} too.',
+    together_other:
+      'Your wallets are still empty, so they change to {{currency}} too.',
+    follows: 'Totals will be in {{currency}} too.',
   },
   subscriptions: {
     title: 'Subscriptions',

@@ -101,6 +101,12 @@ export default {
     message:
       'I totali e il patrimonio netto saranno convertiti. Ogni portafoglio mantiene la sua valuta e il suo saldo.',
     confirm: 'Cambia',
+    use: 'Usare {{currency}}?',
+    together_one:
+      'Il portafoglio è ancora vuoto, quindi passa anch’esso a {{currency}}.',
+    together_other:
+      'I portafogli sono ancora vuoti, quindi passano anch’essi a {{currency}}.',
+    follows: 'Anche i totali saranno in {{currency}}.',
   },
   subscriptions: {
     title: 'Abbonamenti',

@@ -1,8 +1,16 @@
+import type {Books} from '../../domain/base-currency';
 import {journalApi, reading, writing} from '../journal';
-import {changeBaseCurrency, deleteWallet, saveWallet} from './wallets.effects';
-import {type Holdings, readHoldings, readWalletUses} from './wallets.reads';
+import {changeBaseCurrency} from './base-currency.effects';
+import {deleteWallet, saveWallet} from './wallets.effects';
+import {
+  type Holdings,
+  readBooks,
+  readHoldings,
+  readWalletUses,
+} from './wallets.reads';
 
 export const {
+  useBooksQuery,
   useHoldingsQuery,
   useWalletUsesQuery,
   useSaveWalletMutation,
@@ -10,6 +18,7 @@ export const {
   useChangeBaseCurrencyMutation,
 } = journalApi.injectEndpoints({
   endpoints: build => ({
+    books: build.query(reading<void, Books>(readBooks)),
     holdings: build.query(reading<void, Holdings>(readHoldings)),
     walletUses: build.query(reading(readWalletUses)),
     saveWallet: build.mutation(writing(saveWallet)),

@@ -1,13 +1,14 @@
 import type {Tables} from '../../database/repository';
 import {newId} from '../../device/new-id';
-import {readRate} from '../../domain/inputs';
-import {divideRate} from '../../domain/money';
-import type {Rate, Wallet} from '../../domain/records';
+import {baseFollowsWallet} from '../../domain/base-currency';
+import type {Wallet} from '../../domain/records';
 import {Refusal} from '../../domain/refusal';
-import {knownRate, type Purse, walletsInUse} from '../../domain/wallet-choice';
+import {type Purse, walletsInUse} from '../../domain/wallet-choice';
 import type {Journal} from '../journal';
 import {readPurse} from '../purse/purse.reads';
 import {writeDues} from '../subscriptions/subscriptions.effects';
+import {writeBase} from './base-currency.effects';
+import {booksOf} from './wallets.reads';
 
 const refuseIfUsed = async (tables: Tables, id: string): Promise<void> => {
   const {transactions, subscriptions} = await tables.wallets.uses(id);
@@ -51,11 +52,14 @@ export const saveWallet = (
   journal.write(async tables => {
     // What fell due before this edit is owed at the old rate, and before any pause.
     await writeDues(tables);
-    const purse = await readPurse(tables);
     const before = id === null ? null : await tables.wallets.need(id);
     if (before && before.currency !== values.currency) {
       await refuseIfUsed(tables, before.id);
+      if (baseFollowsWallet(await booksOf(tables), id)) {
+        await writeBase(tables, values.currency);
+      }
     }
+    const purse = await readPurse(tables);
     const wallet: Wallet = {
       ...values,
       id: id ?? newId(),
@@ -80,39 +84,4 @@ export const deleteWallet = (journal: Journal, id: string): Promise<void> =>
     await refuseIfUsed(tables, id);
     await retire(tables, await readPurse(tables), id);
     await tables.wallets.remove(id);
-  });
-
-export interface BaseChange {
-  currency: string;
-  /** The value of one unit of it in the present base, where no wallet knows it. */
-  rate?: Rate | null;
-}
-
-export const changeBaseCurrency = (
-  journal: Journal,
-  {currency, rate}: BaseChange,
-): Promise<void> =>
-  journal.write(async tables => {
-    const purse = await readPurse(tables);
-    const divisor = knownRate(purse, currency) ?? rate;
-    if (!divisor) {
-      throw new Refusal('notARate');
-    }
-    const divided = (old: Rate): Rate => {
-      const quotient = readRate(divideRate(old, divisor));
-      if ('problem' in quotient) {
-        throw new Refusal('ratesOutOfRange');
-      }
-      return quotient.value;
-    };
-    for (const wallet of purse.wallets) {
-      const rateFor = wallet.currency === currency ? () => '1' : divided;
-      await tables.wallets.save({
-        ...wallet,
-        rateToBase: rateFor(wallet.rateToBase),
-      });
-      await tables.transactions.revalue(wallet.id, rateFor);
-    }
-    await tables.money.nameCurrency(purse.baseCurrency);
-    await tables.profile.save({...purse, baseCurrency: currency});
   });

@@ -5,19 +5,20 @@ import RateField from '../../../components/fields/rate-field';
 import QuietText from '../../../components/quiet-text';
 import Sheet from '../../../components/sheet';
 import {useFormat} from '../../../context/language-provider';
-import {usePurse} from '../../../context/purse';
+import {type Books, walletsFollowBase} from '../../../domain/base-currency';
 import type {Rate} from '../../../domain/records';
 import {knownRate} from '../../../domain/wallet-choice';
 import {useChangeBaseCurrencyMutation} from '../../../store/wallets';
 
 interface Props {
+  books: Books;
   currency: string;
   onClose(): void;
 }
 
-const BaseChangeSheet = ({currency, onClose}: Props) => {
+const BaseChangeSheet = ({books, currency, onClose}: Props) => {
   const {t} = useFormat();
-  const purse = usePurse();
+  const together = walletsFollowBase(books);
   const form = useForm<{rate: Rate | null}>({defaultValues: {rate: null}});
   const [changeBase, {isLoading}] = useChangeBaseCurrencyMutation();
   const submit = form.handleSubmit(async ({rate}) => {
@@ -27,7 +28,7 @@ const BaseChangeSheet = ({currency, onClose}: Props) => {
   });
   return (
     <Sheet
-      title={t('money.base.change', {currency})}
+      title={t(together ? 'money.base.use' : 'money.base.change', {currency})}
       onDismiss={onClose}
       actions={
         <>
@@ -41,14 +42,18 @@ const BaseChangeSheet = ({currency, onClose}: Props) => {
           />
         </>
       }>
-      <QuietText variant="bodyLarge">{t('money.base.message')}</QuietText>
-      {knownRate(purse, currency) === null && (
+      <QuietText variant="bodyLarge">
+        {together
+          ? t('money.base.together', {currency, count: books.wallets.length})
+          : t('money.base.message')}
+      </QuietText>
+      {!together && knownRate(books, currency) === null && (
         <FormProvider {...form}>
           <RateField
             autoFocus
             name="rate"
             currency={currency}
-            base={purse.baseCurrency}
+            base={books.baseCurrency}
             onSubmitEditing={() => submit()}
           />
         </FormProvider>

@@ -1,16 +1,18 @@
 import {useState} from 'react';
 
 import {afterDialog} from '../../../components/after-dialog';
+import CurrencySheet from '../../../components/fields/currency-sheet';
 import ListRow from '../../../components/list-row';
-import OptionSheet from '../../../components/option-sheet';
 import {useFormat} from '../../../context/language-provider';
 import {usePurse} from '../../../context/purse';
-import {currencyOptions} from '../currency-options';
+import {currencyName} from '../../../domain/currencies';
+import {useBooksQuery} from '../../../store/wallets';
 import BaseChangeSheet from './base-change-sheet';
 
 const BaseCurrencyRow = () => {
-  const {t} = useFormat();
+  const {t, language} = useFormat();
   const purse = usePurse();
+  const {data: books} = useBooksQuery();
   const [choosing, setChoosing] = useState(false);
   const [chosen, setChosen] = useState<string | null>(null);
   return (
@@ -18,14 +20,14 @@ const BaseCurrencyRow = () => {
       <ListRow
         icon="cash-multiple"
         title={t('money.base.title')}
+        description={currencyName(purse.baseCurrency, language)}
         figure={purse.baseCurrency}
         onPress={() => setChoosing(true)}
         testID="base-currency"
       />
       {choosing && (
-        <OptionSheet
+        <CurrencySheet
           title={t('money.base.title')}
-          options={currencyOptions(purse)}
           selected={purse.baseCurrency}
           onChoose={code =>
             code !== purse.baseCurrency && afterDialog(() => setChosen(code))
@@ -33,8 +35,12 @@ const BaseCurrencyRow = () => {
           onClose={() => setChoosing(false)}
         />
       )}
-      {chosen && (
-        <BaseChangeSheet currency={chosen} onClose={() => setChosen(null)} />
+      {chosen && books && (
+        <BaseChangeSheet
+          books={books}
+          currency={chosen}
+          onClose={() => setChosen(null)}
+        />
       )}
     </>
   );

@@ -2,8 +2,8 @@ import {useFormContext, useWatch} from 'react-hook-form';
 
 import AmountField from '../../../components/fields/amount-field';
 import ChoiceField from '../../../components/fields/choice-field';
+import CurrencyField from '../../../components/fields/currency-field';
 import RateField from '../../../components/fields/rate-field';
-import SelectField from '../../../components/fields/select-field';
 import TextField from '../../../components/fields/text-field';
 import ToggleField from '../../../components/fields/toggle-field';
 import QuietText from '../../../components/quiet-text';
@@ -12,7 +12,6 @@ import {usePurse} from '../../../context/purse';
 import {type Rate, type Wallet, WALLET_KINDS} from '../../../domain/records';
 import {fold} from '../../../domain/text';
 import {knownRate} from '../../../domain/wallet-choice';
-import {currencyOptions} from '../currency-options';
 import {KIND_ICONS} from './kind-icons';
 
 export interface WalletValues
@@ -26,9 +25,11 @@ interface Props {
   /** Null for a new one. */
   wallet: Wallet | null;
   used: boolean;
+  /** Whether its currency becomes the base. */
+  leadsBase: boolean;
 }
 
-const WalletFields = ({wallet, used}: Props) => {
+const WalletFields = ({wallet, used, leadsBase}: Props) => {
   const {t, problem} = useFormat();
   const purse = usePurse();
   const {control, setValue} = useFormContext<WalletValues>();
@@ -36,6 +37,7 @@ const WalletFields = ({wallet, used}: Props) => {
     control,
     name: ['currency', 'archived'],
   });
+  const foreign = currency !== purse.baseCurrency;
   // The chat finds a wallet by its name.
   const isTaken = (name: string): boolean =>
     name !== wallet?.name &&
@@ -64,14 +66,16 @@ const WalletFields = ({wallet, used}: Props) => {
       {used ? (
         <QuietText>{t('money.wallets.currencyKept', {currency})}</QuietText>
       ) : (
-        <SelectField
-          name="currency"
-          label={t('common.fields.currency')}
-          options={currencyOptions(purse)}
-          onChange={code => setValue('rateToBase', knownRate(purse, code))}
+        <CurrencyField
+          onChange={code =>
+            setValue('rateToBase', leadsBase ? '1' : knownRate(purse, code))
+          }
         />
       )}
-      {currency !== purse.baseCurrency && (
+      {foreign && leadsBase && (
+        <QuietText>{t('money.base.follows', {currency})}</QuietText>
+      )}
+      {foreign && !leadsBase && (
         <RateField
           key={currency}
           name="rateToBase"

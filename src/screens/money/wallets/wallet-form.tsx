@@ -6,9 +6,11 @@ import {useConfirmDelete} from '../../../components/use-confirm-delete';
 import {useAsk} from '../../../context/ask';
 import {useFormat} from '../../../context/language-provider';
 import {usePurse} from '../../../context/purse';
+import {baseFollowsWallet} from '../../../domain/base-currency';
 import {walletById} from '../../../domain/wallet-choice';
 import type {ScreenProps} from '../../../routes';
 import {
+  useBooksQuery,
   useDeleteWalletMutation,
   useSaveWalletMutation,
   useWalletUsesQuery,
@@ -25,6 +27,7 @@ const WalletForm = ({route}: Props) => {
   const id = route.params?.walletId ?? null;
   const wallet = walletById(purse, id);
   const {data: uses} = useWalletUsesQuery(id ?? skipToken);
+  const {data: books} = useBooksQuery();
   const [saveWallet] = useSaveWalletMutation();
   const [deleteWallet] = useDeleteWalletMutation();
   const form = useForm<WalletValues>({
@@ -103,7 +106,11 @@ const WalletForm = ({route}: Props) => {
       form={form}
       onSave={save}
       onDelete={id && uses && !used ? () => remove(id) : undefined}>
-      <WalletFields wallet={wallet} used={used} />
+      <WalletFields
+        wallet={wallet}
+        used={used}
+        leadsBase={books !== undefined && baseFollowsWallet(books, id)}
+      />
     </FormScreen>
   );
 };

@@ -1,11 +1,12 @@
 import {StyleSheet} from 'react-native';
 
 import ActionButton from '../../../components/action-button';
+import CurrencyChoices from '../../../components/fields/currency-choices';
 import QuietText from '../../../components/quiet-text';
 import ShareBar from '../../../components/share-bar';
 import Sheet from '../../../components/sheet';
 import {useFormat} from '../../../context/language-provider';
-import BaseChoices from './base-choices';
+import {possibleBases} from '../../../domain/backup/defaults';
 import Comparison from './comparison';
 import OutcomeNote from './outcome-note';
 import type {BackupFlow} from './use-backup-flow';
@@ -65,7 +66,10 @@ const BackupSheet = ({flow}: Props) => {
       title={t('backup.askBase')}
       onDismiss={flow.cancel}
       actions={cancel}>
-      <BaseChoices inspected={inspected} onChoose={flow.chooseBase} />
+      <CurrencyChoices
+        currencies={possibleBases(inspected.backup)}
+        onChoose={flow.chooseBase}
+      />
     </Sheet>
   );
 };
