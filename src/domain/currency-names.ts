@@ -17,8 +17,8 @@ export const CURRENCY_NAMES: Record<string, Names> = {
   AUD: {en: 'Australian dollar', it: 'Dollaro australiano'},
   AZN: {en: 'Azerbaijani manat', it: 'Manat azero'},
   BAM: {
-    en: 'Bosnia-Herzegovina convertible mark',
-    it: 'Marco convertibile della Bosnia-Herzegovina',
+    en: 'Bosnian mark',
+    it: 'Marco bosniaco',
   },
   BDT: {en: 'Bangladeshi taka', it: 'Taka bengalese'},
   BGN: {en: 'Bulgarian lev', it: 'Lev bulgaro'},

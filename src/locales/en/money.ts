@@ -46,7 +46,7 @@ export default {
     type: 'Type',
     category: 'Category',
     subcategory: 'Subcategory',
-    subcategoryHint: 'Choose one or type a new one',
+    subcategoryHint: 'Pick or type one',
     note: 'Note',
     unpaid: 'Still to pay',
     awaited: 'Still to receive',
@@ -128,7 +128,7 @@ export default {
     removeMessage: 'The payments already made stay in your transactions.',
   },
   search: {
-    placeholder: 'Search all transactions',
+    placeholder: 'Find a word',
     title: 'Search every month',
     hint: 'Type a word from a note, a sentence or a subcategory.',
     total: {expense: 'Total spent', income: 'Total income'},

@@ -46,7 +46,6 @@ export default {
   },
   catalogue: {
     title: 'Catalogue',
-    search: 'Search exercises',
     muscle: 'Muscle',
     own: 'Your own',
     new: 'New exercise',
@@ -62,7 +61,7 @@ export default {
     emptyHint:
       'Save the exercises that you do together, and start a session from them in one tap.',
     new: 'New routine',
-    edit: 'Edit routine',
+    edit: 'Routine',
     editNamed: 'Edit {{name}}',
     start: 'Start a session',
     needsExercise: 'Add at least one exercise.',

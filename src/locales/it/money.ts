@@ -48,7 +48,7 @@ export default {
     type: 'Tipo',
     category: 'Categoria',
     subcategory: 'Sottocategoria',
-    subcategoryHint: 'Scegli o scrivine una nuova',
+    subcategoryHint: 'Scegli o scrivi',
     note: 'Nota',
     unpaid: 'Ancora da pagare',
     awaited: 'Ancora da ricevere',
@@ -130,7 +130,7 @@ export default {
     removeMessage: 'I pagamenti già fatti restano tra i movimenti.',
   },
   search: {
-    placeholder: 'Cerca in tutti i movimenti',
+    placeholder: 'Cerca parola',
     title: 'Cerca in tutti i mesi',
     hint: 'Scrivi una parola di una nota, di una frase o di una sottocategoria.',
     total: {expense: 'Totale speso', income: 'Totale entrate'},

@@ -7,7 +7,7 @@ export default {
   appearances: {light: 'Chiaro', dark: 'Scuro', system: 'Come il telefono'},
   backup: 'Backup',
   learning: {
-    reset: 'Azzera l’apprendimento',
+    reset: 'Azzera parole apprese',
     hint: 'Dimentica le parole imparate dalle tue risposte e correzioni',
     title: 'Dimenticare le parole imparate?',
     message:

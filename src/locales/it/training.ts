@@ -48,7 +48,6 @@ export default {
   },
   catalogue: {
     title: 'Catalogo',
-    search: 'Cerca un esercizio',
     muscle: 'Gruppo muscolare',
     own: 'Creato da te',
     new: 'Nuovo esercizio',
@@ -64,7 +63,7 @@ export default {
     emptyHint:
       'Salva gli esercizi che fai insieme e inizia una sessione con un tocco.',
     new: 'Nuova scheda',
-    edit: 'Modifica scheda',
+    edit: 'Scheda',
     editNamed: 'Modifica {{name}}',
     start: 'Inizia una sessione',
     needsExercise: 'Aggiungi almeno un esercizio.',

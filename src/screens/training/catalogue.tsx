@@ -30,7 +30,6 @@ const Catalogue = () => {
         value={search}
         onChange={setSearch}
         autoFocus={false}
-        placeholder={t('training.catalogue.search')}
         testID="exercise-search"
       />
       <ScrollView keyboardShouldPersistTaps="handled">

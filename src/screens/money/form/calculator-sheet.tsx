@@ -1,5 +1,5 @@
 import {useRef, useState} from 'react';
-import {type TextInput, View} from 'react-native';
+import {StyleSheet, type TextInput, View} from 'react-native';
 
 import ActionButton from '../../../components/action-button';
 import InputBox from '../../../components/fields/input-box';
@@ -89,7 +89,7 @@ const CalculatorSheet = ({cents, currency, onInsert, onClose}: Props) => {
             />
           ))}
         </View>
-        <View aria-live="polite" style={layout.shrink}>
+        <View aria-live="polite" style={styles.total}>
           <QuietText variant="labelMedium" style={typography.right}>
             {t('money.calculator.total')}
           </QuietText>
@@ -104,5 +104,7 @@ const CalculatorSheet = ({cents, currency, onInsert, onClose}: Props) => {
     </Sheet>
   );
 };
+
+const styles = StyleSheet.create({total: {flexGrow: 1, flexShrink: 1}});
 
 export default CalculatorSheet;

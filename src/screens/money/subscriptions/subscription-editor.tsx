@@ -41,7 +41,7 @@ const SubscriptionEditor = ({subscription}: Props) => {
     )) && !(await deleteSubscription(subscriptionId)).error;
   return (
     <FormScreen
-      title={t('money.subscriptions.form')}
+      title={t(subscription ? 'editor.editTitle' : 'money.subscriptions.form')}
       form={form}
       onSave={async values => !(await save({id, values})).error}
       onDelete={id ? () => remove(id) : undefined}>

@@ -5,7 +5,7 @@ import Text from '../../../components/text';
 import {useFormat} from '../../../context/language-provider';
 import {dayOf} from '../../../domain/calendar';
 import type {Inspected} from '../../../store/backup';
-import {layout, typography} from '../../../styles';
+import {layout, textRoom, typography} from '../../../styles';
 
 interface Props {
   inspected: Inspected;
@@ -45,10 +45,12 @@ const Comparison = ({inspected: {backup, current}}: Props) => {
               <Text variant="bodyMedium" style={styles.label}>
                 {t(`backup.tables.${table}`)}
               </Text>
-              <QuietText style={cell}>{number(current[table])}</QuietText>
-              <Text variant="bodyMedium" style={[cell, typography.strong]}>
-                {number(backup[table].length)}
-              </Text>
+              <View style={styles.row}>
+                <QuietText style={cell}>{number(current[table])}</QuietText>
+                <Text variant="bodyMedium" style={[cell, typography.strong]}>
+                  {number(backup[table].length)}
+                </Text>
+              </View>
             </View>
           ),
         )}
@@ -59,8 +61,8 @@ const Comparison = ({inspected: {backup, current}}: Props) => {
 
 const styles = StyleSheet.create({
   row: {flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end'},
-  label: {flexGrow: 1},
-  cell: {minWidth: 72, paddingLeft: 8},
+  label: {flexGrow: 1, flexBasis: textRoom(100)},
+  cell: {minWidth: textRoom(64), paddingLeft: 8},
 });
 
 export default Comparison;

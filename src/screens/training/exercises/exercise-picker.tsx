@@ -49,7 +49,6 @@ const ExercisePicker = ({onChoose, onClose}: Props) => {
           value={search}
           onChange={setSearch}
           autoFocus={false}
-          placeholder={t('training.catalogue.search')}
           testID="exercise-search"
         />
         <ExerciseGroups
