@@ -1,4 +1,4 @@
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet} from 'react-native';
 import {TouchableRipple} from 'react-native-paper';
 
 import {layout, TOUCH_SIZE, typography} from '../styles';
@@ -46,7 +46,7 @@ const ActionButton = ({
         {backgroundColor},
         press.disabled && styles.disabled,
       ]}>
-      <View style={styles.content}>
+      <>
         {icon && <Icon source={icon} size={18} color={color} />}
         <Text
           variant="labelLarge"
@@ -54,14 +54,15 @@ const ActionButton = ({
           style={[layout.shrink, typography.centred, {color}]}>
           {label}
         </Text>
-      </View>
+      </>
     </TouchableRipple>
   );
 };
 
 const styles = StyleSheet.create({
-  button: {borderRadius: TOUCH_SIZE / 2, maxWidth: '100%'},
-  content: {
+  button: {
+    borderRadius: TOUCH_SIZE / 2,
+    maxWidth: '100%',
     minHeight: TOUCH_SIZE,
     paddingHorizontal: 16,
     paddingVertical: 4,

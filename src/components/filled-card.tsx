@@ -16,19 +16,23 @@ interface Props {
 
 const FilledCard = ({children, onPress, flush, style, testID}: Props) => {
   const {colors} = useJournalTheme();
-  const card = [styles.card, {backgroundColor: colors.surfaceVariant}];
-  const padding = !flush && styles.padded;
+  const card = [
+    styles.card,
+    {backgroundColor: colors.surfaceVariant},
+    !flush && styles.padded,
+    style,
+  ];
   return onPress ? (
     <TouchableRipple
       borderless
       role="button"
       onPress={onPress}
       testID={testID}
-      style={[card, style]}>
-      <View style={padding}>{children}</View>
+      style={card}>
+      <>{children}</>
     </TouchableRipple>
   ) : (
-    <View testID={testID} style={[card, padding, style]}>
+    <View testID={testID} style={card}>
       {children}
     </View>
   );

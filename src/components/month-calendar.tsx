@@ -32,7 +32,7 @@ const WEEK = [0, 1, 2, 3, 4, 5, 6];
 /** Weeks start on Monday. It needs 308 points for days of 44. */
 const MonthCalendar = ({month, markOf, onPress}: Props) => {
   const {t, date, today} = useFormat();
-  const {colors, fonts} = useJournalTheme();
+  const {colors, fonts, inks} = useJournalTheme();
   const first = firstDayOf(month);
   const blanks = weekdayOf(first) - 1;
   const days = Array.from(
@@ -47,11 +47,7 @@ const MonthCalendar = ({month, markOf, onPress}: Props) => {
           key={index}
           aria-hidden
           maxFontSizeMultiplier={1.3}
-          style={[
-            fonts.labelMedium,
-            styles.weekday,
-            {color: colors.onSurfaceVariant},
-          ]}>
+          style={[fonts.labelMedium, styles.weekday, inks.quiet]}>
           {date(shiftDay(first, index - blanks), 'weekday')}
         </Text>
       ))}
@@ -63,6 +59,17 @@ const MonthCalendar = ({month, markOf, onPress}: Props) => {
           day === today && t('common.today'),
           mark?.spoken,
         ];
+        const number = (
+          <Text
+            maxFontSizeMultiplier={1.3}
+            style={[
+              fonts.labelLarge,
+              typography.figure,
+              mark ? {color: mark.accent.ink} : inks.plain,
+            ]}>
+            {index + 1}
+          </Text>
+        );
         return (
           <Pressable
             key={day}
@@ -71,23 +78,22 @@ const MonthCalendar = ({month, markOf, onPress}: Props) => {
             onPress={() => onPress(day)}
             testID={`day-${day}`}
             style={({pressed}) => [styles.day, pressed && styles.pressed]}>
-            <View
-              style={[
-                styles.face,
-                {backgroundColor: mark?.accent.tint},
-                day === today && [styles.today, {borderColor: colors.primary}],
-              ]}>
-              <Text
-                maxFontSizeMultiplier={1.3}
+            {mark || day === today ? (
+              <View
                 style={[
-                  fonts.labelLarge,
-                  typography.figure,
-                  {color: mark?.accent.ink ?? colors.onSurface},
+                  styles.face,
+                  {backgroundColor: mark?.accent.tint},
+                  day === today && [
+                    styles.today,
+                    {borderColor: colors.primary},
+                  ],
                 ]}>
-                {index + 1}
-              </Text>
-              {mark?.sign}
-            </View>
+                {number}
+                {mark?.sign}
+              </View>
+            ) : (
+              number
+            )}
           </Pressable>
         );
       })}
@@ -100,10 +106,17 @@ const DAY_PERCENT = 14.28;
 const styles = StyleSheet.create({
   grid: {flexDirection: 'row', flexWrap: 'wrap'},
   weekday: {width: `${DAY_PERCENT}%`, textAlign: 'center', paddingVertical: 4},
-  day: {width: `${DAY_PERCENT}%`, minHeight: TOUCH_SIZE, padding: 2},
+  day: {
+    width: `${DAY_PERCENT}%`,
+    minHeight: TOUCH_SIZE,
+    padding: 2,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
   pressed: {opacity: 0.6},
   face: {
     flexGrow: 1,
+    alignSelf: 'stretch',
     borderRadius: 12,
     alignItems: 'center',
     justifyContent: 'center',

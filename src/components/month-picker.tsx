@@ -1,4 +1,4 @@
-import {useState} from 'react';
+import {memo, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {TouchableRipple} from 'react-native-paper';
 
@@ -39,7 +39,7 @@ const MonthPicker = ({month, onChange, testPrefix}: Props) => {
         onPress={() => setJanuary(`${month.slice(0, 4)}-01`)}
         testID={`${testPrefix}-choose`}
         style={[layout.touchable, styles.title]}>
-        <View style={styles.titleContent}>
+        <>
           <Text
             variant="titleMedium"
             maxFontSizeMultiplier={1.3}
@@ -47,7 +47,7 @@ const MonthPicker = ({month, onChange, testPrefix}: Props) => {
             {date(month, 'monthAndYear')}
           </Text>
           <Icon source="menu-down" size={22} />
-        </View>
+        </>
       </TouchableRipple>
       {january && (
         <Sheet
@@ -92,10 +92,16 @@ const MonthPicker = ({month, onChange, testPrefix}: Props) => {
 };
 
 const styles = StyleSheet.create({
-  title: {paddingLeft: 12, paddingRight: 4, borderRadius: 22, maxWidth: '100%'},
-  titleContent: {flexDirection: 'row', alignItems: 'center'},
+  title: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingLeft: 12,
+    paddingRight: 4,
+    borderRadius: 22,
+    maxWidth: '100%',
+  },
   months: {flexDirection: 'row', flexWrap: 'wrap'},
   month: {width: '33.3%', paddingHorizontal: 4},
 });
 
-export default MonthPicker;
+export default memo(MonthPicker);

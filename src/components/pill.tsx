@@ -1,6 +1,6 @@
 import {Pressable, StyleSheet, View} from 'react-native';
 
-import {layout, TOUCH_SIZE} from '../styles';
+import {layout, TOUCH_SIZE, typography} from '../styles';
 import {type Accent, useJournalTheme} from '../themes/theme';
 import Icon from './icon';
 import Text from './text';
@@ -39,17 +39,26 @@ const Pill = ({
       ? {ink: colors.onPrimary, tint: colors.primary}
       : {ink: colors.onSurface, tint: colors.background});
   const borderColor = tint === colors.background ? colors.outlineVariant : tint;
-  const face = (
-    <View
-      testID={onPress ? undefined : testID}
-      style={[styles.face, {backgroundColor: tint, borderColor}]}>
-      {icon && <Icon source={icon} size={16} color={ink} />}
-      <Text variant="labelLarge" style={[layout.shrink, {color: ink}]}>
+  const look = [styles.face, {backgroundColor: tint, borderColor}];
+  const faceID = onPress ? undefined : testID;
+  // Most have no icon, and a chat draws them by the dozen.
+  const face =
+    icon || trailingIcon ? (
+      <View testID={faceID} style={[look, styles.row]}>
+        {icon && <Icon source={icon} size={16} color={ink} />}
+        <Text variant="labelLarge" style={[layout.shrink, {color: ink}]}>
+          {label}
+        </Text>
+        {trailingIcon && <Icon source={trailingIcon} size={16} color={ink} />}
+      </View>
+    ) : (
+      <Text
+        variant="labelLarge"
+        testID={faceID}
+        style={[look, typography.centred, {color: ink}]}>
         {label}
       </Text>
-      {trailingIcon && <Icon source={trailingIcon} size={16} color={ink} />}
-    </View>
-  );
+    );
   return onPress ? (
     <Pressable
       role={selected === undefined ? 'button' : 'checkbox'}
@@ -75,11 +84,13 @@ const styles = StyleSheet.create({
   },
   pressed: {opacity: 0.6},
   face: {
-    minHeight: 32,
     maxWidth: '100%',
     paddingHorizontal: 9,
+    paddingVertical: 5,
     borderRadius: 10,
     borderWidth: 1,
+  },
+  row: {
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',

@@ -17,16 +17,20 @@ interface Props {
   children: ReactNode;
 }
 
+const BAR_HEIGHT = 56;
 const BACK_ICON = Platform.OS === 'ios' ? 'chevron-left' : 'arrow-left';
 
 const Screen = ({title, tab, actions, children}: Props) => {
   const {t} = useFormat();
   const navigation = useNavigation();
-  const insets = useSafeAreaInsets();
+  const {top, left, right, bottom} = useSafeAreaInsets();
   return (
     // Android draws edge to edge, so it no longer resizes for the keyboard either.
     <KeyboardAvoidingView behavior="padding" style={layout.fill}>
-      <Appbar.Header mode="small" style={styles.bar}>
+      {/* Appbar.Header would merge the whole theme with itself on every render. */}
+      <Appbar
+        safeAreaInsets={{top, left: left + 4, right: right + 4}}
+        style={{height: BAR_HEIGHT + top}}>
         <View style={styles.barContent}>
           {!tab && (
             <IconAction
@@ -46,12 +50,12 @@ const Screen = ({title, tab, actions, children}: Props) => {
           </Text>
           {actions}
         </View>
-      </Appbar.Header>
+      </Appbar>
       <View
         style={[
           layout.fill,
-          {marginLeft: insets.left, marginRight: insets.right},
-          !tab && {marginBottom: insets.bottom},
+          {marginLeft: left, marginRight: right},
+          !tab && {marginBottom: bottom},
         ]}>
         {children}
       </View>
@@ -60,7 +64,6 @@ const Screen = ({title, tab, actions, children}: Props) => {
 };
 
 const styles = StyleSheet.create({
-  bar: {height: 56},
   barContent: {
     flex: 1,
     flexDirection: 'row',

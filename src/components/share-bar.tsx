@@ -1,4 +1,4 @@
-import {StyleSheet, View} from 'react-native';
+import {type StyleProp, StyleSheet, View, type ViewStyle} from 'react-native';
 
 import {useJournalTheme} from '../themes/theme';
 
@@ -7,9 +7,10 @@ interface Props {
   share: number;
   label: string;
   color?: string;
+  style?: StyleProp<ViewStyle>;
 }
 
-const ShareBar = ({share, label, color}: Props) => {
+const ShareBar = ({share, label, color, style}: Props) => {
   const {colors} = useJournalTheme();
   const percent = Math.min(100, Math.max(0, share * 100));
   return (
@@ -20,7 +21,7 @@ const ShareBar = ({share, label, color}: Props) => {
       aria-valuemin={0}
       aria-valuemax={100}
       aria-valuenow={Math.round(percent)}
-      style={[styles.bar, {backgroundColor: colors.outlineVariant}]}>
+      style={[styles.bar, {backgroundColor: colors.outlineVariant}, style]}>
       <View
         style={[
           styles.bar,

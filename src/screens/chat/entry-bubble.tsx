@@ -34,20 +34,21 @@ const EntryBubble = ({bubble}: Props) => {
   return (
     <FilledCard flush testID="entry-bubble" style={styles.bubble}>
       <View style={styles.words}>
-        <View style={[layout.fill, layout.tight]}>
-          <Text
-            variant="bodyLarge"
-            numberOfLines={entry.origin === 'form' ? BODY_LINES : undefined}>
-            {entry.text}
-          </Text>
-          {entry.body ? (
-            <QuietText numberOfLines={BODY_LINES}>{entry.body}</QuietText>
-          ) : null}
-        </View>
+        <Text
+          variant="bodyLarge"
+          style={layout.fill}
+          numberOfLines={entry.origin === 'form' ? BODY_LINES : undefined}>
+          {entry.text}
+        </Text>
         <QuietText variant="bodySmall" style={[typography.figure, styles.time]}>
           {formatTime(entry.createdAt)}
         </QuietText>
       </View>
+      {entry.body ? (
+        <QuietText numberOfLines={BODY_LINES} style={styles.body}>
+          {entry.body}
+        </QuietText>
+      ) : null}
       {unfiled ? null : (
         <View style={layout.wrap}>
           <CategoryPill
@@ -76,6 +77,7 @@ const styles = StyleSheet.create({
     borderBottomRightRadius: 4,
   },
   words: {flexDirection: 'row', gap: 8, paddingBottom: 2},
+  body: {paddingVertical: 2},
   time: {paddingTop: 4},
 });
 

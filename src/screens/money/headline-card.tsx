@@ -2,7 +2,6 @@ import type {ReactNode} from 'react';
 import {
   type StyleProp,
   useWindowDimensions,
-  View,
   type ViewStyle,
 } from 'react-native';
 
@@ -38,6 +37,7 @@ const HeadlineCard = ({
   small,
   color,
   children,
+  style,
   ...card
 }: Props) => {
   const {fonts} = useJournalTheme();
@@ -50,18 +50,16 @@ const HeadlineCard = ({
       : 'headlineLarge';
   const scale = Math.min(MOST_SCALE, largest / fonts[variant].fontSize);
   return (
-    <FilledCard {...card}>
-      <View style={layout.tight}>
-        <QuietText variant="labelLarge">{label}</QuietText>
-        <Text
-          variant={variant}
-          maxFontSizeMultiplier={Math.max(1, scale)}
-          testID={testID}
-          style={[typography.figure, color !== undefined && {color}]}>
-          {figure}
-        </Text>
-        {children}
-      </View>
+    <FilledCard {...card} style={[layout.tight, style]}>
+      <QuietText variant="labelLarge">{label}</QuietText>
+      <Text
+        variant={variant}
+        maxFontSizeMultiplier={Math.max(1, scale)}
+        testID={testID}
+        style={[typography.figure, color !== undefined && {color}]}>
+        {figure}
+      </Text>
+      {children}
     </FilledCard>
   );
 };

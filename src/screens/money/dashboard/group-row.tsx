@@ -8,7 +8,7 @@ import {usePurse} from '../../../context/purse';
 import type {Month} from '../../../domain/calendar';
 import {shareOf} from '../../../domain/money-figures';
 import {groupName} from '../../../domain/money-groups';
-import {layout, typography} from '../../../styles';
+import {textRoom, typography} from '../../../styles';
 import GroupToggle from './group-toggle';
 import {percentOf} from './percent';
 import Subcategories from './subcategories';
@@ -32,51 +32,52 @@ const GroupRow = ({month, group, cents, spending, opened, onOpen}: Props) => {
   const name = groupName(group, language);
   const amount = money(cents, baseCurrency);
   const share = shareOf(cents, spending);
+  const percent = percentOf(share);
   return (
-    <View testID="breakdown-row">
-      <View style={styles.row}>
+    <>
+      <View testID="breakdown-row" style={styles.row}>
         <GroupToggle group={group} opened={opened} onOpen={onOpen} />
         <Pressable
           role="button"
-          aria-label={t('money.breakdown.open', {name, amount})}
+          aria-label={t('money.breakdown.open', {
+            name,
+            amount: `${amount}, ${percent}`,
+          })}
           onPress={() => open({type: 'expense', categoryName: group})}
-          style={({pressed}) => [styles.figure, pressed && styles.pressed]}>
+          style={({pressed}) => [styles.figures, pressed && styles.pressed]}>
           <Text variant="titleSmall" style={typography.figure}>
             {amount}
           </Text>
+          <Text variant="bodySmall" style={typography.figure}>
+            {percent}
+          </Text>
         </Pressable>
-      </View>
-      <View style={styles.share}>
-        <View style={layout.fill}>
-          <ShareBar share={share} label={name} />
-        </View>
-        <Text
-          variant="bodySmall"
-          style={[typography.figure, typography.right, styles.percent]}>
-          {percentOf(share)}
-        </Text>
+        <ShareBar share={share} label={name} style={styles.share} />
       </View>
       {opened && <Subcategories month={month} group={group} whole={cents} />}
-    </View>
+    </>
   );
 };
 
 const styles = StyleSheet.create({
   row: {flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end'},
-  figure: {paddingTop: 8, paddingBottom: 28, paddingHorizontal: 16},
+  figures: {
+    alignItems: 'flex-end',
+    justifyContent: 'space-between',
+    gap: 3,
+    paddingTop: 8,
+    paddingBottom: 9,
+    paddingHorizontal: 16,
+  },
   pressed: {opacity: 0.6},
   // Drawn over the lower part of the two buttons, which keep the touches.
   share: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    marginTop: -26,
-    minHeight: 18,
-    marginBottom: 8,
-    paddingLeft: 64,
-    paddingRight: 16,
+    position: 'absolute',
+    left: 64,
+    right: 16 + textRoom(40),
+    bottom: 6 + textRoom(8),
     pointerEvents: 'none',
   },
-  percent: {minWidth: 40},
 });
 
 export default memo(GroupRow);

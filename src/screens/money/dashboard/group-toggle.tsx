@@ -6,7 +6,7 @@ import Icon from '../../../components/icon';
 import Text from '../../../components/text';
 import {useFormat} from '../../../context/language-provider';
 import {groupName} from '../../../domain/money-groups';
-import {layout} from '../../../styles';
+import {layout, textRoom} from '../../../styles';
 import {useJournalTheme} from '../../../themes/theme';
 import {groupIcon} from '../group-icons';
 import IconBadge from '../icon-badge';
@@ -28,7 +28,7 @@ const GroupToggle = ({group, opened, onOpen}: Props) => {
       onPress={() => onOpen(opened ? null : group)}
       testID={`breakdown-${group}`}
       style={styles.toggle}>
-      <View style={styles.content}>
+      <>
         <IconBadge icon={groupIcon(group)} />
         <View style={styles.name}>
           <Text variant="titleSmall" style={layout.shrink}>
@@ -40,14 +40,15 @@ const GroupToggle = ({group, opened, onOpen}: Props) => {
             color={colors.onSurfaceVariant}
           />
         </View>
-      </View>
+      </>
     </TouchableRipple>
   );
 };
 
 const styles = StyleSheet.create({
-  toggle: {flexGrow: 1, maxWidth: '100%'},
-  content: {
+  toggle: {
+    flexGrow: 1,
+    maxWidth: '100%',
     flexDirection: 'row',
     alignItems: 'flex-start',
     gap: 12,
@@ -59,7 +60,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: 2,
-    paddingBottom: 28,
+    paddingBottom: 12 + textRoom(16),
   },
 });
 

@@ -1,3 +1,4 @@
+import {memo} from 'react';
 import {View} from 'react-native';
 
 import Pill from '../../../components/pill';
@@ -70,4 +71,4 @@ const Filters = ({filter, groups, onChange}: Props) => {
   );
 };
 
-export default Filters;
+export default memo(Filters);

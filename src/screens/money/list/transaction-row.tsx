@@ -32,38 +32,37 @@ const TransactionRow = ({transaction, attached, testID}: Props) => {
   return (
     <FilledCard
       flush
+      style={[layout.row, styles.row]}
       testID={testID}
       onPress={() =>
         navigation.navigate('Editor', {ref: {transactionId: transaction.id}})
       }>
-      <View style={[layout.row, styles.row]}>
-        <IconBadge icon={icon} income={income} />
-        <View style={[layout.fill, layout.spread]}>
-          <View style={styles.words}>
-            <Text variant="bodyLarge" numberOfLines={2}>
-              {title}
-            </Text>
-            <View style={styles.detail}>
-              {detail ? (
-                <QuietText variant="bodySmall" style={layout.shrink}>
-                  {detail}
-                </QuietText>
-              ) : null}
-              <Marks transaction={transaction} attached={attached} />
-            </View>
-          </View>
-          <View style={styles.figures}>
-            <Text
-              variant="titleMedium"
-              style={[typography.figure, income && {color: colors.income}]}>
-              {figure}
-            </Text>
-            {converted && (
-              <QuietText variant="bodySmall" style={typography.figure}>
-                {converted}
+      <IconBadge icon={icon} income={income} />
+      <View style={[layout.fill, layout.spread]}>
+        <View style={styles.words}>
+          <Text variant="bodyLarge" numberOfLines={2}>
+            {title}
+          </Text>
+          <View style={styles.detail}>
+            {detail ? (
+              <QuietText variant="bodySmall" style={layout.shrink}>
+                {detail}
               </QuietText>
-            )}
+            ) : null}
+            <Marks transaction={transaction} attached={attached} />
           </View>
+        </View>
+        <View style={styles.figures}>
+          <Text
+            variant="titleMedium"
+            style={[typography.figure, income && {color: colors.income}]}>
+            {figure}
+          </Text>
+          {converted && (
+            <QuietText variant="bodySmall" style={typography.figure}>
+              {converted}
+            </QuietText>
+          )}
         </View>
       </View>
     </FilledCard>

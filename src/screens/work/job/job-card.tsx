@@ -27,10 +27,9 @@ const JobCard = ({row: {job, payments}}: Props) => {
     <FilledCard flush testID="category-row">
       <TouchableRipple
         role="button"
+        style={styles.overview}
         onPress={() => navigation.navigate('JobForm', {jobId})}>
-        <View style={styles.overview}>
-          <JobOverview job={job} />
-        </View>
+        <JobOverview job={job} />
       </TouchableRipple>
       <Divider horizontalInset />
       <View style={[layout.spread, styles.money]}>

@@ -30,20 +30,19 @@ const JobOverview = ({job}: Props) => {
             <QuietText numberOfLines={1}>{job.client}</QuietText>
           ) : null}
         </View>
-        <View style={[styles.status, {backgroundColor: tint}]}>
-          <Text variant="labelMedium" style={{color: ink}}>
-            {t(`work.job.status.${job.status}`)}
-          </Text>
-        </View>
+        <Text
+          variant="labelMedium"
+          style={[styles.status, {color: ink, backgroundColor: tint}]}>
+          {t(`work.job.status.${job.status}`)}
+        </Text>
       </View>
       <View style={layout.row}>
-        <View style={layout.fill}>
-          <ShareBar
-            share={job.progress / 100}
-            label={t('work.job.progress')}
-            color={ink}
-          />
-        </View>
+        <ShareBar
+          share={job.progress / 100}
+          label={t('work.job.progress')}
+          color={ink}
+          style={layout.fill}
+        />
         <Text variant="labelLarge" style={typography.figure}>
           {job.progress}%
         </Text>
@@ -55,7 +54,12 @@ const JobOverview = ({job}: Props) => {
 
 const styles = StyleSheet.create({
   top: {flexDirection: 'row', alignItems: 'flex-start', gap: 12},
-  status: {paddingHorizontal: 10, paddingVertical: 4, borderRadius: 12},
+  status: {
+    paddingHorizontal: 10,
+    paddingVertical: 4,
+    borderRadius: 12,
+    overflow: 'hidden',
+  },
 });
 
 export default JobOverview;

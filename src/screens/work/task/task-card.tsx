@@ -1,5 +1,5 @@
 import {memo} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet} from 'react-native';
 
 import DueLabel from '../../../components/due-label';
 import FilledCard from '../../../components/filled-card';
@@ -36,21 +36,19 @@ const TaskCard = ({task, jobTitle, testID}: Props) => {
       <TickButton entry={task} />
       <EntryPress
         entryId={entryId}
-        style={[layout.fill, layout.touchable, styles.words]}>
-        <View style={layout.tight}>
-          <Words
-            variant="bodyLarge"
-            numberOfLines={3}
-            style={done && typography.struck}>
-            {previewOf(task)}
-          </Words>
-          {facts.length > 0 && (
-            <QuietText variant="bodySmall" numberOfLines={2}>
-              {facts.join(' · ')}
-            </QuietText>
-          )}
-          {deadline && <DueLabel deadline={deadline} done={done} />}
-        </View>
+        style={[layout.fill, layout.touchable, layout.tight, styles.words]}>
+        <Words
+          variant="bodyLarge"
+          numberOfLines={3}
+          style={done && typography.struck}>
+          {previewOf(task)}
+        </Words>
+        {facts.length > 0 && (
+          <QuietText variant="bodySmall" numberOfLines={2}>
+            {facts.join(' · ')}
+          </QuietText>
+        )}
+        {deadline && <DueLabel deadline={deadline} done={done} />}
       </EntryPress>
     </FilledCard>
   );
