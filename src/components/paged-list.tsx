@@ -1,11 +1,28 @@
-import type {ReactElement, ReactNode, Ref} from 'react';
-import {FlatList, StyleSheet, View} from 'react-native';
+import {
+  type ReactElement,
+  type ReactNode,
+  type Ref,
+  useCallback,
+  useState,
+} from 'react';
+import {
+  FlatList,
+  type FlatListProps,
+  type ListRenderItem,
+  StyleSheet,
+} from 'react-native';
 
+import {isKey, type RowOrKey} from '../domain/paging';
+import {layout} from '../styles';
+import {createListCell} from './list-cell';
 import LoadState from './load-state';
 import {type Pages, usePagedRows} from './use-paged-rows';
 
-export interface PagedListProps<Row> {
-  pages: Pages<Row>;
+export type RowList<Row> = FlatList<RowOrKey<Row>>;
+
+export interface PagedListProps<Row>
+  extends Pick<FlatListProps<RowOrKey<Row>>, 'onViewableItemsChanged'> {
+  pages: Pages<RowOrKey<Row>>;
   keyOf(row: Row): string;
   /** Rows should be memoised components, as any write renders the list again. */
   renderRow(row: Row): ReactNode;
@@ -17,7 +34,7 @@ export interface PagedListProps<Row> {
   inverted?: boolean;
   /** How many rows are drawn in the first frame. */
   firstRows?: number;
-  listRef?: Ref<FlatList<Row>>;
+  listRef?: Ref<RowList<Row>>;
 }
 
 const PagedList = <Row,>({
@@ -30,10 +47,29 @@ const PagedList = <Row,>({
   inverted,
   firstRows = 4,
   listRef,
+  onViewableItemsChanged,
 }: PagedListProps<Row>) => {
-  const {data, hasNextPage, fetchNextPage} = pages;
-  const {rows, whole} = usePagedRows(pages, keyOf, firstRows);
+  const keyExtractor = useCallback(
+    (row: RowOrKey<Row>) => (isKey(row) ? row : keyOf(row)),
+    [keyOf],
+  );
+  const {rows, loadMore} = usePagedRows(pages, keyExtractor, firstRows);
+  const [Cell] = useState(createListCell<RowOrKey<Row>>);
+  const renderItem = useCallback<ListRenderItem<RowOrKey<Row>>>(
+    ({item, index}) => {
+      const above = rows[index + (inverted ? 1 : -1)];
+      return isKey(item) ? null : (
+        <>
+          {renderAbove?.(item, isKey(above) ? undefined : above)}
+          {renderRow(item)}
+        </>
+      );
+    },
+    [rows, inverted, renderAbove, renderRow],
+  );
   const upsideDown = inverted && rows.length > 0;
+  const standIn = pages.data ? empty : <LoadState query={pages} />;
+  // While no prop changes, the list is not rendered again.
   return (
     <FlatList
       // An empty list is upright, and React Native cannot turn one over in place.
@@ -42,18 +78,15 @@ const PagedList = <Row,>({
       testID="paged-list"
       data={rows}
       inverted={upsideDown}
-      keyExtractor={keyOf}
-      renderItem={({item, index}) => (
-        <View style={styles.cell}>
-          {renderAbove?.(item, rows[index + (inverted ? 1 : -1)])}
-          {renderRow(item)}
-        </View>
-      )}
+      keyExtractor={keyExtractor}
+      renderItem={renderItem}
+      CellRendererComponent={Cell}
       ListHeaderComponent={header}
-      ListHeaderComponentStyle={styles.cell}
-      ListEmptyComponent={data ? empty : <LoadState query={pages} />}
-      onEndReached={() => whole && hasNextPage && fetchNextPage()}
+      ListHeaderComponentStyle={layout.cell}
+      ListEmptyComponent={rows.length > 0 ? null : standIn}
+      onEndReached={loadMore}
       onEndReachedThreshold={2}
+      onViewableItemsChanged={onViewableItemsChanged}
       initialNumToRender={firstRows}
       maxToRenderPerBatch={6}
       windowSize={5}
@@ -63,9 +96,6 @@ const PagedList = <Row,>({
   );
 };
 
-const styles = StyleSheet.create({
-  content: {flexGrow: 1, paddingBottom: 16},
-  cell: {paddingHorizontal: 16, paddingVertical: 4, gap: 8},
-});
+const styles = StyleSheet.create({content: {flexGrow: 1, paddingBottom: 16}});
 
 export default PagedList;

@@ -1,5 +1,5 @@
 import {copyWithStructuralSharing} from '@reduxjs/toolkit/query';
-import {useEffect, useMemo, useRef, useState} from 'react';
+import {useCallback, useEffect, useMemo, useRef, useState} from 'react';
 
 import {afterPaint} from '../device/after-paint';
 import type {Page} from '../domain/paging';
@@ -33,10 +33,10 @@ const useSteadyRows = <Row>(
 
 /** Of a new month or search only the first rows are drawn at once; the rest follow a frame later. */
 export const usePagedRows = <Row>(
-  {data, currentData, originalArgs}: Pages<Row>,
+  {data, currentData, originalArgs, hasNextPage, fetchNextPage}: Pages<Row>,
   keyOf: (row: Row) => string,
   firstRows: number,
-): {rows: Row[]; whole: boolean} => {
+): {rows: Row[]; loadMore(): void} => {
   const all = useSteadyRows(data, keyOf);
   const answered = currentData ? JSON.stringify([originalArgs]) : null;
   const [drawn, setDrawn] = useState<string | null>(null);
@@ -49,5 +49,9 @@ export const usePagedRows = <Row>(
     () => (whole ? all : all.slice(0, firstRows)),
     [all, whole, firstRows],
   );
-  return {rows, whole};
+  // It stays the same function, so that asking a new question does not render the old rows again.
+  const next = useRef<(() => unknown) | null>(null);
+  next.current = whole && hasNextPage ? fetchNextPage : null;
+  const loadMore = useCallback(() => next.current?.(), []);
+  return {rows, loadMore};
 };

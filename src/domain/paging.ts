@@ -16,6 +16,11 @@ export interface Page<Row> {
   next: Cursor | null;
 }
 
+/** Far from the screen, a long list may keep only a row's key. */
+export type RowOrKey<Row> = Row | string;
+
+export const isKey = (row: unknown): row is string => typeof row === 'string';
+
 export const FIRST_PAGE: Cursor = {part: 0, offset: 0};
 
 /** Fills one page from the parts, in order. */

@@ -11,6 +11,8 @@ export const layout = StyleSheet.create({
   shrink: {flexShrink: 1},
   /** A scrolling page's content. */
   page: {padding: 16, paddingTop: 8, gap: 12},
+  /** A list's row or header. */
+  cell: {paddingHorizontal: 16, paddingVertical: 4, gap: 8},
   stack: {gap: 12},
   tight: {gap: 4},
   row: {flexDirection: 'row', alignItems: 'center', gap: 12},

@@ -1,50 +1,53 @@
-import type {ReactElement, Ref} from 'react';
-import {type FlatList, StyleSheet} from 'react-native';
+import {type ReactElement, type Ref, useCallback, useState} from 'react';
+import type {ViewToken} from 'react-native';
 
-import PagedList from '../../components/paged-list';
-import QuietText from '../../components/quiet-text';
-import {useFormat} from '../../context/language-provider';
-import {
-  type Bubble,
-  type ChatView,
-  useBubblesInfiniteQuery,
-} from '../../store/chat';
+import PagedList, {
+  type PagedListProps,
+  type RowList,
+} from '../../components/paged-list';
+import {PAGE_SIZE} from '../../domain/paging';
+import {type Bubble, type ChatView, useBubbles} from '../../store/chat';
+import DaySeparator from './day-separator';
 import EntryBubble from './entry-bubble';
 
 interface Props {
   view: ChatView;
   empty: ReactElement;
-  listRef?: Ref<FlatList<Bubble>>;
+  listRef?: Ref<RowList<Bubble>>;
 }
 
+const ROWS: Pick<
+  PagedListProps<Bubble>,
+  'keyOf' | 'renderRow' | 'renderAbove'
+> = {
+  keyOf: ({entry}) => entry.id,
+  renderRow: bubble => <EntryBubble bubble={bubble} />,
+  renderAbove: ({entry}, above) =>
+    entry.writtenOn !== above?.entry.writtenOn && (
+      <DaySeparator day={entry.writtenOn} />
+    ),
+};
+
 const BubbleList = ({view, empty, listRef}: Props) => {
-  const {day} = useFormat();
-  const pages = useBubblesInfiniteQuery(view);
+  const [seenPage, setSeenPage] = useState(0);
+  const follow = useCallback(
+    ({viewableItems: [first]}: {viewableItems: ViewToken[]}) => {
+      if (first) {
+        setSeenPage(Math.floor((first.index ?? 0) / PAGE_SIZE));
+      }
+    },
+    [],
+  );
   return (
     <PagedList
-      pages={pages}
+      {...ROWS}
+      pages={useBubbles(view, seenPage)}
       listRef={listRef}
       inverted={view.show === 'all'}
-      keyOf={({entry}) => entry.id}
-      renderRow={bubble => <EntryBubble bubble={bubble} />}
-      renderAbove={({entry}, above) =>
-        entry.writtenOn !== above?.entry.writtenOn && (
-          <QuietText
-            role="heading"
-            variant="labelMedium"
-            testID="day-separator"
-            style={styles.separator}>
-            {day(entry.writtenOn)}
-          </QuietText>
-        )
-      }
+      onViewableItemsChanged={follow}
       empty={empty}
     />
   );
 };
-
-const styles = StyleSheet.create({
-  separator: {textAlign: 'center', paddingTop: 8},
-});
 
 export default BubbleList;

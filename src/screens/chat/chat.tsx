@@ -1,9 +1,9 @@
 import {useNavigation} from '@react-navigation/native';
-import {useRef, useState} from 'react';
-import type {FlatList} from 'react-native';
+import {useCallback, useRef, useState} from 'react';
 
 import IconAction from '../../components/icon-action';
 import NoMatches from '../../components/no-matches';
+import type {RowList} from '../../components/paged-list';
 import Screen from '../../components/screen';
 import SearchField from '../../components/search-field';
 import {useFormat} from '../../context/language-provider';
@@ -17,11 +17,15 @@ import {useWarmParser} from './use-warm-parser';
 const Chat = () => {
   const {t} = useFormat();
   const navigation = useNavigation();
-  const list = useRef<FlatList<Bubble>>(null);
+  const list = useRef<RowList<Bubble>>(null);
   const composer = useRef<ComposerHandle>(null);
   // Null while the search bar is closed.
   const [typed, setTyped] = useState<string | null>(null);
   const search = typed?.trim();
+  const showNewest = useCallback(
+    () => list.current?.scrollToOffset({offset: 0, animated: false}),
+    [],
+  );
   useWarmParser();
   return (
     <Screen
@@ -68,13 +72,7 @@ const Chat = () => {
           }
         />
       )}
-      <Composer
-        ref={composer}
-        hidden={typed !== null}
-        onSent={() =>
-          list.current?.scrollToOffset({offset: 0, animated: false})
-        }
-      />
+      <Composer ref={composer} hidden={typed !== null} onSent={showNewest} />
     </Screen>
   );
 };

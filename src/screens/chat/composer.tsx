@@ -1,4 +1,4 @@
-import {type Ref, useImperativeHandle, useRef} from 'react';
+import {memo, type Ref, useImperativeHandle, useRef} from 'react';
 import {
   Platform,
   StyleSheet,
@@ -116,4 +116,4 @@ const styles = StyleSheet.create({
   },
 });
 
-export default Composer;
+export default memo(Composer);

@@ -1,4 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
+import {memo} from 'react';
 
 import Pill from '../../components/pill';
 import {useFormat} from '../../context/language-provider';
@@ -22,4 +23,4 @@ const PendingCount = () => {
   ) : null;
 };
 
-export default PendingCount;
+export default memo(PendingCount);

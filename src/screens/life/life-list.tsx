@@ -1,6 +1,7 @@
 import {useCallback, useRef, useState} from 'react';
-import {type FlatList, View} from 'react-native';
+import {View} from 'react-native';
 
+import type {RowList} from '../../components/paged-list';
 import Pill from '../../components/pill';
 import {useFormat} from '../../context/language-provider';
 import {type Day, monthOf} from '../../domain/calendar';
@@ -17,7 +18,7 @@ const ROWS_UNDER_CALENDAR = 3;
 const LifeList = ({month}: ListProps) => {
   const {t} = useFormat();
   const scope = useListScope(month);
-  const list = useRef<FlatList<ListedEntry>>(null);
+  const list = useRef<RowList<ListedEntry>>(null);
   const [chosen, setChosen] = useState<Day | null>(null);
   const day = chosen && monthOf(chosen) === scope.month ? chosen : null;
 

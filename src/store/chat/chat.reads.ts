@@ -54,7 +54,7 @@ const entriesIn = (
     : tables.entries.inChat(slice);
 };
 
-export const bubblesOf = async (
+const bubblesOf = async (
   tables: Tables,
   entries: Entry[],
 ): Promise<Bubble[]> => {
@@ -85,6 +85,21 @@ export const readBubbles = (
     readPage(cursor, async slice =>
       bubblesOf(tables, await entriesIn(tables, view, slice)),
     ),
+  );
+
+export const readBubble = async (
+  journal: Journal,
+  entry: Entry,
+): Promise<Bubble | undefined> =>
+  (await journal.read(tables => bubblesOf(tables, [entry])))[0];
+
+/** Those that still exist, in any order. */
+export const recallBubbles = (
+  journal: Journal,
+  ids: string[],
+): Promise<Bubble[]> =>
+  journal.read(async tables =>
+    bubblesOf(tables, await tables.entries.getMany(ids)),
   );
 
 export const countPending = (journal: Journal): Promise<number> =>

@@ -1,13 +1,8 @@
-import {journalApi, running, writing} from '../journal';
+import {journalApi, running, untracked, writing} from '../journal';
 import {openDraft, recategorise} from './filing.drafts';
 import {deleteFiled, saveDraft} from './filing.effects';
 
-export const {
-  useOpenDraftQuery,
-  useRecategoriseMutation,
-  useSaveDraftMutation,
-  useDeleteFiledMutation,
-} = journalApi.injectEndpoints({
+const filingApi = journalApi.injectEndpoints({
   endpoints: build => ({
     // Not refreshed: an open form keeps the values it started from.
     openDraft: build.query({queryFn: running(openDraft, 'readFailed')}),
@@ -18,3 +13,12 @@ export const {
     deleteFiled: build.mutation(writing(deleteFiled)),
   }),
 });
+
+export const {
+  useOpenDraftQuery,
+  useRecategoriseMutation,
+  useSaveDraftMutation,
+} = filingApi;
+export const useDeleteFiledMutation = untracked(
+  filingApi.endpoints.deleteFiled,
+);

@@ -7,4 +7,5 @@ export {
   writing,
 } from './journal.api';
 export type {StoreServices} from './journal.api';
+export {untracked} from './untracked';
 export type {Journal} from './journal.models';

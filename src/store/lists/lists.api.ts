@@ -1,4 +1,4 @@
-import {journalApi, paging, reading, writing} from '../journal';
+import {journalApi, paging, reading, untracked, writing} from '../journal';
 import {addProgress, markEntry} from './lists.effects';
 import {readEntryList} from './lists.reads';
 import {
@@ -9,16 +9,7 @@ import {
   readTrends,
 } from './summaries.reads';
 
-export const {
-  useEntryListInfiniteQuery,
-  useLifeSummaryQuery,
-  useNoteSummaryQuery,
-  useGoalSummaryQuery,
-  useHealthSummaryQuery,
-  useHealthTrendsQuery,
-  useMarkEntryMutation,
-  useAddGoalProgressMutation,
-} = journalApi.injectEndpoints({
+const listsApi = journalApi.injectEndpoints({
   endpoints: build => ({
     entryList: build.infiniteQuery(paging(readEntryList)),
     lifeSummary: build.query(reading(readLifeSummary)),
@@ -30,3 +21,16 @@ export const {
     addGoalProgress: build.mutation(writing(addProgress)),
   }),
 });
+
+export const {
+  useEntryListInfiniteQuery,
+  useLifeSummaryQuery,
+  useNoteSummaryQuery,
+  useGoalSummaryQuery,
+  useHealthSummaryQuery,
+  useHealthTrendsQuery,
+} = listsApi;
+export const useMarkEntryMutation = untracked(listsApi.endpoints.markEntry);
+export const useAddGoalProgressMutation = untracked(
+  listsApi.endpoints.addGoalProgress,
+);
