@@ -5,6 +5,7 @@ import {
   render,
   screen,
 } from '@testing-library/react-native';
+import {Profiler} from 'react';
 import {Provider} from 'react-redux';
 
 import App from '../../src/App';
@@ -12,9 +13,18 @@ import {openDriver} from '../../src/database/op-sqlite-driver';
 import {createAppStore} from '../../src/store';
 import {nodeDriver} from './node-driver';
 
-/** Lets reads, writes and the renders that follow them run their course. */
-export const settle = () =>
-  act(() => new Promise(resolve => setTimeout(resolve, 80)));
+// A list draws more rows 50 ms after it renders.
+const QUIET_MS = 60;
+let commits = 0;
+
+/** Lets reads, writes and the renders that follow them run their course, until nothing more is drawn. */
+export const settle = async () => {
+  let before;
+  do {
+    before = commits;
+    await act(() => new Promise(resolve => setTimeout(resolve, QUIET_MS)));
+  } while (commits !== before);
+};
 
 afterEach(async () => {
   cleanup();
@@ -30,7 +40,9 @@ export const launch = async (
   const {store} = createAppStore();
   render(
     <Provider store={store}>
-      <App />
+      <Profiler id="app" onRender={() => commits++}>
+        <App />
+      </Profiler>
     </Provider>,
   );
   await screen.findByTestId(firstSeen, {}, {timeout: 20000});
