@@ -112,6 +112,9 @@ describe('the list', () => {
     });
     expect(await listed({month: '2027-02'})).toEqual(['Music']);
     expect(await listed({search: 'gas'})).toEqual(['gas']);
+    // Too short for the index: a bill, and a word of a subcategory's Italian name.
+    expect(await listed({search: 'GA'})).toEqual(['gas']);
+    expect(await listed({search: 'rb'})).toEqual(['Spent 23 euros on fuel']);
   });
 });
 

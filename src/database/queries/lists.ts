@@ -6,7 +6,7 @@ import type {Entry, Measure} from '../../domain/records';
 import type {Sql} from '../driver';
 import {limitTo} from '../table';
 import {entryRows} from '../tables/entries';
-import {matching} from '../text-search';
+import {holding} from '../text-search';
 import {DUE, NEWEST, SELECTIONS} from './list-sections';
 
 export interface Tally {
@@ -64,12 +64,11 @@ export const listQueries = (sql: Sql): ListQueries => {
       return tally ?? {count: 0, late: 0};
     },
     search: (category, typed, slice) => {
-      const {query, param} = matching('entry_search', typed);
-      // The plus makes SQLite walk the index, which is in order, and stop at a full page.
+      const {condition, param} = holding('entry_search', typed);
       return entries.select(
         `INDEXED BY entries_by_day
          WHERE category = ? AND status = 'confirmed' AND linkedId IS NULL
-           AND +seq IN (${query})
+           AND ${condition}
          ORDER BY ${NEWEST} ${limitTo(slice)}`,
         [category, param],
       );

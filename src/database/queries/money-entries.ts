@@ -3,7 +3,7 @@ import type {Entry} from '../../domain/records';
 import type {Sql} from '../driver';
 import {limitTo} from '../table';
 import {entryRows} from '../tables/entries';
-import {matching} from '../text-search';
+import {holding} from '../text-search';
 
 /** Amounts that are kept on entries, with no transaction behind them. */
 export interface MoneyEntryQueries {
@@ -21,9 +21,9 @@ const BILLS = `INDEXED BY entries_unpaid
 
 export const moneyEntryQueries = (sql: Sql): MoneyEntryQueries => ({
   bills: (search, slice) => {
-    const {query, param} = matching('entry_search', search);
+    const {condition, param} = holding('entry_search', search);
     return entryRows(sql).select(
-      `${BILLS} ${search && `AND seq IN (${query})`}
+      `${BILLS} ${search && `AND ${condition}`}
        ORDER BY deadline NULLS LAST, seq ${limitTo(slice)}`,
       search ? [param] : [],
     );

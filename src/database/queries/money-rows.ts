@@ -5,7 +5,7 @@ import type {Transaction} from '../../domain/records';
 import type {Sql, SqlValue} from '../driver';
 import {limitTo} from '../table';
 import {transactionRows} from '../tables/transactions';
-import {matching} from '../text-search';
+import {holding, matching} from '../text-search';
 import {flowOf, type FlowRow} from './money-totals';
 
 export interface MonthScope {
@@ -61,9 +61,9 @@ const within = ({month, filter}: MonthScope): [string, SqlValue[]] => {
 };
 
 // Walking back through the days stops at a full page, where sorting would read every match.
-const holding = (typed: string): [string, SqlValue[]] => {
-  const {query, param} = matching('transaction_search', typed);
-  return [`INDEXED BY transactions_by_day WHERE +seq IN (${query})`, [param]];
+const found = (typed: string): [string, SqlValue[]] => {
+  const {condition, param} = holding('transaction_search', typed);
+  return [`INDEXED BY transactions_by_day WHERE ${condition}`, [param]];
 };
 
 type MatchRow = FlowRow &
@@ -82,7 +82,7 @@ export const moneyRowQueries = (sql: Sql): MoneyRowQueries => {
 
   return {
     inMonth: (scope, slice) => page(within(scope), slice),
-    search: (typed, slice) => page(holding(typed), slice),
+    search: (typed, slice) => page(found(typed), slice),
     countInMonth: async month => {
       const [row] = await sql<{n: number}>(
         'SELECT count(*) n FROM transactions WHERE month = ?',

@@ -1,3 +1,3 @@
 export * from './money.api';
 export type {MoneyRow} from './money.lists';
-export type {Forecast, MonthFlow, Overview} from './money.reads';
+export type {Forecast, MonthFlow, Overview, SearchFigures} from './money.reads';

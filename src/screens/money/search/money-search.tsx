@@ -5,8 +5,7 @@ import EmptyState from '../../../components/empty-state';
 import Screen from '../../../components/screen';
 import SearchField from '../../../components/search-field';
 import {useFormat} from '../../../context/language-provider';
-import SearchRows from './search-rows';
-import SearchSummary from './search-summary';
+import SearchResults from './search-results';
 
 const MoneySearch = () => {
   const {t} = useFormat();
@@ -21,10 +20,7 @@ const MoneySearch = () => {
         testID="search-input"
       />
       {search ? (
-        <>
-          <SearchSummary search={search} />
-          <SearchRows search={search} />
-        </>
+        <SearchResults search={search} />
       ) : (
         <ScrollView keyboardShouldPersistTaps="handled">
           <EmptyState

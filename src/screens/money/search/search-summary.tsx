@@ -1,23 +1,20 @@
+import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
 
 import QuietText from '../../../components/quiet-text';
 import StatRow from '../../../components/stat-row';
 import {useFormat} from '../../../context/language-provider';
 import {usePurse} from '../../../context/purse';
-import {useMoneySearchFiguresQuery} from '../../../store/money';
+import type {SearchFigures} from '../../../store/money';
 import {typography} from '../../../styles';
 
 interface Props {
-  search: string;
+  figures: SearchFigures;
 }
 
-const SearchSummary = ({search}: Props) => {
-  const {t, money, number, today} = useFormat();
+const SearchSummary = ({figures}: Props) => {
+  const {t, money, number} = useFormat();
   const {baseCurrency} = usePurse();
-  const {data: figures, isError} = useMoneySearchFiguresQuery({search, today});
-  if (!figures || isError) {
-    return null;
-  }
   const {direction, total, count, monthlyAverage, otherIncome} = figures;
   return (
     <View style={styles.summary}>
@@ -29,7 +26,7 @@ const SearchSummary = ({search}: Props) => {
             testID: 'search-total',
           },
           {
-            label: t('money.search.count'),
+            label: t('money.search.count', {count}),
             figure: number(count),
             testID: 'search-count',
           },
@@ -56,4 +53,4 @@ const styles = StyleSheet.create({
   summary: {paddingHorizontal: 16, paddingBottom: 4, gap: 4},
 });
 
-export default SearchSummary;
+export default memo(SearchSummary);
