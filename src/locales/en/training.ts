@@ -3,7 +3,8 @@ export default {
   example: 'Bench press 3x8 60 kg',
   session: 'Session',
   totals: {
-    sessions: 'Sessions',
+    sessions_one: 'Session',
+    sessions_other: 'Sessions',
     time: 'Time',
     distance: 'Distance',
     volume: 'Volume',

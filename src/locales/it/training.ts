@@ -5,7 +5,8 @@ export default {
   example: 'Panca piana 3x8 60 kg',
   session: 'Sessione',
   totals: {
-    sessions: 'Sessioni',
+    sessions_one: 'Sessione',
+    sessions_other: 'Sessioni',
     time: 'Tempo',
     distance: 'Distanza',
     volume: 'Volume',

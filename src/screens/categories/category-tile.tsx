@@ -1,5 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
-import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 
 import FilledCard from '../../components/filled-card';
 import Icon from '../../components/icon';
@@ -7,7 +7,7 @@ import QuietText from '../../components/quiet-text';
 import Text from '../../components/text';
 import {useFormat} from '../../context/language-provider';
 import type {Category} from '../../domain/categories';
-import {layout, typography} from '../../styles';
+import {layout, textRoom, typography} from '../../styles';
 import {CATEGORY_ICONS} from '../../themes/icons';
 import {useJournalTheme} from '../../themes/theme';
 import {CATEGORY_VIEWS} from './views';
@@ -16,20 +16,16 @@ interface Props {
   category: Category;
 }
 
-// Two fit side by side at 320 points; with large text each takes a row.
-const LEAST_WIDTH = 136;
-
 const CategoryTile = ({category}: Props) => {
   const {t, number} = useFormat();
   const {ink, tint} = useJournalTheme().accents[category];
-  const {fontScale} = useWindowDimensions();
   const navigation = useNavigation();
   const tile = CATEGORY_VIEWS[category].useTile();
   return (
     <FilledCard
       onPress={() => navigation.navigate('CategoryList', {category})}
       testID={`tile-${category}`}
-      style={[layout.column, {flexBasis: LEAST_WIDTH * fontScale}]}>
+      style={[layout.column, styles.tile]}>
       <View style={layout.spread}>
         <View aria-hidden style={[styles.badge, {backgroundColor: tint}]}>
           <Icon source={CATEGORY_ICONS[category]} size={24} color={ink} />
@@ -54,6 +50,8 @@ const CategoryTile = ({category}: Props) => {
 };
 
 const styles = StyleSheet.create({
+  // Two fit side by side at 320 points; with large text each takes a row.
+  tile: {flexBasis: textRoom(136)},
   badge: {padding: 8, borderRadius: 12},
   // Room for two lines, so that the grid stays still while the figures load.
   line: {minHeight: 40},

@@ -14,7 +14,10 @@ const GoalList = ({month}: ListProps) => {
   const stats = data && [
     {label: t('lists.sections.open'), figure: number(data.sections.open)},
     {label: t('lists.overdue'), figure: number(data.late)},
-    {label: t('lists.sections.reached'), figure: number(data.sections.reached)},
+    {
+      label: t('lists.counts.reached', {count: data.sections.reached}),
+      figure: number(data.sections.reached),
+    },
   ];
   return (
     <EntryList

@@ -25,8 +25,14 @@ const HealthList = ({month}: ListProps) => {
   const openCharts = useCallback(() => setKind('measurement'), []);
 
   const stats = data && [
-    {label: t('lists.health.logged'), figure: number(data.sections.log)},
-    {label: t('lists.health.visits'), figure: number(data.visits)},
+    {
+      label: t('lists.counts.logged', {count: data.sections.log}),
+      figure: number(data.sections.log),
+    },
+    {
+      label: t('lists.counts.visits', {count: data.visits}),
+      figure: number(data.visits),
+    },
     {
       label: t('lists.health.meanSleep'),
       figure: data.sleepSec === null ? '–' : duration(data.sleepSec),

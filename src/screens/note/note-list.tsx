@@ -38,9 +38,9 @@ const NoteList = ({month}: ListProps) => {
         <>
           {data && data.count > 0 && (
             <StatRow
-              stats={COUNTS.map(count => ({
-                label: t(`lists.sections.${count}`),
-                figure: number(data[count]),
+              stats={COUNTS.map(name => ({
+                label: t(`lists.counts.${name}`, {count: data[name]}),
+                figure: number(data[name]),
               }))}
             />
           )}

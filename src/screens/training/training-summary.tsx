@@ -31,7 +31,7 @@ const TrainingSummary = ({month}: Props) => {
         <StatRow
           stats={figures.map(([name, figure]) => ({
             figure,
-            label: t(`training.totals.${name}`),
+            label: t(`training.totals.${name}`, {count: data.sessions}),
             testID: `training-${name}`,
           }))}
         />
