@@ -1,18 +1,14 @@
-import {useIsFocused} from '@react-navigation/native';
-import {useDeferredValue} from 'react';
 import {ScrollView, StyleSheet} from 'react-native';
 
 import QuietText from '../../components/quiet-text';
+import ReadAhead from '../../components/read-ahead';
 import Screen from '../../components/screen';
 import {useFormat} from '../../context/language-provider';
+import {monthOf} from '../../domain/calendar';
 import {CATEGORIES} from '../../domain/categories';
 import {layout} from '../../styles';
 import CategoryTile from './category-tile';
-import FirstPages from './first-pages';
-
-// Out of sight, every write would read the seven lists again.
-const PagesWhileShown = () =>
-  useDeferredValue(useIsFocused()) && <FirstPages />;
+import {MONTH_READS} from './month-reads';
 
 const Categories = () => {
   const {t, date, today} = useFormat();
@@ -30,7 +26,14 @@ const Categories = () => {
           <CategoryTile key={category} category={category} />
         ))}
       </ScrollView>
-      <PagesWhileShown />
+      {CATEGORIES.map(category => (
+        <ReadAhead
+          key={category}
+          month={monthOf(today)}
+          around={0}
+          useReads={MONTH_READS[category]}
+        />
+      ))}
     </Screen>
   );
 };

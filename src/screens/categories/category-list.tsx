@@ -1,10 +1,11 @@
-import {memo, type ReactNode} from 'react';
+import type {ReactNode} from 'react';
 
 import EmptyState from '../../components/empty-state';
 import MonthPicker from '../../components/month-picker';
 import NoMatches from '../../components/no-matches';
 import OverflowMenu, {type MenuAction} from '../../components/overflow-menu';
 import PagedList, {type PagedListProps} from '../../components/paged-list';
+import ReadAhead from '../../components/read-ahead';
 import Screen from '../../components/screen';
 import SearchField from '../../components/search-field';
 import {useFormat} from '../../context/language-provider';
@@ -13,6 +14,7 @@ import type {Category} from '../../domain/categories';
 import {CATEGORY_ICONS} from '../../themes/icons';
 import {useJournalTheme} from '../../themes/theme';
 import ListActions from './list-actions';
+import {MONTH_READS} from './month-reads';
 import type {ListScope} from './use-list-scope';
 
 export interface CategoryListProps<Row>
@@ -28,9 +30,6 @@ export interface CategoryListProps<Row>
   /** The date that + starts from. Without it, today, or the first day of a past month on show. */
   addOn?: Day | null;
 }
-
-// The frame renders again at each step of loading, and what stands above the rows need not.
-const SteadyMonthPicker = memo(MonthPicker);
 
 /** The frame that the seven lists share. */
 const CategoryList = <Row,>({
@@ -61,7 +60,7 @@ const CategoryList = <Row,>({
         </>
       }>
       {scope.typed === null ? (
-        <SteadyMonthPicker
+        <MonthPicker
           month={scope.month}
           onChange={scope.setMonth}
           testPrefix="list-month"
@@ -89,6 +88,11 @@ const CategoryList = <Row,>({
             />
           )
         }
+      />
+      <ReadAhead
+        month={scope.month}
+        around={1}
+        useReads={MONTH_READS[category]}
       />
     </Screen>
   );

@@ -5,6 +5,7 @@ import {useFormat} from '../../context/language-provider';
 import type {EntryCategory, ListedEntry} from '../../domain/lists';
 import {type EntryListView, useEntryListInfiniteQuery} from '../../store/lists';
 import CategoryList, {type CategoryListProps} from './category-list';
+import {NO_FILTER} from './month-reads';
 
 type Frame = CategoryListProps<ListedEntry>;
 
@@ -20,8 +21,6 @@ interface Props
   /** For the rows that run by day, whose section has no heading. */
   renderAboveDays?(row: ListedEntry, above: ListedEntry | undefined): ReactNode;
 }
-
-export const NO_FILTER = {day: null, starred: false, healthKind: null};
 
 const keyOf = ({entry}: ListedEntry): string => entry.id;
 

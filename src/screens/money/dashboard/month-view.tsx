@@ -1,8 +1,9 @@
-import {useDeferredValue, useState} from 'react';
+import {useState} from 'react';
 import {ScrollView} from 'react-native';
 
 import LoadState from '../../../components/load-state';
 import MonthPicker from '../../../components/month-picker';
+import ReadAhead from '../../../components/read-ahead';
 import {useFormat} from '../../../context/language-provider';
 import {type Month, monthOf} from '../../../domain/calendar';
 import {
@@ -24,24 +25,23 @@ const MonthView = () => {
   const query = useMoneyOverviewQuery({month, today});
   const {data: forecast} = useMoneyForecastQuery(today);
   const overview = query.isError ? undefined : query.data;
-  // The long cards begin at the fold, so a new month's figures don't wait for them.
-  const below = useDeferredValue(overview) ?? overview;
   return (
     <>
       <MonthPicker month={month} onChange={setChosen} testPrefix="month" />
-      {overview && below ? (
+      {overview ? (
         <ScrollView contentContainerStyle={layout.page}>
           <MonthCards overview={overview} />
           {overview.empty && <NoTransactions month={overview.month} />}
           <TrendCard month={overview.month} onChoose={setChosen} />
-          <Breakdown overview={below} />
-          {forecast && below.month === monthOf(today) && (
+          <Breakdown overview={overview} />
+          {forecast && overview.month === monthOf(today) && (
             <ForecastCard forecast={forecast} />
           )}
         </ScrollView>
       ) : (
         <LoadState query={query} />
       )}
+      <ReadAhead month={month} around={1} useReads={useMoneyOverviewQuery} />
     </>
   );
 };
