@@ -18,10 +18,7 @@ interface Props {
   onChoose(month: Month): void;
 }
 
-/**
- * A month's figures, for a screen reader. Twelve columns cannot each be as wide
- * as a thumb, so a tap is a shortcut, and the month picker is the control.
- */
+/** A month's figures, for a screen reader. Where it is narrower than a thumb, `MonthButtons` does what a tap does. */
 const ChartColumn = ({flow, chosen, narrow, onChoose}: Props) => {
   const {t, date, money} = useFormat();
   const {baseCurrency} = usePurse();

@@ -9,7 +9,6 @@ import {
   shiftMonth,
 } from '../../../domain/calendar';
 import {useMoneyTrendQuery} from '../../../store/money';
-import ChartLegend from './chart-legend';
 import SectionCard from './section-card';
 import SpanChoice from './span-choice';
 import TrendChart from './trend-chart';
@@ -41,7 +40,6 @@ const TrendCard = ({month, onChoose}: Props) => {
       aside={<SpanChoice span={span} onChange={setSpan} />}>
       <View style={styles.chart}>
         {data && <TrendChart flows={data} month={month} onChoose={onChoose} />}
-        <ChartLegend />
       </View>
     </SectionCard>
   );
