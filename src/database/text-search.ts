@@ -13,7 +13,14 @@ export const searchText = (...parts: (string | null)[]): string =>
     .map(part => comparable(part ?? ''))
     .join('\n');
 
-type Index = 'entry_search' | 'transaction_search';
+/** Where each index's texts are scanned. FTS5's own content table is read faster than the virtual one. */
+const TEXTS = {
+  entry_search: 'entry_search',
+  transaction_search:
+    '(SELECT id rowid, c0 searchText FROM transaction_search_content)',
+};
+
+type Index = keyof typeof TEXTS;
 
 // The index knows runs of three characters; shorter ones need a scan.
 const isShort = (typed: string): boolean =>
@@ -25,11 +32,13 @@ export const matching = (
   typed: string,
 ): {query: string; param: string} => {
   const needle = comparable(typed);
-  const rows = `SELECT rowid FROM ${index} WHERE`;
   return isShort(typed)
-    ? {query: `${rows} instr(searchText, ?)`, param: needle}
+    ? {
+        query: `SELECT rowid FROM ${TEXTS[index]} WHERE instr(searchText, ?)`,
+        param: needle,
+      }
     : {
-        query: `${rows} ${index} MATCH ?`,
+        query: `SELECT rowid FROM ${index} WHERE ${index} MATCH ?`,
         param: `"${needle.replace(/"/g, '""')}"`,
       };
 };
