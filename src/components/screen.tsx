@@ -18,6 +18,7 @@ interface Props {
 }
 
 const BAR_HEIGHT = 56;
+const BAR_PADDING = 4;
 const BACK_ICON = Platform.OS === 'ios' ? 'chevron-left' : 'arrow-left';
 
 const Screen = ({title, tab, actions, children}: Props) => {
@@ -29,7 +30,11 @@ const Screen = ({title, tab, actions, children}: Props) => {
     <KeyboardAvoidingView behavior="padding" style={layout.fill}>
       {/* Appbar.Header would merge the whole theme with itself on every render. */}
       <Appbar
-        safeAreaInsets={{top, left: left + 4, right: right + 4}}
+        safeAreaInsets={{
+          top,
+          left: left + BAR_PADDING,
+          right: right + BAR_PADDING,
+        }}
         style={{height: BAR_HEIGHT + top}}>
         <View style={styles.barContent}>
           {!tab && (
