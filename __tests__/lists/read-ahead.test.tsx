@@ -45,6 +45,16 @@ test('the month read ahead on the dashboard follows a later write', async () => 
   expect(screen.getByTestId('month-spending')).toHaveTextContent('€23.00');
 });
 
+test('a page that was kept unused does not outlive a write', async () => {
+  await launch();
+  await press('tab-categories');
+  await press('tab-chat');
+  await send('40-minute run in the park');
+  await press('tab-categories');
+  await press('tile-training');
+  expect(screen.getByTestId('category-row')).toHaveTextContent(/in the park/);
+});
+
 test('a count of one has its label in the singular', async () => {
   await launch();
   await send('40-minute run in the park');

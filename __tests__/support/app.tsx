@@ -11,6 +11,7 @@ import {Provider} from 'react-redux';
 import App from '../../src/App';
 import {openDriver} from '../../src/database/op-sqlite-driver';
 import {createAppStore} from '../../src/store';
+import {journalApi} from '../../src/store/journal';
 import {nodeDriver} from './node-driver';
 
 // A list draws more rows 50 ms after it renders.
@@ -26,9 +27,15 @@ export const settle = async () => {
   } while (commits !== before);
 };
 
+const stores = [];
+
 afterEach(async () => {
   cleanup();
   await settle();
+  // The timers of unused pages would keep Jest waiting.
+  stores
+    .splice(0)
+    .forEach(store => store.dispatch(journalApi.util.resetApiState()));
 });
 
 /** The whole app under React Native's preset. Launch again with the same driver to restart it. */
@@ -38,6 +45,7 @@ export const launch = async (
 ) => {
   openDriver.mockResolvedValue(driver);
   const {store} = createAppStore();
+  stores.push(store);
   render(
     <Provider store={store}>
       <Profiler id="app" onRender={() => commits++}>
@@ -45,8 +53,15 @@ export const launch = async (
       </Profiler>
     </Provider>,
   );
-  await screen.findByTestId(firstSeen, {}, {timeout: 20000});
-  await settle();
+  // Not findByTestId, which leaves a moment outside act() just as the list sets its timers.
+  for (
+    let tries = 0;
+    tries < 300 && !screen.queryByTestId(firstSeen);
+    tries++
+  ) {
+    await settle();
+  }
+  expect(screen.getByTestId(firstSeen)).toBeOnTheScreen();
   return {store, driver, sql: driver.execute};
 };
 

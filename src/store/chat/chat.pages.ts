@@ -17,7 +17,11 @@ const PAGES_EITHER_SIDE = 2;
 
 const {endpoints, util} = journalApi.injectEndpoints({
   endpoints: build => ({
-    bubbles: build.infiniteQuery(paging<ChatView, ChatRow>(readBubbles)),
+    bubbles: build.infiniteQuery({
+      ...paging<ChatView, ChatRow>(readBubbles),
+      // A chat that is shown again starts at its newest bubble.
+      keepUnusedDataFor: 0,
+    }),
     recalledBubbles: build.query(reading(recallBubbles)),
   }),
 });

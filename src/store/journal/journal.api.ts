@@ -77,11 +77,15 @@ export const writing = <Input = void, Result = unknown>(
 
 interface Paging<Input, Row>
   extends Reading<{queryArg: Input; pageParam: Cursor}, Page<Row>> {
+  keepUnusedDataFor: number;
   infiniteQueryOptions: {
     initialPageParam: Cursor;
     getNextPageParam(last: Page<Row>): Cursor | null;
   };
 }
+
+// Going to and fro between lists then reads none again. A write drops the pages that are not in use.
+const PAGES_KEPT_SECONDS = 60;
 
 /** For `build.infiniteQuery`. */
 export const paging = <Input, Row>(
@@ -90,6 +94,7 @@ export const paging = <Input, Row>(
   ...reading((journal, request: {queryArg: Input; pageParam: Cursor}) =>
     read(journal, request.queryArg, request.pageParam),
   ),
+  keepUnusedDataFor: PAGES_KEPT_SECONDS,
   infiniteQueryOptions: {
     initialPageParam: FIRST_PAGE,
     getNextPageParam: last => last.next,
