@@ -97,6 +97,7 @@ test('a screen that crashes gives way to a message, and can be tried again', asy
   expect(screen.getByText('Everything you saved is safe.')).toBeTruthy();
   broken.mockRestore();
   fireEvent.press(screen.getByText('Try again'));
-  expect(await screen.findByText('coffee 2 euros')).toBeTruthy();
+  await settle();
+  expect(screen.getByText('coffee 2 euros')).toBeTruthy();
   jest.restoreAllMocks();
 });

@@ -10,6 +10,7 @@ import {Provider} from 'react-redux';
 
 import App from '../../src/App';
 import {openDriver} from '../../src/database/op-sqlite-driver';
+import {afterPaint} from '../../src/device/after-paint';
 import {createAppStore} from '../../src/store';
 import {journalApi} from '../../src/store/journal';
 import {nodeDriver} from './node-driver';
@@ -23,7 +24,10 @@ export const settle = async () => {
   let before;
   do {
     before = commits;
-    await act(() => new Promise(resolve => setTimeout(resolve, QUIET_MS)));
+    await act(
+      () =>
+        new Promise(resolve => setTimeout(() => afterPaint(resolve), QUIET_MS)),
+    );
   } while (commits !== before);
 };
 
