@@ -169,3 +169,24 @@ test.each([
 ])('"%s" lasts %s seconds', (text, durationSec) => {
   expect(read(text).durationSec).toBe(durationSec);
 });
+
+test.each([
+  ['hour on the bike', {durationSec: 3600}],
+  ['mile in 6:02', {distanceM: 1609, durationSec: 362}],
+  ['I swam for 25 minutes and cycled for 20', {durationSec: 2700}],
+  ["pedalato 22 km all'andata e 22 al ritorno", {distanceM: 44000}],
+  ["pedalato un'ora e quaranta lungo il fiume", {durationSec: 6000}],
+  ['I sat at the window all evening', {date: null}],
+  ['anxiety 6/10', {date: null}],
+  ['orthodontist thurs half 3', {date: '2027-03-11', amountCents: null}],
+  ['card minimum 47 due 21st march', {deadline: '2027-03-21'}],
+  ['dentist on the 31st', {date: '2027-03-31', measure: null}],
+  ['rent 80 on the 1st', {amountCents: 8000}],
+  ['weighed 12st 4', {measure: 'weight', measureValue: 172}],
+  ['Friday 19th dinner with Anna', {date: '2027-03-19'}],
+  ['rent due 28th', {deadline: '2027-03-28'}],
+  ['paper deadline 15.5', {deadline: '2027-05-15'}],
+  ['took 240 euro in fares today', {date: '2027-03-10'}],
+])('%s', (text, expected) => {
+  expect(read(text)).toMatchObject(expected);
+});

@@ -2,6 +2,7 @@ import {readdirSync, readFileSync} from 'node:fs';
 import {join} from 'node:path';
 
 import type {Category} from '../../src/domain/categories';
+import type {TransactionType} from '../../src/domain/records';
 import type {ReadingContext} from '../../src/parser';
 
 export interface Labelled extends Pick<ReadingContext, 'today' | 'language'> {
@@ -9,6 +10,10 @@ export interface Labelled extends Pick<ReadingContext, 'today' | 'language'> {
   /** Every acceptable category, and money category. */
   category: Category[];
   group?: string[];
+  type?: TransactionType;
+  amountCents?: number;
+  /** Of Money that makes no transaction: which way it went or is to go, or "none". Only the fit reads it. */
+  flow?: string;
   /** No reader could tell, so the app must ask. */
   ask?: boolean;
   /** When present, only these keys are judged. */

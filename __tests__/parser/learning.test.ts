@@ -177,3 +177,8 @@ test.each([
   );
   expect(read(text, taught(...lessons)).category).toBe(category);
 });
+
+test('a verb of payment says the way, whatever was taught', () => {
+  const context = taught(['acme', {category: 'money', categoryName: 'salary'}]);
+  expect(read('I paid 50 euros to acme', context).type).toBe('expense');
+});

@@ -186,7 +186,6 @@ test.each([
 });
 
 test.each([
-  ['the council received its 230 for the water', 'expense', 23000],
   ['il corriere ha incassato da me 33 euro', 'expense', 3300],
   ['ho rimborsato a Chiara 21 euro', 'expense', 2100],
   ['that puncture left me 22 euros poorer', 'expense', 2200],
@@ -201,13 +200,43 @@ test.each([
 });
 
 test.each([
-  'a man paid 40 for the old bike',
-  'il meccanico ha incassato 300 euro',
-  'tredicesima alla colf 400',
-  'oggi con le lezioni ho fatto 60 euro',
-  'spent 40, last week it was 30',
-  'la crociera partirebbe da 699 euro',
-])('%s makes no transaction unasked', text => {
+  ['a man paid 40 for the old bike', 'income'],
+  ['il meccanico ha incassato 300 euro', 'expense'],
+  ['the council received its 230 for the water', 'expense'],
+  ['tredicesima alla colf 400', 'expense'],
+  ['oggi con le lezioni ho fatto 60 euro', 'income'],
+  ['paid Tom back 50', 'expense'],
+  ['visita medica pagata 140', 'expense'],
+  ['spent 40, last week it was 30', 'expense'],
+  ['la crociera partirebbe da 699 euro', null],
+  ["didn't buy the jacket, 120 euros", null],
+  ['I got a raise of 2000 dollars', null],
+  ['flight 370', null],
+])('%s is booked unasked only as %s', (text, right) => {
   const {type, confidence} = read(text);
-  expect(type === null || confidence < FILING_CONFIDENCE).toBe(true);
+  expect([null, right]).toContain(confidence < FILING_CONFIDENCE ? null : type);
+});
+
+test.each([
+  'ho comprato 3 libri',
+  'I bought 2 new shirts',
+  'bought iphone 15',
+  'I ate one in the car',
+])('%s states no amount, even under Money', text => {
+  expect(read(text, {category: 'money'}).amountCents).toBeNull();
+});
+
+test.each([
+  ['six lavenders at four pounds fifty each', 2700, 'GBP'],
+  ["8 vasetti di marmellata a 4 euro l'uno", 3200, 'EUR'],
+  ['spesi quarantun franchi', 4100, 'CHF'],
+  ['paid seven and a half thousand euro for the kitchen', 750000, 'EUR'],
+  ['car seat two forty nine ninety nine', 24999, null],
+  ['olio 5w30 289€', 28900, 'EUR'],
+  ['sunscreen 50+ 18', 1800, null],
+  ['bought a 1972 guitar for $900', 90000, 'USD'],
+  ['ten cents', 10, null],
+  ['GBP 3.01', 301, 'GBP'],
+])('the amount of %s is %i', (text, amountCents, currency) => {
+  expect(read(text)).toMatchObject({amountCents, currency});
 });

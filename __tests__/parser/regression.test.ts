@@ -58,44 +58,36 @@ const expectAtMost = (
 
 const isFirst = (file: string): boolean => !/\d/.test(file);
 
-/** The most that may go wrong, in percent. For the batches, it is a little above what they score now. */
+/** The most that may go wrong, in percent of sentences. */
+const WHEN_SEEN = {
+  touched: 5,
+  misfiled: 1,
+  money: 0,
+  details: 1.5,
+  choices: 2,
+  groups: 5,
+};
+const WHEN_UNSEEN = {
+  touched: 10,
+  misfiled: 2,
+  money: 1,
+  details: 3,
+  choices: 3,
+  groups: 10,
+};
+
 const SUITES = [
   {
     name: 'the first sentences',
     files: LABELLED_FILES.filter(isFirst),
-    most: {
-      touched: 5,
-      misfiled: 1,
-      money: 0,
-      details: 1.5,
-      choices: 2,
-      groups: 5,
-    },
+    most: WHEN_SEEN,
   },
   {
     name: 'the later batches',
     files: LABELLED_FILES.filter(file => !isFirst(file)),
-    most: {
-      touched: 5,
-      misfiled: 1,
-      money: 1.5,
-      details: 3,
-      choices: 3,
-      groups: 8,
-    },
+    most: {...WHEN_SEEN, money: 0.5, details: 2},
   },
-  {
-    name: 'the held-out batches',
-    files: HELD_OUT_FILES,
-    most: {
-      touched: 12,
-      misfiled: 2.5,
-      money: 5.5,
-      details: 6,
-      choices: 6,
-      groups: 16,
-    },
-  },
+  {name: 'the held-out batches', files: HELD_OUT_FILES, most: WHEN_UNSEEN},
 ].flatMap(suite =>
   LANGUAGES.map(language => ({
     ...suite,

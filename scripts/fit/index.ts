@@ -1,54 +1,79 @@
-// Fits how far each word and cue leans toward each category, from the labelled sentences.
+// Fits the tables of leanings that are named on the command line, from the labelled sentences.
 import {writeFileSync} from 'node:fs';
 
-import {GROUPS} from '../../src/parser/classifier/guess-group';
-import {PARTS} from '../../src/parser/classifier/leanings';
-import {OUTCOMES} from '../../src/parser/classifier/signs';
-import {categoryExamples, type Example, groupExamples} from './examples';
-import {fitLeanings} from './regression';
+import {SUMS} from '../../src/parser/classifier/classify';
+import {GROUPS} from '../../src/parser/classifier/groups';
+import {KINDS} from '../../src/parser/classifier/kinds';
+import {keyOf, PARTS} from '../../src/parser/classifier/leanings';
+import {PARTS_PLAYED} from '../../src/parser/money/prices';
+import {
+  type Example,
+  groupExamples,
+  kindExamples,
+  priceExamples,
+  sumExamples,
+} from './examples';
+import {allLabels, type Labels} from './labels';
+import {fitLeanings, type Fitted} from './regression';
 
 /** The fit saw only some of each sentence's signs at a time; all together they would be too sure. */
-const MODESTY = 0.8;
-/** In PARTS. A slighter leaning is not worth its place in the file. */
-const SLIGHTEST = 3;
+const MODESTY = 0.85;
+/** A leaning is worth its place in the file by its size and by the root of how often it counts. */
+const LEAST_WORTH = 0.4;
 
-const describe = (leaning: Float64Array, outcomes: readonly string[]): string =>
-  outcomes
-    .map((outcome, at) => ({
-      outcome,
-      parts: Math.round((leaning[at] ?? 0) * MODESTY * PARTS),
-    }))
-    .filter(({parts}) => Math.abs(parts) >= SLIGHTEST)
-    .sort((a, b) => b.parts - a.parts)
-    .map(({outcome, parts}) => `${outcome} ${parts}`)
-    .join(' ');
+const TABLES: Record<
+  string,
+  [readonly string[], (labels: Labels) => Example[]]
+> = {
+  prices: [PARTS_PLAYED, priceExamples],
+  kinds: [KINDS, kindExamples],
+  sums: [SUMS, sumExamples],
+  groups: [GROUPS, groupExamples],
+};
 
-const fit = (
-  name: string,
-  examples: Example[],
-  outcomes: readonly string[],
-): void => {
+const cellsOf = ({leaning, seen}: Fitted): string =>
+  Array.from(leaning, odds => odds * MODESTY)
+    .map(odds =>
+      Math.abs(odds) * Math.sqrt(seen) < LEAST_WORTH
+        ? ''
+        : Math.round(odds * PARTS) || '',
+    )
+    .join(',')
+    .replace(/,+$/, '');
+
+const fit = (examples: Example[], outcomes: readonly string[]): string[] => {
   const unknown = examples
     .flatMap(({right}) => right)
     .find(label => !outcomes.includes(label));
   if (unknown !== undefined) {
-    throw new Error(`The label "${unknown}" is not among the ${name}`);
+    throw new Error(`The label "${unknown}" is not among ${outcomes}`);
   }
-  const lines = [...fitLeanings(examples, outcomes)]
-    .map(([sign, leaning]): [string, string] => [
-      sign,
-      describe(leaning, outcomes),
-    ])
-    .filter(([, text]) => text)
-    .sort(([a], [b]) => (a < b ? -1 : 1));
-  writeFileSync(
-    `src/parser/lexicon/leanings/${name}.json`,
-    `${JSON.stringify(Object.fromEntries(lines), null, 2)}\n`,
-  );
-  console.log(
-    `${name}: ${lines.length} leanings from ${examples.length} sentences`,
-  );
+  return fitLeanings(examples, outcomes)
+    .map(sign => keyOf(sign.name) + cellsOf(sign))
+    .filter(row => !row.endsWith('|'))
+    .sort();
 };
 
-fit('categories', categoryExamples(), OUTCOMES);
-fit('groups', groupExamples(), GROUPS);
+const sourceOf = (outcomes: readonly string[], rows: string[]): string =>
+  `// Written by \`npm run fit\`.
+export default {
+  outcomes: [${outcomes.map(outcome => `'${outcome}'`).join(', ')}],
+  rows: \`${rows.join('')}
+\`,
+};
+`;
+
+const labels = allLabels();
+for (const [name, [outcomes, examplesOf]] of Object.entries(TABLES)) {
+  if (process.argv.includes(name)) {
+    const examples = labels.flatMap(examplesOf);
+    const rows = fit(examples, outcomes);
+    writeFileSync(
+      `src/parser/lexicon/leanings/${name}.ts`,
+      sourceOf(outcomes, rows),
+    );
+    console.log(
+      `${name}: ${rows.length} rows from ${examples.length} examples`,
+    );
+  }
+}

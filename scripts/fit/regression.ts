@@ -1,67 +1,75 @@
-import {probabilities, sumLeanings} from '../../src/parser/classifier/leanings';
+import {probabilities} from '../../src/parser/classifier/leanings';
 import {seededRandom} from '../seeded-random';
 import type {Example} from './examples';
 
-const ROUNDS = 14;
-const RATE = 0.2;
-const LEAST_SEEN = 2;
+const ROUNDS = 16;
+/** The first step's length. It falls to nothing by the last, so that the end does not hang on the last few sentences. */
+const RATE = 0.3;
 /** Hiding signs at random makes each stand on its own, as it must in a new sentence. */
 const HIDDEN_PERCENT = 30;
 /** How much the best label counts beyond being one of the acceptable. */
-const PREFERENCE = 0.1;
-/** How far a sign of each kind moves at a step. Rare ones must learn from few examples. */
-const REACH: Record<string, number> = {
-  word: 1,
-  stem: 0.8,
-  first: 0.7,
-  found: 0.8,
-  role: 0.5,
-  cue: 0.8,
-};
+const PREFERENCE = 0.05;
+/** A slope too slight to be worth a step. */
+const FLAT = 0.001;
 
-interface Fitting {
+/** For each family of signs, how far one moves at a step, and in how many sentences it must show. */
+const FAMILIES: Record<string, {reach: number; least: number}> = {
+  word: {reach: 1.4, least: 1},
+  stem: {reach: 0.7, least: 2},
+  found: {reach: 0.8, least: 2},
+  role: {reach: 0.55, least: 2},
+  pair: {reach: 0.8, least: 4},
+};
+const OTHER_FAMILIES = {reach: 0.55, least: 4};
+
+export interface Fitted {
   name: string;
-  isCue: boolean;
-  reach: number;
+  seen: number;
   leaning: Float64Array;
+}
+
+interface Fitting extends Fitted {
+  reach: number;
   /** The squared slopes so far, by which AdaGrad shortens its steps. */
-  travelled: number[];
+  travelled: Float64Array;
 }
 
 const startFitting = (
   examples: Example[],
-  outcomes: readonly string[],
+  outcomes: number,
 ): Map<string, Fitting> => {
-  const seen = new Map<string, number>();
-  for (const name of examples.flatMap(({signs}) => signs)) {
-    seen.set(name, (seen.get(name) ?? 0) + 1);
+  const counts = new Map<string, number>();
+  for (const {names} of examples) {
+    new Set(names).forEach(name =>
+      counts.set(name, (counts.get(name) ?? 0) + 1),
+    );
   }
-  const names = [...seen.keys()].filter(
-    name => (seen.get(name) ?? 0) >= LEAST_SEEN,
-  );
-  return new Map(
-    names.map(name => {
-      const [kind = ''] = name.split(':');
-      return [
-        name,
-        {
-          name,
-          isCue: kind === 'cue',
-          reach: REACH[kind] ?? 1,
-          leaning: new Float64Array(outcomes.length),
-          travelled: outcomes.map(() => 0.3),
-        },
-      ];
-    }),
-  );
+  const fitting = new Map<string, Fitting>();
+  counts.forEach((seen, name) => {
+    const {reach, least} =
+      FAMILIES[name.slice(0, name.indexOf(':'))] ?? OTHER_FAMILIES;
+    if (seen >= least) {
+      const leaning = new Float64Array(outcomes);
+      const travelled = leaning.map(() => 0.3);
+      fitting.set(name, {name, seen, reach, leaning, travelled});
+    }
+  });
+  return fitting;
 };
 
 const learn = (
   signs: Fitting[],
   right: number[],
-  outcomes: readonly string[],
+  outcomes: number,
+  rate: number,
 ): void => {
-  const chances = probabilities(sumLeanings(signs, outcomes));
+  const odds = Array<number>(outcomes).fill(0);
+  for (const {leaning} of signs) {
+    for (let at = 0; at < outcomes; at += 1) {
+      (odds[at] as number) += leaning[at] as number;
+    }
+  }
+  const chances = probabilities(odds);
   const acceptable = right.reduce(
     (sum, at) => sum + (chances[at] ?? 0),
     Number.MIN_VALUE,
@@ -70,11 +78,14 @@ const learn = (
     const wanted =
       (right.includes(at) ? ((1 - PREFERENCE) * chance) / acceptable : 0) +
       (at === right[0] ? PREFERENCE : 0);
+    if (Math.abs(chance - wanted) < FLAT) {
+      return;
+    }
     for (const {reach, leaning, travelled} of signs) {
       const slope = (chance - wanted) * reach;
       (travelled[at] as number) += slope ** 2;
       (leaning[at] as number) -=
-        (RATE * reach * slope) / Math.sqrt(travelled[at] as number);
+        (rate * reach * slope) / Math.sqrt(travelled[at] as number);
     }
   });
 };
@@ -83,29 +94,22 @@ const learn = (
 export const fitLeanings = (
   examples: Example[],
   outcomes: readonly string[],
-): Map<string, Float64Array> => {
+): Fitted[] => {
   const below = seededRandom();
   const isShown = (): boolean => below(100) >= HIDDEN_PERCENT;
-  const fitting = startFitting(examples, outcomes);
-  const rows = examples.map(({signs, right}) => ({
+  const fitting = startFitting(examples, outcomes.length);
+  const rows = examples.map(({names, right}) => ({
     right: right.map(name => outcomes.indexOf(name)),
-    signs: signs.flatMap(name => fitting.get(name) ?? []),
+    signs: names.flatMap(name => fitting.get(name) ?? []),
   }));
   for (let round = 0; round < ROUNDS; round++) {
-    const shuffled = rows
+    rows
       .map(row => ({row, place: below(1e9)}))
-      .sort((a, b) => a.place - b.place);
-    for (const {row} of shuffled) {
-      // The rules were written with some of these sentences in view, so their cues go all together.
-      const withCues = isShown();
-      learn(
-        row.signs.filter(({isCue}) => (isCue ? withCues : isShown())),
-        row.right,
-        outcomes,
-      );
-    }
+      .sort((a, b) => a.place - b.place)
+      .forEach(({row: {signs, right}}, step) => {
+        const left = 1 - (round + step / rows.length) / ROUNDS;
+        learn(signs.filter(isShown), right, outcomes.length, RATE * left);
+      });
   }
-  return new Map(
-    [...fitting.values()].map(({name, leaning}) => [name, leaning]),
-  );
+  return [...fitting.values()];
 };

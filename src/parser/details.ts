@@ -6,8 +6,6 @@ import {
   type TargetKind,
 } from '../domain/records';
 import type {Findings} from './findings';
-import type {Amount} from './money/amount';
-import {isByAnother} from './money/verbs';
 import type {Reading} from './reading';
 import {
   before,
@@ -18,8 +16,10 @@ import {
 } from './text/token';
 
 /** Only where every feeling named points the same way, and none is denied. */
-export const moodOf = ({tokens}: Sentence): number | null => {
-  const felt = tokens.filter(token => token.is.mood && token.is.mood !== '0');
+export const moodOf = ({tokens, has}: Sentence): number | null => {
+  const felt = has.mood
+    ? tokens.filter(({is}) => is.mood && is.mood !== '0')
+    : [];
   if (felt.length === 0 || felt.some(isNegated)) {
     return null;
   }
@@ -45,42 +45,21 @@ export const targetKindOf = (
 ): TargetKind =>
   cents ? 'amount' : metres ? 'distance' : seconds ? 'duration' : 'percent';
 
-/** Outside Money, a number with no currency needs some word of money to be an amount. */
-export const amountUnder = (
-  {sentence, amount, support, setting, movement}: Findings,
-  category: Category,
-): Amount | null => {
-  if (amount?.form === 'named') {
-    return amount;
-  }
-  if (category === 'money') {
-    const isUnderstood =
-      setting.money ||
-      support === 'sure' ||
-      sentence.tokens.some(token => token.kind === 'word' && token.listed);
-    return isUnderstood ? amount : null;
-  }
-  const mayHoldAmount =
-    category === 'note'
-      ? setting.money || movement.state !== 'implied'
-      : category === 'work' || category === 'goals';
-  const isTalkedOf =
-    amount?.form === 'priced' || setting.money || movement.state !== 'implied';
-  return support === 'sure' && mayHoldAmount && isTalkedOf ? amount : null;
-};
-
 /** With no verb to say when, a result is in the past and an appointment is to come. */
-export const isRecord = (findings: Findings, category: Category): boolean => {
+export const isRecord = (
+  findings: Findings,
+  category: Category,
+  isUnpaid: boolean,
+): boolean => {
   const {
     sets,
     distanceM,
     durationSec,
     measurement,
-    movement,
     sentence: {has},
   } = findings;
   if (category === 'money') {
-    return movement.state !== 'owed';
+    return !isUnpaid;
   }
   if (
     category === 'goals' ||
@@ -115,14 +94,23 @@ const leavesWork = (token: Token): boolean =>
   token.is.deadline === 'due' ||
   opensToDo(token);
 
+const isByAnother = (verb: Token): boolean => {
+  const subject = before(verb, 'about', 'auxiliary');
+  const lead = before(subject, 'article', 'possessive');
+  return (
+    plays(before(verb, 'about'), 'thirdPerson', 'toMe') ||
+    (plays(subject, 'payer', 'person') &&
+      !plays(lead, 'for', 'with', 'to', 'of'))
+  );
+};
+
 /** "The client asked for a new logo" is in the past too, and leaves work to do. */
 const isOwnDeed = (verb: Token): boolean =>
   verb.tense === 'past' &&
   !isNegated(verb) &&
   !verb.is.negation &&
   !verb.is.unspent &&
-  !isByAnother(verb) &&
-  !plays(before(verb, 'about'), 'thirdPerson', 'toMe');
+  !isByAnother(verb);
 
 /** Of work: whether it is over, as hours put in or a thing finished. */
 export const isDone = (

@@ -2,11 +2,8 @@ import type {Category} from '../domain/categories';
 import type {ExerciseSet} from '../domain/records';
 import {type Lessons, recall} from './learning';
 import {type Amount, amountOf} from './money/amount';
-import {isGuesswork} from './money/doubts';
-import {readFigures} from './money/figures';
-import {type Movement, readMovement} from './money/movement';
-import {type Support, supportFor} from './money/support';
-import {readWallets, type WalletUse} from './money/wallets';
+import {type Figure, readFigures} from './money/figures';
+import {type Ends, endsAmong} from './money/wallet-mentions';
 import {claimClockTimes} from './readers/clock';
 import {dropCorrectedFigures} from './readers/corrections';
 import {
@@ -29,36 +26,32 @@ export interface Findings {
   lessons: Lessons;
   dates: DateMention[];
   hasDeadline: boolean;
+  isToCome: boolean;
   hasClockTime: boolean;
   measurement: Measurement | null;
   sets: ExerciseSet[];
   distanceM: number | null;
   raceM: number | null;
   durationSec: number | null;
+  figures: Figure[];
+  /** What the figures come to, if they are money. */
   amount: Amount | null;
   /** A figure has a currency, but is zero, beyond the limit, or in money that can't be told. */
   hasUnusableFigure: boolean;
-  support: Support;
-  /** A transaction made of the amount would be a guess. */
-  isGuess: boolean;
-  wallets: WalletUse;
-  movement: Movement;
+  ends: Ends;
 }
 
 /** The order matters: each reader claims its tokens, and money gets what is left. */
 export const findAll = (
   sentence: Sentence,
   context: ReadingContext,
+  category?: Category,
 ): Findings => {
   const lessons = recall(sentence, context.learned);
-  const setting = settingOf(
-    sentence,
-    context.category,
-    lessons.words[0]?.category,
-  );
+  const setting = settingOf(sentence, category, lessons.words[0]?.category);
   dropCorrectedFigures(sentence);
   const measurement =
-    context.category === 'money' || context.category === 'training'
+    category === 'money' || category === 'training'
       ? null
       : readMeasurement(sentence, setting);
   const sets = readSets(sentence, setting);
@@ -69,37 +62,23 @@ export const findAll = (
   const hasClockTime = claimClockTimes(sentence, setting);
   const figures = readFigures(sentence, setting);
   const amount = amountOf(sentence, figures, context.wallets);
-  const hasDeadline = dates.some(date => date.isDeadline);
-  const wallets = readWallets(sentence);
-  const movement = readMovement(
-    sentence,
-    wallets,
-    lessons.words,
-    hasDeadline || (!sentence.past && dates.some(isToCome)),
-  );
-  const isTaught = lessons.words.some(lesson => lesson.category === 'money');
-  const support = supportFor(amount, {sentence, setting, movement, isTaught});
-  const isGuess =
-    !!amount &&
-    (support !== 'sure' || isGuesswork({sentence, amount, movement, isTaught}));
   return {
     sentence,
     setting,
     hasUnusableFigure: !amount && figures.some(figure => figure.currency),
-    support,
-    isGuess,
     lessons,
     dates,
-    hasDeadline,
+    hasDeadline: dates.some(date => date.isDeadline),
+    isToCome: dates.some(isToCome),
     hasClockTime,
     measurement,
     sets,
     distanceM,
     raceM,
     durationSec,
+    figures,
     amount,
-    wallets,
-    movement,
+    ends: endsAmong(sentence),
   };
 };
 
@@ -108,7 +87,7 @@ export const needsSecondLook = (
   {sentence, setting}: Findings,
   category: Category,
 ): boolean =>
-  sentence.hasNumber &&
+  sentence.numbers > 0 &&
   ((category === 'training' && !setting.sport) ||
     (category === 'work' && !setting.work) ||
     (category === 'health' && !setting.body));

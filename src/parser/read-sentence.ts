@@ -1,16 +1,11 @@
 import type {Category} from '../domain/categories';
 import {classify} from './classifier/classify';
-import {
-  amountUnder,
-  healthKindOf,
-  isDone,
-  isRecord,
-  moodOf,
-  targetKindOf,
-} from './details';
+import {isOwed} from './classifier/kinds';
+import {healthKindOf, isDone, isRecord, moodOf, targetKindOf} from './details';
 import {findAll, type Findings, needsSecondLook} from './findings';
 import type {Senses} from './lexicon/roles';
 import {purposeOf} from './money/purpose';
+import {walletsUsed} from './money/wallets';
 import {readClient} from './readers/client';
 import {resolveDates} from './readers/dates';
 import type {Reading, ReadingContext} from './reading';
@@ -32,6 +27,14 @@ const ownNames = ({
       customExercises.map(({id, name}) => [entryForName(name), {exercise: id}]),
     );
 
+const DIRECTIONS = {
+  expense: 'expense',
+  income: 'income',
+  transfer: 'transfer',
+  toPay: 'expense',
+  toGet: 'income',
+} as const;
+
 export const readSentence = (
   text: string,
   context: ReadingContext,
@@ -40,35 +43,32 @@ export const readSentence = (
   const findUnder = (under?: Category): Findings =>
     findAll(
       tokenise(text, context.language, ownNames(context)),
-      under === answer ? context : {...context, category: under},
+      context,
+      under,
     );
   const atFirst = findUnder(answer);
-  const verdict = classify(atFirst);
-  const category = answer ?? verdict.category;
+  const verdict = classify(atFirst, answer);
+  const {category, flow} = verdict;
   const findings =
     !answer && needsSecondLook(atFirst, category)
       ? findUnder(category)
       : atFirst;
 
-  const {
-    sentence,
-    movement: {state, direction},
-    wallets,
-    lessons,
-    durationSec,
-  } = findings;
+  const {sentence, durationSec} = findings;
   const isMoney = category === 'money';
-  const amount = amountUnder(findings, category);
+  const amount = verdict.amount && findings.amount;
   const amountCents = amount?.cents ?? null;
-  const unpaid = isMoney && state === 'owed';
-  const purpose = isMoney
-    ? purposeOf(sentence, direction, amount, lessons.found)
+  const direction = DIRECTIONS[flow];
+  const unpaid = isMoney && isOwed(flow);
+  const purpose = isMoney ? purposeOf(findings, direction) : null;
+  const wallets = isMoney
+    ? walletsUsed(sentence, findings.ends, flow === 'transfer')
     : null;
   const {date, deadline} = resolveDates(
     findings.dates,
     sentence,
     context.today,
-    isRecord(findings, category),
+    isRecord(findings, category, unpaid),
   );
   const isSport = category === 'training' || category === 'goals';
   const distanceM = findings.distanceM ?? (isSport ? findings.raceM : null);
@@ -76,10 +76,8 @@ export const readSentence = (
 
   return {
     category,
-    confidence: answer ? 1 : verdict.confidence,
-    choices: answer
-      ? [...new Set([answer, ...verdict.choices])].slice(0, 3)
-      : verdict.choices,
+    confidence: verdict.confidence,
+    choices: verdict.choices,
     type: isMoney && amount && !unpaid ? direction : null,
     direction,
     unpaid,
@@ -89,8 +87,8 @@ export const readSentence = (
     currency: amount?.currency ?? null,
     group: purpose?.group ?? null,
     subcategory: purpose?.subcategory ?? null,
-    wallet: isMoney ? wallets.wallet : null,
-    toWallet: isMoney ? wallets.toWallet : null,
+    wallet: wallets?.wallet ?? null,
+    toWallet: wallets?.toWallet ?? null,
     date,
     deadline,
     durationSec,

@@ -1,101 +1,127 @@
-import {CATEGORIES, type Category} from '../../domain/categories';
+import type {Category} from '../../domain/categories';
 import type {Findings} from '../findings';
+import kinds from '../lexicon/leanings/kinds';
+import sums from '../lexicon/leanings/sums';
+import type {Amount} from '../money/amount';
+import {isInDoubt} from '../money/doubts';
 import type {Reading} from '../reading';
-import {countOf} from '../text/token';
-import {MOVED} from './evidence';
-import {probabilities, sumLeanings} from './leanings';
+import type {Sentence} from '../text/token';
+import {type Chances, chancesFrom, type Flow, isOwed} from './kinds';
+import {probabilities, type Signs, weigherOf} from './leanings';
+import {addLesson, looksTaught} from './lessons';
+import {withinLimits} from './limits';
+import {signsOf, sumSigns} from './signs';
 
-import {isMereTalk} from './shape-cues';
-import {evidenceOf, OUTCOMES, signsOf} from './signs';
+export interface Verdict
+  extends Pick<Reading, 'category' | 'confidence' | 'choices'> {
+  /** What became of the money, if the sentence is taken as Money. */
+  flow: Flow;
+  /** Null where the sentence's numbers are no money. */
+  amount: Amount | null;
+}
 
-type Verdict = Pick<Reading, 'category' | 'confidence' | 'choices'>;
+/** Whether the figures that were taken for an amount are money at all. */
+export const SUMS = ['money', 'other'] as const;
 
+const LIKELY_SUM = 0.5;
 const IN_DOUBT = 0.6;
-const NOTHING_SAID: Verdict = {
-  category: 'note',
-  confidence: 0.2,
-  choices: ['note', 'life', 'work'],
-};
-/** In log-odds. A sentence of learned words alone goes where it was taught to. */
-const TAUGHT_WHOLE = 40;
-/** A learned word among others counts by its share of them. */
-const TAUGHT_IN_PART = 14;
+/** A wrong transaction costs more than a wrong shelf, so its chance counts to this power. */
+const CAUTION = 5;
 
-const lessonOf = ({
-  lessons,
-  support,
-  sentence,
-  movement,
-}: Findings): {category: Category; odds: number} | null => {
-  const latest = lessons.words[0];
-  // "Coffee with Anna" is no expense, however often coffee was one.
-  const isIncidental =
-    (lessons.share < 1 || sentence.past) && support !== 'sure';
-  const isUnspent = movement.state === 'unspent' || sentence.has.intention;
-  if (!latest || (latest.category === 'money' && (isIncidental || isUnspent))) {
-    return null;
+const weighKinds = weigherOf(kinds);
+const weighSum = weigherOf(sums);
+
+/** "Pounds" may be a weight, and "32c" a seat. */
+const namesCurrency = ({form, largest: {last}}: Amount): boolean =>
+  form === 'named' && !last.is.kilos && !(last.is.cent && last.is.ambiguous);
+
+/** How likely it is that the figures are money, were the sentence of this category. */
+const chanceOfSum = (
+  amount: Amount,
+  signs: Signs[],
+  category: Category,
+): number =>
+  namesCurrency(amount)
+    ? 1
+    : probabilities(weighSum(sumSigns(amount, signs, category)))[0] ?? 0;
+
+const choicesLedBy = (first: Category, {choices}: Chances): Category[] =>
+  [...new Set([first, ...choices])].slice(0, 3);
+
+const hasMoved = ({choices, flow}: Chances): boolean =>
+  choices[0] === 'money' && !isOwed(flow);
+
+const oddsOf = (findings: Findings, signs: Signs[]): number[] =>
+  withinLimits(weighKinds(signs), findings);
+
+/** "Work: gate 4". */
+const declaredIn = ({tokens}: Sentence): Category | undefined =>
+  tokens[0]?.next.text === ':' ? tokens[0].is.declares : undefined;
+
+/** Neither a heading nor a lesson turns a payment into something else. */
+const chancesOf = (findings: Findings, signs: Signs[]): Chances => {
+  const {sentence, amount, lessons} = findings;
+  const unaided = chancesFrom(oddsOf(findings, signs));
+  const isPayment = amount && hasMoved(unaided);
+  const declared = isPayment ? undefined : declaredIn(sentence);
+  if (declared) {
+    return {...unaided, choices: choicesLedBy(declared, unaided), ofFirst: 1};
   }
-  const others = countOf(
-    sentence.tokens,
-    token =>
-      token.kind === 'word' &&
-      !token.term.isGrammar &&
-      !lessons.tokens.includes(token),
+  const lesson = lessons.words.length > 0 ? lessons.words[0] : undefined;
+  if (!lesson || (isPayment && lesson.category !== 'money')) {
+    return unaided;
+  }
+  const odds = oddsOf(
+    findings,
+    signsOf(findings, looksTaught(findings, lesson)),
   );
-  const taught = lessons.tokens.length;
+  addLesson(odds, findings, lesson);
+  return chancesFrom(odds);
+};
+
+const moneyConfidence = (
+  findings: Findings,
+  amount: Amount,
+  {flow, ofFlow}: Chances,
+  asMoney: number,
+): number => {
+  const chance = asMoney * ofFlow * amount.chance;
+  return Math.min(
+    isOwed(flow) ? chance : chance ** CAUTION,
+    isInDoubt(findings, amount, flow) ? IN_DOUBT : 1,
+  );
+};
+
+/** The confidence is the chance of the likeliest category; of Money, that its way and its amount are right too. */
+export const classify = (findings: Findings, answer?: Category): Verdict => {
+  const signs = signsOf(findings);
+  const chances = chancesOf(findings, signs);
+  const {choices, flow} = chances;
+  const category = answer ?? choices[0] ?? 'note';
+  const isMoney = category === 'money';
+  let {amount} = findings;
+  let confidence = answer ? 1 : chances.ofFirst;
+
+  if (amount) {
+    const isTold = isMoney && (!!answer || findings.lessons.words.length > 0);
+    const asSum = isTold ? 1 : chanceOfSum(amount, signs, category);
+    const isSum =
+      namesCurrency(amount) || asSum * (isMoney ? confidence : 1) > LIKELY_SUM;
+    amount = isSum ? amount : null;
+    if (amount && isMoney && !answer) {
+      confidence = moneyConfidence(
+        findings,
+        amount,
+        chances,
+        Math.min(confidence, asSum),
+      );
+    }
+  }
   return {
-    category: latest.category,
-    odds:
-      others === 0
-        ? TAUGHT_WHOLE
-        : (TAUGHT_IN_PART * taught) / (taught + others),
+    category,
+    confidence: Math.floor(100 * confidence) / 100,
+    choices: answer ? choicesLedBy(answer, chances) : choices,
+    flow,
+    amount,
   };
-};
-
-/** The three likeliest categories, best first. An unclear line is most often a note or a diary line. */
-const likeliest = (chances: number[]): Category[] => {
-  const unclear = chances[OUTCOMES.indexOf('unclear')] ?? 0;
-  const left = CATEGORIES.map(
-    (category, at) =>
-      (chances[at] ?? 0) +
-      (category === 'note' || category === 'life' ? unclear / 2 : 0),
-  );
-  return [0, 1, 2].map(() => {
-    const best = left.indexOf(Math.max(...left));
-    left[best] = -1;
-    return CATEGORIES[best] as Category;
-  });
-};
-
-/** The confidence is the probability of the likeliest category, unless money would be guessed. */
-export const classify = (findings: Findings): Verdict => {
-  if (isMereTalk(findings)) {
-    return NOTHING_SAID;
-  }
-  const evidence = evidenceOf(findings);
-  const odds = sumLeanings(signsOf(findings, evidence), OUTCOMES);
-  const moneyCue = evidence.scoreOf('money');
-  const hasMoved = moneyCue >= MOVED / 2;
-  const lesson = lessonOf(findings);
-  if (lesson && (lesson.category === 'money' || !hasMoved)) {
-    (odds[CATEGORIES.indexOf(lesson.category)] as number) += lesson.odds;
-  }
-  const chances = probabilities(odds);
-  const choices = likeliest(chances);
-  const category = choices[0] ?? 'note';
-
-  // The rules and the leanings must agree before a transaction is made, or a stated payment passed over.
-  const {amount, movement, isGuess} = findings;
-  const isDisputed =
-    category === 'money'
-      ? isGuess || (!!amount && !hasMoved && movement.state !== 'owed')
-      : !!amount && moneyCue >= MOVED;
-  if (isDisputed && !choices.includes('money')) {
-    choices[2] = 'money';
-  }
-  const confidence = Math.min(
-    chances[CATEGORIES.indexOf(category)] ?? 0,
-    isDisputed ? IN_DOUBT : 1,
-  );
-  return {category, confidence: Math.floor(100 * confidence) / 100, choices};
 };

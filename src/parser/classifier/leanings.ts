@@ -1,58 +1,108 @@
-/** A file of leanings holds whole numbers, in these parts of one. */
-export const PARTS = 20;
+/** A table holds whole numbers, in these parts of one. */
+export const PARTS = 30;
 
-/** Something that a sentence may show, and how far it leans toward each outcome, as log-odds. */
-export interface Sign {
-  name: string;
-  /** Null where it was not seen often enough to tell. */
-  leaning: Float64Array | null;
-  /** The last list that it was put in, so that it counts once in each. */
-  listedIn: Sign[] | null;
+/**
+ * How far each sign leans toward each outcome, as log-odds. A row is a line: a sign's key and its
+ * leanings, with zeros left blank. The rows are one sorted string, so that a table takes no time to load.
+ */
+export interface Table {
+  outcomes: string[];
+  rows: string;
 }
 
-/** Looks signs up in a file where each is written as "health 31 life -12", reading each when first met. */
-export const signsIn = (
-  file: Record<string, string | undefined>,
-  outcomes: readonly string[],
-): ((name: string) => Sign) => {
-  const known = new Map<string, Sign>();
-  const read = (parts: string[]): Float64Array =>
-    Float64Array.from(outcomes, outcome => {
-      const at = parts.indexOf(outcome);
-      return at < 0 ? 0 : Number(parts[at + 1]) / PARTS;
-    });
-  return name => {
-    const text = file[name];
-    if (!text) {
-      return {name, leaning: null, listedIn: null};
+/** In plain ASCII, which Hermes stores in half the room, and safe in a template literal. */
+export const keyOf = (name: string): string =>
+  `\n${name.replace(/[^ -~]|[$%\\`|]/g, char => `%${char.charCodeAt(0)}`)}|`;
+
+/** Signs that always show together, such as a word, its stem and its roles. */
+export interface Signs {
+  names: string[];
+  /** Where each table keeps their sum, and how many signs had that place before. */
+  place: number;
+  turn: number;
+}
+
+/** How many sums a table keeps: more than the signs of a day's typing. */
+const KEPT = 2 ** 16;
+
+let made = 0;
+
+export const signsNamed = (names: string[]): Signs => {
+  made += 1;
+  return {names, place: made % KEPT, turn: Math.ceil(made / KEPT)};
+};
+
+export const rowOf = ({rows}: Table, name: string): string | undefined => {
+  const key = keyOf(name);
+  let [low, high] = [0, rows.length - 1];
+  while (low < high) {
+    const start = rows.lastIndexOf('\n', (low + high) / 2);
+    const met = rows.slice(start, start + key.length);
+    if (met > key) {
+      high = start;
+    } else {
+      low = rows.indexOf('\n', start + 1);
+      if (met === key) {
+        return rows.slice(start + key.length, low);
+      }
     }
-    const sign = known.get(name) ?? {
-      name,
-      leaning: read(text.split(' ')),
-      listedIn: null,
-    };
-    known.set(name, sign);
-    return sign;
+  }
+  return undefined;
+};
+
+/** Makes the function that gives each outcome's log-odds, for the signs shown. */
+export const weigherOf = (table: Table): ((shown: Signs[]) => number[]) => {
+  const width = table.outcomes.length;
+  const total = new Int32Array(width);
+  // Each place holds a sum of leanings, then the turn of the signs that it is of.
+  const kept = new Int16Array(KEPT * (width + 1));
+
+  const keep = ({names, turn}: Signs, start: number): void => {
+    kept.fill(0, start, start + width)[start + width] = turn;
+    for (const name of names) {
+      rowOf(table, name)
+        ?.split(',')
+        .forEach((cell, at) => ((kept[start + at] as number) += Number(cell)));
+    }
+  };
+
+  return shown => {
+    total.fill(0);
+    for (const signs of shown) {
+      const start = signs.place * (width + 1);
+      if (kept[start + width] !== signs.turn) {
+        keep(signs, start);
+      }
+      for (let at = 0; at < width; at += 1) {
+        (total[at] as number) += kept[start + at] as number;
+      }
+    }
+    const odds: number[] = [];
+    for (let at = 0; at < width; at += 1) {
+      odds.push((total[at] as number) / PARTS);
+    }
+    return odds;
   };
 };
 
-export const sumLeanings = (
-  signs: Pick<Sign, 'leaning'>[],
-  outcomes: readonly string[],
-): number[] => {
-  const sums = new Float64Array(outcomes.length);
-  for (let sign = 0; sign < signs.length; sign += 1) {
-    const leaning = signs[sign]?.leaning;
-    for (let at = 0; leaning && at < leaning.length; at += 1) {
-      (sums[at] as number) += leaning[at] as number;
-    }
+export const placeOfHighest = (values: number[]): number => {
+  let best = 0;
+  for (let at = 1; at < values.length; at += 1) {
+    best = (values[at] as number) > (values[best] as number) ? at : best;
   }
-  return outcomes.map((_, at) => sums[at] as number);
+  return best;
 };
 
 export const probabilities = (odds: number[]): number[] => {
-  const highest = Math.max(...odds);
-  const shares = odds.map(it => Math.exp(it - highest));
-  const total = shares.reduce((sum, it) => sum + it, 0);
-  return shares.map(it => it / total);
+  const highest = odds[placeOfHighest(odds)] ?? 0;
+  const shares: number[] = [];
+  let total = 0;
+  for (let at = 0; at < odds.length; at += 1) {
+    shares.push(Math.exp((odds[at] as number) - highest));
+    total += shares[at] as number;
+  }
+  for (let at = 0; at < shares.length; at += 1) {
+    (shares[at] as number) /= total;
+  }
+  return shares;
 };

@@ -13,26 +13,20 @@ interface Lexicon extends Record<Language | 'common', Map<string, Senses>> {
   blank: Senses;
 }
 
+/** Spells out an entry's first choice: `pa(y|id)_(me|us)` is `pay_(me|us)` and `paid_(me|us)`. */
 const expand = (entry: string): string[] => {
-  const open = entry.indexOf('(');
-  if (open < 0) {
-    return [entry];
-  }
-  const close = entry.indexOf(')');
-  const tails = expand(entry.slice(close + 1));
+  const [open, close] = [entry.indexOf('('), entry.indexOf(')')];
   return entry
     .slice(open + 1, close)
     .split('|')
-    .flatMap(choice => tails.map(tail => entry.slice(0, open) + choice + tail));
+    .map(choice => entry.slice(0, open) + choice + entry.slice(close + 1));
 };
 
+/** Longest first, since the shorter ones of a known opening are known too. */
 const addOpenings = (phrase: string, openings: Set<string>): void => {
-  for (
-    let end = phrase.indexOf('_');
-    end > 0;
-    end = phrase.indexOf('_', end + 1)
-  ) {
-    openings.add(phrase.slice(0, end));
+  let end = phrase.lastIndexOf('_');
+  while (end > 0 && openings.size < openings.add(phrase.slice(0, end)).size) {
+    end = phrase.lastIndexOf('_', end - 1);
   }
 };
 
@@ -42,12 +36,20 @@ const index = (
 ): Map<string, Senses> => {
   const entries = new Map<string, Senses>();
   const addList = (list: string, senses: Senses): void => {
+    // Words that were in the same lists before share their senses afterward too.
+    const merged = new Map<Senses, Senses>();
     const written = list.trim().split(/\s+/);
-    for (const entry of list.includes('(')
-      ? written.flatMap(expand)
-      : written) {
+    for (let at = 0; at < written.length; at += 1) {
+      const entry = written[at] as string;
+      if (entry.includes('(')) {
+        written.push(...expand(entry));
+        continue;
+      }
       const earlier = entries.get(entry);
-      entries.set(entry, earlier ? {...earlier, ...senses} : senses);
+      if (earlier && !merged.has(earlier)) {
+        merged.set(earlier, {...earlier, ...senses});
+      }
+      entries.set(entry, earlier ? (merged.get(earlier) as Senses) : senses);
       if (entry.includes('_')) {
         addOpenings(entry, openings);
       }

@@ -50,8 +50,10 @@ export interface TopicRoles extends Record<Category, `${number}`> {
   measure: Measure;
   /** A verb that opens a to-do. */
   task: true;
-  /** Names a kind of entry when it opens the sentence: "work: ...". */
+  /** Suggests a kind of entry when it opens the sentence: "idea: ...". */
   heading: Category;
+  /** A category's own name, which chooses it when a colon follows: "work: ...". */
+  declares: Category;
   /** The number after it is a name or a size: "room 12". */
   label: true;
   /** The length beside it is not one that was covered. */

@@ -46,6 +46,7 @@ const TOPICS: Record<keyof TopicRoles, true> = {
   measure: true,
   task: true,
   heading: true,
+  declares: true,
   label: true,
   dimension: true,
   client: true,

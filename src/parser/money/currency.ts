@@ -47,7 +47,8 @@ const isWeight = (
   if (unit.next.is.of) {
     return weighsGoods(unit, sentence);
   }
-  const hasOunces = !!unit.next.numeral && !!unit.next.next.is.unit;
+  const hasOunces =
+    !!unit.next.numeral && !!unit.next.next.is.unit && !unit.next.next.is.each;
   return (
     hasOunces ||
     (!setting.money &&

@@ -1,7 +1,7 @@
 import {type Numeral, toUnits} from '../../domain/numerals';
-import {mayOpenQuantity} from '../readers/quantity';
+import {mayOpenQuantity, withHundreds} from '../readers/quantity';
 import type {Setting} from '../readers/setting';
-import {claim, gather, isWhole, type Sentence, type Token} from '../text/token';
+import {gather, isWhole, type Sentence, type Token} from '../text/token';
 import {centsAfter} from './cents';
 import {currencyAfter, currencyBefore, currencyOf} from './currency';
 import {isLabelled, isOtherNumber} from './other-numbers';
@@ -67,6 +67,21 @@ const isLabelBeforePrice = (number: Token): boolean => {
 const isRounded = ({next}: Token): boolean =>
   next.text === '.' && next.next.text === '-' && next.next.glued;
 
+/** Dictation leaves out the hundred: "two forty nine ninety nine". */
+const spokenPriceAt = (first: Token): Figure | null => {
+  const {value, last: tens} = withHundreds(first);
+  const last = tens.next;
+  return tens !== first && last.kind === 'spelled' && isWhole(last, 10, 99)
+    ? {
+        cents: value * 100 + last.value,
+        currency: null,
+        form: 'priced',
+        first,
+        last,
+      }
+    : null;
+};
+
 const figureAt = (
   number: Token,
   sentence: Sentence,
@@ -97,7 +112,7 @@ const figureAt = (
   // "One sixty" is a hundred and sixty when it is a bill, or has its currency last.
   const isHundreds =
     rest?.last === number.next &&
-    number.value < 10 &&
+    number.value < (closing && sentence.has.income ? 100 : 10) &&
     !leading &&
     (closing ?? sentence.has.bill);
   return {
@@ -111,18 +126,27 @@ const figureAt = (
   };
 };
 
+/** Claims a figure's tokens as money, or lets them go again. */
+export const mark = ({first, last}: Figure, isMoney: boolean): void => {
+  for (let part = first; part !== last.next; part = part.next) {
+    part.claimed = part.inFigure = isMoney;
+  }
+};
+
 const mayOpenFigure = (token: Token): unknown =>
   mayOpenQuantity(token) || token.is.banknote;
 
-const mayHoldFigure = ({has, hasNumber}: Sentence): unknown =>
-  hasNumber || (has.currency ?? has.scale ?? has.banknote);
+const mayHoldFigure = ({has, numbers}: Sentence): unknown =>
+  numbers > 0 || (has.currency ?? has.scale ?? has.banknote);
 
 export const readFigures = (sentence: Sentence, setting: Setting): Figure[] =>
   !mayHoldFigure(sentence)
     ? []
     : gather(sentence, mayOpenFigure, token => {
         const figure =
-          smallChangeAt(token, setting) ?? figureAt(token, sentence, setting);
+          smallChangeAt(token, setting) ??
+          spokenPriceAt(token) ??
+          figureAt(token, sentence, setting);
         if (
           !figure ||
           (figure.form !== 'named' &&
@@ -130,15 +154,6 @@ export const readFigures = (sentence: Sentence, setting: Setting): Figure[] =>
         ) {
           return null;
         }
-        claim(figure.first, figure.last);
-        for (const part of sentence.tokens.slice(
-          figure.first.index,
-          figure.last.index + 1,
-        )) {
-          part.inFigure = true;
-        }
+        mark(figure, true);
         return figure;
       });
-
-export const isWithinAny = ({index}: Token, figures: Figure[]): boolean =>
-  figures.some(({first, last}) => first.index <= index && index <= last.index);

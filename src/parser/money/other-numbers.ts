@@ -1,7 +1,10 @@
-import {yearAt} from '../readers/numeric-dates';
 import {isMoneyWord} from '../readers/setting';
 import {before, isMeasured, plays, type Token} from '../text/token';
-import {namesPurchase} from './things';
+import {isNoun, thingAfter} from './things';
+
+const DOZEN = 12;
+/** "Iphone 15" is a model; "room 550" may be its rent. */
+const LEAST_LABELLED_PRICE = 20;
 
 /** "Room 12", "size is 9", "code: 4471". */
 export const isLabelled = (token: Token): boolean => {
@@ -25,7 +28,7 @@ export const isLabelled = (token: Token): boolean => {
 const isJoint = (mark: Token): boolean =>
   mark.glued &&
   mark.next.glued &&
-  /^[-/:.]$/.test(mark.text) &&
+  /^[-/:.']$/.test(mark.text) &&
   !!mark.prev.numeral &&
   !!mark.next.numeral;
 
@@ -33,19 +36,13 @@ const isJoint = (mark: Token): boolean =>
 const isPriceOfSeveral = ({prev, numeral}: Token): boolean =>
   !!prev.is.times && prev.prev.value < 10 && numeral?.fraction.length === 2;
 
-/** "39a", "r15", "24-17". */
+/** "39a", "r15", "24-17", "factor 50+". */
 const isPartOfCode = (first: Token, last: Token): boolean =>
   (first.glued && first.prev.kind === 'word' && !isPriceOfSeveral(first)) ||
   (last.next.glued && last.next.kind === 'word' && !last.next.is.times) ||
+  (last.next.glued && last.next.text === '+' && !last.next.next.glued) ||
   isJoint(first.prev) ||
   isJoint(last.next);
-
-/** "F-250", "unit C-118". */
-const followsLetter = ({prev, value}: Token): boolean =>
-  value >= 100 &&
-  /^[b-dfghj-rtv]$/.test(prev.text) &&
-  !prev.glued &&
-  !prev.is.stop;
 
 /** "x2", "3 x". */
 const isMultiplier = (token: Token): boolean =>
@@ -55,60 +52,32 @@ const isMultiplier = (token: Token): boolean =>
       !!token.next.next.numeral ||
       !!token.next.next.is.currency));
 
-const followsDigits = ({kind, prev}: Token): boolean =>
-  prev.kind === kind &&
-  !prev.claimed &&
-  !isMultiplier(prev) &&
-  !yearAt(prev) &&
-  !isLabelled(prev);
+/** "18 cassette 30": a counted thing that can be bought, too. */
+const isLooseUnit = ({is, glued}: Token): boolean =>
+  !glued && !!is.unit && !!is.expense;
 
-const leadsDigits = ({kind, next}: Token): boolean =>
-  next.kind === kind &&
-  !next.claimed &&
-  next.numeral?.fraction === '' &&
-  !next.next.is.currency;
+/** "Bought 3 books", but not "beer 5 crisps 2" or "paid 5 fees". */
+const isCount = (token: Token): boolean =>
+  token.value <= DOZEN &&
+  thingAfter(token) === 'plural' &&
+  (!isNoun(token.prev) || !!token.prev.tense) &&
+  (token.prev.is.spend === 'bought' || !isMoneyWord(token.prev));
 
-/** A phone number, a year, or digits read out one by one. */
-const isSerial = (token: Token): boolean =>
-  /^0\d|^\d{6}/.test(token.text) ||
-  (!!yearAt(token) && plays(token.prev, 'in', 'of', 'month', 'from', 'on')) ||
-  followsDigits(token) ||
-  leadsDigits(token);
+/** "Ate one", "sei stanco". */
+const isPronoun = ({is, kind, value}: Token): boolean =>
+  !!is.ambiguous || (kind === 'spelled' && value === 1);
 
-/** "Alto 1,81", but not the price of a cable. */
-const isDimension = (token: Token): boolean => {
-  const {is} = before(token, 'copula');
-  return !!is.dimension && !is.expense;
-};
-
-/** "26 and 18 inch". */
-const sharesUnit = ({prev, next}: Token): boolean =>
-  !!next.is.and &&
-  !prev.is.expense &&
-  !!next.next.numeral &&
-  !!next.next.next.is.unit;
-
-/** "Room 4.12", "version 2.10". */
-const isVersion = ({text, prev}: Token): boolean =>
-  /^\d\d?\.\d\d$/.test(text) &&
-  !!prev.is.label &&
-  !namesPurchase(prev) &&
-  !namesPurchase(prev.prev);
-
-/** Whether a number with no currency is a size, a dose, a code or part of a name. */
+/** Whether a number with no currency can only be a measure, a count or part of a code. */
 export const isOtherNumber = (
   first: Token,
   last: Token,
   isWholeNumber: boolean,
 ): boolean =>
-  (isMeasured(last) && !last.next.is.each) ||
+  (isMeasured(last) && !last.next.is.each && !isLooseUnit(last.next)) ||
   isPartOfCode(first, last) ||
-  sharesUnit(last) ||
-  isVersion(first) ||
-  isDimension(first) ||
   (isWholeNumber &&
-    (isLabelled(first) ||
-      isMultiplier(first) ||
-      isSerial(first) ||
-      followsLetter(first) ||
-      (!!first.is.ambiguous && !plays(first.prev, 'expense', 'spend'))));
+    (isMultiplier(first) ||
+      isCount(first) ||
+      (first.value < LEAST_LABELLED_PRICE && isLabelled(first)) ||
+      /^0\d|^\d{6}/.test(first.text) ||
+      (isPronoun(first) && !plays(first.prev, 'expense', 'spend'))));

@@ -1,95 +1,73 @@
-import {after, before, plays, type Sentence} from '../text/token';
-import {couldBePrice} from './bare-figures';
+import {figureSigns} from '../classifier/figure-signs';
+import {placeOfHighest, probabilities, weigherOf} from '../classifier/leanings';
+import table from '../lexicon/leanings/prices';
+import {after, type Sentence} from '../text/token';
+import {countFor} from './counts';
 import type {Figure} from './figures';
-import {isNoun} from './things';
 
-/** "Down from 60", "5 change", "26, not 24", "60, was 90". */
-export const isSetAside = ({first, last}: Figure): boolean =>
-  !!(
-    first.prev.is.asideNext ??
-    (first.prev.prev.is.pause && first.prev.is.negation) ??
-    (first.prev.is.copula && before(first.prev, 'pause').inFigure
-      ? true
-      : undefined) ??
-    before(first, 'of', 'article', 'about', 'copula').is.asideNext ??
-    after(last, 'of', 'in').is.asidePrevious
-  );
+/** What a figure can be: no part of the amount, a price, or the price of one of several. */
+export const PARTS_PLAYED = ['other', 'price', 'each'] as const;
 
-export const isRate = ({last: {next}}: Figure): boolean =>
-  !!next.is.per || (next.text === '/' && !next.next.is.period);
+export interface Price {
+  figure: Figure;
+  cents: number;
+}
 
-/** "10k race entry 28". */
-const namesRace = ({form, last}: Figure, figures: Figure[]): boolean =>
-  form === 'priced' &&
-  figures.length > 1 &&
-  !!last.is.metres &&
-  isNoun(last.next);
+interface Choice {
+  prices: Price[];
+  /** How likely it is that these, and no others, make up the amount. */
+  chance: number;
+}
 
-/** "Paid 30 of the 100", "acconto 100 su 500", "50 deposit, 200 still to pay". */
-const isStillOpen = ({first, last}: Figure): boolean => {
-  const lead = before(first, 'article');
-  return (
-    (plays(lead, 'of', 'over') &&
-      lead.prev.inFigure &&
-      !(lead.prev.value >= first.value)) ||
-    after(last, 'about', 'asidePrevious').is.owed === 'out'
-  );
-};
+const YEAR = /^(19[5-9]|20[0-3])\d$/;
 
-/** Narrows the figures to those that pass, unless none does. */
-const prefer = (
-  figures: Figure[],
-  test: (figure: Figure) => boolean,
-): Figure[] => {
-  const passing = figures.filter(test);
-  return passing.length > 0 ? passing : figures;
-};
+const weigh = weigherOf(table);
 
-/** The one figure that the others only lead up to: "24 in total", "marked 90 but I got it for 54". */
-const finalAmong = (paid: Figure[], {tokens}: Sentence): Figure | undefined =>
-  paid.find(figure => figure.last.next.is.total) ??
-  paid.slice(-1).find(({first}) => {
-    const isTotal = before(first, 'copula', 'pause', 'of', 'about', 'auxiliary')
-      .is.total;
-    const since = tokens.slice(paid[0]?.last.index, first.index);
-    return (
-      isTotal ||
-      (!!first.prev.is.for && first.prev.prev.is.pronoun === 'thing') ||
-      (plays(first.prev, 'for', 'spend', 'about') &&
-        since.some(token => token.is.contrast))
-    );
-  });
+/** "Paid 50, 200 still to pay". */
+export const isLeftToPay = ({last}: Figure, {has}: Sentence): boolean =>
+  has.spend === 'paid' && after(last, 'about').is.owed === 'out';
 
-/** The figures that add up to what was paid. */
-export const pricesAmong = (
-  figures: Figure[],
-  sentence: Sentence,
-): Figure[] => {
-  const candidates = figures.filter(figure =>
-    figure.form === 'bare'
-      ? couldBePrice(figure, figures)
-      : !namesRace(figure, figures),
-  );
-  if (candidates.length < 2) {
-    return candidates;
+/** "Down from 60", "of which 10 tip", "a 1972 guitar for $900". */
+const isSetAside = (figure: Figure, sentence: Sentence): boolean =>
+  figure.cents === 0 ||
+  !!figure.first.prev.is.asideNext ||
+  (!!sentence.has.currency &&
+    figure.form === 'bare' &&
+    YEAR.test(figure.first.text)) ||
+  isLeftToPay(figure, sentence);
+
+export const timesCount = (figure: Figure): number =>
+  Math.round(figure.cents * (countFor(figure)?.value ?? 1));
+
+/** The figures that add up to the amount, supposing that the sentence states one. */
+export const choosePrices = (figures: Figure[], sentence: Sentence): Choice => {
+  const [only] = figures;
+  if (only && figures.length === 1 && !countFor(only)) {
+    return {prices: [{figure: only, cents: only.cents}], chance: 1};
   }
-  // "It was 100, paid 70", but not "it was 38 and I tipped 8".
-  const isStated = candidates.some(
-    ({first}) => first.prev.is.give && !before(first.prev, 'self').is.and,
+  const kept = figures.filter(figure => !isSetAside(figure, sentence));
+  const options = (kept.length > 0 ? kept : figures).map(figure => {
+    const count = countFor(figure);
+    const [other = 0, price = 0, each = 0] = probabilities(
+      weigh(figureSigns(figure, count, figures)),
+    );
+    return {
+      figure,
+      cents: count && each > price ? timesCount(figure) : figure.cents,
+      asPrice: count ? Math.max(price, each) : price + each,
+      asOther: other,
+    };
+  });
+  const likeliest = options[placeOfHighest(options.map(it => it.asPrice))];
+  const prices = options.filter(
+    it => it === likeliest || it.asPrice > it.asOther,
   );
-  const paid = prefer(
-    candidates,
-    figure =>
-      !isSetAside(figure) &&
-      !isStillOpen(figure) &&
-      !(isStated && figure.first.prev.is.copula),
-  );
-  const final = finalAmong(paid, sentence);
-  // Beside what was paid, a price per litre or a closing "20 each" only explains it.
-  const explains = (figure: Figure): boolean =>
-    isRate(figure) ||
-    (figure === paid[paid.length - 1] &&
-      !!figure.last.next.is.each &&
-      !figure.first.prev.is.at);
-  return final ? [final] : prefer(paid, figure => !explains(figure));
+  const product = (shareOf: (it: (typeof options)[number]) => number): number =>
+    options.reduce((chance, it) => chance * shareOf(it), 1);
+  return {
+    prices,
+    chance:
+      product(it => (prices.includes(it) ? it.asPrice : it.asOther)) /
+      (1 - product(it => it.asOther)),
+  };
 };

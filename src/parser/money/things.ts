@@ -23,3 +23,15 @@ export const isNoun = (token: Token): boolean =>
   !token.claimed &&
   !plays(token, 'paperwork', 'income', 'bill', 'money') &&
   (!token.term.isGrammar || plays(token, 'sets', 'reps'));
+
+const isPlural = ({text}: Token): boolean => /[^s]s$|...[ie]$/.test(text);
+
+/** What a number would count: "5 funny videos", "due firme". */
+export const thingAfter = ({next}: Token): 'plural' | 'noun' | 'nothing' => {
+  if (!isNoun(next)) {
+    return 'nothing';
+  }
+  return isPlural(next) || (isNoun(next.next) && isPlural(next.next))
+    ? 'plural'
+    : 'noun';
+};

@@ -1,5 +1,5 @@
 import type {WalletMention} from '../../domain/wallet-choice';
-import {before, plays, type Token} from '../text/token';
+import {before, plays, type Sentence, type Token} from '../text/token';
 import {isNoun} from './things';
 
 /** The first token of each wallet that the money left or reached. */
@@ -40,7 +40,10 @@ const isTarget = (token: Token): boolean => {
   );
 };
 
-export const endsAmong = (tokens: Token[]): Ends => {
+export const endsAmong = ({tokens, has}: Sentence): Ends => {
+  if (!(has.wallet ?? has.walletId)) {
+    return {};
+  }
   const mentions = tokens.filter(opensOwnWallet);
   const target = mentions.find(isTarget);
   return {

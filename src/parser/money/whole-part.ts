@@ -27,6 +27,7 @@ export const wholePartAt = (
   // After a noun the first number may be part of its name: "iphone 15 899 euro".
   const isSpaced =
     next.kind === 'digits' &&
+    !(number.glued && !leading) &&
     (leading ?? (!isNoun(prev) && next.next.is.currency));
   const grouped = isSpaced && readNumeral(`${number.text} ${next.text}`);
   if (grouped) {

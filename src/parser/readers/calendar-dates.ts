@@ -56,6 +56,15 @@ const withYear = (day: number, month: Token, last: Token): CalendarDate => {
 
 /** "On the 12th", "entro il 15": a day with no month needs its lead-in. */
 const isDayAlone = (first: Token, {last, ordinal}: DayNumber): boolean => {
+  const {prev} = first;
+  // A jotting drops the article: "Friday 19th", "due 28th".
+  if (
+    ordinal &&
+    /^\d/.test(first.text) &&
+    (prev.is.weekday || (prev.is.deadline && endsClause(last.next)))
+  ) {
+    return true;
+  }
   const lead = before(first, 'article');
   const isIntroduced = ordinal
     ? plays(

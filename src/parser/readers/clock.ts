@@ -95,6 +95,12 @@ const isUnitPrice = ({first, last}: ClockTime): boolean =>
     (!!first.numeral?.fraction &&
       !!nearby(first, 'prev', 6, it => isWhole(it, 2, 99))));
 
+/** "Thurs half 3". */
+const isHalfPast = ({is, prev, next}: Token): boolean =>
+  is.fraction === '0.5' &&
+  isWhole(next, 1, 12) &&
+  plays(prev, 'weekday', 'day', 'clock');
+
 const isDayAhead = ({is}: Token): boolean => Number(is.day) > 0;
 
 /** "Dentist Tuesday 4.15", "gym 6.30 tomorrow". */
@@ -122,7 +128,7 @@ export const claimClockTimes = (
   sentence: Sentence,
   setting: Setting,
 ): boolean =>
-  (sentence.hasNumber || !!sentence.has.hour) &&
+  (sentence.numbers > 0 || !!sentence.has.hour) &&
   gather(sentence, mayOpenTime, first => {
     const time = clockTimeAt(first);
     const isIntroduced =
@@ -133,7 +139,12 @@ export const claimClockTimes = (
       !isUnitPrice(time);
     if (
       !time ||
-      !(time.certain || isIntroduced || isAppointment(time, setting))
+      !(
+        time.certain ||
+        isIntroduced ||
+        isHalfPast(first) ||
+        isAppointment(time, setting)
+      )
     ) {
       return null;
     }

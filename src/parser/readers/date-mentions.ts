@@ -50,7 +50,9 @@ const liesAhead = (first: Token, unit: Token, past: boolean): boolean => {
       it => it.tense === 'future' || it.is.deadline || it.is.copula,
     );
   return (
-    (!!lead.is.hence && !isSpan && !plays(lead.prev, 'metres', 'unit')) ||
+    (!!lead.is.hence &&
+      !isSpan &&
+      !(plays(lead.prev, 'metres', 'unit') && lead.prev.prev.numeral)) ||
     lead.is.deadline === 'by' ||
     (!!unit.next.is.hence && !!unit.next.is.offset)
   );
@@ -129,8 +131,8 @@ const mayOpenDate = (token: Token): unknown => {
   );
 };
 
-const mayHoldDate = ({has, hasNumber}: Sentence): unknown =>
-  hasNumber ||
+const mayHoldDate = ({has, numbers}: Sentence): unknown =>
+  numbers > 0 ||
   (has.day ??
     has.weekday ??
     has.month ??

@@ -13,7 +13,9 @@ import {
 import {afterColon} from './clock';
 import {
   fractionAfter,
+  isElided,
   mayOpenQuantity,
+  opensWithOne,
   type Quantity,
   quantityAt,
   repeatsBefore,
@@ -33,7 +35,7 @@ const isTimed = ({tokens}: Sentence): boolean =>
   tokens.length <= LONGEST_LOG &&
   tokens.some(
     token =>
-      afterColon(token) || (token.is.seconds === '60' && !token.is.metres),
+      afterColon(token) || (Number(token.is.seconds) >= 60 && !token.is.metres),
   );
 
 /** "My first 10K", "the Rodeo 5k", but not "a 10k bonus". */
@@ -148,14 +150,36 @@ const legAt = (
     : null;
 };
 
+/** A leg with no number or no unit of its own. */
+const shortLegAt = (
+  token: Token,
+  {has}: Sentence,
+  setting: Setting,
+): number | null => {
+  const count = opensWithOne(token)
+    ? 1
+    : setting.sport && Number(has.metres) > 1 && isElided(token, 'metres')
+    ? token.value
+    : 0;
+  if (count === 0 || token.is.seconds) {
+    return null;
+  }
+  claim(token);
+  return count * Number(has.metres);
+};
+
 export const readDistance = (
   sentence: Sentence,
   setting: Setting,
 ): number | null =>
   sentence.has.metres
     ? sumOrNone(
-        gather(sentence, mayOpenQuantity, token =>
-          legAt(token, sentence, setting),
+        gather(
+          sentence,
+          token => mayOpenQuantity(token) || token.index === 0,
+          token =>
+            legAt(token, sentence, setting) ??
+            shortLegAt(token, sentence, setting),
         ),
       )
     : null;

@@ -14,7 +14,9 @@ import {afterColon} from './clock';
 import {readClockSpans} from './clock-spans';
 import {
   fractionAfter,
+  isElided,
   mayOpenQuantity,
+  opensWithOne,
   type Quantity,
   quantityAt,
   repeatsBefore,
@@ -35,6 +37,9 @@ const meansMinutes = (first: Token, unit: Token, setting: Setting): boolean =>
 const secondsIn = (unit: Token, first: Token, setting: Setting): number => {
   if (unit.is.metres || unit.text === "'") {
     return unit.is.seconds && meansMinutes(first, unit, setting) ? 60 : 0;
+  }
+  if (first.is.article && unit.is.seconds === '1') {
+    return 0;
   }
   const isOrdinary =
     unit.is.ambiguous &&
@@ -57,6 +62,7 @@ const remainderAfter = (unit: Token, seconds: number): Quantity | null => {
   const rest = after(unit, 'and');
   const countsSomething =
     rest.next.kind === 'word' &&
+    !(rest.kind === 'spelled' && rest.value >= 10 && rest.value % 5 === 0) &&
     !plays(rest.next, 'stop', 'day', 'weekday', 'sport');
   const isJoined =
     rest.glued ||
@@ -131,12 +137,12 @@ const countedTimeAt = (first: Token, setting: Setting): number | null => {
     : null;
 };
 
-/** A time with no number: "mezzora", "hour and a half". */
+/** A time with no number: "mezzora", "hour and a half", "hour on the bike". */
 const namedTimeAt = (token: Token, setting: Setting): number | null => {
   const rest = token.is.seconds === HOUR ? fractionAfter(token) : null;
   const seconds = rest
     ? (1 + rest.value) * Number(HOUR)
-    : Number(token.is.lasts);
+    : Number(token.is.lasts ?? (opensWithOne(token) ? token.is.seconds : NaN));
   return seconds && isTimeSpent(token, rest?.last ?? token, setting)
     ? seconds
     : null;
@@ -148,13 +154,7 @@ const elidedTimeAt = (
   {has}: Sentence,
   setting: Setting,
 ): number | null => {
-  if (
-    !setting.sport ||
-    has.seconds !== '60' ||
-    !token.prev.is.and ||
-    !token.next.is.of ||
-    !isWhole(token, 2, 90)
-  ) {
+  if (!setting.sport || has.seconds !== '60' || !isElided(token, 'seconds')) {
     return null;
   }
   claim(token);
@@ -166,8 +166,9 @@ export const readDuration = (
   setting: Setting,
   metres: number | null,
 ): number | null => {
-  const {has, hasNumber} = sentence;
-  if (!hasNumber && !(has.seconds ?? has.lasts ?? has.hour)) {
+  const {has, numbers} = sentence;
+  // With no unit, a time is two numbers: "24:30", "9 to 5", "5k in 25".
+  if (numbers < 2 && !(has.seconds ?? has.lasts ?? has.hour)) {
     return null;
   }
   const spans = readClockSpans(sentence, setting);

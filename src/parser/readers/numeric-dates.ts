@@ -1,4 +1,11 @@
-import {before, isMeasured, isWhole, plays, type Token} from '../text/token';
+import {
+  before,
+  endsClause,
+  isMeasured,
+  isWhole,
+  plays,
+  type Token,
+} from '../text/token';
 
 /** A day of the calendar as written, perhaps with no year or month. */
 export interface CalendarDate {
@@ -26,7 +33,8 @@ const isRatio = (first: Token, second: Token): boolean => {
   if (second.value !== 10) {
     const isFraction = first.value < second.value && second.value <= 4;
     return (
-      (isFraction && (isMeasured(second) || !!second.next.is.of)) ||
+      (isFraction &&
+        (isMeasured(second) || !!second.next.is.of || !!first.prev.is.from)) ||
       (first.value < second.value &&
         first.prev.kind === 'digits' &&
         second.value > 12)
@@ -36,6 +44,7 @@ const isRatio = (first: Token, second: Token): boolean => {
   return (
     plays(lead, 'mood', 'label') ||
     lead.is.healthKind === 'symptom' ||
+    (!!lead.is.health && !lead.is.healthKind) ||
     !!second.next.is.day
   );
 };
@@ -84,7 +93,9 @@ export const dottedDate = (token: Token): CalendarDate | null => {
   const isLedIn =
     before(token, 'article').is.deadline ||
     (token.prev.is.on && token.prev.is.article);
-  return ((isLedIn && (month.length === 2 || !!token.prev.is.article)) ||
+  const isDue = token.prev.is.deadline === 'due' && endsClause(token.next);
+  return ((isLedIn &&
+    (month.length === 2 || !!token.prev.is.article || isDue)) ||
     (isClosed && token.next.next.is.clock)) &&
     !isMeasured(token)
     ? {day: Number(day), month: Number(month), year: null, last: token}

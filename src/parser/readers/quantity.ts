@@ -1,4 +1,13 @@
-import {after, isFreeNumber, isWhole, type Token} from '../text/token';
+import {
+  after,
+  before,
+  endsClause,
+  isFreeNumber,
+  isMeasured,
+  isWhole,
+  plays,
+  type Token,
+} from '../text/token';
 
 export interface Quantity {
   value: number;
@@ -76,6 +85,33 @@ export const repeatsBefore = (token: Token): Token | null => {
     !(link.prev.glued && link.prev.prev.kind === 'word')
     ? link.prev
     : null;
+};
+
+/** "Hour on the bike", "mile in 6:02": a jotting leaves out the article. */
+export const opensWithOne = ({index, text, next}: Token): boolean =>
+  index === 0 && /^(hour|mile)$/.test(text) && !!next.is.stop;
+
+/** In tokens. */
+const ELISION_REACH = 12;
+
+/** A later leg that leaves out the unit of the first: "40 minutes of step and 10 of stretching". */
+export const isElided = (token: Token, unit: 'seconds' | 'metres'): boolean => {
+  const lead = before(token, 'about', 'for');
+  if (
+    !isWhole(token, 2, 90) ||
+    isMeasured(token) ||
+    !(lead.is.and ?? lead.is.sport) ||
+    !(endsClause(token.next) || plays(token.next, 'of', 'on', 'to', 'in'))
+  ) {
+    return false;
+  }
+  let earlier = lead;
+  let isJoined = false;
+  for (let left = ELISION_REACH; left > 0 && !earlier.claimed; left -= 1) {
+    isJoined ||= !!earlier.is.and;
+    earlier = earlier.prev;
+  }
+  return isJoined && !!earlier.is[unit] && !earlier.is.scale;
 };
 
 export const sumOrNone = (values: number[]): number | null => {

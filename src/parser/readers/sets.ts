@@ -14,7 +14,7 @@ import {mayOpenQuantity, withHundreds} from './quantity';
 import {type Block, blockAt, kilosAt} from './set-blocks';
 import type {Setting} from './setting';
 
-const MOST_KILOS = 1000;
+const MOST_KILOS = 600;
 
 const isExercise = (token: Token): boolean => token.is.exercise !== undefined;
 
@@ -56,7 +56,7 @@ export const readSets = (
   sentence: Sentence,
   setting: Setting,
 ): ExerciseSet[] => {
-  if (!sentence.hasNumber || !mayHoldSets(sentence, setting)) {
+  if (sentence.numbers === 0 || !mayHoldSets(sentence, setting)) {
     return [];
   }
   const {tokens} = sentence;

@@ -1,4 +1,5 @@
 import type {Category} from '../../domain/categories';
+import type {Senses} from '../lexicon/roles';
 import type {Sentence, Token} from '../text/token';
 
 /** What the words are about, which decides what "5k", "45m" or "ten pounds" is. */
@@ -24,6 +25,17 @@ export const isMoneyWord = (token: Token): boolean =>
   ) ||
   (token.is.owed !== undefined && token.is.owed !== 'either');
 
+const mayTalkMoney = (has: Senses): boolean =>
+  !!(
+    has.spend ??
+    has.receive ??
+    has.income ??
+    has.paperwork ??
+    has.money ??
+    has.bill ??
+    has.owed
+  );
+
 /** Some word weighs for the topic with more than a hint. */
 export const isAbout = ({tokens, has}: Sentence, topic: Category): boolean =>
   !!has[topic] && tokens.some(token => Number(token.is[topic]) >= 2);
@@ -45,7 +57,9 @@ export const settingOf = (
     body: isSet('health') || !!(has.measure ?? has.healthKind),
     money:
       category === 'money' ||
-      (category !== 'training' && tokens.some(isMoneyWord)),
+      (category !== 'training' &&
+        mayTalkMoney(has) &&
+        tokens.some(isMoneyWord)),
     work: isSet('work'),
     past,
   };

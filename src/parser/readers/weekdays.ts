@@ -4,11 +4,13 @@ import {AHEAD, type Match} from './day-phrase';
 /** Not "every Monday", "il lunedì", "sat down" or "the sun". */
 const namesOneDay = (token: Token): boolean => {
   const {prev, next} = token;
-  if (plays(prev, 'which', 'deadline') || plays(next, 'which', 'clock')) {
+  const isTimed = next.is.clock && (!token.is.ambiguous || next.next.numeral);
+  if (plays(prev, 'which', 'deadline') || next.is.which || isTimed) {
     return true;
   }
   if (
     plays(prev, 'every', 'article', 'ordinal') ||
+    next.is.every ||
     (prev.is.and && prev.prev.is.weekday && !prev.prev.claimed)
   ) {
     return false;
@@ -31,15 +33,15 @@ export const weekdayAt = (token: Token): Match | null => {
     return null;
   }
   const {prev, next} = token;
-  const phrase = {kind: 'weekday', weekday: Number(token.is.weekday)} as const;
+  const weekday = Number(token.is.weekday);
   const week = [next, prev.prev].find(it => it.next.is.period === 'weeks')?.is
     .which;
   const trailing =
     next.is.which === 'this' || next.next.is.period ? undefined : next.is.which;
   return {
     phrase: week
-      ? {...phrase, weeks: AHEAD[week]}
-      : {...phrase, which: prev.is.which ?? trailing},
+      ? {kind: 'weekday', weekday, weeks: AHEAD[week]}
+      : {kind: 'weekday', weekday, which: prev.is.which ?? trailing},
     last: token,
   };
 };

@@ -3,7 +3,7 @@ import type {Senses} from '../lexicon/roles';
 import {Tally} from './tally';
 
 const COMPOUND =
-  /^(?:un|d[uio]|tre|qu|c[ie]n|se|ott|nov|ven|mill).{3,}[eiaou]$/;
+  /^(?:un|d[uio]|tre|qu|c[ie]n|se|ott|nov|ven|mill).{3,}(?:[eiaou]|un)$/;
 const LONGEST_PART = 11;
 const LONGEST_WORD = 60;
 
@@ -31,8 +31,11 @@ const partsOf = (word: string): Senses[] | null => {
 };
 
 export const readCompoundNumber = (word: string): Senses | undefined => {
+  // Before a noun, "uno" loses its vowel: "quarantun euro".
   const parts =
-    word.length <= LONGEST_WORD && COMPOUND.test(word) ? partsOf(word) : null;
+    word.length <= LONGEST_WORD && COMPOUND.test(word)
+      ? partsOf(word.replace(/un$/, 'uno'))
+      : null;
   const tally = new Tally();
   return parts?.every(part => tally.add(part))
     ? {number: `${tally.total}`}

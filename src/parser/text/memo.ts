@@ -1,6 +1,17 @@
 /** More than a person's whole vocabulary, and still little memory. */
 const MOST_KEPT = 30_000;
 
+export const keep = <Key, Value>(
+  kept: Map<Key, Value>,
+  key: Key,
+  value: Value,
+): void => {
+  if (kept.size >= MOST_KEPT) {
+    kept.clear();
+  }
+  kept.set(key, value);
+};
+
 /** Remembers the answers of a pure function. The chat reads its sentence again at every keystroke. */
 export const remembering = <Key, Value>(
   work: (key: Key) => Value,
@@ -9,11 +20,8 @@ export const remembering = <Key, Value>(
   return key => {
     let value = kept.get(key);
     if (value === undefined) {
-      if (kept.size >= MOST_KEPT) {
-        kept.clear();
-      }
       value = work(key);
-      kept.set(key, value);
+      keep(kept, key, value);
     }
     return value;
   };

@@ -5,7 +5,11 @@ import {Token} from './token';
 
 /** "Hundred" may open a number, but "k" and "grand" only scale the one before. */
 const startsNumber = ({is}: Token, previous?: Token): boolean =>
-  !!is.number || (!!is.scale && !is.ambiguous && previous?.kind !== 'digits');
+  !!is.number ||
+  (!!is.scale &&
+    !is.ambiguous &&
+    previous?.kind !== 'digits' &&
+    !previous?.is.fraction);
 
 /** Mixed into Italian, "due" is not two: "bolletta 90 due venerdì". */
 const isEnglishDue = (word: Token, previous?: Token, next?: Token): boolean =>
@@ -64,7 +68,7 @@ export const joinNumberWords = (tokens: Token[]): Token[] => {
   const joined: Token[] = [];
   let at = 0;
   for (let first = tokens[0]; first; first = tokens[at]) {
-    const previous = joined[joined.length - 1];
+    const previous = at > 0 ? joined[joined.length - 1] : undefined;
     const isDue = isEnglishDue(first, previous, tokens[at + 1]);
     if (isDue || !startsNumber(first, previous)) {
       joined.push(isDue ? new Token(TERMS.en(first.text)) : first);

@@ -1,7 +1,7 @@
 import type {Language} from '../../domain/language';
 import type {Role, Senses} from '../lexicon/roles';
 import {remembering} from './memo';
-import {makeTerm, sensesOf, type Term, TERMS} from './terms';
+import {extend, makeTerm, sensesOf, type Term, TERMS} from './terms';
 import {Token} from './token';
 
 const LINK_ROLES: Role[] = [
@@ -15,6 +15,7 @@ const LINK_ROLES: Role[] = [
   'self',
   'seconds',
   'copula',
+  'day',
 ];
 
 const isInner = (word: Term): boolean =>
@@ -52,23 +53,29 @@ const PARTS: Record<Language, (phrase: Term) => Term[]> = {
 const isApart = (opening: Term, next: Token): boolean =>
   next.text === '$' && !next.glued && opening.text.length === 1;
 
+/** "A4" is paper, and "a 4 euro" a price. */
+const endsInPrice = (last: Token, following?: Token): boolean =>
+  last.kind === 'digits' && !!following?.is.currency;
+
 /** Takes the longest phrase at each place, so that "ran into" is not a run. */
 export const joinPhrases = (words: Token[], language: Language): Token[] => {
   const tokens: Token[] = [];
   let at = 0;
   for (let word = words[0]; word; word = words[at]) {
     let phrase: Term | undefined;
-    let longer: Term | null = word.term;
+    let opening: Term | null = word.term;
     at += 1;
     for (
       let end = at, next = words[at];
-      longer?.extend && next;
+      opening?.longer && next;
       next = words[end]
     ) {
-      longer = isApart(longer, next) ? null : longer.extend(next.term);
+      opening = isApart(opening, next)
+        ? null
+        : extend(opening, next.term, language);
       end += 1;
-      if (longer?.listed) {
-        phrase = longer;
+      if (opening?.listed && !endsInPrice(next, words[end])) {
+        phrase = opening;
         at = end;
       }
     }

@@ -1,12 +1,13 @@
 import type {Language} from '../../domain/language';
 import {type Numeral, readNumeral} from '../../domain/numerals';
+import type {Face} from '../classifier/faces';
 import {ENDINGS} from '../lexicon/endings';
 import {lexicon} from '../lexicon/lexicon';
 import {lookUpPhrase, lookUpWord} from '../lexicon/look-up';
 import type {Role, Senses} from '../lexicon/roles';
 import {isGrammar} from '../lexicon/vocabulary';
 import {readCompoundNumber} from './compound-numbers';
-import {remembering} from './memo';
+import {keep, remembering} from './memo';
 
 /** All that is known of a word, phrase, number or mark, wherever it stands. */
 export interface Term {
@@ -24,8 +25,11 @@ export interface Term {
   value: number;
   /** What its first word looks like, by its ending. */
   verbForm: 'past' | 'participle' | 'future' | 'infinitive' | undefined;
-  /** Where a listed phrase begins with it: what it makes with the next word, if anything. */
-  extend: ((next: Term) => Term | null) | null;
+  /** Where a listed phrase begins with it: what it makes with each next word met so far, if anything. */
+  longer: Map<Term, Term | null> | null;
+  /** How the leanings see it, free and once a reader has claimed it. Worked out when first asked. */
+  face: Face | null;
+  claimedFace: Face | null;
 }
 
 const VERB_FORMS = ['participle', 'past', 'future', 'infinitive'] as const;
@@ -38,8 +42,8 @@ export const valueOf = ({whole, fraction}: Numeral): number =>
 
 const NO_SENSES: Senses = {};
 
-// The words of one list share their senses, and so share all this too.
-const meaningOf = remembering((senses: Senses) => {
+const meaningWritten = remembering((written: string) => {
+  const senses: Senses = JSON.parse(written);
   const roles = (Object.keys(senses) as Role[]).filter(role => senses[role]);
   return {
     is: Object.assign(blankSenses(), senses),
@@ -49,13 +53,10 @@ const meaningOf = remembering((senses: Senses) => {
   };
 });
 
-const extenderOf = (text: string, language: Language): Term['extend'] =>
-  remembering(next => {
-    const key = `${text}_${next.text}`;
-    return lexicon().openings.has(key) || lookUpPhrase(key, language)
-      ? TERMS[language](key)
-      : null;
-  });
+// Words that mean the same share all this, which keeps it in the processor's cache.
+const meaningOf = remembering((senses: Senses) =>
+  meaningWritten(JSON.stringify(senses)),
+);
 
 export const makeTerm = (
   text: string,
@@ -80,7 +81,9 @@ export const makeTerm = (
     verbForm: VERB_FORMS.find(form =>
       ENDINGS[language][form].test(words[0] ?? ''),
     ),
-    extend: lexicon().openings.has(text) ? extenderOf(text, language) : null,
+    longer: lexicon().openings.has(text) ? new Map() : null,
+    face: null,
+    claimedFace: null,
   };
 };
 
@@ -107,4 +110,22 @@ const lookUp = (text: string, language: Language): Term => {
 export const TERMS: Record<Language, (text: string) => Term> = {
   en: remembering(text => lookUp(text, 'en')),
   it: remembering(text => lookUp(text, 'it')),
+};
+
+/** The phrase, or start of one, that the opening of a phrase makes with the next word. */
+export const extend = (
+  {text, longer}: Term,
+  next: Term,
+  language: Language,
+): Term | null => {
+  let phrase = longer ? longer.get(next) : null;
+  if (longer && phrase === undefined) {
+    const key = `${text}_${next.text}`;
+    phrase =
+      lexicon().openings.has(key) || lookUpPhrase(key, language)
+        ? TERMS[language](key)
+        : null;
+    keep(longer, next, phrase);
+  }
+  return phrase ?? null;
 };

@@ -48,7 +48,7 @@ export interface Sentence {
   has: Senses;
   /** Some verb is in the past. */
   past: boolean;
-  hasNumber: boolean;
+  numbers: number;
 }
 
 /** In words that carry meaning: a line this short is a jotting, which leaves much unsaid. */
@@ -95,7 +95,8 @@ export const isMeasured = ({next, next: {is}}: Token): boolean =>
   ) &&
   (!is.ambiguous || next.glued) &&
   // These belong to the number after them: "ore 8", "€ 12".
-  !((is.clock ?? is.currency) && next.next.numeral);
+  !(is.clock && next.next.numeral) &&
+  !(is.currency && next.next.kind === 'digits');
 
 export const endsClause = (token: Token): boolean =>
   token.kind === 'edge' || token.is.pause === true;

@@ -9,47 +9,47 @@ import {tenseOf} from './tenses';
 import {blankSenses, makeTerm, type Term, TERMS} from './terms';
 import {type Sentence, Token} from './token';
 
-/** A piece of text in each language, and how far it speaks for each. */
-interface Piece {
+/** A piece of text, with its first term in each language that has asked for it. */
+interface Piece extends Record<Language, Term | null> {
   glued: boolean;
-  terms: Partial<Record<Language, Term[]>>;
-  spelling: string[];
-  votes: Record<Language, number>;
+  /** 1 where only English lists it, and -1 where only Italian does. */
+  vote: number;
+  first: string;
+  /** Only digits that are no numeral fall into several terms. */
+  rest: string[] | null;
 }
 
 const pieceOf = remembering((written: string): Piece => {
-  const spelling = spell(written);
+  const [first = '', ...rest] = spell(written);
   const voteOf = (language: Language): number =>
-    lexicon()[language].has(spelling[0] ?? '') ? 1 : 0;
+    lexicon()[language].has(first) ? 1 : 0;
   return {
     glued: !/^\s/.test(written),
-    terms: {en: undefined, it: undefined},
-    spelling,
-    votes: {en: voteOf('en'), it: voteOf('it')},
+    vote: voteOf('en') - voteOf('it'),
+    en: null,
+    it: null,
+    rest: rest.length > 0 ? rest : null,
+    first,
   };
 });
 
 /** The language with more words of its own in the sentence. */
 const languageOf = (pieces: Piece[], preferred: Language): Language => {
-  const lead = pieces.reduce((sum, {votes}) => sum + votes.en - votes.it, 0);
+  const lead = pieces.reduce((sum, {vote}) => sum + vote, 0);
   const isOutvoted = preferred === 'en' ? lead < 0 : lead > 0;
   return isOutvoted ? otherLanguage(preferred) : preferred;
 };
 
 const wordsOf = (pieces: Piece[], language: Language): Token[] => {
   const words: Token[] = [];
+  const lookUp = TERMS[language];
   for (const piece of pieces) {
-    const terms = (piece.terms[language] ??= piece.spelling.map(text =>
-      TERMS[language](text),
-    ));
-    for (let at = 0; at < terms.length; at += 1) {
-      words.push(
-        new Token(
-          terms[at] as Term,
-          at > 0 || (piece.glued && words.length > 0),
-        ),
-      );
-    }
+    const term =
+      language === 'en'
+        ? (piece.en ??= lookUp(piece.first))
+        : (piece.it ??= lookUp(piece.first));
+    words.push(new Token(term, piece.glued && words.length > 0));
+    piece.rest?.forEach(text => words.push(new Token(lookUp(text), true)));
   }
   return words;
 };
@@ -75,12 +75,12 @@ const link = (tokens: Token[], language: Language): void => {
 const summarise = (tokens: Token[], language: Language): Sentence => {
   const has: Record<string, unknown> = blankSenses();
   let past = false;
-  let hasNumber = false;
+  let numbers = 0;
   for (const token of tokens) {
     token.tense =
       token.is.tense || token.term.verbForm ? tenseOf(token) : undefined;
     past ||= token.tense === 'past';
-    hasNumber ||= token.numeral !== null;
+    numbers += token.numeral ? 1 : 0;
   }
   // Backwards, so that the first token to have a role has the last word.
   for (let at = tokens.length - 1; at >= 0; at -= 1) {
@@ -88,7 +88,7 @@ const summarise = (tokens: Token[], language: Language): Sentence => {
       has[role] = value;
     }
   }
-  return {tokens, language, has, past, hasNumber};
+  return {tokens, language, has, past, numbers};
 };
 
 /** `names` are the user's own, wallets and exercises, each with what it means. */

@@ -14,7 +14,7 @@ export const WORKOUTS: Vocabulary = {
     2: `
       1_rm baseball basket beach_volley bodyweight cool_down core cricket golf
       hockey pb personal_trainer ping_pong pr rugby skate snowboard
-      sprint_session strava surf trail volley warm_up zone_2`,
+      sprint_session strava sub_(3|4|20|25|30) surf trail volley warm_up zone_2`,
     1: `
       bench bulgarian calf cleans crunch curl dip girata good_morning incline
       lunge military panca rows shrug snatch spinte step_up`,

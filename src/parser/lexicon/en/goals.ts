@@ -57,7 +57,7 @@ export const GOALS: Vocabulary = {
       discipline down_payment eventually every_day fitter fluent goal goals
       habit healthier house_deposit improve less_screen_time master mastering
       milestone one_day pay_off reach retire_early routine streak
-      sub_(3|4|20|25|30) target`,
+      target`,
     3: `
       achieve before_(summer|spring|winter)
       by_(summer|spring|autumn|fall|winter|easter) cut_down cut_out give_up

@@ -1,6 +1,15 @@
 import type {Vocabulary} from '../vocabulary';
 
 export const NOTES: Vocabulary = {
+  declares: {
+    life: `life`,
+    money: `money`,
+    note: `note notes`,
+    training: `training`,
+    goals: `goal goals`,
+    work: `work`,
+    health: `health`,
+  },
   heading: {
     goals: `
       aim ambition challenge dream goal goals objective resolution target`,

@@ -42,7 +42,7 @@ export const NUMBERS: Vocabulary = {
   },
   ambiguous: `grand mar march may mi p sat second sun`,
   ordinal: {
-    1: `first`,
+    1: `1_st first`,
     2: `second`,
     3: `third`,
     4: `fourth`,
@@ -62,7 +62,10 @@ export const NUMBERS: Vocabulary = {
     18: `eighteenth`,
     19: `nineteenth`,
     20: `twentieth`,
+    // Listed whole, since "st" is also stone.
+    21: `21_st`,
     30: `thirtieth`,
+    31: `31_st`,
   },
   ordinalSuffix: `nd rd st th`,
   fraction: {

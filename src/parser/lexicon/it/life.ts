@@ -106,7 +106,7 @@ export const LIFE: Vocabulary = {
       grigliata imbarazzante impastato incontrato infiorata invitati invitato
       invito isola krampus ladri laghetto lago lampi lanterne laurea libeccio
       litigata litigato lucciole luminarie luna lungolago lungomare maestrale
-      maratona_di mare mareggiata maschere matrimoni mercatini mercatino messa
+      maratona_di_(film|serie) mare mareggiata maschere matrimoni mercatini mercatino messa
       molo montagna mostra museo musicisti nascita nascondino natale nebbia
       neonata neve nevica nevicata nevicato ninna_nanna nipotini nuvole
       ombrellone onde oratorio orchestra ospitato ospiti paesaggio paesani

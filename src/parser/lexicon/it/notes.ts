@@ -1,6 +1,15 @@
 import type {Vocabulary} from '../vocabulary';
 
 export const NOTES: Vocabulary = {
+  declares: {
+    life: `vita`,
+    money: `denaro soldi`,
+    note: `nota note`,
+    training: `allenamento`,
+    goals: `obiettivi obiettivo`,
+    work: `lavoro`,
+    health: `salute`,
+  },
   heading: {
     goals: `basta goal meta obiettivo proposito sfida sogno target`,
     note: `

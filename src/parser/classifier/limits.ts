@@ -1,0 +1,46 @@
+import type {Findings} from '../findings';
+import {isLeftToPay} from '../money/prices';
+import {type Kind, KINDS} from './kinds';
+
+const mayBeOwed = ({sentence: {has}, dates}: Findings): unknown =>
+  dates.length > 0 ||
+  (has.owed ??
+    has.bill ??
+    has.paperwork ??
+    has.modal ??
+    has.negation ??
+    has.task ??
+    has.loan ??
+    has.income ??
+    has.receive ??
+    has.give ??
+    has.toMe ??
+    has.deadline ??
+    has.tense === 'future');
+
+const mayBeTransfer = ({sentence: {has}}: Findings): unknown =>
+  has.transfer ?? has.wallet ?? has.walletId ?? has.take ?? has.spend;
+
+/** Where what is left to pay has a figure of its own, the amount is what was paid. */
+const isPartPaid = ({sentence, figures, amount}: Findings): boolean =>
+  figures.some(it => isLeftToPay(it, sentence) && !amount?.prices.includes(it));
+
+const shift = (odds: number[], from: Kind, to: Kind): void => {
+  const [gone, taken] = [KINDS.indexOf(from), KINDS.indexOf(to)];
+  odds[taken] = Math.max(odds[taken] as number, odds[gone] as number);
+  odds[gone] = -Infinity;
+};
+
+/** The leanings alone make no debt and no transfer: some listed word must allow it. */
+export const withinLimits = (odds: number[], findings: Findings): number[] => {
+  if (!mayBeOwed(findings)) {
+    shift(odds, 'toPay', 'unclear');
+    shift(odds, 'toGet', 'unclear');
+  } else if (isPartPaid(findings)) {
+    shift(odds, 'toPay', 'expense');
+  }
+  if (!mayBeTransfer(findings)) {
+    shift(odds, 'transfer', 'unclear');
+  }
+  return odds;
+};
