@@ -7,6 +7,8 @@ import {type Pose, pose} from './poses';
 
 /** In tokens: words further from a figure say nothing of it. */
 const REACH = 7;
+/** In figures, on either side. */
+const NEAR = 5;
 
 const inFull =
   (place: string) =>
@@ -72,7 +74,7 @@ const besideOthers = (figure: Figure, figures: Figure[]): Signs[] => {
   if (others.reduce((sum, other) => sum + other.cents, 0) === cents) {
     signs.push(found('their sum', Math.min(others.length, 2), place));
   }
-  for (const other of others) {
+  for (const other of others.slice(Math.max(at - NEAR, 0), at + NEAR)) {
     const side = other.first.index < first.index ? 'following' : 'leading';
     const lead = sortOf(other.first.prev);
     signs.push(

@@ -51,10 +51,10 @@ export const likeliestGroup = (
   if (named && topics.length === 1 && topics[0]?.is[way]) {
     return groupFor(named);
   }
-  const odds = weigh(groupSigns(findings, way, named));
-  const chances = probabilities(FITTING[way].map(at => odds[at] as number));
-  const best = placeOfHighest(chances);
-  return named || (chances[best] as number) >= LIKELY
+  const all = weigh(groupSigns(findings, way, named));
+  const odds = FITTING[way].map(at => all[at] as number);
+  const best = placeOfHighest(odds);
+  return named || (probabilities(odds)[best] as number) >= LIKELY
     ? (GROUPS[FITTING[way][best] as number] as string)
     : 'other';
 };

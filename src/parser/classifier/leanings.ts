@@ -1,3 +1,5 @@
+import {remembering} from '../text/memo';
+
 /** A table holds whole numbers, in these parts of one. */
 export const PARTS = 30;
 
@@ -57,12 +59,17 @@ export const weigherOf = (table: Table): ((shown: Signs[]) => number[]) => {
   // Each place holds a sum of leanings, then the turn of the signs that it is of.
   const kept = new Int16Array(KEPT * (width + 1));
 
-  const keep = ({names, turn}: Signs, start: number): void => {
+  const cellsOf = remembering(
+    (name: string) => rowOf(table, name)?.split(',').map(Number) ?? null,
+  );
+
+  const addUp = ({names, turn}: Signs, start: number): void => {
     kept.fill(0, start, start + width)[start + width] = turn;
     for (const name of names) {
-      rowOf(table, name)
-        ?.split(',')
-        .forEach((cell, at) => ((kept[start + at] as number) += Number(cell)));
+      const cells = cellsOf(name);
+      for (let at = 0; cells && at < cells.length; at += 1) {
+        (kept[start + at] as number) += cells[at] as number;
+      }
     }
   };
 
@@ -71,7 +78,7 @@ export const weigherOf = (table: Table): ((shown: Signs[]) => number[]) => {
     for (const signs of shown) {
       const start = signs.place * (width + 1);
       if (kept[start + width] !== signs.turn) {
-        keep(signs, start);
+        addUp(signs, start);
       }
       for (let at = 0; at < width; at += 1) {
         (total[at] as number) += kept[start + at] as number;

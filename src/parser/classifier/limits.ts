@@ -23,6 +23,7 @@ const mayBeTransfer = ({sentence: {has}}: Findings): unknown =>
 
 /** Where what is left to pay has a figure of its own, the amount is what was paid. */
 const isPartPaid = ({sentence, figures, amount}: Findings): boolean =>
+  !!sentence.has.owed &&
   figures.some(it => isLeftToPay(it, sentence) && !amount?.prices.includes(it));
 
 const shift = (odds: number[], from: Kind, to: Kind): void => {

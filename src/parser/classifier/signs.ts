@@ -13,22 +13,17 @@ export const signsOf = (
   looks: (token: Token) => Face = faceOf,
 ): Signs[] => {
   const {sentence, amount} = findings;
-  const first = sentence.tokens[0];
   const signs = findingSigns(findings);
-  if (!first) {
-    return signs;
-  }
   const sides = amount && sidesOf(amount);
   const middle = amount?.largest.first.index ?? 0;
-  let previous = looks(first.prev);
+  let previous: Face | undefined;
   for (const token of sentence.tokens) {
     const face = looks(token);
     if (face !== previous) {
+      const side = token.index < middle ? sides?.before : sides?.after;
       signs.push(
-        sides
-          ? (token.index < middle ? sides.before : sides.after)(face)
-          : face,
-        pairOf(previous, face),
+        side ? side(face) : face,
+        previous ? pairOf(previous, face) : FIRST(face),
       );
     }
     if (token.tense === 'future') {
@@ -36,11 +31,9 @@ export const signsOf = (
     }
     previous = face;
   }
-  signs.push(
-    FIRST(looks(first)),
-    LAST(previous),
-    pairOf(previous, looks(first.prev)),
-  );
+  if (previous) {
+    signs.push(LAST(previous));
+  }
   return signs;
 };
 

@@ -17,7 +17,8 @@ export interface Amount {
   chance: number;
 }
 
-const MOST_FIGURES = 20;
+/** Past this, the amount is asked for. */
+const MOST_FIGURES = 40;
 const FORMS = ['named', 'priced', 'bare'] as const;
 
 export const amountOf = (
@@ -25,10 +26,10 @@ export const amountOf = (
   figures: Figure[],
   wallets: ReadingContext['wallets'] = [],
 ): Amount | null => {
-  if (figures.length === 0) {
+  if (figures.length === 0 || figures.length > MOST_FIGURES) {
     return null;
   }
-  const choice = choosePrices(figures.slice(0, MOST_FIGURES), sentence);
+  const choice = choosePrices(figures, sentence);
   const chosen = choice.prices.map(({figure}) => figure);
   figures.forEach(figure => chosen.includes(figure) || mark(figure, false));
   // A price set aside may be the only one to name the currency: "was 60 euros, paid 45".
@@ -42,8 +43,6 @@ export const amountOf = (
   if ((named && !currency) || !(cents > 0 && cents <= MAX_AMOUNT_CENTS)) {
     return null;
   }
-  const isWhole =
-    paid.length === chosen.length && figures.length <= MOST_FIGURES;
   return {
     cents,
     currency,
@@ -52,6 +51,6 @@ export const amountOf = (
       'bare',
     prices: paid.map(({figure}) => figure),
     largest: paid.reduce((a, b) => (b.cents > a.cents ? b : a)).figure,
-    chance: isWhole ? choice.chance : 0,
+    chance: paid.length === chosen.length ? choice.chance : 0,
   };
 };

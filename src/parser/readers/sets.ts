@@ -67,6 +67,9 @@ export const readSets = (
     }
     return block;
   });
+  if (blocks.length === 0) {
+    return [];
+  }
   // A sentence keeps to one order: "squat 3x5, bench 3x8" or "3x5 squat, 3x8 bench".
   const namesFirst =
     (tokens.find(isExercise)?.index ?? 0) < (blocks[0]?.first.index ?? 0);

@@ -36,10 +36,6 @@ const mayTalkMoney = (has: Senses): boolean =>
     has.owed
   );
 
-/** Some word weighs for the topic with more than a hint. */
-export const isAbout = ({tokens, has}: Sentence, topic: Category): boolean =>
-  !!has[topic] && tokens.some(token => Number(token.is[topic]) >= 2);
-
 /** `category` is the user's answer, and `taught` the category of the latest learned word. */
 export const settingOf = (
   sentence: Sentence,
@@ -47,20 +43,23 @@ export const settingOf = (
   taught?: Category,
 ): Setting => {
   const {tokens, has, past} = sentence;
-  const isSet = (topic: Category): boolean =>
-    category === topic || taught === topic || isAbout(sentence, topic);
+  // Some word weighs for the topic with more than a hint.
+  const isSet = (topic: Category, hint: unknown): boolean =>
+    category === topic ||
+    taught === topic ||
+    (!!hint && tokens.some(token => Number(token.is[topic]) >= 2));
   return {
     sport:
       category !== 'money' &&
-      (isSet('training') ||
+      (isSet('training', has.training) ||
         !!(has.sport ?? has.exercise ?? has.race ?? has.reps)),
-    body: isSet('health') || !!(has.measure ?? has.healthKind),
+    body: isSet('health', has.health) || !!(has.measure ?? has.healthKind),
     money:
       category === 'money' ||
       (category !== 'training' &&
         mayTalkMoney(has) &&
         tokens.some(isMoneyWord)),
-    work: isSet('work'),
+    work: isSet('work', has.work),
     past,
   };
 };

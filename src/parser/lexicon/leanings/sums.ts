@@ -3,18337 +3,17752 @@ export default {
   outcomes: ['money', 'other'],
   rows: `
 beside:after about|-6,6
-beside:after ambiguous|-3,3
+beside:after ambiguous|-2,2
 beside:after and|-2,2
-beside:after arrival|4,-4
+beside:after arrival|3,-3
+beside:after article=definite|1,-1
 beside:after article=indefinite|2,-2
-beside:after article|3,-3
-beside:after asideNext|10,-10
-beside:after asidePrevious|9,-9
-beside:after at|-4,4
-beside:after auxiliary|-6,6
-beside:after beforeCents|3,-3
-beside:after bill|3,-3
-beside:after cent=any|-6,6
-beside:after cent|-6,6
+beside:after asideNext|14,-14
+beside:after asidePrevious|10,-10
+beside:after at|1,-1
+beside:after auxiliary|1,-1
+beside:after beforeCents|-3,3
+beside:after bill|2,-2
+beside:after cent=any|-4,4
 beside:after client|2,-2
-beside:after clock|-2,2
-beside:after contrast|8,-8
-beside:after copula|-1,1
-beside:after correction=perhaps|3,-3
-beside:after currencyLetter|-5,5
-beside:after day=-1|7,-7
-beside:after day=0|-4,4
-beside:after day|-5,5
-beside:after deadline=by|-3,3
-beside:after deadline=due|3,-3
-beside:after deadline|-3,3
-beside:after dealing|-6,6
-beside:after declares=work|-4,4
-beside:after declares|1,-1
-beside:after destined=courses|-4,4
-beside:after destined=pets|-2,2
-beside:after destined=presents|5,-5
-beside:after destined=vehicle|2,-2
-beside:after destined=work|6,-6
-beside:after destined|3,-3
-beside:after dimension|-10,10
-beside:after each|2,-2
-beside:after endOf|-4,4
-beside:after every|3,-3
-beside:after exercise|-7,7
-beside:after expense=beauty|2,-2
-beside:after expense=bills|2,-2
-beside:after expense=charity|3,-3
+beside:after clock|1,-1
+beside:after copula|-3,3
+beside:after correction=perhaps|-1,1
+beside:after day=-1|9,-9
+beside:after day=0|-5,5
+beside:after day|1,-1
+beside:after deadline=by|2,-2
+beside:after deadline=due|-1,1
+beside:after deadline=until|-2,2
+beside:after deadline|2,-2
+beside:after dealing|-5,5
+beside:after declares=money|3,-3
+beside:after declares=work|-3,3
+beside:after declares|2,-2
+beside:after destined=courses|-10,10
+beside:after destined=pets|-4,4
+beside:after destined=presents|3,-3
+beside:after destined=vehicle|1,-1
+beside:after destined=work|3,-3
+beside:after destined|7,-7
+beside:after dimension|-7,7
+beside:after each|5,-5
+beside:after every|-3,3
+beside:after exercise|-4,4
+beside:after expense=beauty|5,-5
+beside:after expense=bills|4,-4
+beside:after expense=books|2,-2
+beside:after expense=charity|-1,1
 beside:after expense=childcare|8,-8
-beside:after expense=clothes|2,-2
-beside:after expense=coffee|-2,2
-beside:after expense=courses|-2,2
-beside:after expense=drinks|-2,2
-beside:after expense=electricity|3,-3
-beside:after expense=electronics|-4,4
-beside:after expense=events|-6,6
-beside:after expense=family|4,-4
+beside:after expense=clothes|1,-1
+beside:after expense=coffee|2,-2
+beside:after expense=electronics|1,-1
+beside:after expense=events|2,-2
+beside:after expense=family|2,-2
+beside:after expense=fees|5,-5
 beside:after expense=fines|5,-5
-beside:after expense=flights|4,-4
-beside:after expense=fuel|7,-7
-beside:after expense=furniture|-8,8
-beside:after expense=games|10,-10
+beside:after expense=flights|7,-7
+beside:after expense=fuel|6,-6
+beside:after expense=furniture|-4,4
+beside:after expense=games|2,-2
 beside:after expense=garden|-6,6
-beside:after expense=groceries|-2,2
-beside:after expense=hair|-3,3
-beside:after expense=heating|-4,4
-beside:after expense=household|-5,5
-beside:after expense=lodging|-3,3
-beside:after expense=materials|-3,3
-beside:after expense=other|4,-4
+beside:after expense=groceries|-11,11
+beside:after expense=heating|-3,3
+beside:after expense=hobbies|2,-2
+beside:after expense=household|-7,7
+beside:after expense=lodging|-2,2
+beside:after expense=materials|-6,6
+beside:after expense=optician|3,-3
+beside:after expense=other|2,-2
 beside:after expense=parking|7,-7
-beside:after expense=pets|-4,4
-beside:after expense=pharmacy|4,-4
-beside:after expense=phone|-6,6
-beside:after expense=presents|-7,7
-beside:after expense=rent|-2,2
-beside:after expense=repairs|2,-2
-beside:after expense=restaurant|-7,7
-beside:after expense=school|-2,2
-beside:after expense=shopping|5,-5
-beside:after expense=snacks|-2,2
-beside:after expense=sport|-2,2
-beside:after expense=taxes|-1,1
-beside:after expense=taxi|5,-5
-beside:after expense=therapy|3,-3
-beside:after expense=toiletries|4,-4
-beside:after expense=transit|-3,3
-beside:after expense=travel|6,-6
-beside:after expense=vehicle|-4,4
-beside:after expense=work|-5,5
+beside:after expense=pharmacy|5,-5
+beside:after expense=phone|-5,5
+beside:after expense=presents|-3,3
+beside:after expense=rent|4,-4
+beside:after expense=repairs|5,-5
+beside:after expense=restaurant|-4,4
+beside:after expense=shopping|4,-4
+beside:after expense=sport|2,-2
+beside:after expense=streaming|5,-5
+beside:after expense=taxes|-2,2
+beside:after expense=taxi|3,-3
+beside:after expense=tools|-2,2
+beside:after expense=travel|3,-3
+beside:after expense=vehicle|-2,2
+beside:after expense=work|-3,3
 beside:after expense|-2,2
+beside:after feast=12-25|4,-4
 beside:after feast|3,-3
 beside:after filler|-3,3
-beside:after fixture|7,-7
-beside:after fraction=0.25|-5,5
-beside:after fraction=0.5|-5,5
-beside:after fraction|-8,8
-beside:after from|5,-5
-beside:after generic|7,-7
-beside:after give|3,-3
-beside:after goals|-3,3
+beside:after for|1,-1
+beside:after fraction=0.25|-3,3
+beside:after fraction|-7,7
+beside:after from|4,-4
+beside:after generic|-2,2
+beside:after give|6,-6
+beside:after goals=3|-3,3
+beside:after goals|-6,6
 beside:after heading=goals|4,-4
-beside:after heading=note|-6,6
-beside:after heading=work|-2,2
+beside:after heading=money|3,-3
+beside:after heading=note|-1,1
+beside:after heading=work|-4,4
 beside:after heading|4,-4
-beside:after health=1|-8,8
-beside:after health=2|-3,3
-beside:after healthKind=sleep|2,-2
+beside:after health=1|-5,5
+beside:after health=2|3,-3
 beside:after healthKind=symptom|-4,4
-beside:after healthKind=visit|-4,4
-beside:after healthKind|-8,8
-beside:after health|-8,8
-beside:after hence|2,-2
-beside:after hour=1|-2,2
-beside:after hour|-3,3
-beside:after inLanes|-6,6
-beside:after income=bonus|5,-5
-beside:after income=gifts|5,-5
-beside:after income=interest|2,-2
-beside:after income=other|3,-3
-beside:after income=pension|4,-4
-beside:after income=refund|1,-1
+beside:after healthKind=visit|-2,2
+beside:after healthKind|-9,9
+beside:after health|-9,9
+beside:after hence|-1,1
+beside:after hour=1|-4,4
+beside:after hour|-5,5
+beside:after inLanes|-5,5
+beside:after income=bonus|3,-3
+beside:after income=gifts|4,-4
+beside:after income=other|5,-5
+beside:after income=pension|3,-3
+beside:after income=refund|3,-3
+beside:after income=salary|3,-3
 beside:after income=tips|7,-7
-beside:after income|15,-15
-beside:after intention=5|3,-3
+beside:after income=work|1,-1
+beside:after income|20,-20
 beside:after intention=6|3,-3
-beside:after intention|4,-4
-beside:after in|-1,1
-beside:after label|-6,6
-beside:after life=1|-2,2
-beside:after life=2|2,-2
-beside:after life=3|-5,5
-beside:after life|-6,6
-beside:after listed=infinitive|-7,7
-beside:after listed=participle|1,-1
-beside:after listed=past|1,-1
+beside:after intention|5,-5
+beside:after in|-4,4
+beside:after label|-7,7
+beside:after life=1|-4,4
+beside:after life=3|-2,2
+beside:after life|-3,3
+beside:after listed=infinitive|1,-1
+beside:after listed=past|4,-4
 beside:after listed=word|-1,1
-beside:after loan|-7,7
-beside:after maybeCurrency=ALL|2,-2
-beside:after maybeCurrency=EUR|-1,1
-beside:after maybeCurrency|-1,1
-beside:after meridiem=am|-6,6
-beside:after metres=1|4,-4
-beside:after metres|10,-10
-beside:after modal|1,-1
-beside:after money=2|10,-10
-beside:after money|8,-8
-beside:after month|-3,3
-beside:after mood=0|-5,5
-beside:after mood=5|-4,4
-beside:after mood|-4,4
+beside:after loan|-8,8
+beside:after maybeCurrency=EUR|-4,4
+beside:after meridiem=am|-3,3
+beside:after meridiem|-4,4
+beside:after metres=1609.344|3,-3
+beside:after metres=1|7,-7
+beside:after metres|8,-8
+beside:after modal|-2,2
+beside:after money=2|12,-12
+beside:after money|12,-12
+beside:after mood=0|1,-1
+beside:after mood=4|-4,4
+beside:after mood|-2,2
 beside:after negation|1,-1
 beside:after note=1|12,-12
-beside:after note=2|-3,3
-beside:after note=3|4,-4
-beside:after note=6|-5,5
-beside:after note|6,-6
-beside:after offset|-5,5
-beside:after of|1,-1
-beside:after ordinalSuffix|6,-6
-beside:after outcome=better|-2,2
-beside:after outcome=worse|4,-4
-beside:after outcome|4,-4
-beside:after outward|3,-3
+beside:after note=2|-4,4
+beside:after note=3|5,-5
+beside:after note=6|-4,4
+beside:after note|1,-1
+beside:after offer|3,-3
+beside:after offset|-4,4
+beside:after of|3,-3
+beside:after on|-2,2
+beside:after ordinalSuffix|7,-7
+beside:after outcome=better|4,-4
+beside:after outcome=worse|5,-5
 beside:after over|2,-2
-beside:after owed=either|1,-1
+beside:after owed=either|4,-4
 beside:after owed=in|2,-2
 beside:after owed=out|10,-10
-beside:after owed|7,-7
-beside:after paperwork=invoice|-3,3
-beside:after paperwork|-2,2
-beside:after payer|-6,6
-beside:after period=days|2,-2
+beside:after owed|12,-12
+beside:after own|-2,2
+beside:after paperwork|-5,5
+beside:after payer|-5,5
+beside:after period=days|1,-1
 beside:after period=months|4,-4
-beside:after period=weeks|-4,4
-beside:after period=years|-1,1
-beside:after period|-1,1
-beside:after person|-1,1
-beside:after per|12,-12
-beside:after place|2,-2
-beside:after plain|-2,2
-beside:after possessive|9,-9
-beside:after pronoun=person|7,-7
-beside:after pronoun=thing|-1,1
-beside:after pronoun|-1,1
-beside:after receive=perhaps|2,-2
-beside:after receive=surely|10,-10
-beside:after receive|4,-4
-beside:after secondHand|5,-5
+beside:after period=weeks|4,-4
+beside:after period=years|-6,6
+beside:after period|2,-2
+beside:after per|6,-6
+beside:after plain|-1,1
+beside:after possessive|6,-6
+beside:after pronoun=person|3,-3
+beside:after pronoun=thing|-2,2
+beside:after receive=perhaps|3,-3
+beside:after receive=surely|7,-7
+beside:after receive|3,-3
+beside:after secondHand|2,-2
+beside:after seconds=1|-1,1
 beside:after seconds=3600|8,-8
-beside:after seconds|-1,1
-beside:after self|5,-5
-beside:after sets|-2,2
-beside:after shop=bills|-2,2
-beside:after shop=coffee|-4,4
-beside:after shop=events|-6,6
-beside:after shop=fuel|-4,4
-beside:after shop=groceries|2,-2
+beside:after seconds|7,-7
+beside:after self|6,-6
+beside:after sets|-8,8
+beside:after shop=bills|-4,4
+beside:after shop=coffee|-3,3
+beside:after shop=drinks|-4,4
+beside:after shop=electronics|4,-4
+beside:after shop=events|-5,5
+beside:after shop=furniture|6,-6
 beside:after shop=home|2,-2
-beside:after shop=lodging|-3,3
 beside:after shop=other|3,-3
+beside:after shop=pets|-3,3
+beside:after shop=pharmacy|6,-6
 beside:after shop=presents|-4,4
-beside:after shop=repairs|5,-5
-beside:after shop=school|-6,6
-beside:after shop=shopping|7,-7
-beside:after shop=sport|-12,12
-beside:after shop=travel|1,-1
+beside:after shop=restaurant|-4,4
+beside:after shop=school|-7,7
+beside:after shop=shopping|12,-12
+beside:after shop=sport|-7,7
+beside:after shop=travel|2,-2
 beside:after shop=vehicle|3,-3
-beside:after slimming|-14,14
-beside:after spectator|-5,5
-beside:after spend=bought|-5,5
+beside:after shop|-1,1
+beside:after slimming|-10,10
+beside:after spectator|-4,4
 beside:after spend=handed|1,-1
-beside:after spend=paid|-2,2
-beside:after spend|1,-1
-beside:after sport|-9,9
-beside:after stranger|3,-3
-beside:after supposing|10,-10
-beside:after take|1,-1
-beside:after task|4,-4
-beside:after tense=future|-1,1
-beside:after tense=none|-5,5
-beside:after tense=past|2,-2
-beside:after thirdPerson|-9,9
-beside:after times|-2,2
-beside:after toMe=after|3,-3
-beside:after toMe|-2,2
-beside:after to|-1,1
-beside:after transfer=deposit|2,-2
-beside:after transfer=move|2,-2
+beside:after spend=paid|3,-3
+beside:after sport|-10,10
+beside:after supposing|8,-8
+beside:after take|-1,1
+beside:after task|3,-3
+beside:after tense=future|2,-2
+beside:after tense=none|-6,6
+beside:after tense|-2,2
+beside:after thirdPerson|-7,7
+beside:after toMe=after|-1,1
+beside:after toMe=before|-3,3
+beside:after toMe|5,-5
+beside:after total|-3,3
+beside:after training=1|2,-2
+beside:after training=2|2,-2
+beside:after training|-7,7
+beside:after transfer=deposit|3,-3
+beside:after transfer=move|-3,3
 beside:after transfer=withdraw|5,-5
-beside:after transfer|8,-8
-beside:after unit|-5,5
-beside:after unlisted=infinitive|-8,8
-beside:after unlisted=participle|-11,11
-beside:after unlisted=past|-4,4
-beside:after unlisted=word|-5,5
-beside:after unspent=surely|3,-3
+beside:after transfer|9,-9
+beside:after unit|-4,4
+beside:after unlisted=infinitive|-5,5
+beside:after unlisted=participle|-7,7
+beside:after unlisted=past|-3,3
+beside:after unlisted=word|-8,8
+beside:after unspent=perhaps|1,-1
+beside:after unspent=surely|4,-4
 beside:after unspent|4,-4
-beside:after wallet=account|7,-7
-beside:after wallet=card|-2,2
-beside:after wallet=cash|7,-7
-beside:after wallet=savings|9,-9
-beside:after wallet|14,-14
-beside:after weekday|-1,1
-beside:after which=last|7,-7
-beside:after which=this|-3,3
-beside:after which|-3,3
-beside:after with|4,-4
-beside:after work=0.8|-2,2
-beside:after work=1|3,-3
-beside:after work=2.4|-3,3
-beside:after work=2.5|-4,4
-beside:after work=2|-6,6
-beside:after work=3|-2,2
-beside:after work|1,-1
+beside:after wallet=account|10,-10
+beside:after wallet=card|-1,1
+beside:after wallet=cash|4,-4
+beside:after wallet=savings|10,-10
+beside:after wallet|12,-12
+beside:after weekday|-3,3
+beside:after which=last|5,-5
+beside:after which=next|-3,3
+beside:after which=this|-4,4
+beside:after with|3,-3
+beside:after work=1|5,-5
+beside:after work=2.4|-4,4
+beside:after work=2.5|-2,2
+beside:after work=2|-1,1
+beside:after work=3|-1,1
+beside:after work|-3,3
 beside:bare about|1,-1
+beside:bare ambiguous|-1,1
+beside:bare and|-1,1
 beside:bare arrival|5,-5
-beside:bare article=definite|-1,1
-beside:bare asideNext|5,-5
-beside:bare at|-1,1
-beside:bare auxiliary|-3,3
-beside:bare beforeCents|-1,1
-beside:bare between|-2,2
-beside:bare bill|8,-8
-beside:bare clock|-4,4
-beside:bare contrast|5,-5
-beside:bare copula|-4,4
-beside:bare correction=perhaps|-1,1
-beside:bare correction=surely|7,-7
-beside:bare correction|2,-2
-beside:bare currencyLetter|4,-4
-beside:bare currency|4,-4
-beside:bare day=-1|7,-7
-beside:bare day=0|-2,2
-beside:bare day=1|-4,4
-beside:bare day|-3,3
-beside:bare deadline=by|-3,3
-beside:bare deadline=due|2,-2
-beside:bare deadline=until|3,-3
-beside:bare deadline|-3,3
-beside:bare dealing|1,-1
-beside:bare declares=goals|5,-5
-beside:bare declares=money|1,-1
-beside:bare declares=work|-2,2
-beside:bare declares|7,-7
-beside:bare destined=courses|2,-2
-beside:bare destined=lodging|3,-3
+beside:bare article=definite|-2,2
+beside:bare article=indefinite|2,-2
+beside:bare article|-1,1
+beside:bare asideNext|6,-6
+beside:bare asidePrevious|-1,1
+beside:bare at|-2,2
+beside:bare auxiliary|-4,4
+beside:bare beforeCents|-3,3
+beside:bare bill|9,-9
+beside:bare cent=any|4,-4
+beside:bare client|4,-4
+beside:bare contrast|7,-7
+beside:bare copula|-3,3
+beside:bare correction=surely|9,-9
+beside:bare correction|4,-4
+beside:bare currencyLetter|5,-5
+beside:bare currency|3,-3
+beside:bare day=-1|8,-8
+beside:bare day=1|-3,3
+beside:bare day|-4,4
+beside:bare deadline=by|-4,4
+beside:bare deadline=due|-5,5
+beside:bare deadline=until|2,-2
+beside:bare deadline|-1,1
+beside:bare dealing|3,-3
+beside:bare declares=goals|3,-3
+beside:bare declares=money|4,-4
+beside:bare declares|-1,1
+beside:bare destined=courses|1,-1
+beside:bare destined=pets|1,-1
 beside:bare destined=presents|6,-6
-beside:bare destined=vehicle|-3,3
-beside:bare destined|3,-3
-beside:bare dimension|-6,6
-beside:bare dispenser|3,-3
-beside:bare each|9,-9
-beside:bare endOf|1,-1
-beside:bare every|-1,1
+beside:bare destined=vehicle|-5,5
+beside:bare dimension|-8,8
+beside:bare each|8,-8
+beside:bare every|-3,3
 beside:bare exercise|-10,10
-beside:bare expense=beauty|8,-8
-beside:bare expense=bills|2,-2
-beside:bare expense=books|2,-2
-beside:bare expense=charity|3,-3
-beside:bare expense=childcare|9,-9
-beside:bare expense=clothes|5,-5
-beside:bare expense=courses|-3,3
-beside:bare expense=dentist|4,-4
-beside:bare expense=doctor|4,-4
-beside:bare expense=drinks|-1,1
-beside:bare expense=electricity|1,-1
-beside:bare expense=electronics|2,-2
+beside:bare expense=beauty|6,-6
+beside:bare expense=charity|2,-2
+beside:bare expense=childcare|10,-10
+beside:bare expense=clothes|6,-6
+beside:bare expense=courses|-5,5
+beside:bare expense=dentist|3,-3
+beside:bare expense=drinks|2,-2
+beside:bare expense=electronics|-1,1
+beside:bare expense=events|-3,3
 beside:bare expense=family|3,-3
-beside:bare expense=fees|9,-9
-beside:bare expense=fines|8,-8
-beside:bare expense=fuel|6,-6
-beside:bare expense=furniture|-1,1
-beside:bare expense=games|2,-2
+beside:bare expense=fees|11,-11
+beside:bare expense=fines|11,-11
+beside:bare expense=flights|4,-4
+beside:bare expense=food|4,-4
+beside:bare expense=fuel|8,-8
+beside:bare expense=furniture|-2,2
+beside:bare expense=games|4,-4
 beside:bare expense=garden|2,-2
-beside:bare expense=groceries|-2,2
-beside:bare expense=hair|9,-9
-beside:bare expense=health|7,-7
+beside:bare expense=groceries|-4,4
+beside:bare expense=hair|5,-5
+beside:bare expense=health|8,-8
 beside:bare expense=heating|3,-3
-beside:bare expense=hobbies|-1,1
+beside:bare expense=hobbies|1,-1
 beside:bare expense=household|-2,2
-beside:bare expense=insurance|4,-4
-beside:bare expense=leisure|4,-4
+beside:bare expense=insurance|2,-2
+beside:bare expense=leisure|5,-5
 beside:bare expense=lodging|-1,1
 beside:bare expense=materials|-3,3
-beside:bare expense=mortgage|-2,2
+beside:bare expense=mortgage|-4,4
+beside:bare expense=optician|4,-4
+beside:bare expense=other|2,-2
 beside:bare expense=parking|-2,2
-beside:bare expense=pets|-2,2
-beside:bare expense=pharmacy|4,-4
-beside:bare expense=presents|4,-4
-beside:bare expense=rent|-1,1
-beside:bare expense=school|7,-7
-beside:bare expense=snacks|-2,2
-beside:bare expense=sport|2,-2
-beside:bare expense=streaming|4,-4
-beside:bare expense=takeaway|4,-4
+beside:bare expense=pets|-1,1
+beside:bare expense=presents|3,-3
+beside:bare expense=rent|1,-1
+beside:bare expense=repairs|-1,1
+beside:bare expense=restaurant|-2,2
+beside:bare expense=school|4,-4
+beside:bare expense=shopping|-1,1
+beside:bare expense=snacks|-4,4
+beside:bare expense=software|2,-2
+beside:bare expense=sport|1,-1
+beside:bare expense=streaming|5,-5
+beside:bare expense=takeaway|7,-7
 beside:bare expense=taxes|2,-2
+beside:bare expense=taxi|5,-5
 beside:bare expense=therapy|2,-2
-beside:bare expense=tobacco|5,-5
-beside:bare expense=toiletries|4,-4
-beside:bare expense=tools|4,-4
-beside:bare expense=transit|-3,3
-beside:bare expense=travel|-2,2
-beside:bare expense=vehicle|-2,2
-beside:bare expense=vet|1,-1
-beside:bare expense=work|-1,1
-beside:bare expense|2,-2
-beside:bare feast=12-25|4,-4
-beside:bare feast|7,-7
-beside:bare filler|2,-2
-beside:bare fixture|-3,3
+beside:bare expense=toiletries|5,-5
+beside:bare expense=tools|-2,2
+beside:bare expense=toys|-3,3
+beside:bare expense=transit|-2,2
+beside:bare expense=travel|-4,4
+beside:bare expense=vehicle|-1,1
+beside:bare expense=vet|3,-3
+beside:bare expense=water|3,-3
+beside:bare expense=work|-3,3
+beside:bare expense|3,-3
+beside:bare feast=08-15|6,-6
+beside:bare feast=12-25|6,-6
+beside:bare feast|6,-6
+beside:bare filler|1,-1
 beside:bare for|1,-1
 beside:bare fraction=0.25|-4,4
 beside:bare fraction=0.5|-4,4
-beside:bare fraction|-6,6
-beside:bare from|1,-1
-beside:bare gaining=made|-4,4
-beside:bare gaining|-3,3
-beside:bare generic|-2,2
-beside:bare give|4,-4
-beside:bare goals=2|4,-4
-beside:bare goals|-3,3
-beside:bare heading=goals|-1,1
-beside:bare heading=life|-3,3
+beside:bare fraction|-2,2
+beside:bare gaining=made|-6,6
+beside:bare gaining|-4,4
+beside:bare generic|1,-1
+beside:bare give|3,-3
+beside:bare goals=1|-6,6
+beside:bare goals=2|1,-1
+beside:bare goals|-1,1
+beside:bare heading=goals|3,-3
 beside:bare heading=money|3,-3
-beside:bare heading=note|-3,3
-beside:bare heading=training|2,-2
-beside:bare heading=work|-1,1
-beside:bare heading|1,-1
-beside:bare health=2|-3,3
-beside:bare healthKind=measurement|-12,12
-beside:bare healthKind=medicine|-2,2
-beside:bare healthKind=symptom|-2,2
-beside:bare healthKind=visit|2,-2
-beside:bare healthKind|-4,4
-beside:bare health|-3,3
-beside:bare hence|-2,2
-beside:bare hour=1|6,-6
-beside:bare hour|-2,2
-beside:bare inLanes|-6,6
-beside:bare income=bonus|9,-9
-beside:bare income=dividends|2,-2
-beside:bare income=gifts|5,-5
+beside:bare heading=note|3,-3
+beside:bare heading=training|4,-4
+beside:bare heading|-3,3
+beside:bare health=1|-2,2
+beside:bare health=2|-2,2
+beside:bare health=3|-3,3
+beside:bare healthKind=measurement|-13,13
+beside:bare healthKind=symptom|-8,8
+beside:bare healthKind=visit|4,-4
+beside:bare healthKind|-3,3
+beside:bare health|-1,1
+beside:bare hence|-1,1
+beside:bare hour|3,-3
+beside:bare inLanes|-7,7
+beside:bare income=bonus|10,-10
+beside:bare income=gifts|4,-4
 beside:bare income=interest|2,-2
-beside:bare income=investments|1,-1
-beside:bare income=other|1,-1
-beside:bare income=pension|1,-1
-beside:bare income=refund|3,-3
-beside:bare income=salary|11,-11
+beside:bare income=investments|2,-2
+beside:bare income=other|7,-7
+beside:bare income=pension|5,-5
+beside:bare income=refund|1,-1
+beside:bare income=salary|10,-10
 beside:bare income=sales|6,-6
-beside:bare income=tips|3,-3
-beside:bare income=work|8,-8
-beside:bare income|17,-17
-beside:bare intention=5|-2,2
-beside:bare intention=6|-2,2
-beside:bare intention|-1,1
-beside:bare in|-3,3
-beside:bare kilos|1,-1
+beside:bare income=tips|4,-4
+beside:bare income=work|7,-7
+beside:bare income|13,-13
+beside:bare intention|-2,2
+beside:bare in|-2,2
+beside:bare kilos=1|-2,2
 beside:bare label|-5,5
-beside:bare life=1|1,-1
+beside:bare life=1|-3,3
 beside:bare life=2|-4,4
-beside:bare life=3|-6,6
-beside:bare life|-2,2
+beside:bare life=3|-2,2
+beside:bare life|-1,1
 beside:bare listed=future|5,-5
-beside:bare listed=infinitive|-5,5
-beside:bare listed=participle|-2,2
-beside:bare listed=past|2,-2
-beside:bare loan|-1,1
-beside:bare maybeCurrency=ALL|5,-5
-beside:bare maybeCurrency=EUR|-5,5
-beside:bare maybeCurrency=GEL|3,-3
-beside:bare measure=pressure|-4,4
-beside:bare measure=weight|-3,3
-beside:bare measure|-5,5
-beside:bare meridiem=am|4,-4
-beside:bare meridiem|1,-1
-beside:bare metres=1000|-5,5
-beside:bare metres=1|1,-1
-beside:bare metres|-2,2
-beside:bare modal|4,-4
-beside:bare money=2|5,-5
-beside:bare money|6,-6
-beside:bare month|6,-6
+beside:bare listed=infinitive|-3,3
+beside:bare listed=participle|1,-1
+beside:bare loan|4,-4
+beside:bare maybeCurrency=ALL|2,-2
+beside:bare maybeCurrency=EUR|-4,4
+beside:bare maybeCurrency=GEL|5,-5
+beside:bare maybeCurrency=KRW|2,-2
+beside:bare maybeCurrency|-3,3
+beside:bare measure=pressure|-3,3
+beside:bare measure=weight|-4,4
+beside:bare measure|-3,3
+beside:bare meridiem=am|3,-3
+beside:bare meridiem|2,-2
+beside:bare metres=1000|-2,2
+beside:bare metres|-5,5
+beside:bare modal|3,-3
+beside:bare money=2|7,-7
+beside:bare money|7,-7
+beside:bare month|3,-3
 beside:bare mood=0|-4,4
-beside:bare mood=4|-4,4
-beside:bare negation|5,-5
-beside:bare note=1|-3,3
-beside:bare note=2|-4,4
-beside:bare note=3|-4,4
+beside:bare negation|1,-1
+beside:bare note=2|-3,3
+beside:bare note=3|-6,6
 beside:bare note=6|-4,4
-beside:bare note|-3,3
-beside:bare offer|17,-17
-beside:bare of|-3,3
-beside:bare on|-5,5
-beside:bare ordinalSuffix|5,-5
-beside:bare outcome=better|4,-4
-beside:bare outcome|4,-4
-beside:bare outward|6,-6
-beside:bare owed=either|-1,1
-beside:bare owed=in|9,-9
-beside:bare owed=out|10,-10
-beside:bare owed|13,-13
-beside:bare own|-2,2
-beside:bare pace|-4,4
-beside:bare paperwork=invoice|-3,3
-beside:bare paperwork=quote|11,-11
-beside:bare paperwork|10,-10
-beside:bare pause|-2,2
-beside:bare payer|2,-2
-beside:bare period=days|-5,5
-beside:bare period=months|6,-6
-beside:bare period=weeks|-2,2
-beside:bare period|2,-2
-beside:bare person|4,-4
-beside:bare per|7,-7
-beside:bare place|-1,1
-beside:bare plain|-1,1
-beside:bare point|-5,5
-beside:bare possessive|2,-2
-beside:bare pronoun=person|2,-2
-beside:bare pronoun|5,-5
-beside:bare receive=perhaps|1,-1
-beside:bare receive=surely|6,-6
-beside:bare receive|1,-1
-beside:bare rescheduled|-2,2
-beside:bare secondHand|13,-13
-beside:bare seconds=1|1,-1
-beside:bare seconds=3600|6,-6
-beside:bare seconds|4,-4
-beside:bare self|-2,2
-beside:bare sets|-7,7
-beside:bare shared|6,-6
-beside:bare shop=beauty|7,-7
-beside:bare shop=bills|-2,2
-beside:bare shop=books|5,-5
-beside:bare shop=charity|-12,12
-beside:bare shop=coffee|-2,2
-beside:bare shop=drinks|-2,2
-beside:bare shop=electricity|2,-2
-beside:bare shop=electronics|12,-12
+beside:bare note|-5,5
+beside:bare offer|13,-13
+beside:bare offset|-4,4
+beside:bare of|-2,2
+beside:bare on|-4,4
+beside:bare ordinalSuffix|2,-2
+beside:bare ordinal|-5,5
+beside:bare outcome=better|3,-3
+beside:bare outcome|3,-3
+beside:bare outward|2,-2
+beside:bare over|-1,1
+beside:bare owed=either|3,-3
+beside:bare owed=in|6,-6
+beside:bare owed=out|13,-13
+beside:bare owed|14,-14
+beside:bare own|-5,5
+beside:bare pace|-2,2
+beside:bare paperwork=quote|16,-16
+beside:bare paperwork|9,-9
+beside:bare pause|-1,1
+beside:bare payer|1,-1
+beside:bare period=days|-1,1
+beside:bare period=months|1,-1
+beside:bare period=weeks|-6,6
+beside:bare period=years|-2,2
+beside:bare person|-2,2
+beside:bare per|11,-11
+beside:bare place|-2,2
+beside:bare plain|-3,3
+beside:bare point|-8,8
+beside:bare possessive|1,-1
+beside:bare pronoun=person|4,-4
+beside:bare pronoun=thing|4,-4
+beside:bare pronoun|7,-7
+beside:bare receive=perhaps|-4,4
+beside:bare receive=surely|9,-9
+beside:bare repay|2,-2
+beside:bare rescheduled|1,-1
+beside:bare scale|-4,4
+beside:bare secondHand|9,-9
+beside:bare seconds=1|-3,3
+beside:bare seconds=3600|7,-7
+beside:bare seconds|2,-2
+beside:bare self|1,-1
+beside:bare sets|-6,6
+beside:bare shared|5,-5
+beside:bare shop=beauty|8,-8
+beside:bare shop=books|7,-7
+beside:bare shop=charity|-9,9
+beside:bare shop=clothes|-1,1
+beside:bare shop=coffee|2,-2
+beside:bare shop=courses|-4,4
+beside:bare shop=doctor|3,-3
+beside:bare shop=drinks|-3,3
+beside:bare shop=electricity|4,-4
+beside:bare shop=electronics|11,-11
 beside:bare shop=events|-2,2
-beside:bare shop=family|2,-2
-beside:bare shop=garden|-2,2
-beside:bare shop=groceries|5,-5
-beside:bare shop=home|-7,7
-beside:bare shop=household|-3,3
-beside:bare shop=lodging|6,-6
+beside:bare shop=furniture|5,-5
+beside:bare shop=games|-3,3
+beside:bare shop=garden|-3,3
+beside:bare shop=hair|3,-3
+beside:bare shop=home|-4,4
+beside:bare shop=internet|4,-4
+beside:bare shop=lodging|3,-3
 beside:bare shop=materials|3,-3
 beside:bare shop=other|-5,5
 beside:bare shop=pets|2,-2
+beside:bare shop=pharmacy|-4,4
 beside:bare shop=phone|3,-3
-beside:bare shop=presents|-2,2
-beside:bare shop=restaurant|-3,3
-beside:bare shop=shopping|6,-6
-beside:bare shop=software|3,-3
+beside:bare shop=restaurant|-4,4
+beside:bare shop=school|-3,3
+beside:bare shop=shopping|4,-4
 beside:bare shop=sport|-3,3
-beside:bare shop=takeaway|6,-6
-beside:bare shop=taxi|3,-3
+beside:bare shop=takeaway|5,-5
+beside:bare shop=taxi|5,-5
 beside:bare shop=tools|5,-5
-beside:bare shop=transit|-1,1
-beside:bare shop=travel|5,-5
-beside:bare shop=vehicle|1,-1
-beside:bare shop=work|-6,6
-beside:bare shop|2,-2
-beside:bare short|-7,7
-beside:bare slimming|5,-5
-beside:bare spectator|2,-2
-beside:bare spend=bought|3,-3
-beside:bare spend=paid|11,-11
-beside:bare spend=returned|5,-5
-beside:bare spend|4,-4
-beside:bare sport|-4,4
+beside:bare shop=travel|3,-3
+beside:bare shop=work|-5,5
+beside:bare shop|4,-4
+beside:bare short|-3,3
+beside:bare slimming|-1,1
+beside:bare spend=bought|5,-5
+beside:bare spend=handed|-4,4
+beside:bare spend=paid|8,-8
+beside:bare spend=returned|8,-8
+beside:bare spend|6,-6
+beside:bare sport|-5,5
 beside:bare stop|-1,1
-beside:bare stranger|5,-5
-beside:bare supposing|9,-9
-beside:bare take|-4,4
-beside:bare tense=future|-2,2
+beside:bare stranger|3,-3
+beside:bare supposing|8,-8
+beside:bare take|-1,1
+beside:bare task|-2,2
+beside:bare tense=future|2,-2
+beside:bare tense=none|-1,1
+beside:bare tense=past|1,-1
 beside:bare tense|-1,1
 beside:bare thirdPerson|4,-4
-beside:bare times|1,-1
-beside:bare toMe=after|4,-4
-beside:bare toMe=before|-4,4
-beside:bare toMe|-3,3
-beside:bare total|-1,1
-beside:bare training=1|2,-2
-beside:bare training=2.5|-7,7
-beside:bare training=3|-7,7
+beside:bare times|-2,2
+beside:bare toMe=after|-1,1
+beside:bare toMe=before|-3,3
+beside:bare toMe|-1,1
+beside:bare to|1,-1
+beside:bare training=2.5|-5,5
+beside:bare training=2|1,-1
+beside:bare training=3|-6,6
 beside:bare training|-2,2
-beside:bare transfer=deposit|3,-3
-beside:bare transfer=internal|6,-6
-beside:bare transfer=move|-1,1
-beside:bare transfer=withdraw|6,-6
-beside:bare transfer|4,-4
+beside:bare transfer=deposit|4,-4
+beside:bare transfer=internal|7,-7
+beside:bare transfer=move|-2,2
+beside:bare transfer=withdraw|9,-9
+beside:bare transfer|8,-8
 beside:bare unit|-1,1
 beside:bare unlisted=future|7,-7
-beside:bare unlisted=infinitive|-5,5
-beside:bare unlisted=participle|2,-2
-beside:bare unlisted=past|-3,3
-beside:bare unlisted=word|1,-1
-beside:bare unspent=perhaps|1,-1
-beside:bare unspent=surely|10,-10
-beside:bare unspent|2,-2
-beside:bare wallet=account|6,-6
-beside:bare wallet=card|1,-1
-beside:bare wallet=cash|1,-1
-beside:bare wallet=savings|11,-11
-beside:bare wallet|7,-7
-beside:bare weekday|-5,5
-beside:bare which=last|-3,3
-beside:bare which=next|8,-8
-beside:bare which=this|-4,4
-beside:bare with|-1,1
-beside:bare work=0.8|-6,6
-beside:bare work=1|-3,3
-beside:bare work=2.4|-4,4
-beside:bare work=2.5|2,-2
-beside:bare work=3.5|-6,6
-beside:bare work=3|1,-1
+beside:bare unlisted=infinitive|-3,3
+beside:bare unlisted=participle|-2,2
+beside:bare unlisted=past|1,-1
+beside:bare unspent=perhaps|2,-2
+beside:bare unspent=surely|11,-11
+beside:bare unspent|3,-3
+beside:bare wallet=account|5,-5
+beside:bare wallet=card|3,-3
+beside:bare wallet=cash|5,-5
+beside:bare wallet=savings|4,-4
+beside:bare wallet|8,-8
+beside:bare weekday|-7,7
+beside:bare which=last|-6,6
+beside:bare which=next|4,-4
+beside:bare which=this|-1,1
+beside:bare with|-2,2
+beside:bare work=0.8|-4,4
+beside:bare work=1|-2,2
+beside:bare work=2.4|-5,5
+beside:bare work=2.5|1,-1
+beside:bare work=2|-2,2
+beside:bare work=3|-1,1
 beside:bare work|-1,1
 beside:before about|5,-5
-beside:before ago|-2,2
-beside:before ambiguous|-3,3
-beside:before and|4,-4
-beside:before arrival|-1,1
-beside:before article=indefinite|3,-3
-beside:before article|3,-3
-beside:before asideNext|1,-1
-beside:before asidePrevious|-1,1
+beside:before and|-1,1
+beside:before arrival|5,-5
+beside:before article=definite|2,-2
+beside:before article=indefinite|1,-1
+beside:before article|1,-1
+beside:before asideNext|2,-2
+beside:before asidePrevious|-5,5
 beside:before at|2,-2
 beside:before auxiliary|3,-3
-beside:before between|2,-2
-beside:before bill|12,-12
-beside:before cent=any|6,-6
-beside:before cent|8,-8
-beside:before client|7,-7
-beside:before clock|-2,2
+beside:before beforeCents|1,-1
+beside:before between|-2,2
+beside:before bill|9,-9
+beside:before cent=GBP|-5,5
+beside:before cent=any|3,-3
+beside:before cent|6,-6
+beside:before client|3,-3
+beside:before contrast|1,-1
 beside:before copula|-5,5
 beside:before correction=surely|9,-9
-beside:before correction|8,-8
+beside:before correction|4,-4
 beside:before currencyLetter|7,-7
 beside:before currency|5,-5
-beside:before day=-1|2,-2
-beside:before day=0|-4,4
-beside:before day|1,-1
-beside:before deadline=by|-8,8
-beside:before deadline=until|2,-2
-beside:before deadline|-3,3
-beside:before dealing|-1,1
+beside:before day=-1|5,-5
+beside:before day=0|1,-1
+beside:before day=1|-4,4
+beside:before deadline=by|-5,5
+beside:before deadline=due|-4,4
+beside:before deadline=until|5,-5
+beside:before deadline|-2,2
+beside:before dealing|-3,3
 beside:before declares=goals|3,-3
 beside:before declares=work|4,-4
 beside:before declares|3,-3
-beside:before destined=courses|6,-6
-beside:before destined=lodging|5,-5
-beside:before destined=pets|-5,5
-beside:before destined=presents|6,-6
-beside:before destined=vehicle|-6,6
+beside:before destined=courses|3,-3
+beside:before destined=pets|-4,4
+beside:before destined=presents|4,-4
+beside:before destined=vehicle|-9,9
 beside:before destined=vet|2,-2
-beside:before destined=work|4,-4
-beside:before destined|-1,1
-beside:before dimension|-6,6
-beside:before every|2,-2
-beside:before exercise|-6,6
-beside:before expense=beauty|4,-4
-beside:before expense=bills|2,-2
-beside:before expense=books|4,-4
+beside:before destined|4,-4
+beside:before dimension|-9,9
+beside:before each|2,-2
+beside:before endOf|3,-3
+beside:before every|-2,2
+beside:before exercise|-10,10
+beside:before expense=beauty|3,-3
+beside:before expense=bills|-3,3
+beside:before expense=books|3,-3
 beside:before expense=charity|7,-7
 beside:before expense=childcare|2,-2
 beside:before expense=clothes|5,-5
-beside:before expense=coffee|4,-4
-beside:before expense=courses|-1,1
-beside:before expense=dentist|5,-5
-beside:before expense=doctor|5,-5
-beside:before expense=drinks|4,-4
-beside:before expense=electricity|2,-2
-beside:before expense=electronics|2,-2
-beside:before expense=events|1,-1
-beside:before expense=family|2,-2
-beside:before expense=fees|6,-6
-beside:before expense=fines|6,-6
-beside:before expense=food|3,-3
-beside:before expense=fuel|6,-6
-beside:before expense=furniture|4,-4
-beside:before expense=games|-3,3
-beside:before expense=garden|8,-8
-beside:before expense=groceries|-2,2
-beside:before expense=hair|8,-8
-beside:before expense=health|11,-11
+beside:before expense=coffee|3,-3
+beside:before expense=dentist|6,-6
+beside:before expense=doctor|3,-3
+beside:before expense=drinks|1,-1
+beside:before expense=electricity|-2,2
+beside:before expense=electronics|-1,1
+beside:before expense=events|-1,1
+beside:before expense=family|3,-3
+beside:before expense=fees|7,-7
+beside:before expense=fines|9,-9
+beside:before expense=flights|-2,2
+beside:before expense=food|4,-4
+beside:before expense=fuel|2,-2
+beside:before expense=games|-5,5
+beside:before expense=garden|4,-4
+beside:before expense=groceries|-1,1
+beside:before expense=hair|9,-9
+beside:before expense=health|9,-9
 beside:before expense=heating|7,-7
-beside:before expense=hobbies|3,-3
-beside:before expense=household|5,-5
-beside:before expense=insurance|3,-3
-beside:before expense=internet|2,-2
-beside:before expense=leisure|4,-4
-beside:before expense=lodging|3,-3
+beside:before expense=hobbies|-2,2
+beside:before expense=home|3,-3
+beside:before expense=household|4,-4
+beside:before expense=insurance|5,-5
+beside:before expense=leisure|7,-7
+beside:before expense=lodging|1,-1
 beside:before expense=materials|2,-2
-beside:before expense=mortgage|-3,3
-beside:before expense=optician|2,-2
+beside:before expense=mortgage|-5,5
 beside:before expense=other|-2,2
+beside:before expense=parking|-1,1
 beside:before expense=pharmacy|-3,3
-beside:before expense=phone|9,-9
-beside:before expense=presents|7,-7
-beside:before expense=rent|2,-2
-beside:before expense=repairs|-1,1
+beside:before expense=phone|7,-7
+beside:before expense=presents|6,-6
+beside:before expense=repairs|1,-1
 beside:before expense=restaurant|7,-7
-beside:before expense=school|10,-10
-beside:before expense=shopping|6,-6
-beside:before expense=snacks|4,-4
+beside:before expense=school|8,-8
+beside:before expense=shopping|-2,2
+beside:before expense=snacks|5,-5
 beside:before expense=software|1,-1
-beside:before expense=sport|-5,5
-beside:before expense=streaming|4,-4
-beside:before expense=takeaway|5,-5
-beside:before expense=taxes|3,-3
-beside:before expense=taxi|3,-3
-beside:before expense=therapy|3,-3
+beside:before expense=sport|3,-3
+beside:before expense=streaming|3,-3
+beside:before expense=takeaway|4,-4
+beside:before expense=taxes|5,-5
+beside:before expense=therapy|5,-5
 beside:before expense=tobacco|3,-3
-beside:before expense=tools|-3,3
-beside:before expense=toys|2,-2
-beside:before expense=transit|-5,5
-beside:before expense=travel|-3,3
-beside:before expense=vet|5,-5
-beside:before expense=water|2,-2
-beside:before expense|5,-5
-beside:before feast=08-15|6,-6
-beside:before feast=12-25|4,-4
-beside:before feast|8,-8
-beside:before filler|7,-7
-beside:before for|1,-1
-beside:before fraction=0.25|3,-3
-beside:before from|1,-1
-beside:before gaining=made|-4,4
-beside:before gaining=won|4,-4
-beside:before gaining|-2,2
-beside:before generic|2,-2
-beside:before give|4,-4
-beside:before goals=2|4,-4
-beside:before goals|2,-2
-beside:before heading=life|-3,3
+beside:before expense=tolls|-1,1
+beside:before expense=tools|1,-1
+beside:before expense=travel|-2,2
+beside:before expense=vet|2,-2
+beside:before expense=water|4,-4
+beside:before expense=work|5,-5
+beside:before expense|4,-4
+beside:before feast=12-25|2,-2
+beside:before feast|10,-10
+beside:before filler|8,-8
+beside:before fixture|-3,3
+beside:before for|4,-4
+beside:before fraction|1,-1
+beside:before from|-2,2
+beside:before gaining=made|-3,3
+beside:before gaining=won|2,-2
+beside:before gaining|5,-5
+beside:before generic|1,-1
+beside:before give|7,-7
+beside:before goals=3|2,-2
+beside:before goals|3,-3
 beside:before heading=note|-1,1
-beside:before heading|6,-6
-beside:before health=2|-4,4
-beside:before healthKind=measurement|-9,9
-beside:before healthKind=medicine|2,-2
-beside:before healthKind=symptom|-4,4
-beside:before healthKind|-4,4
-beside:before health|1,-1
-beside:before hence|-5,5
-beside:before hour=1|4,-4
-beside:before hour|5,-5
+beside:before heading=work|3,-3
+beside:before heading|1,-1
+beside:before health=1|1,-1
+beside:before health=2|-1,1
+beside:before health=3|4,-4
+beside:before healthKind=measurement|-12,12
+beside:before healthKind=medicine|-3,3
+beside:before healthKind=symptom|-3,3
+beside:before healthKind=visit|1,-1
+beside:before healthKind|-2,2
+beside:before health|3,-3
+beside:before hence|-12,12
+beside:before hour|1,-1
 beside:before income=bonus|6,-6
-beside:before income=dividends|2,-2
-beside:before income=investments|2,-2
-beside:before income=other|-3,3
-beside:before income=refund|2,-2
-beside:before income=salary|10,-10
+beside:before income=investments|1,-1
+beside:before income=other|-1,1
+beside:before income=pension|1,-1
+beside:before income=salary|8,-8
 beside:before income=sales|1,-1
+beside:before income=tips|-2,2
 beside:before income=work|5,-5
-beside:before income|9,-9
+beside:before income|8,-8
+beside:before intention=2|3,-3
 beside:before intention=3|3,-3
-beside:before intention=6|-1,1
-beside:before intention|-6,6
+beside:before intention=5|-4,4
+beside:before intention=6|-3,3
+beside:before intention|-4,4
 beside:before in|-1,1
-beside:before kilos=1|2,-2
+beside:before kilos=1|-4,4
 beside:before kilos|-1,1
-beside:before label|-5,5
-beside:before life=1|1,-1
-beside:before life=3|-1,1
-beside:before listed=future|2,-2
-beside:before listed=participle|1,-1
+beside:before label|-3,3
+beside:before life=1|2,-2
+beside:before life=3|-4,4
+beside:before life|2,-2
+beside:before listed=future|4,-4
+beside:before listed=infinitive|3,-3
+beside:before listed=participle|-1,1
+beside:before listed=past|2,-2
 beside:before listed=word|2,-2
-beside:before maybeCurrency=ALL|3,-3
-beside:before maybeCurrency=EUR|-3,3
-beside:before maybeCurrency=GEL|3,-3
+beside:before loan|-3,3
+beside:before maybeCurrency=EUR|-1,1
 beside:before maybeCurrency=KRW|3,-3
+beside:before maybeCurrency=TRY|-5,5
 beside:before maybeCurrency|3,-3
-beside:before measure|-5,5
-beside:before meridiem|-2,2
-beside:before metres=1609.344|-4,4
-beside:before metres=1|-4,4
-beside:before metres|-6,6
-beside:before modal|8,-8
-beside:before money=2|7,-7
-beside:before money|7,-7
-beside:before month|11,-11
-beside:before mood|1,-1
-beside:before negation|7,-7
-beside:before note=1|-4,4
-beside:before note=2|1,-1
-beside:before note=3|-8,8
-beside:before note=6|2,-2
-beside:before note|-4,4
-beside:before offer|15,-15
-beside:before offset|3,-3
-beside:before of|-1,1
+beside:before measure=pressure|-6,6
+beside:before measure|-4,4
+beside:before meridiem=am|-3,3
+beside:before meridiem|-3,3
+beside:before metres=1000|-5,5
+beside:before metres=1|-6,6
+beside:before metres|-2,2
+beside:before modal|1,-1
+beside:before money=2|5,-5
+beside:before money|6,-6
+beside:before month|14,-14
+beside:before mood=0|1,-1
+beside:before mood=4|3,-3
+beside:before negation|9,-9
+beside:before note=1|-1,1
+beside:before note=3|-5,5
+beside:before note=6|4,-4
+beside:before note|-2,2
+beside:before offer|16,-16
+beside:before offset|10,-10
+beside:before of|-2,2
 beside:before on|-2,2
-beside:before outcome=better|-2,2
-beside:before outcome|-4,4
-beside:before outward|2,-2
-beside:before over|1,-1
-beside:before owed=either|-1,1
-beside:before owed=in|7,-7
-beside:before owed=out|7,-7
-beside:before owed|8,-8
-beside:before pace|-5,5
-beside:before paperwork=invoice|3,-3
-beside:before paperwork=quote|16,-16
-beside:before paperwork|13,-13
+beside:before ordinal|-3,3
+beside:before outcome|-3,3
+beside:before outward|-5,5
+beside:before over|-2,2
+beside:before owed=either|-2,2
+beside:before owed=in|5,-5
+beside:before owed=out|8,-8
+beside:before owed|7,-7
+beside:before paperwork=quote|20,-20
+beside:before paperwork|12,-12
 beside:before pause|-3,3
-beside:before payer|1,-1
-beside:before period=days|4,-4
+beside:before payer|4,-4
 beside:before period=months|3,-3
-beside:before period=weeks|1,-1
+beside:before period=weeks|-1,1
 beside:before period=years|2,-2
-beside:before person|3,-3
+beside:before period|5,-5
+beside:before person|4,-4
 beside:before place|-2,2
-beside:before point|-4,4
+beside:before plain|2,-2
 beside:before possessive|-2,2
-beside:before pronoun=person|-4,4
-beside:before pronoun=thing|5,-5
-beside:before pronoun|4,-4
+beside:before pronoun=person|-2,2
+beside:before pronoun=thing|3,-3
+beside:before pronoun|5,-5
 beside:before receive=perhaps|-1,1
 beside:before receive=surely|9,-9
-beside:before receive|2,-2
-beside:before repay|-1,1
-beside:before rescheduled|6,-6
-beside:before scale=1000|-5,5
-beside:before secondHand|6,-6
-beside:before seconds=1|3,-3
-beside:before seconds=3600|-5,5
-beside:before seconds=60|-2,2
+beside:before receive|4,-4
+beside:before repay|3,-3
+beside:before scale|-3,3
+beside:before secondHand|12,-12
+beside:before seconds=1|4,-4
+beside:before seconds=3600|1,-1
+beside:before seconds=60|-3,3
 beside:before seconds|-1,1
-beside:before self|-3,3
-beside:before shared|3,-3
-beside:before shop=beauty|8,-8
-beside:before shop=bills|1,-1
-beside:before shop=books|2,-2
-beside:before shop=charity|-5,5
-beside:before shop=clothes|2,-2
-beside:before shop=coffee|10,-10
-beside:before shop=doctor|-3,3
-beside:before shop=drinks|-3,3
-beside:before shop=electricity|5,-5
+beside:before self|-1,1
+beside:before shared|8,-8
+beside:before shop=beauty|9,-9
+beside:before shop=bills|4,-4
+beside:before shop=books|7,-7
+beside:before shop=charity|-7,7
+beside:before shop=clothes|3,-3
+beside:before shop=coffee|6,-6
+beside:before shop=courses|-3,3
+beside:before shop=doctor|-2,2
+beside:before shop=drinks|3,-3
+beside:before shop=electricity|2,-2
 beside:before shop=electronics|9,-9
-beside:before shop=events|8,-8
+beside:before shop=events|4,-4
 beside:before shop=family|-1,1
 beside:before shop=flights|3,-3
-beside:before shop=fuel|3,-3
+beside:before shop=fuel|5,-5
+beside:before shop=furniture|-4,4
 beside:before shop=games|-2,2
-beside:before shop=groceries|5,-5
-beside:before shop=home|-3,3
+beside:before shop=garden|-4,4
+beside:before shop=groceries|10,-10
+beside:before shop=hair|3,-3
+beside:before shop=home|-4,4
 beside:before shop=household|-2,2
-beside:before shop=internet|2,-2
-beside:before shop=lodging|8,-8
-beside:before shop=materials|3,-3
-beside:before shop=other|-6,6
-beside:before shop=pets|-7,7
-beside:before shop=pharmacy|-2,2
-beside:before shop=phone|5,-5
-beside:before shop=presents|8,-8
-beside:before shop=school|2,-2
-beside:before shop=shopping|5,-5
+beside:before shop=internet|3,-3
+beside:before shop=lodging|5,-5
+beside:before shop=materials|2,-2
+beside:before shop=other|-4,4
+beside:before shop=pets|2,-2
+beside:before shop=pharmacy|-3,3
+beside:before shop=phone|3,-3
+beside:before shop=presents|5,-5
+beside:before shop=restaurant|-3,3
+beside:before shop=school|4,-4
+beside:before shop=shopping|-1,1
 beside:before shop=sport|5,-5
-beside:before shop=takeaway|6,-6
-beside:before shop=taxi|3,-3
-beside:before shop=transit|4,-4
-beside:before shop=travel|4,-4
-beside:before shop=vehicle|-1,1
-beside:before shop=work|-2,2
-beside:before shop|4,-4
-beside:before short|-3,3
-beside:before slimming|-3,3
-beside:before spectator|4,-4
-beside:before spend=bought|7,-7
+beside:before shop=takeaway|5,-5
+beside:before shop=taxi|4,-4
+beside:before shop=toiletries|-3,3
+beside:before shop=vehicle|2,-2
+beside:before shop=work|-4,4
+beside:before shop|3,-3
+beside:before slimming|3,-3
+beside:before spectator|7,-7
+beside:before spend=bought|8,-8
+beside:before spend=handed|2,-2
 beside:before spend=paid|9,-9
-beside:before spend=returned|5,-5
-beside:before spend|4,-4
-beside:before stranger|6,-6
-beside:before take|1,-1
-beside:before tense=none|1,-1
-beside:before tense=past|2,-2
-beside:before tense|-1,1
-beside:before thirdPerson|7,-7
-beside:before times|7,-7
-beside:before toMe=after|-1,1
-beside:before toMe|3,-3
-beside:before total|4,-4
-beside:before to|-2,2
-beside:before training=1|2,-2
-beside:before training=2.5|-9,9
-beside:before training=2|3,-3
+beside:before spend=returned|4,-4
+beside:before spend|3,-3
+beside:before sport|1,-1
+beside:before stranger|2,-2
+beside:before supposing|3,-3
+beside:before take|-2,2
+beside:before task|-1,1
+beside:before tense=future|-2,2
+beside:before tense=none|2,-2
+beside:before tense|2,-2
+beside:before thirdPerson|11,-11
+beside:before times|-1,1
+beside:before toMe=after|2,-2
+beside:before toMe=before|2,-2
+beside:before toMe|-4,4
+beside:before total|5,-5
+beside:before to|-1,1
+beside:before training=1|5,-5
+beside:before training=2|-1,1
 beside:before training=3|-7,7
-beside:before training|2,-2
-beside:before transfer=deposit|3,-3
-beside:before transfer=internal|7,-7
-beside:before transfer=move|-1,1
-beside:before transfer=withdraw|4,-4
+beside:before training|-1,1
+beside:before transfer=deposit|-5,5
+beside:before transfer=internal|4,-4
+beside:before transfer=move|1,-1
+beside:before transfer=withdraw|5,-5
 beside:before transfer|4,-4
-beside:before unit|4,-4
+beside:before unit|5,-5
 beside:before unlisted=future|6,-6
-beside:before unlisted=infinitive|-3,3
+beside:before unlisted=infinitive|4,-4
 beside:before unlisted=participle|4,-4
-beside:before unlisted=past|4,-4
+beside:before unlisted=past|2,-2
 beside:before unlisted=word|4,-4
-beside:before unspent=surely|14,-14
-beside:before unspent|2,-2
+beside:before unspent=perhaps|-1,1
+beside:before unspent=surely|17,-17
+beside:before unspent|3,-3
 beside:before wallet=account|8,-8
-beside:before wallet=card|4,-4
-beside:before wallet=cash|5,-5
-beside:before wallet=savings|3,-3
-beside:before wallet|6,-6
-beside:before weekday|-6,6
-beside:before which=last|-4,4
-beside:before which=next|6,-6
-beside:before which=this|2,-2
+beside:before wallet=card|-3,3
+beside:before wallet=cash|-2,2
+beside:before wallet=savings|5,-5
+beside:before wallet|7,-7
+beside:before weekday|-4,4
+beside:before which=next|5,-5
 beside:before which|-1,1
-beside:before with|-5,5
-beside:before work=1|1,-1
+beside:before with|1,-1
+beside:before work=0.8|2,-2
+beside:before work=1|-1,1
 beside:before work=2.4|3,-3
-beside:before work=2.5|-1,1
-beside:before work=2|2,-2
-beside:before work=3|-1,1
-beside:before work|2,-2
-beside:large about|5,-5
-beside:large and|-6,6
-beside:large arrival|1,-1
-beside:large article=indefinite|1,-1
-beside:large article|-3,3
-beside:large asideNext|1,-1
-beside:large asidePrevious|5,-5
+beside:before work=2.5|2,-2
+beside:before work=2|1,-1
+beside:before work=3.5|-5,5
+beside:before work=3|1,-1
+beside:before work|1,-1
+beside:large about|10,-10
+beside:large ambiguous|-4,4
+beside:large and|-10,10
+beside:large arrival|2,-2
+beside:large article=definite|2,-2
+beside:large article=indefinite|-1,1
+beside:large article|-2,2
+beside:large asideNext|6,-6
+beside:large asidePrevious|7,-7
 beside:large at|7,-7
 beside:large auxiliary|-4,4
-beside:large beforeCents|-5,5
-beside:large bill|12,-12
-beside:large cent=any|6,-6
-beside:large client|6,-6
-beside:large contrast|3,-3
-beside:large copula|1,-1
-beside:large correction=perhaps|-8,8
+beside:large beforeCents|-3,3
+beside:large bill|10,-10
+beside:large client|10,-10
+beside:large clock|-3,3
+beside:large copula|-1,1
+beside:large correction=perhaps|-4,4
 beside:large correction|-6,6
 beside:large day=-1|-3,3
-beside:large day|-4,4
-beside:large deadline=by|10,-10
-beside:large deadline=due|-3,3
-beside:large deadline|10,-10
-beside:large declares=goals|5,-5
-beside:large declares|6,-6
-beside:large destined=courses|5,-5
-beside:large destined=pets|-4,4
-beside:large destined=vehicle|2,-2
+beside:large day=0|6,-6
+beside:large day=1|-4,4
+beside:large deadline=by|2,-2
+beside:large deadline|5,-5
+beside:large declares=goals|4,-4
+beside:large declares|7,-7
+beside:large destined=courses|4,-4
+beside:large destined=pets|-3,3
+beside:large destined=vehicle|4,-4
+beside:large destined=work|2,-2
 beside:large destined|3,-3
 beside:large endOf|4,-4
-beside:large every|-4,4
-beside:large expense=bills|-6,6
-beside:large expense=books|3,-3
-beside:large expense=charity|7,-7
+beside:large expense=bills|-5,5
+beside:large expense=charity|6,-6
 beside:large expense=dentist|3,-3
-beside:large expense=drinks|-8,8
-beside:large expense=electricity|-4,4
-beside:large expense=electronics|-3,3
-beside:large expense=family|-2,2
-beside:large expense=flights|-9,9
-beside:large expense=fuel|-7,7
-beside:large expense=furniture|15,-15
-beside:large expense=games|-6,6
-beside:large expense=garden|-3,3
+beside:large expense=drinks|-9,9
+beside:large expense=electricity|-3,3
+beside:large expense=electronics|2,-2
+beside:large expense=family|-4,4
+beside:large expense=fines|4,-4
+beside:large expense=flights|-6,6
+beside:large expense=fuel|-4,4
+beside:large expense=furniture|13,-13
+beside:large expense=games|-5,5
+beside:large expense=garden|-8,8
 beside:large expense=groceries|-9,9
 beside:large expense=hair|-4,4
 beside:large expense=health|3,-3
-beside:large expense=heating|-5,5
-beside:large expense=hobbies|-3,3
-beside:large expense=household|8,-8
-beside:large expense=insurance|-2,2
-beside:large expense=lodging|-3,3
-beside:large expense=materials|2,-2
-beside:large expense=mortgage|6,-6
-beside:large expense=other|2,-2
-beside:large expense=pharmacy|-9,9
-beside:large expense=presents|3,-3
-beside:large expense=rent|9,-9
-beside:large expense=repairs|-2,2
-beside:large expense=restaurant|-5,5
-beside:large expense=school|1,-1
-beside:large expense=shopping|-14,14
-beside:large expense=sport|-3,3
-beside:large expense=taxes|-2,2
+beside:large expense=heating|-4,4
+beside:large expense=hobbies|-7,7
+beside:large expense=household|4,-4
+beside:large expense=lodging|-4,4
+beside:large expense=other|3,-3
+beside:large expense=pharmacy|-6,6
+beside:large expense=rent|6,-6
+beside:large expense=restaurant|-10,10
+beside:large expense=shopping|-11,11
+beside:large expense=sport|5,-5
+beside:large expense=taxes|3,-3
 beside:large expense=tools|9,-9
-beside:large expense=transit|-6,6
-beside:large expense=travel|-7,7
-beside:large expense=vehicle|5,-5
-beside:large expense=work|7,-7
-beside:large expense|-8,8
+beside:large expense=transit|-8,8
+beside:large expense=travel|-4,4
+beside:large expense=vehicle|2,-2
+beside:large expense=work|3,-3
+beside:large expense|-7,7
+beside:large feast|4,-4
 beside:large filler|-3,3
-beside:large fixture|-3,3
-beside:large for|4,-4
-beside:large from|5,-5
-beside:large gaining=made|6,-6
-beside:large gaining=won|4,-4
-beside:large gaining|7,-7
-beside:large generic|5,-5
-beside:large give|-5,5
+beside:large for|7,-7
+beside:large from|7,-7
+beside:large gaining=made|3,-3
+beside:large gaining=won|6,-6
+beside:large gaining|10,-10
+beside:large generic|2,-2
+beside:large give|1,-1
 beside:large goals=2|7,-7
-beside:large goals=3|8,-8
-beside:large goals|10,-10
-beside:large heading=goals|4,-4
-beside:large heading=note|10,-10
-beside:large heading=work|5,-5
-beside:large heading|3,-3
-beside:large health=1|7,-7
-beside:large health=2|3,-3
-beside:large healthKind=medicine|-8,8
-beside:large healthKind=symptom|-6,6
-beside:large healthKind|-4,4
+beside:large goals=3|9,-9
+beside:large goals|11,-11
+beside:large heading=goals|2,-2
+beside:large heading=note|11,-11
+beside:large heading|8,-8
+beside:large health=1|6,-6
+beside:large healthKind=medicine|-4,4
+beside:large healthKind=symptom|-4,4
+beside:large healthKind=visit|5,-5
+beside:large healthKind|-5,5
 beside:large health|6,-6
+beside:large hence|3,-3
 beside:large hour=1|-8,8
-beside:large hour|-6,6
-beside:large income=bonus|8,-8
+beside:large hour|-3,3
+beside:large inLanes|-5,5
+beside:large income=bonus|6,-6
 beside:large income=other|4,-4
 beside:large income=pension|3,-3
 beside:large income=refund|-7,7
-beside:large income=salary|6,-6
-beside:large income=sales|2,-2
-beside:large income=work|5,-5
-beside:large income|9,-9
-beside:large intention=2|7,-7
+beside:large income=salary|7,-7
+beside:large income=work|6,-6
+beside:large income|12,-12
+beside:large intention=2|8,-8
 beside:large intention=5|16,-16
-beside:large intention=6|21,-21
-beside:large intention|22,-22
-beside:large in|5,-5
-beside:large label|-4,4
-beside:large life=2|-2,2
-beside:large life|1,-1
-beside:large listed=infinitive|5,-5
-beside:large listed=participle|1,-1
+beside:large intention=6|17,-17
+beside:large intention|25,-25
+beside:large in|2,-2
+beside:large label|-1,1
+beside:large life=2|-1,1
+beside:large life|-1,1
+beside:large listed=infinitive|8,-8
+beside:large listed=participle|2,-2
+beside:large listed=past|-2,2
 beside:large listed=word|3,-3
+beside:large loan|-2,2
 beside:large maybeCurrency=ALL|2,-2
-beside:large maybeCurrency=EUR|-6,6
+beside:large maybeCurrency=EUR|-5,5
 beside:large maybeCurrency=KRW|4,-4
-beside:large maybeCurrency|4,-4
-beside:large meridiem=am|3,-3
-beside:large meridiem|5,-5
+beside:large maybeCurrency|2,-2
 beside:large metres=1000|-4,4
-beside:large metres=1609.344|4,-4
-beside:large metres=1|4,-4
-beside:large modal|1,-1
-beside:large money=2|3,-3
+beside:large metres=1609.344|5,-5
+beside:large modal|2,-2
+beside:large money=2|1,-1
 beside:large money|3,-3
-beside:large month|3,-3
-beside:large negation|-8,8
-beside:large note=1|-4,4
-beside:large note=2|-3,3
-beside:large note=3|-9,9
+beside:large month|8,-8
+beside:large mood|3,-3
+beside:large negation|-10,10
+beside:large note=1|-9,9
+beside:large note=2|6,-6
+beside:large note=3|-6,6
 beside:large note=6|-11,11
-beside:large note|-6,6
-beside:large offer|15,-15
-beside:large offset|3,-3
-beside:large of|-7,7
-beside:large on|4,-4
-beside:large ordinalSuffix|3,-3
-beside:large ordinal|1,-1
-beside:large outcome=better|-1,1
-beside:large outcome|2,-2
-beside:large outward|-6,6
-beside:large over|3,-3
-beside:large owed=either|1,-1
-beside:large owed=out|2,-2
-beside:large owed|5,-5
-beside:large paperwork=invoice|3,-3
-beside:large paperwork=quote|16,-16
-beside:large paperwork|19,-19
-beside:large pause|-1,1
-beside:large payer|2,-2
-beside:large period=days|-3,3
-beside:large period=months|2,-2
-beside:large period=weeks|7,-7
-beside:large period=years|9,-9
-beside:large period|2,-2
-beside:large person|-4,4
-beside:large place|-1,1
+beside:large note|-9,9
+beside:large offer|13,-13
+beside:large offset|5,-5
+beside:large of|-6,6
+beside:large on|1,-1
+beside:large ordinalSuffix|7,-7
+beside:large ordinal|2,-2
+beside:large outcome=better|2,-2
+beside:large outcome|3,-3
+beside:large outward|-5,5
+beside:large over|10,-10
+beside:large owed=either|-3,3
+beside:large owed=in|2,-2
+beside:large owed=out|5,-5
+beside:large owed|6,-6
+beside:large pace|5,-5
+beside:large paperwork=invoice|5,-5
+beside:large paperwork=quote|15,-15
+beside:large paperwork|18,-18
+beside:large pause|3,-3
+beside:large payer|-1,1
+beside:large period=months|-2,2
+beside:large period=weeks|5,-5
+beside:large period=years|8,-8
+beside:large period|5,-5
+beside:large place|-2,2
 beside:large plain|4,-4
-beside:large possessive|8,-8
-beside:large pronoun=person|3,-3
+beside:large possessive|6,-6
+beside:large pronoun=person|2,-2
+beside:large pronoun=thing|1,-1
 beside:large pronoun|3,-3
-beside:large receive=perhaps|-1,1
+beside:large receive=perhaps|3,-3
 beside:large receive=surely|6,-6
-beside:large receive|5,-5
-beside:large rescheduled|-8,8
-beside:large secondHand|9,-9
-beside:large seconds=1|1,-1
+beside:large receive|6,-6
+beside:large rescheduled|-2,2
+beside:large secondHand|11,-11
 beside:large seconds=3600|-3,3
-beside:large seconds=60|9,-9
-beside:large seconds|1,-1
-beside:large self|5,-5
-beside:large shop=bills|3,-3
-beside:large shop=charity|-4,4
-beside:large shop=clothes|5,-5
+beside:large seconds|3,-3
+beside:large self|4,-4
+beside:large shared|6,-6
+beside:large shop=charity|-3,3
+beside:large shop=clothes|7,-7
+beside:large shop=coffee|-3,3
+beside:large shop=drinks|-4,4
+beside:large shop=electronics|5,-5
 beside:large shop=events|-4,4
-beside:large shop=groceries|6,-6
+beside:large shop=family|4,-4
+beside:large shop=groceries|4,-4
 beside:large shop=home|4,-4
-beside:large shop=pets|-5,5
-beside:large shop=presents|2,-2
-beside:large shop=repairs|-5,5
-beside:large shop=restaurant|-9,9
-beside:large shop=school|6,-6
-beside:large shop=sport|-15,15
-beside:large shop=tools|4,-4
-beside:large shop=travel|6,-6
-beside:large shop=vehicle|11,-11
-beside:large shop=work|4,-4
-beside:large shop|-2,2
-beside:large slimming|3,-3
+beside:large shop=repairs|-7,7
+beside:large shop=restaurant|-10,10
+beside:large shop=shopping|2,-2
+beside:large shop=sport|-14,14
+beside:large shop=tools|5,-5
+beside:large shop=travel|8,-8
+beside:large shop=vehicle|2,-2
+beside:large shop|1,-1
 beside:large spectator|-2,2
-beside:large spend=bought|5,-5
+beside:large spend=bought|6,-6
 beside:large spend=handed|3,-3
-beside:large spend=paid|6,-6
-beside:large spend|11,-11
-beside:large sport|5,-5
+beside:large spend=paid|5,-5
+beside:large spend|7,-7
 beside:large stop|4,-4
-beside:large stranger|4,-4
+beside:large stranger|3,-3
 beside:large take|6,-6
-beside:large task|5,-5
-beside:large tense=future|1,-1
+beside:large task|4,-4
+beside:large tense=future|-4,4
 beside:large tense=none|-2,2
-beside:large tense=past|3,-3
+beside:large tense=past|-1,1
 beside:large tense|1,-1
-beside:large thirdPerson|11,-11
-beside:large times|-4,4
-beside:large toMe=after|-7,7
-beside:large toMe=before|-2,2
+beside:large thirdPerson|14,-14
+beside:large times|-6,6
+beside:large toMe=after|-6,6
 beside:large toMe|-5,5
-beside:large total|3,-3
 beside:large to|4,-4
-beside:large transfer=internal|4,-4
-beside:large transfer=move|3,-3
-beside:large transfer=withdraw|-5,5
-beside:large transfer|3,-3
-beside:large unit|-6,6
-beside:large unlisted=infinitive|2,-2
-beside:large unlisted=participle|1,-1
-beside:large unlisted=past|-3,3
+beside:large training=1|-3,3
+beside:large training|-5,5
+beside:large transfer=deposit|2,-2
+beside:large transfer=internal|7,-7
+beside:large transfer=move|2,-2
+beside:large transfer=withdraw|-6,6
+beside:large transfer|2,-2
+beside:large unit|-4,4
+beside:large unlisted=infinitive|-2,2
+beside:large unlisted=past|-4,4
 beside:large unlisted=word|6,-6
-beside:large unspent=perhaps|1,-1
-beside:large unspent=surely|10,-10
-beside:large unspent|6,-6
-beside:large wallet=card|-4,4
-beside:large wallet=cash|-11,11
-beside:large wallet=savings|9,-9
-beside:large wallet|-3,3
-beside:large weekday|-4,4
+beside:large unspent=perhaps|4,-4
+beside:large unspent=surely|5,-5
+beside:large unspent|9,-9
+beside:large wallet=account|-1,1
+beside:large wallet=cash|-8,8
+beside:large wallet=savings|11,-11
+beside:large wallet|2,-2
 beside:large which=last|-7,7
-beside:large which=next|7,-7
-beside:large which=this|11,-11
-beside:large which|8,-8
-beside:large with|-1,1
-beside:large work=1|-4,4
-beside:large work=2.5|1,-1
-beside:large work=2|-1,1
-beside:large work=3|14,-14
-beside:large work|3,-3
-end:&_b|4,-4
-end:_al|4,-4
-end:_at|3,-3
-end:_be|5,-5
-end:_di|-5,5
-end:_ha|-1,1
-end:_in|7,-7
-end:_is|5,-5
-end:_it|-6,6
-end:_le|1,-1
-end:_me|-2,2
+beside:large which=next|9,-9
+beside:large which=this|12,-12
+beside:large which|6,-6
+beside:large work=1|-3,3
+beside:large work=3|9,-9
+beside:large work|4,-4
+end:_at|4,-4
+end:_be|3,-3
+end:_di|-4,4
+end:_in|5,-5
+end:_is|7,-7
+end:_it|-4,4
+end:_le|-1,1
 end:_of|-2,2
 end:_on|-3,3
-end:_to|-6,6
-end:_up|8,-8
-end:aca|-6,6
-end:ach|-8,8
-end:ack|-1,1
-end:act|8,-8
-end:ada|2,-2
-end:ade|-4,4
-end:adi|4,-4
-end:ado|2,-2
-end:afo|4,-4
+end:_to|-8,8
+end:_up|2,-2
+end:aca|-7,7
+end:ace|1,-1
+end:ach|-6,6
+end:ack|-7,7
+end:act|6,-6
+end:acy|-2,2
+end:adi|5,-5
+end:ado|6,-6
+end:ads|-2,2
+end:ady|-4,4
+end:afo|5,-5
 end:aft|2,-2
-end:ags|4,-4
-end:aha|8,-8
-end:aia|-4,4
-end:aid|9,-9
-end:ail|3,-3
-end:aim|6,-6
-end:ain|-7,7
+end:age|-3,3
+end:aha|7,-7
+end:aia|-7,7
+end:aid|11,-11
+end:aim|7,-7
+end:ain|-9,9
 end:aio|6,-6
-end:ale|4,-4
-end:ali|-6,6
-end:alk|3,-3
-end:alo|3,-3
-end:als|-2,2
-end:ami|-7,7
-end:amo|-3,3
-end:ana|2,-2
+end:air|1,-1
+end:ala|3,-3
+end:ale|3,-3
+end:ali|-5,5
+end:all|3,-3
+end:alo|2,-2
+end:als|-3,3
+end:ame|3,-3
+end:ami|-5,5
+end:amo|5,-5
+end:amp|-3,3
+end:ams|-5,5
+end:ana|5,-5
 end:and|-1,1
-end:ane|5,-5
-end:ani|-4,4
+end:ane|7,-7
+end:ang|-3,3
+end:ani|-6,6
 end:ank|-5,5
-end:ano|4,-4
-end:ans|-3,3
-end:ant|4,-4
-end:any|3,-3
-end:aph|-7,7
-end:aps|4,-4
-end:ard|4,-4
-end:are|1,-1
-end:ari|5,-5
-end:ark|-11,11
-end:arm|-3,3
+end:ann|8,-8
+end:ano|2,-2
+end:ant|-4,4
+end:any|4,-4
+end:aph|-4,4
+end:aps|6,-6
+end:ard|2,-2
+end:ari|7,-7
+end:ark|-8,8
+end:arm|-6,6
 end:arn|-7,7
-end:art|8,-8
-end:ary|4,-4
-end:asa|2,-2
-end:ase|4,-4
-end:ash|6,-6
-end:asi|-3,3
-end:ass|11,-11
+end:aro|3,-3
+end:ars|-2,2
+end:art|7,-7
+end:ary|5,-5
+end:ase|3,-3
+end:ash|3,-3
+end:asi|-5,5
+end:ass|10,-10
 end:ast|-7,7
-end:ata|4,-4
-end:ate|-5,5
-end:ati|-3,3
+end:ata|7,-7
+end:ate|-3,3
+end:ati|-1,1
 end:ato|4,-4
-end:ats|-5,5
-end:ava|3,-3
-end:ave|-6,6
+end:ats|-9,9
+end:ava|4,-4
+end:ave|-8,8
 end:avi|7,-7
-end:avo|-2,2
-end:ays|2,-2
-end:bab|3,-3
-end:bag|4,-4
-end:bbe|17,-17
-end:bed|-4,4
-end:bel|4,-4
-end:ber|-5,5
-end:bes|5,-5
-end:bia|-5,5
-end:bin|-3,3
-end:ble|3,-3
-end:blu|4,-4
-end:bon|4,-4
-end:box|-3,3
+end:bag|3,-3
+end:bbe|14,-14
+end:bed|2,-2
+end:ber|-3,3
+end:bia|-8,8
+end:ble|2,-2
+end:bly|4,-4
+end:box|-4,4
 end:bre|7,-7
-end:bri|-8,8
-end:bro|-2,2
-end:bus|1,-1
-end:cal|-6,6
+end:bri|-3,3
+end:bro|-3,3
+end:bus|2,-2
+end:buy|3,-3
+end:cal|-7,7
 end:can|4,-4
-end:car|3,-3
 end:cca|3,-3
-end:cce|3,-3
+end:cco|1,-1
+end:ced|5,-5
 end:cha|4,-4
-end:che|4,-4
-end:chi|-7,7
-end:cia|6,-6
-end:cil|-2,2
-end:cio|10,-10
-end:cle|-3,3
-end:clo|3,-3
-end:con|6,-6
-end:cut|3,-3
-end:dal|-4,4
-end:day|4,-4
-end:ddy|-5,5
-end:ded|-2,2
-end:der|2,-2
-end:dge|1,-1
-end:dia|1,-1
-end:die|-3,3
-end:dio|-5,5
-end:dle|2,-2
-end:dnt|11,-11
-end:don|-5,5
+end:che|3,-3
+end:chi|-2,2
+end:cia|4,-4
+end:cio|7,-7
+end:cle|-8,8
+end:con|5,-5
+end:cus|-3,3
+end:cut|4,-4
+end:dal|-3,3
+end:dan|4,-4
+end:day|3,-3
+end:dea|6,-6
+end:ded|5,-5
+end:den|-5,5
+end:deo|-4,4
+end:der|7,-7
+end:dge|2,-2
+end:dia|3,-3
+end:dio|-3,3
+end:dnt|9,-9
 end:dor|4,-4
-end:dra|3,-3
-end:dre|-4,4
-end:dry|3,-3
+end:dpa|-5,5
+end:dry|2,-2
+end:duo|4,-4
 end:ead|-6,6
-end:eak|-4,4
-end:eal|3,-3
-end:ear|2,-2
-end:eca|3,-3
-end:eck|-5,5
-end:eco|-6,6
-end:ect|2,-2
-end:ede|7,-7
+end:eak|-3,3
+end:eal|2,-2
+end:eam|-3,3
+end:ear|5,-5
+end:ece|-3,3
+end:eck|-11,11
+end:eco|-7,7
+end:ect|4,-4
+end:ede|8,-8
 end:edo|4,-4
-end:eds|-2,2
-end:eel|3,-3
-end:eep|-4,4
-end:eet|-2,2
-end:efl|-6,6
-end:ega|1,-1
-end:ege|-3,3
-end:ein|2,-2
-end:eir|5,-5
-end:eks|-2,2
-end:eld|-4,4
-end:elf|6,-6
-end:eli|3,-3
+end:eds|-4,4
+end:eed|3,-3
+end:een|-2,2
+end:ees|1,-1
+end:eet|-5,5
+end:efl|-5,5
+end:ege|-5,5
+end:ein|4,-4
+end:eir|6,-6
+end:ela|6,-6
+end:eld|2,-2
+end:ele|-5,5
+end:elf|3,-3
+end:eli|7,-7
 end:ell|-3,3
-end:els|4,-4
-end:ely|6,-6
-end:ema|1,-1
-end:eme|5,-5
-end:emo|-4,4
-end:ems|-5,5
-end:ena|-5,5
-end:end|9,-9
-end:eno|-4,4
-end:ens|3,-3
-end:ent|8,-8
+end:elo|-5,5
+end:els|6,-6
+end:ely|7,-7
+end:ema|6,-6
+end:eme|3,-3
+end:emo|-5,5
+end:ems|-3,3
+end:ena|-6,6
+end:end|1,-1
+end:ene|3,-3
+end:eni|4,-4
+end:eno|-8,8
+end:ens|4,-4
+end:ent|3,-3
+end:enu|6,-6
+end:epe|3,-3
 end:era|3,-3
-end:ere|3,-3
-end:eri|7,-7
-end:ern|-3,3
-end:ero|4,-4
+end:ere|4,-4
+end:eri|3,-3
+end:ern|-5,5
+end:ero|1,-1
 end:ers|2,-2
 end:ert|5,-5
-end:ery|-3,3
-end:esa|2,-2
-end:ese|-5,5
+end:ery|2,-2
+end:esa|3,-3
+end:ese|2,-2
 end:esi|5,-5
 end:esk|4,-4
+end:eso|-3,3
+end:ess|3,-3
 end:est|-2,2
 end:eta|5,-5
-end:ete|-6,6
-end:eth|-3,3
-end:eto|4,-4
-end:ets|9,-9
-end:ety|3,-3
-end:eue|-4,4
-end:eum|6,-6
-end:eva|6,-6
-end:eve|-2,2
-end:evo|6,-6
-end:fee|11,-11
-end:fer|8,-8
+end:ete|-7,7
+end:eto|3,-3
+end:ets|7,-7
+end:eue|-7,7
+end:eum|3,-3
+end:eva|4,-4
+end:ews|-4,4
+end:fee|10,-10
+end:fer|11,-11
 end:ffa|7,-7
 end:ffe|3,-3
-end:fia|4,-4
-end:fie|2,-2
-end:fit|3,-3
-end:for|4,-4
+end:fia|7,-7
+end:fie|3,-3
+end:fit|5,-5
+end:for|3,-3
 end:fre|6,-6
-end:ful|3,-3
-end:gan|-3,3
-end:gar|-6,6
-end:gas|5,-5
-end:ged|-4,4
-end:gen|-3,3
-end:ger|8,-8
-end:ges|4,-4
-end:get|10,-10
-end:ggi|-6,6
-end:ggy|4,-4
-end:ghe|-2,2
-end:ghi|-3,3
-end:ght|1,-1
-end:gia|-5,5
+end:gar|-8,8
+end:gas|10,-10
+end:gen|-6,6
+end:ger|7,-7
+end:ges|-3,3
+end:get|9,-9
+end:ggy|5,-5
+end:ghi|-2,2
+end:ght|-4,4
+end:gia|-2,2
+end:gie|-3,3
 end:gio|5,-5
-end:gle|-5,5
-end:gli|10,-10
+end:gle|-6,6
+end:gli|3,-3
 end:gma|4,-4
-end:gno|5,-5
-end:got|-3,3
+end:gna|1,-1
+end:gni|-4,4
+end:gno|2,-2
 end:gra|3,-3
 end:ham|-7,7
-end:hed|-9,9
-end:hen|2,-2
-end:her|6,-6
-end:hes|4,-4
-end:hia|-7,7
+end:han|3,-3
+end:hed|-5,5
+end:her|4,-4
+end:hes|2,-2
+end:hia|-9,9
 end:hie|4,-4
 end:hin|5,-5
-end:hio|2,-2
+end:hip|3,-3
 end:hly|5,-5
 end:hop|6,-6
-end:hts|3,-3
-end:i_i|-4,4
-end:i_m|-5,5
-end:ial|-3,3
-end:ian|3,-3
-end:ibi|-6,6
-end:ica|6,-6
-end:ice|7,-7
-end:ich|3,-3
-end:ick|3,-3
-end:ico|9,-9
-end:ics|4,-4
-end:idi|-8,8
-end:ido|5,-5
-end:ids|-3,3
-end:iei|-1,1
-end:ier|-5,5
-end:ies|6,-6
-end:ife|2,-2
-end:ift|-3,3
-end:igh|-6,6
-end:ike|7,-7
-end:ild|6,-6
-end:ile|7,-7
-end:ili|-3,3
-end:ill|8,-8
+end:i_m|-6,6
+end:ial|-4,4
+end:ibi|-5,5
+end:ica|2,-2
+end:ice|4,-4
+end:ich|4,-4
+end:ici|3,-3
+end:ick|4,-4
+end:ico|8,-8
+end:ida|5,-5
+end:ide|-3,3
+end:idi|-7,7
+end:iei|1,-1
+end:iel|-4,4
+end:ier|-4,4
+end:ies|5,-5
+end:ift|-4,4
+end:ify|3,-3
+end:igh|-5,5
+end:igo|-3,3
+end:ike|11,-11
+end:ild|7,-7
+end:ile|6,-6
+end:ili|5,-5
+end:ill|2,-2
+end:ilo|3,-3
 end:ils|3,-3
+end:ilt|-5,5
 end:ily|-2,2
-end:imi|-4,4
-end:imo|4,-4
-end:ina|-2,2
-end:ine|3,-3
+end:ima|-2,2
+end:imi|-8,8
+end:imo|5,-5
+end:ina|-5,5
+end:ine|6,-6
 end:ing|7,-7
-end:ini|-7,7
-end:ink|7,-7
-end:inn|4,-4
-end:ino|6,-6
-end:ins|5,-5
-end:int|-6,6
-end:ion|-3,3
-end:ips|8,-8
-end:ird|4,-4
-end:ire|-6,6
-end:iro|2,-2
-end:iry|5,-5
-end:ise|1,-1
-end:ish|-6,6
-end:ist|6,-6
-end:ita|1,-1
-end:ite|-2,2
-end:iti|-2,2
-end:ito|7,-7
-end:its|-2,2
-end:ity|-2,2
-end:ium|5,-5
-end:iva|6,-6
-end:ive|-2,2
-end:ivo|8,-8
+end:ini|-4,4
+end:ink|6,-6
+end:ino|5,-5
+end:ins|6,-6
+end:int|-5,5
+end:ipo|3,-3
+end:ips|4,-4
+end:ire|-9,9
+end:iro|-4,4
+end:irs|-2,2
+end:irt|3,-3
+end:iry|8,-8
+end:isa|-3,3
+end:ise|2,-2
+end:ish|-4,4
+end:ist|4,-4
+end:ita|2,-2
+end:ite|-3,3
+end:ith|-2,2
+end:iti|-4,4
+end:ito|3,-3
+end:ity|-4,4
+end:iva|2,-2
+end:ivi|-4,4
+end:ivo|9,-9
 end:iya|-4,4
-end:ked|3,-3
-end:ker|6,-6
-end:ket|-4,4
-end:kly|7,-7
-end:kup|-2,2
-end:lar|-2,2
-end:lax|5,-5
-end:lco|4,-4
+end:ize|2,-2
+end:ker|5,-5
+end:kes|-4,4
+end:ket|4,-4
+end:key|-2,2
+end:kin|-8,8
+end:kly|5,-5
+end:lco|7,-7
+end:lda|4,-4
 end:lde|-7,7
-end:ldi|3,-3
-end:ldo|7,-7
-end:led|-4,4
-end:ler|4,-4
+end:ldo|9,-9
+end:led|-7,7
+end:ler|3,-3
 end:les|9,-9
-end:let|5,-5
-end:lex|4,-4
-end:ley|4,-4
-end:lic|7,-7
-end:lie|-7,7
-end:lin|-7,7
-end:lio|3,-3
+end:let|6,-6
+end:lex|3,-3
+end:lia|2,-2
+end:lic|9,-9
+end:lie|-6,6
+end:lin|-9,9
+end:lio|6,-6
 end:lit|4,-4
+end:lix|2,-2
 end:lla|-3,3
-end:lle|-3,3
-end:lli|5,-5
-end:llo|-8,8
-end:lls|6,-6
-end:lly|-2,2
-end:lon|4,-4
+end:lle|-1,1
+end:lli|1,-1
+end:llo|-3,3
+end:lls|-2,2
+end:lon|3,-3
 end:lot|6,-6
-end:low|-2,2
-end:lpa|4,-4
-end:lsa|3,-3
-end:lta|-1,1
-end:lte|-4,4
-end:lth|-3,3
-end:lti|-5,5
+end:lox|3,-3
+end:lpa|3,-3
+end:lta|-3,3
+end:lte|-3,3
 end:lto|-4,4
-end:lts|-2,2
-end:lue|-7,7
+end:lue|-4,4
 end:man|8,-8
-end:mas|4,-4
-end:mat|1,-1
-end:mbi|3,-3
-end:mbo|5,-5
-end:med|5,-5
-end:men|6,-6
-end:mer|2,-2
-end:mes|-4,4
-end:met|-5,5
-end:mia|-4,4
-end:min|3,-3
+end:mas|3,-3
+end:mbo|6,-6
+end:med|3,-3
+end:mes|-2,2
+end:mia|-3,3
 end:mio|7,-7
 end:mit|-4,4
-end:mma|3,-3
-end:mmi|-8,8
-end:mmo|4,-4
-end:mon|4,-4
-end:mot|7,-7
-end:mpa|2,-2
-end:nal|-8,8
-end:nar|-4,4
-end:nca|-8,8
-end:nce|-3,3
-end:nch|-3,3
-end:nco|-2,2
-end:ncy|7,-7
-end:nda|-2,2
-end:ndi|-5,5
-end:ndo|4,-4
-end:nds|2,-2
-end:nea|-4,4
-end:ned|-2,2
-end:nee|-5,5
-end:nel|8,-8
-end:neo|5,-5
-end:ner|4,-4
-end:nes|7,-7
-end:net|2,-2
-end:ney|7,-7
-end:nga|-3,3
+end:mma|5,-5
+end:mme|2,-2
+end:mmi|-7,7
+end:mmo|8,-8
+end:mon|5,-5
+end:mot|6,-6
+end:mpa|3,-3
+end:mpi|-4,4
+end:mpo|2,-2
+end:nal|-6,6
+end:nas|-6,6
+end:nca|-6,6
+end:nce|2,-2
+end:nch|-4,4
+end:nci|2,-2
+end:nco|3,-3
+end:ncy|10,-10
+end:nda|1,-1
+end:nde|4,-4
+end:ndi|-6,6
+end:ndo|8,-8
+end:ned|-4,4
+end:nel|5,-5
+end:neo|6,-6
+end:ner|2,-2
+end:nes|10,-10
+end:ney|9,-9
 end:nge|-3,3
-end:ngo|-4,4
-end:nic|3,-3
-end:nio|6,-6
-end:nis|3,-3
-end:nna|-2,2
-end:nne|3,-3
-end:nor|6,-6
-end:now|-3,3
-end:nso|4,-4
-end:nst|5,-5
-end:nte|3,-3
-end:nth|5,-5
+end:ngo|2,-2
+end:nia|-2,2
+end:nic|2,-2
+end:nin|5,-5
+end:nio|5,-5
+end:nis|5,-5
+end:nit|-8,8
+end:nks|-3,3
+end:nna|4,-4
+end:nne|2,-2
+end:nno|2,-2
+end:nor|10,-10
+end:nry|4,-4
+end:nso|3,-3
+end:nst|4,-4
+end:nta|-5,5
+end:nte|4,-4
+end:nth|2,-2
 end:nti|-2,2
-end:nto|3,-3
-end:nts|-5,5
-end:nty|4,-4
-end:nza|-3,3
-end:nze|3,-3
+end:nto|5,-5
+end:nty|3,-3
+end:nus|2,-2
+end:nza|-6,6
+end:nze|5,-5
 end:nzo|6,-6
-end:oal|5,-5
+end:o_a|4,-4
+end:oal|4,-4
 end:oat|8,-8
-end:oba|4,-4
-end:obe|-4,4
-end:ock|-4,4
-end:ode|-6,6
-end:ods|-3,3
+end:ock|-5,5
+end:ode|-8,8
+end:oes|-6,6
 end:off|-2,2
+end:ogi|-9,9
 end:ogo|6,-6
-end:oio|-2,2
-end:oks|2,-2
-end:ola|-4,4
-end:ole|4,-4
-end:olf|7,-7
-end:oli|2,-2
-end:oll|-3,3
-end:olo|-6,6
-end:ome|-9,9
-end:omo|-2,2
-end:ona|2,-2
+end:ola|-5,5
+end:ole|2,-2
+end:oli|5,-5
+end:olo|-4,4
+end:ome|-10,10
+end:omo|-6,6
+end:oms|5,-5
+end:omy|-5,5
+end:ona|1,-1
+end:ond|-2,2
 end:one|4,-4
-end:ong|-2,2
-end:oni|-8,8
-end:ono|4,-4
-end:ons|-1,1
-end:ood|4,-4
-end:ook|3,-3
-end:ool|4,-4
+end:oni|-4,4
+end:ono|1,-1
+end:ons|-7,7
+end:ont|-3,3
+end:ood|7,-7
+end:ook|6,-6
+end:ool|3,-3
 end:oom|5,-5
-end:oon|5,-5
-end:oor|5,-5
+end:oor|6,-6
 end:oot|-4,4
-end:ope|4,-4
-end:ora|-1,1
-end:ore|1,-1
-end:ori|-3,3
-end:orm|-3,3
-end:orn|6,-6
-end:oro|2,-2
-end:ors|-3,3
-end:ort|-2,2
-end:ory|2,-2
-end:ose|-4,4
-end:osi|5,-5
-end:oso|-4,4
-end:oss|-2,2
-end:ost|-3,3
-end:ota|-1,1
-end:ote|-1,1
-end:oth|4,-4
-end:oud|5,-5
-end:our|12,-12
-end:ous|-4,4
-end:out|-2,2
-end:ova|1,-1
-end:ove|-6,6
-end:ovi|-3,3
-end:ovo|-1,1
-end:own|-4,4
-end:pad|-6,6
-end:pal|5,-5
-end:pay|12,-12
-end:ped|-1,1
+end:ope|7,-7
+end:ord|3,-3
+end:ore|5,-5
+end:ori|1,-1
+end:ork|-2,2
+end:orm|-4,4
+end:orn|8,-8
+end:oro|5,-5
+end:ort|-3,3
+end:osa|-3,3
+end:oss|2,-2
+end:ota|-4,4
+end:oth|2,-2
+end:oto|-4,4
+end:ots|3,-3
+end:oud|4,-4
+end:oup|-4,4
+end:our|9,-9
+end:out|-5,5
+end:ova|6,-6
+end:ove|-9,9
+end:ovo|2,-2
+end:ows|2,-2
+end:pad|-5,5
+end:pal|4,-4
+end:pay|14,-14
+end:ped|7,-7
 end:pel|-5,5
-end:per|-2,2
-end:pia|3,-3
-end:pio|4,-4
+end:per|-3,3
+end:pes|-2,2
+end:pia|4,-4
+end:pie|-3,3
 end:ple|-2,2
 end:ply|5,-5
-end:poo|4,-4
-end:pot|4,-4
-end:ppe|5,-5
-end:ppi|-4,4
-end:ppy|-2,2
-end:pra|-5,5
-end:pro|5,-5
-end:pto|6,-6
-end:pts|-6,6
-end:pus|9,-9
-end:qua|3,-3
-end:que|-1,1
-end:ran|5,-5
+end:poo|-2,2
+end:ppi|-3,3
+end:ppo|3,-3
+end:pro|4,-4
+end:pto|3,-3
+end:pts|-7,7
+end:pus|11,-11
+end:que|1,-1
+end:ran|4,-4
+end:rap|-3,3
 end:rba|2,-2
-end:rca|5,-5
+end:rca|2,-2
 end:rce|5,-5
-end:rch|6,-6
-end:rci|3,-3
-end:rco|-3,3
-end:rde|2,-2
-end:rdi|-3,3
-end:rea|-3,3
-end:red|-1,1
-end:rei|10,-10
-end:ren|-4,4
-end:res|-4,4
-end:ret|-6,6
+end:rch|4,-4
+end:rdo|-4,4
+end:rds|2,-2
+end:rea|-5,5
+end:red|2,-2
+end:ree|-3,3
+end:rei|13,-13
+end:ren|-5,5
+end:rer|-3,3
+end:ret|-5,5
 end:rga|-5,5
-end:rge|8,-8
-end:rgo|-5,5
-end:ria|-1,1
-end:ric|3,-3
-end:rin|-4,4
-end:rip|2,-2
+end:rgo|-2,2
+end:ria|4,-4
+end:ric|5,-5
+end:ril|4,-4
+end:rin|-5,5
 end:ris|-5,5
-end:rks|4,-4
-end:rla|2,-2
-end:rlo|6,-6
-end:rly|3,-3
-end:rma|-2,2
-end:rme|-10,10
-end:rmi|6,-6
-end:rmo|2,-2
-end:rni|4,-4
-end:rno|-5,5
+end:rks|5,-5
+end:rla|3,-3
+end:rlo|8,-8
+end:rly|-4,4
+end:rma|-3,3
+end:rme|-5,5
+end:rmi|5,-5
+end:rni|3,-3
+end:rno|-8,8
 end:rns|4,-4
-end:rol|2,-2
-end:ron|5,-5
-end:ros|-3,3
-end:row|3,-3
-end:rpa|4,-4
-end:rra|-2,2
-end:rro|4,-4
-end:rry|5,-5
+end:ron|9,-9
+end:ros|-2,2
+end:rpa|7,-7
+end:rra|-5,5
+end:rro|3,-3
+end:rry|2,-2
 end:rsa|-3,3
 end:rse|6,-6
 end:rsi|-4,4
-end:rta|-3,3
+end:rso|-2,2
+end:rst|1,-1
+end:rta|-6,6
 end:rte|4,-4
-end:rti|-9,9
-end:rto|2,-2
-end:rts|-2,2
+end:rth|-3,3
+end:rti|-10,10
+end:rto|6,-6
+end:rts|-11,11
 end:rty|5,-5
-end:rve|6,-6
-end:rzo|-2,2
-end:saw|-6,6
-end:sca|-2,2
-end:sce|-5,5
-end:sed|8,-8
-end:sel|-2,2
-end:ser|5,-5
-end:ses|10,-10
-end:set|-6,6
+end:rve|4,-4
+end:sal|-5,5
+end:sce|-6,6
+end:sed|5,-5
+end:sel|2,-2
+end:ser|4,-4
+end:ses|8,-8
+end:set|-4,4
 end:shi|3,-3
-end:sia|-7,7
+end:sic|3,-3
 end:sin|7,-7
-end:sio|-3,3
-end:sit|5,-5
+end:sio|-5,5
+end:sit|4,-4
 end:ski|4,-4
-end:snt|2,-2
-end:spa|-3,3
+end:snt|4,-4
+end:son|1,-1
+end:spa|-4,4
+end:ssa|1,-1
 end:sse|2,-2
-end:ssi|-3,3
-end:sso|3,-3
-end:sta|9,-9
-end:ste|4,-4
-end:sti|-1,1
-end:sto|9,-9
-end:sts|3,-3
-end:sty|3,-3
-end:tal|-8,8
-end:tar|8,-8
-end:tas|4,-4
-end:tax|-1,1
-end:tch|-3,3
-end:ted|6,-6
-end:tel|3,-3
-end:ten|-3,3
-end:teo|5,-5
+end:ssi|3,-3
+end:sta|11,-11
+end:sti|-3,3
+end:sto|8,-8
+end:sts|-3,3
+end:sty|5,-5
+end:tal|-4,4
+end:tar|6,-6
+end:tax|-3,3
+end:tch|-6,6
+end:tea|-4,4
+end:ted|4,-4
+end:tel|-1,1
+end:ten|-5,5
+end:teo|4,-4
+end:ter|-1,1
 end:tes|-3,3
-end:ths|-8,8
+end:ths|-11,11
+end:tic|6,-6
 end:tie|7,-7
-end:tin|-4,4
+end:tin|-3,3
 end:tis|-3,3
-end:tle|2,-2
-end:tly|-3,3
+end:tle|3,-3
+end:tly|-5,5
+end:ton|2,-2
 end:top|4,-4
 end:tor|1,-1
 end:tra|2,-2
-end:tre|4,-4
-end:tri|6,-6
-end:tro|-1,1
-end:try|8,-8
-end:tta|5,-5
-end:tte|-4,4
-end:tti|-1,1
-end:tto|5,-5
-end:tuo|-3,3
+end:tre|2,-2
+end:tri|9,-9
+end:tro|2,-2
+end:try|4,-4
+end:tta|2,-2
+end:tte|1,-1
+end:tti|-3,3
+end:tto|4,-4
+end:tty|4,-4
+end:tuo|-5,5
+end:tup|4,-4
+end:ual|-4,4
 end:uch|-4,4
 end:uck|-5,5
-end:ued|-5,5
+end:ued|-7,7
 end:ufo|-4,4
-end:uge|-7,7
-end:ugh|-6,6
-end:ula|2,-2
-end:uld|6,-6
-end:ule|3,-3
+end:uge|-5,5
+end:ugh|-5,5
+end:uid|-5,5
+end:uit|-5,5
+end:ula|5,-5
+end:uld|8,-8
 end:ult|-4,4
+end:uma|-4,4
 end:ume|2,-2
-end:umi|-8,8
-end:una|-3,3
-end:und|14,-14
-end:ung|-4,4
-end:uno|4,-4
+end:umi|-6,6
+end:und|8,-8
+end:ung|-2,2
+end:uno|3,-3
 end:unt|-4,4
 end:ura|2,-2
-end:urn|1,-1
+end:urn|2,-2
 end:uro|9,-9
 end:urs|-5,5
-end:use|-2,2
-end:usi|-4,4
-end:ust|3,-3
+end:urt|-7,7
+end:ury|3,-3
+end:usa|3,-3
+end:use|-4,4
+end:ush|4,-4
+end:uso|2,-2
+end:ust|2,-2
+end:uta|2,-2
+end:ute|-2,2
 end:uti|-3,3
-end:uto|7,-7
-end:uts|-4,4
-end:val|3,-3
-end:van|7,-7
-end:ved|-2,2
-end:vel|4,-4
-end:ven|3,-3
-end:ves|-6,6
-end:via|2,-2
+end:uto|3,-3
+end:val|5,-5
+end:van|6,-6
+end:ved|-3,3
+end:vel|7,-7
+end:ver|-3,3
+end:ves|-5,5
+end:vet|-4,4
+end:vil|4,-4
 end:vio|-4,4
-end:wal|7,-7
-end:way|-2,2
-end:wed|-2,2
-end:wer|-11,11
-end:wes|2,-2
-end:xed|4,-4
-end:xer|5,-5
-end:xes|-2,2
-end:yed|-9,9
-end:yer|-7,7
-end:yor|-5,5
-end:zer|-3,3
-end:zia|8,-8
-end:zie|4,-4
-end:zio|6,-6
-end:zle|-4,4
-end:zza|-5,5
-end:zze|-2,2
-end:zzi|4,-4
+end:wal|6,-6
+end:wed|-3,3
+end:wer|-6,6
+end:wes|3,-3
+end:wns|-5,5
+end:xed|2,-2
+end:xer|3,-3
+end:yed|-8,8
+end:yer|-9,9
+end:zer|-4,4
+end:zia|12,-12
+end:zie|3,-3
+end:zon|2,-2
+end:zzi|3,-3
 end:zzo|7,-7
-first:#|12,-12
-first:-|6,-6
-first:<about>|11,-11
-first:<ambiguous>|3,-3
-first:<and>|3,-3
-first:<arrival>|-6,6
+first:#|18,-18
+first:+|4,-4
+first:-|8,-8
+first:<about>|10,-10
+first:<ambiguous>|5,-5
+first:<and>|6,-6
+first:<arrival>|-5,5
 first:<article=definite>|-2,2
-first:<article=indefinite>|14,-14
-first:<article>|-1,1
-first:<asideNext>|-5,5
-first:<asidePrevious>|-8,8
+first:<article=indefinite>|13,-13
+first:<article>|1,-1
+first:<asideNext>|-7,7
+first:<asidePrevious>|-9,9
 first:<at>|2,-2
-first:<auxiliary>|-4,4
-first:<beforeCents>|1,-1
-first:<bill>|5,-5
-first:<clock>|5,-5
-first:<copula>|-1,1
-first:<currencyLetter>|-4,4
-first:<day=-1>|-1,1
-first:<day=0>|1,-1
+first:<bill>|6,-6
+first:<cent=GBP>|-5,5
+first:<cent=any>|3,-3
+first:<client>|-3,3
+first:<copula>|3,-3
+first:<correction=perhaps>|-6,6
+first:<day=0>|-4,4
 first:<day>|-1,1
 first:<deadline=by>|4,-4
-first:<deadline=until>|7,-7
-first:<deadline>|9,-9
-first:<dealing>|-9,9
-first:<declares=goals>|4,-4
-first:<destined=pets>|5,-5
-first:<destined=vehicle>|-2,2
-first:<destined=vet>|2,-2
-first:<destined>|-3,3
-first:<dimension>|-1,1
-first:<exercise>|-6,6
-first:<expense=bills>|7,-7
-first:<expense=books>|2,-2
-first:<expense=charity>|8,-8
+first:<deadline=until>|8,-8
+first:<deadline>|10,-10
+first:<dealing>|-7,7
+first:<declares=goals>|2,-2
+first:<declares>|3,-3
+first:<destined=courses>|2,-2
+first:<destined=pets>|3,-3
+first:<destined=presents>|3,-3
+first:<destined=work>|-5,5
+first:<destined>|-4,4
+first:<dimension>|-6,6
+first:<every>|3,-3
+first:<exercise>|-10,10
+first:<expense=beauty>|1,-1
+first:<expense=bills>|4,-4
+first:<expense=books>|3,-3
+first:<expense=charity>|3,-3
 first:<expense=childcare>|4,-4
-first:<expense=clothes>|-8,8
-first:<expense=coffee>|-2,2
+first:<expense=clothes>|-11,11
+first:<expense=coffee>|2,-2
 first:<expense=dentist>|2,-2
-first:<expense=drinks>|5,-5
-first:<expense=electricity>|2,-2
-first:<expense=electronics>|-5,5
-first:<expense=events>|1,-1
-first:<expense=family>|1,-1
+first:<expense=drinks>|6,-6
+first:<expense=electricity>|4,-4
+first:<expense=electronics>|-2,2
+first:<expense=events>|-1,1
+first:<expense=family>|4,-4
 first:<expense=fees>|3,-3
 first:<expense=fines>|4,-4
-first:<expense=fuel>|11,-11
-first:<expense=furniture>|-11,11
-first:<expense=garden>|3,-3
-first:<expense=groceries>|1,-1
-first:<expense=health>|6,-6
-first:<expense=heating>|3,-3
-first:<expense=hobbies>|-5,5
-first:<expense=household>|-1,1
-first:<expense=insurance>|2,-2
-first:<expense=lodging>|-2,2
-first:<expense=materials>|2,-2
-first:<expense=mortgage>|4,-4
-first:<expense=optician>|2,-2
-first:<expense=parking>|-4,4
+first:<expense=flights>|4,-4
+first:<expense=fuel>|8,-8
+first:<expense=furniture>|-5,5
+first:<expense=garden>|5,-5
+first:<expense=groceries>|3,-3
+first:<expense=hair>|3,-3
+first:<expense=health>|8,-8
+first:<expense=heating>|5,-5
+first:<expense=home>|-5,5
+first:<expense=household>|-3,3
+first:<expense=internet>|-5,5
+first:<expense=leisure>|3,-3
+first:<expense=lodging>|2,-2
+first:<expense=materials>|4,-4
+first:<expense=optician>|-4,4
+first:<expense=parking>|2,-2
 first:<expense=petfood>|2,-2
 first:<expense=pets>|3,-3
-first:<expense=pharmacy>|-2,2
-first:<expense=phone>|3,-3
-first:<expense=presents>|3,-3
-first:<expense=rent>|1,-1
-first:<expense=repairs>|1,-1
+first:<expense=phone>|4,-4
+first:<expense=presents>|4,-4
+first:<expense=rent>|2,-2
+first:<expense=repairs>|-2,2
 first:<expense=restaurant>|8,-8
-first:<expense=school>|1,-1
-first:<expense=shopping>|-5,5
-first:<expense=snacks>|4,-4
-first:<expense=software>|4,-4
-first:<expense=sport>|-2,2
-first:<expense=streaming>|3,-3
-first:<expense=taxes>|4,-4
-first:<expense=taxi>|-5,5
-first:<expense=therapy>|3,-3
+first:<expense=school>|4,-4
+first:<expense=snacks>|7,-7
+first:<expense=sport>|-5,5
+first:<expense=streaming>|7,-7
+first:<expense=taxes>|-2,2
+first:<expense=taxi>|-4,4
 first:<expense=tobacco>|5,-5
-first:<expense=tools>|-3,3
-first:<expense=toys>|-4,4
-first:<expense=travel>|-4,4
+first:<expense=toiletries>|6,-6
+first:<expense=tools>|-4,4
+first:<expense=transit>|2,-2
+first:<expense=travel>|2,-2
 first:<expense=vehicle>|1,-1
+first:<expense=vet>|2,-2
+first:<expense=water>|3,-3
+first:<expense=work>|-2,2
 first:<expense>|2,-2
-first:<filler>|5,-5
-first:<fixture>|2,-2
+first:<filler>|3,-3
+first:<fixture>|4,-4
 first:<fraction=0.5>|5,-5
-first:<fraction>|4,-4
-first:<from>|2,-2
-first:<gaining=made>|-4,4
-first:<gaining>|-3,3
+first:<fraction>|6,-6
+first:<from>|3,-3
 first:<generic>|-4,4
 first:<give>|3,-3
-first:<goals=2>|2,-2
-first:<goals=3>|-4,4
-first:<goals>|-4,4
-first:<heading=goals>|-2,2
-first:<heading=note>|-5,5
-first:<heading>|-3,3
-first:<health=1>|-3,3
-first:<health>|-8,8
-first:<healthKind=measurement>|-13,13
-first:<healthKind=medicine>|-2,2
-first:<healthKind=visit>|5,-5
-first:<hence>|-3,3
-first:<hour=1>|9,-9
-first:<hour>|7,-7
-first:<in>|7,-7
-first:<inLanes>|-7,7
-first:<income=pension>|2,-2
-first:<income=refund>|2,-2
-first:<income=sales>|-3,3
-first:<income=work>|1,-1
-first:<income>|-1,1
-first:<intention=5>|-1,1
-first:<intention=6>|-7,7
-first:<intention>|2,-2
-first:<label>|-1,1
-first:<life=2>|-4,4
-first:<life=3>|-4,4
-first:<life>|2,-2
-first:<listed=future>|3,-3
-first:<listed=infinitive>|-7,7
+first:<goals=3>|-5,5
+first:<goals>|-1,1
+first:<heading=goals>|-4,4
+first:<heading=note>|-10,10
+first:<heading=training>|3,-3
+first:<heading>|-6,6
+first:<health=1>|-6,6
+first:<health=2>|-4,4
+first:<health>|-6,6
+first:<healthKind=measurement>|-16,16
+first:<healthKind=symptom>|-4,4
+first:<healthKind=visit>|7,-7
+first:<healthKind>|-4,4
+first:<hour=1>|6,-6
+first:<hour>|8,-8
+first:<in>|10,-10
+first:<inLanes>|-6,6
+first:<income=bonus>|3,-3
+first:<income=pension>|5,-5
+first:<income=refund>|3,-3
+first:<income=salary>|3,-3
+first:<income=sales>|-5,5
+first:<income=work>|-2,2
+first:<income>|2,-2
+first:<intention=5>|3,-3
+first:<intention=6>|-6,6
+first:<intention>|-3,3
+first:<label>|-2,2
+first:<life=1>|5,-5
+first:<life=3>|-5,5
+first:<life>|-2,2
+first:<listed=future>|5,-5
+first:<listed=infinitive>|-12,12
 first:<listed=participle>|-7,7
-first:<listed=past>|-3,3
+first:<listed=past>|-4,4
 first:<listed=word>|1,-1
-first:<loan>|-6,6
-first:<maybeCurrency=EUR>|3,-3
-first:<maybeCurrency=KRW>|-3,3
-first:<maybeCurrency>|2,-2
-first:<measure=pressure>|-4,4
-first:<metres=1>|-4,4
-first:<metres>|-3,3
-first:<modal>|1,-1
+first:<loan>|-5,5
+first:<maybeCurrency=EUR>|1,-1
+first:<maybeCurrency=KRW>|-4,4
+first:<measure=pressure>|-5,5
+first:<measure=weight>|-3,3
+first:<measure>|-4,4
+first:<modal>|3,-3
 first:<money=2>|-6,6
-first:<money>|-4,4
-first:<mood>|4,-4
+first:<money>|-6,6
+first:<mood=0>|6,-6
+first:<mood>|6,-6
 first:<negation>|10,-10
-first:<note=1>|-5,5
+first:<note=1>|-3,3
 first:<note=2>|-1,1
-first:<note=3>|-8,8
-first:<note=6>|3,-3
-first:<note>|-3,3
-first:<offer>|9,-9
-first:<on>|1,-1
-first:<ordinal>|2,-2
+first:<note=3>|-7,7
+first:<note=6>|4,-4
+first:<note>|-6,6
+first:<offer>|11,-11
+first:<on>|6,-6
+first:<owed=either>|-2,2
 first:<owed=out>|-4,4
-first:<owed>|-5,5
+first:<owed>|-3,3
+first:<own>|-5,5
 first:<pace>|-4,4
-first:<paperwork=invoice>|7,-7
-first:<paperwork=quote>|2,-2
-first:<paperwork>|6,-6
-first:<payer>|1,-1
-first:<period>|-3,3
-first:<person>|-1,1
-first:<place>|5,-5
-first:<plain>|1,-1
-first:<possessive>|-3,3
-first:<price>|3,-3
-first:<pronoun=thing>|-2,2
-first:<read>|4,-4
-first:<receive=perhaps>|-6,6
+first:<paperwork=invoice>|6,-6
+first:<paperwork=quote>|6,-6
+first:<paperwork>|8,-8
+first:<pause>|7,-7
+first:<payer>|4,-4
+first:<period=days>|-6,6
+first:<period>|-7,7
+first:<person>|-4,4
+first:<place>|4,-4
+first:<possessive>|-2,2
+first:<price>|-2,2
+first:<pronoun=person>|4,-4
+first:<pronoun=thing>|-5,5
+first:<pronoun>|-6,6
+first:<read>|-2,2
+first:<receive=perhaps>|-3,3
 first:<receive=surely>|-6,6
-first:<receive>|1,-1
-first:<repay>|-2,2
+first:<receive>|-4,4
+first:<repay>|1,-1
+first:<rescheduled>|1,-1
 first:<secondHand>|4,-4
-first:<seconds=60>|5,-5
-first:<self>|-1,1
-first:<shop=beauty>|4,-4
-first:<shop=clothes>|2,-2
-first:<shop=coffee>|4,-4
-first:<shop=doctor>|-3,3
-first:<shop=electricity>|2,-2
-first:<shop=electronics>|11,-11
-first:<shop=events>|-2,2
+first:<self>|-4,4
+first:<shop=beauty>|5,-5
+first:<shop=bills>|1,-1
+first:<shop=clothes>|4,-4
+first:<shop=coffee>|3,-3
+first:<shop=electronics>|9,-9
+first:<shop=events>|-3,3
 first:<shop=family>|5,-5
 first:<shop=flights>|3,-3
-first:<shop=fuel>|2,-2
+first:<shop=fuel>|6,-6
+first:<shop=furniture>|-4,4
 first:<shop=games>|3,-3
-first:<shop=groceries>|-5,5
-first:<shop=household>|3,-3
-first:<shop=internet>|2,-2
-first:<shop=lodging>|6,-6
-first:<shop=materials>|-2,2
-first:<shop=other>|-8,8
-first:<shop=pets>|8,-8
-first:<shop=pharmacy>|-5,5
-first:<shop=phone>|3,-3
-first:<shop=presents>|-3,3
-first:<shop=school>|3,-3
-first:<shop=shopping>|-2,2
-first:<shop=takeaway>|7,-7
-first:<shop=taxi>|4,-4
-first:<shop=tools>|7,-7
-first:<shop=transit>|7,-7
-first:<shop=vehicle>|-9,9
-first:<shop>|4,-4
-first:<slimming>|3,-3
-first:<spectator>|-2,2
-first:<spend=bought>|1,-1
-first:<spend=handed>|1,-1
-first:<spend=paid>|-4,4
+first:<shop=garden>|-6,6
+first:<shop=groceries>|-6,6
+first:<shop=home>|1,-1
+first:<shop=internet>|3,-3
+first:<shop=lodging>|8,-8
+first:<shop=pets>|5,-5
+first:<shop=pharmacy>|-10,10
+first:<shop=presents>|-4,4
+first:<shop=restaurant>|5,-5
+first:<shop=shopping>|-3,3
+first:<shop=sport>|6,-6
+first:<shop=takeaway>|3,-3
+first:<shop=taxi>|3,-3
+first:<shop=tools>|5,-5
+first:<shop=transit>|3,-3
+first:<shop=travel>|-3,3
+first:<shop=vehicle>|-7,7
+first:<shop=work>|-3,3
+first:<shop>|2,-2
+first:<spectator>|-8,8
+first:<spend=bought>|-4,4
+first:<spend=handed>|-2,2
+first:<spend=paid>|-3,3
+first:<spend=returned>|3,-3
 first:<spend>|-3,3
-first:<sport>|-4,4
-first:<stop>|3,-3
-first:<supposing>|4,-4
-first:<take>|-4,4
-first:<task>|-5,5
-first:<tense=future>|4,-4
-first:<tense=none>|-1,1
-first:<tense=past>|-4,4
-first:<times>|2,-2
-first:<to>|-6,6
-first:<toMe=before>|-4,4
+first:<sport>|-9,9
+first:<supposing>|6,-6
+first:<take>|-3,3
+first:<task>|-4,4
+first:<tense=future>|5,-5
+first:<tense=none>|-2,2
+first:<tense=past>|-3,3
+first:<tense>|-2,2
+first:<thirdPerson>|3,-3
+first:<times>|10,-10
+first:<to>|-9,9
+first:<toMe=before>|-5,5
 first:<toMe>|-2,2
-first:<training=2.5>|-3,3
-first:<training=2>|1,-1
-first:<training>|-4,4
-first:<transfer=internal>|2,-2
-first:<transfer=move>|-2,2
-first:<transfer=withdraw>|4,-4
-first:<unit>|-4,4
+first:<training=1>|-3,3
+first:<training=2.5>|-5,5
+first:<training=2>|-2,2
+first:<training>|-5,5
+first:<transfer=deposit>|-4,4
+first:<transfer=internal>|3,-3
+first:<transfer=move>|-5,5
+first:<transfer=withdraw>|2,-2
+first:<unit>|-2,2
 first:<unlisted=future>|6,-6
-first:<unlisted=participle>|-1,1
-first:<unlisted=past>|-1,1
-first:<unlisted=word>|1,-1
-first:<unspent=perhaps>|2,-2
-first:<unspent=surely>|20,-20
-first:<unspent>|9,-9
-first:<wallet=account>|11,-11
+first:<unlisted=infinitive>|-9,9
+first:<unlisted=participle>|-3,3
+first:<unlisted=past>|1,-1
+first:<unlisted=word>|2,-2
+first:<unspent=perhaps>|1,-1
+first:<unspent=surely>|12,-12
+first:<unspent>|7,-7
+first:<wallet=account>|9,-9
 first:<wallet=card>|3,-3
-first:<wallet=cash>|6,-6
-first:<wallet=savings>|3,-3
-first:<wallet>|11,-11
-first:<weekday>|5,-5
-first:<which>|4,-4
-first:<with>|4,-4
-first:<work=1>|3,-3
-first:<work=2>|-5,5
+first:<wallet=cash>|7,-7
+first:<wallet>|14,-14
+first:<weekday>|2,-2
+first:<which=last>|3,-3
+first:<with>|2,-2
+first:<work=0.8>|-4,4
+first:<work=1>|1,-1
+first:<work=2>|-7,7
 first:<work=3>|-2,2
 first:<work>|-2,2
-first:abbiamo|3,-3
+first:abbonamento|-2,2
+first:abc|-6,6
+first:acqua|-3,3
 first:agenzia|5,-5
-first:airport|-5,5
-first:alla|-4,4
-first:all|3,-3
-first:al|-1,1
-first:arrivare|-8,8
-first:arrivato|-10,10
-first:aspetto|-8,8
-first:a|5,-5
-first:badge|-5,5
-first:bank|6,-6
-first:bea|-5,5
-first:bici|-4,4
-first:biglietti|-5,5
-first:biglietto|3,-3
-first:bingo|-4,4
-first:boots|-6,6
-first:borsa|4,-4
-first:bought|-2,2
-first:buono|6,-6
+first:alla|-2,2
+first:allora|-3,3
+first:all|4,-4
+first:al|-6,6
+first:amazon|-5,5
+first:anfibi|-6,6
+first:armadietto|-7,7
+first:arrivare|-7,7
+first:arrivato|-5,5
+first:aspetto|-4,4
+first:auto|3,-3
+first:aws|4,-4
+first:a|7,-7
+first:baby|4,-4
+first:bank|8,-8
+first:bici|-5,5
+first:bid|4,-4
+first:bike|-7,7
+first:block|6,-6
+first:bonifico|3,-3
+first:boots|-8,8
+first:borsa|3,-3
+first:bottle|-5,5
+first:bought|-3,3
+first:box|-4,4
+first:broadband|-5,5
+first:budget|3,-3
 first:burro|6,-6
-first:busta|-6,6
-first:bus|-3,3
-first:butcher|-6,6
-first:camera|4,-4
-first:cancelled|5,-5
-first:car_seat|-9,9
-first:caricati|-5,5
-first:carta|3,-3
-first:car|-5,5
-first:cassetta|-4,4
+first:busta|-7,7
+first:bus|-7,7
+first:butcher|-8,8
+first:camicia|5,-5
+first:cancelled|6,-6
+first:car_seat|-5,5
+first:carta|4,-4
+first:car|-9,9
 first:catena|-4,4
-first:caught|-5,5
-first:cena|-3,3
-first:cinema|3,-3
-first:cliente|4,-4
-first:coach|-4,4
-first:codice|-7,7
-first:concerto|-5,5
+first:certificazione|-8,8
+first:changed|6,-6
+first:cinema|4,-4
+first:cintura|-6,6
+first:ci|6,-6
+first:class|-4,4
+first:cliente|5,-5
+first:client|-2,2
+first:coach|-5,5
+first:codice|-4,4
 first:concime|-7,7
-first:contanti|4,-4
-first:con|3,-3
-first:corso|2,-2
-first:coworking|-4,4
-first:credito|5,-5
+first:corso|1,-1
+first:court|-6,6
+first:customer|-4,4
+first:cut|-5,5
+first:dad|-2,2
 first:dai|-5,5
-first:dal|4,-4
-first:dati|4,-4
-first:da|6,-6
+first:dal|2,-2
+first:day|-6,6
+first:da|7,-7
 first:deposit|4,-4
-first:detto|7,-7
-first:devo|5,-5
+first:detto|9,-9
+first:devo|10,-10
+first:didnt|3,-3
 first:did|-4,4
-first:dinner|-5,5
-first:dog|5,-5
-first:dopo|3,-3
-first:dropped|4,-4
-first:drove|-5,5
-first:dual|6,-6
-first:earned|-3,3
-first:eggs|5,-5
+first:dinner|-6,6
+first:dip|7,-7
+first:dog|4,-4
+first:donated|-4,4
+first:dopo|5,-5
+first:drew|5,-5
+first:drove|-7,7
+first:dyson|4,-4
+first:earned|-4,4
+first:eggs|7,-7
 first:electric|4,-4
-first:farina|6,-6
-first:fatto|-5,5
-first:filtro|-7,7
+first:er|-6,6
+first:eye|-5,5
+first:e|1,-1
+first:fatto|-8,8
+first:fattura|3,-3
+first:finish|-7,7
 first:fire|7,-7
-first:flat|6,-6
-first:focaccia|-4,4
-first:fondotinta|-7,7
-first:found|-4,4
-first:full|6,-6
-first:funeral|-5,5
-first:fusto|6,-6
-first:garage|-3,3
-first:gas|8,-8
-first:gate|-9,9
-first:gave|2,-2
-first:get|-4,4
+first:flat|9,-9
+first:flights|4,-4
+first:flight|-6,6
+first:fondotinta|-6,6
+first:forno|-7,7
+first:fuel|3,-3
+first:full|7,-7
+first:gas|11,-11
+first:gate|-10,10
+first:gave|7,-7
+first:gel|5,-5
 first:gli|-3,3
-first:goal|-6,6
-first:gold|7,-7
-first:golf|4,-4
-first:gomme|-6,6
-first:guanti|-4,4
-first:half|3,-3
-first:his|-5,5
-first:hostel|3,-3
-first:hotel|4,-4
-first:house|-3,3
-first:ho|-6,6
-first:ibu|-7,7
-first:il|-2,2
-first:it|-10,10
+first:goal|-2,2
+first:gold|6,-6
+first:golf|5,-5
+first:gomme|-5,5
+first:got|-2,2
+first:guanti|-3,3
+first:half|5,-5
+first:his|-4,4
+first:hot|-4,4
+first:ho|-3,3
+first:hydraulic|8,-8
+first:ibu|-8,8
+first:il|-3,3
+first:invoiced|3,-3
+first:invoice|5,-5
+first:in|2,-2
+first:it|-6,6
 first:i|-2,2
-first:keep|6,-6
+first:jeans|-4,4
+first:keep|10,-10
 first:key|7,-7
-first:klarna|3,-3
-first:laptop|-4,4
-first:laser|4,-4
-first:lavaggio|3,-3
-first:la|-4,4
-first:load|4,-4
-first:lotto|-4,4
-first:low|-9,9
-first:lo|-7,7
+first:kids|3,-3
+first:klarna|5,-5
+first:lampadine|-9,9
+first:lamp|-7,7
+first:latte|-5,5
+first:laundry|4,-4
+first:lavaggio|5,-5
+first:la|-9,9
+first:learn|-5,5
+first:lego|4,-4
+first:le|-2,2
+first:lisa|6,-6
+first:littmann|5,-5
+first:load|5,-5
+first:lost|-4,4
+first:lotto|-7,7
+first:low|-6,6
+first:lo|-8,8
 first:lucchetto|-5,5
-first:l|8,-8
-first:made|6,-6
-first:mancia|4,-4
-first:meter|-6,6
-first:metro|5,-5
+first:l|5,-5
+first:mangime|3,-3
+first:mason|-5,5
+first:max|-4,4
 first:mi_hanno|-2,2
-first:mia|-2,2
-first:mio|-2,2
+first:mi_restano|-6,6
+first:mio|-3,3
 first:mi|6,-6
-first:monitor|-6,6
-first:mooring|-5,5
-first:moved|-2,2
-first:mrs|-5,5
-first:mr|-7,7
-first:mum|-5,5
-first:my|-6,6
-first:navetta|-6,6
-first:need_to|4,-4
-first:nella|9,-9
-first:new|7,-7
-first:noah|-6,6
-first:nonna|-3,3
-first:non|1,-1
-first:not|5,-5
+first:mooring|-8,8
+first:mr|-5,5
+first:mum|-4,4
+first:must|5,-5
+first:my|-5,5
+first:navetta|-4,4
+first:nella|8,-8
+first:new|12,-12
+first:noah|-7,7
+first:not|6,-6
 first:nuova|-6,6
-first:obiettivo|-5,5
-first:only|-4,4
-first:ordine|3,-3
-first:our|-1,1
+first:nuovo|4,-4
+first:offerta|4,-4
+first:on|-6,6
+first:open|-4,4
+first:ormeggio|-4,4
+first:our|-2,2
 first:oven|-7,7
+first:overdraft|6,-6
 first:owe|3,-3
-first:pacchetto|4,-4
-first:pacco|4,-4
-first:paid|-2,2
-first:paper|5,-5
-first:parcheggio|3,-3
+first:own|-5,5
+first:paint|-6,6
+first:pane|3,-3
+first:papa|4,-4
+first:parcheggio|5,-5
+first:pass|-8,8
 first:pasta|-6,6
-first:payment|-5,5
-first:payroll|-4,4
-first:pay|-6,6
-first:per|1,-1
+first:pastiglie|5,-5
+first:payment|-6,6
+first:payroll|-5,5
+first:pay|-9,9
+first:per_le|-3,3
+first:per|2,-2
 first:petrol|3,-3
-first:phone|6,-6
-first:poltrona|4,-4
-first:pranzo|3,-3
+first:pharmacy|-6,6
+first:phone|3,-3
+first:pitch|-6,6
+first:poltrona|5,-5
 first:prelevati|3,-3
-first:presa|-4,4
-first:presi|-5,5
-first:preso|-3,3
+first:presi|-10,10
+first:preso|-5,5
 first:preventivo|2,-2
 first:prev|5,-5
 first:prezzo|5,-5
-first:pre|-5,5
-first:prima|6,-6
-first:printer|-5,5
-first:private|4,-4
-first:pulled|-3,3
-first:putting|8,-8
-first:put|9,-9
-first:p|-7,7
-first:read|-4,4
-first:received|-4,4
-first:recruiter|6,-6
-first:reperibilita|7,-7
+first:prima|5,-5
+first:printer|-6,6
+first:private|3,-3
+first:putting|9,-9
+first:put|10,-10
+first:p|-6,6
+first:rata|2,-2
+first:read|-5,5
+first:received|-3,3
+first:recruiter|8,-8
+first:red|3,-3
+first:rent|2,-2
+first:reperibilita|9,-9
 first:resa|-8,8
-first:reso|-4,4
-first:ricevuti|-3,3
-first:rimborso|2,-2
-first:room|3,-3
-first:rosa|4,-4
-first:run|-5,5
-first:said|7,-7
-first:saldo|6,-6
-first:sauna|-7,7
-first:saved|-6,6
-first:save|3,-3
-first:scarpe|-3,3
-first:scored|-4,4
-first:scuola|4,-4
-first:segna|4,-4
-first:shed|9,-9
-first:shoes|4,-4
-first:sofa|-8,8
-first:sold|-3,3
-first:sono|1,-1
-first:spent|-3,3
-first:spesa|2,-2
-first:standing_desk|5,-5
-first:stand|-6,6
-first:stanza|3,-3
-first:stivali|-3,3
+first:reso|-8,8
+first:ricevuti|-5,5
+first:rimborso|5,-5
+first:ritirati|3,-3
+first:roof|-7,7
+first:room|8,-8
+first:said|11,-11
+first:salary|2,-2
+first:saldo|4,-4
+first:sauna|-6,6
+first:saved|-8,8
+first:scarpe|-7,7
+first:scuola|3,-3
+first:seen|3,-3
+first:segna|5,-5
+first:sent|1,-1
+first:se|5,-5
+first:shed|8,-8
+first:shein|4,-4
+first:she|-3,3
+first:shoes|-6,6
+first:ski_pass|5,-5
+first:sold|-2,2
+first:spent|-7,7
+first:sponsor|7,-7
+first:stair|-6,6
+first:standing_desk|4,-4
+first:stand|-9,9
+first:steam|3,-3
+first:stivali|-5,5
+first:storage_unit|-9,9
 first:sto|5,-5
 first:studio|-8,8
-first:sul|7,-7
-first:supplier|-7,7
-first:su|4,-4
-first:tappi|5,-5
+first:sub|-6,6
+first:sugar|-6,6
+first:sulla|6,-6
+first:supplier|-5,5
+first:su|7,-7
+first:tablet|-4,4
+first:tachipirina|5,-5
+first:take|-4,4
 first:targa|-5,5
-first:target|-4,4
-first:taxi|-5,5
+first:target|-8,8
+first:taxi|-4,4
+first:test|-5,5
 first:that|8,-8
+first:there|3,-3
+first:they_want|4,-4
 first:they|3,-3
-first:the|-6,6
+first:the|-4,4
 first:ticket|-6,6
-first:till|7,-7
-first:tim|-5,5
-first:tip|-5,5
-first:toefl|-5,5
-first:told|8,-8
+first:till|10,-10
+first:tim|-4,4
+first:tinta|-3,3
+first:tipped|-4,4
+first:tips|-4,4
+first:tip|-4,4
+first:toefl|-7,7
+first:told|10,-10
 first:toner|-8,8
-first:took|-4,4
-first:traghetto|-3,3
-first:transfer|5,-5
-first:treno|-3,3
-first:tv|4,-4
-first:tyres|-6,6
-first:una|7,-7
+first:train|-5,5
+first:transfer|6,-6
+first:tried|6,-6
+first:truck|4,-4
+first:tyres|-5,5
+first:uber|2,-2
+first:ultimo|-8,8
+first:umidita|-5,5
+first:una|8,-8
+first:un|-1,1
 first:uscita|6,-6
-first:used|2,-2
-first:van|-6,6
+first:used|4,-4
+first:van|-9,9
 first:visa|-5,5
-first:visto|-3,3
-first:vodafone|4,-4
-first:voglio|-3,3
-first:volo|5,-5
-first:want_to|-4,4
-first:water|4,-4
-first:wedding|2,-2
-first:we|1,-1
-first:wool|-5,5
-found:bare -1|-13,13
-found:bare -2|-11,11
-found:bare 0|-27,27
-found:bare 10|6,-6
+first:visto|-4,4
+first:vorrei|4,-4
+first:waiting_for|-5,5
+first:was|4,-4
+first:water|3,-3
+first:wedding|6,-6
+first:won|-2,2
+first:wrote|-4,4
+first:zelle|4,-4
+found:bare -1|-16,16
+found:bare -2|-9,9
+found:bare 0|-26,26
+found:bare 10|11,-11
+found:bare 11|-3,3
 found:bare 12|13,-13
-found:bare 1|-7,7
+found:bare 1|-9,9
 found:bare 2|-2,2
-found:bare 3|-1,1
+found:bare 3|-3,3
 found:bare 4|5,-5
-found:bare 5|8,-8
-found:bare 7|2,-2
-found:bare 8|4,-4
-found:bare apart unclear|-16,16
-found:bare in 0|2,-2
-found:bare in 1|-2,2
+found:bare 5|10,-10
+found:bare 6|-1,1
+found:bare 8|6,-6
+found:bare 9|2,-2
+found:bare apart unclear|-18,18
+found:bare in 0|3,-3
+found:bare in 1|-1,1
 found:bare in 2|2,-2
-found:bare in 3|1,-1
-found:bare in 4|-13,13
-found:bare joined plain|-2,2
-found:bare labelled 2|-8,8
-found:bare labelled 3|-17,17
+found:bare in 4|-21,21
+found:bare joined plain|-6,6
+found:bare labelled 2|-7,7
+found:bare labelled 3|-19,19
 found:bare nothing -1|-13,13
-found:bare nothing -2|-10,10
-found:bare nothing 0|-18,18
-found:bare nothing 1|-3,3
-found:bare nothing 2|1,-1
-found:bare nothing 3|4,-4
-found:bare noun 0|-24,24
-found:bare noun 1|-20,20
+found:bare nothing -2|-11,11
+found:bare nothing 0|-19,19
+found:bare nothing 1|-4,4
+found:bare nothing 3|5,-5
+found:bare noun 0|-26,26
+found:bare noun 1|-16,16
 found:bare noun 2|-9,9
 found:bare noun 3|3,-3
-found:bare past sum|-9,9
-found:bare plural 0|-38,38
-found:bare plural 1|-23,23
+found:bare past alone|1,-1
+found:bare past sum|-4,4
+found:bare plural 0|-42,42
+found:bare plural 1|-25,25
 found:bare plural 2|-33,33
-found:bare plural 3|-13,13
-found:bare present alone|-1,1
-found:bare present sum|-6,6
+found:bare plural 3|-14,14
+found:bare present sum|-1,1
 found:between wallets|8,-8
 found:clock|-7,7
-found:date|-2,2
-found:deadline|3,-3
-found:denied|12,-12
-found:distance|-10,10
-found:duration 0|-10,10
-found:duration 2|-10,10
-found:duration 3|11,-11
-found:duration 5|6,-6
-found:duration 6|6,-6
-found:duration 8|-8,8
-found:duration|-9,9
-found:from a wallet|-2,2
-found:future|1,-1
-found:goals bare|-17,17
-found:goals named|12,-12
-found:goals priced|7,-7
-found:goals|-13,13
-found:health bare|-74,74
-found:health named|-42,42
-found:health priced|-33,33
-found:health|-77,77
-found:length 12|-8,8
-found:length 15|-7,7
-found:length 18|5,-5
-found:length 1|-39,39
-found:length 21|2,-2
+found:deadline|2,-2
+found:denied|17,-17
+found:distance|-6,6
+found:duration -1|4,-4
+found:duration 0|-15,15
+found:duration 1|3,-3
+found:duration 2|-12,12
+found:duration 3|4,-4
+found:duration 4|-8,8
+found:duration 5|11,-11
+found:duration 6|4,-4
+found:duration|-11,11
+found:from a wallet|-4,4
+found:future|-2,2
+found:goals bare|-16,16
+found:goals named|15,-15
+found:goals priced|12,-12
+found:goals|-11,11
+found:health bare|-72,72
+found:health named|-38,38
+found:health priced|-32,32
+found:health|-73,73
+found:length 12|-3,3
+found:length 15|-3,3
+found:length 18|8,-8
+found:length 1|-41,41
+found:length 21|4,-4
 found:length 2|6,-6
+found:length 3|1,-1
 found:length 4|-1,1
 found:length 6|2,-2
-found:length 9|1,-1
-found:life bare|-35,35
+found:length 9|2,-2
+found:life bare|-36,36
 found:life named|2,-2
 found:life priced|-15,15
-found:life|-35,35
-found:money bare|89,-89
-found:money named|57,-57
-found:money priced|69,-69
-found:money|93,-93
-found:named -1|-19,19
-found:named -2|-13,13
-found:named 0|-14,14
+found:life|-34,34
+found:money bare|91,-91
+found:money named|60,-60
+found:money priced|72,-72
+found:money|91,-91
+found:named -1|-17,17
+found:named -2|-8,8
+found:named 0|-10,10
 found:named 10|3,-3
-found:named 12|4,-4
+found:named 12|10,-10
 found:named 1|20,-20
-found:named 2|14,-14
-found:named 3|24,-24
-found:named 4|10,-10
+found:named 2|19,-19
+found:named 3|30,-30
+found:named 4|13,-13
 found:named 5|20,-20
-found:named 6|13,-13
-found:named 7|13,-13
-found:named 8|5,-5
-found:named 9|8,-8
-found:named apart plain|31,-31
-found:named apart unclear|-2,2
-found:named in 1|15,-15
-found:named in 2|16,-16
-found:named in 3|13,-13
-found:named in 4|24,-24
-found:named labelled 2|6,-6
-found:named labelled 3|5,-5
-found:named nothing -1|-12,12
-found:named nothing -2|-11,11
-found:named nothing 0|-8,8
-found:named nothing 1|14,-14
-found:named nothing 2|12,-12
-found:named nothing 3|25,-25
-found:named noun 1|5,-5
-found:named noun 2|13,-13
-found:named noun 3|14,-14
-found:named past alone|21,-21
-found:named past sum|5,-5
-found:named plural 1|3,-3
-found:named plural 2|7,-7
-found:named plural 3|15,-15
-found:named present alone|13,-13
-found:named present sum|3,-3
-found:note bare|-15,15
-found:note named|3,-3
-found:note priced|-13,13
+found:named 6|14,-14
+found:named 7|11,-11
+found:named 8|8,-8
+found:named 9|4,-4
+found:named apart plain|29,-29
+found:named in 1|12,-12
+found:named in 2|17,-17
+found:named in 3|14,-14
+found:named in 4|21,-21
+found:named labelled 2|7,-7
+found:named labelled 3|6,-6
+found:named nothing -1|-9,9
+found:named nothing -2|-17,17
+found:named nothing 0|-10,10
+found:named nothing 1|19,-19
+found:named nothing 2|10,-10
+found:named nothing 3|27,-27
+found:named noun 1|4,-4
+found:named noun 2|8,-8
+found:named noun 3|19,-19
+found:named past alone|20,-20
+found:named past sum|3,-3
+found:named plural 2|10,-10
+found:named plural 3|13,-13
+found:named present alone|16,-16
+found:named present sum|10,-10
+found:note bare|-14,14
+found:note named|6,-6
+found:note priced|-11,11
 found:note|-13,13
 found:past|1,-1
-found:pounds apart plain|-11,11
-found:pounds apart unclear|-9,9
-found:priced -1|-12,12
+found:pounds apart plain|-15,15
+found:present|1,-1
+found:priced -1|-9,9
 found:priced -2|-14,14
-found:priced 10|6,-6
-found:priced 11|8,-8
+found:priced 0|4,-4
+found:priced 10|5,-5
+found:priced 11|7,-7
 found:priced 12|9,-9
-found:priced 1|7,-7
-found:priced 2|5,-5
-found:priced 3|18,-18
-found:priced 4|16,-16
-found:priced 5|5,-5
+found:priced 1|5,-5
+found:priced 2|3,-3
+found:priced 3|20,-20
+found:priced 4|19,-19
+found:priced 5|7,-7
 found:priced 6|-5,5
-found:priced 7|3,-3
-found:priced 8|1,-1
-found:priced 9|7,-7
+found:priced 7|-4,4
+found:priced 8|-3,3
+found:priced 9|5,-5
 found:priced apart plain|7,-7
-found:priced apart unclear|-5,5
-found:priced in 0|12,-12
-found:priced in 1|-1,1
+found:priced apart unclear|-2,2
+found:priced in 0|14,-14
+found:priced in 1|3,-3
 found:priced in 2|7,-7
-found:priced in 3|5,-5
-found:priced in 4|8,-8
-found:priced joined plain|-4,4
-found:priced labelled 3|9,-9
-found:priced nothing -1|-10,10
-found:priced nothing -2|-11,11
-found:priced nothing 0|4,-4
-found:priced nothing 1|-1,1
+found:priced in 3|2,-2
+found:priced in 4|3,-3
+found:priced joined plain|-10,10
+found:priced labelled 3|15,-15
+found:priced nothing -1|-9,9
+found:priced nothing -2|-13,13
+found:priced nothing 0|1,-1
+found:priced nothing 2|4,-4
 found:priced nothing 3|7,-7
-found:priced noun 1|13,-13
+found:priced noun 1|16,-16
 found:priced noun 2|10,-10
-found:priced noun 3|26,-26
-found:priced past alone|1,-1
-found:priced past sum|6,-6
+found:priced noun 3|18,-18
+found:priced past alone|6,-6
+found:priced past sum|2,-2
 found:priced plural 0|13,-13
-found:priced plural 1|8,-8
-found:priced plural 2|14,-14
-found:priced plural 3|-8,8
+found:priced plural 1|10,-10
+found:priced plural 2|12,-12
+found:priced plural 3|-13,13
 found:priced present alone|3,-3
-found:priced present sum|10,-10
-found:shape %163|29,-29
-found:shape %36|29,-29
-found:shape %8364|8,-8
-found:shape %8377|2,-2
-found:shape 9'999|4,-4
-found:shape 9,999,999|11,-11
-found:shape 9,999.99|6,-6
-found:shape 9,999|29,-29
-found:shape 9,99|16,-16
-found:shape 9,9|-24,24
-found:shape 9.999,99|2,-2
-found:shape 9.999|18,-18
-found:shape 9.99|-10,10
-found:shape 9.9|-35,35
-found:shape 99,999|18,-18
-found:shape 99,99|27,-27
-found:shape 99,9|-19,19
-found:shape 99.999|22,-22
+found:priced present sum|18,-18
+found:sets|-5,5
+found:shape %163|30,-30
+found:shape %36|30,-30
+found:shape %8364|5,-5
+found:shape 9,999,999|18,-18
+found:shape 9,999.99|5,-5
+found:shape 9,999|32,-32
+found:shape 9,99|20,-20
+found:shape 9,9|-20,20
+found:shape 9.999|22,-22
+found:shape 9.99|-9,9
+found:shape 9.9|-33,33
+found:shape 99,999|17,-17
+found:shape 99,99|28,-28
+found:shape 99,9|-21,21
+found:shape 99.999|25,-25
 found:shape 99.99|-5,5
-found:shape 99.9|-27,27
-found:shape 999,999|12,-12
+found:shape 99.9|-32,32
+found:shape 999,999|13,-13
 found:shape 999,99|10,-10
-found:shape 999.999|3,-3
+found:shape 999.999|15,-15
 found:shape 999.99|13,-13
-found:shape 999.9|-11,11
-found:shape 99999|-18,18
-found:shape 9999|-9,9
+found:shape 999.9|-13,13
+found:shape 99999|-19,19
+found:shape 9999|-8,8
 found:shape 999|6,-6
-found:shape 99|-1,1
-found:shape 9|-6,6
-found:shape w|-9,9
+found:shape 99|1,-1
+found:shape 9|-5,5
+found:shape w|-10,10
 found:themed|2,-2
-found:to a wallet|24,-24
-found:training bare|-62,62
-found:training named|-19,19
-found:training priced|-54,54
-found:training|-70,70
-found:unclear bare|-51,51
-found:unclear priced|-16,16
-found:unclear|-51,51
+found:to a wallet|25,-25
+found:training bare|-67,67
+found:training named|-15,15
+found:training priced|-51,51
+found:training|-72,72
+found:unclear bare|-46,46
+found:unclear priced|-11,11
+found:unclear|-48,48
 found:work bare|-31,31
-found:work named|-2,2
+found:work named|-4,4
 found:work priced|-17,17
-found:work|-29,29
-last:!|-5,5
-last:#|-3,3
+found:work|-28,28
+last:!|-3,3
+last:#|-8,8
 last:.|-1,1
-last:<about>|-6,6
-last:<ambiguous>|-2,2
-last:<and>|4,-4
+last:<about>|-7,7
+last:<ambiguous>|-4,4
 last:<arrival>|3,-3
-last:<asidePrevious>|5,-5
-last:<bill>|8,-8
-last:<clock>|-5,5
-last:<copula>|-4,4
-last:<correction=perhaps>|5,-5
-last:<correction>|5,-5
-last:<day=-1>|4,-4
-last:<day=0>|1,-1
+last:<article>|7,-7
+last:<asideNext>|-4,4
+last:<asidePrevious>|4,-4
+last:<bill>|3,-3
+last:<correction=perhaps>|10,-10
+last:<correction>|9,-9
+last:<day=-1>|3,-3
+last:<day=0>|-1,1
 last:<day=1>|-4,4
-last:<day>|1,-1
-last:<deadline>|-1,1
-last:<dealing>|-5,5
-last:<declares>|-4,4
-last:<destined=pets>|3,-3
+last:<deadline=due>|-2,2
+last:<dealing>|-2,2
+last:<declares=work>|-4,4
+last:<declares>|-3,3
+last:<destined=courses>|-4,4
 last:<destined=presents>|9,-9
-last:<destined=vehicle>|-2,2
-last:<destined=work>|4,-4
-last:<destined>|3,-3
+last:<destined>|5,-5
 last:<dimension>|-12,12
-last:<each>|7,-7
-last:<every>|5,-5
+last:<each>|9,-9
+last:<every>|7,-7
 last:<exercise>|-5,5
-last:<expense=beauty>|5,-5
-last:<expense=charity>|6,-6
-last:<expense=clothes>|8,-8
-last:<expense=electricity>|5,-5
-last:<expense=electronics>|3,-3
-last:<expense=events>|-8,8
-last:<expense=family>|3,-3
+last:<expense=beauty>|4,-4
+last:<expense=books>|3,-3
+last:<expense=charity>|5,-5
+last:<expense=childcare>|4,-4
+last:<expense=clothes>|9,-9
+last:<expense=coffee>|-4,4
+last:<expense=courses>|-5,5
+last:<expense=events>|-9,9
+last:<expense=fines>|3,-3
+last:<expense=flights>|6,-6
 last:<expense=fuel>|3,-3
-last:<expense=furniture>|-5,5
-last:<expense=games>|12,-12
-last:<expense=garden>|-6,6
-last:<expense=groceries>|-9,9
+last:<expense=furniture>|-8,8
+last:<expense=games>|13,-13
+last:<expense=garden>|-7,7
+last:<expense=groceries>|-7,7
 last:<expense=hair>|-3,3
-last:<expense=household>|3,-3
-last:<expense=lodging>|-3,3
 last:<expense=materials>|-5,5
-last:<expense=parking>|4,-4
-last:<expense=phone>|-6,6
-last:<expense=presents>|4,-4
 last:<expense=rent>|-2,2
-last:<expense=repairs>|4,-4
-last:<expense=school>|3,-3
+last:<expense=repairs>|3,-3
+last:<expense=restaurant>|-3,3
+last:<expense=school>|4,-4
 last:<expense=shopping>|3,-3
-last:<expense=snacks>|3,-3
-last:<expense=taxes>|-5,5
-last:<expense=transit>|-5,5
-last:<expense=travel>|2,-2
-last:<expense=vehicle>|4,-4
-last:<expense=work>|-4,4
+last:<expense=snacks>|5,-5
+last:<expense=transit>|-3,3
+last:<expense=vehicle>|2,-2
+last:<expense=work>|-6,6
 last:<expense>|-3,3
-last:<filler>|4,-4
-last:<fraction=0.25>|-6,6
-last:<fraction>|-6,6
-last:<give>|5,-5
-last:<goals=2>|-4,4
-last:<goals=3>|-5,5
-last:<goals>|-7,7
-last:<heading=goals>|5,-5
-last:<heading=note>|-2,2
-last:<heading>|4,-4
-last:<health=2>|-2,2
-last:<health>|-3,3
-last:<healthKind=medicine>|6,-6
-last:<healthKind=symptom>|-5,5
-last:<healthKind>|-5,5
-last:<hence>|3,-3
-last:<in>|3,-3
-last:<income=other>|4,-4
-last:<income=refund>|-4,4
-last:<income=tips>|6,-6
+last:<filler>|3,-3
+last:<fraction=0.25>|-7,7
+last:<fraction>|-5,5
+last:<gaining=made>|5,-5
+last:<generic>|-1,1
+last:<give>|1,-1
+last:<goals=3>|-4,4
+last:<goals>|-5,5
+last:<heading=goals>|3,-3
+last:<heading=note>|-5,5
+last:<health=1>|-3,3
+last:<health=2>|-4,4
+last:<health>|-1,1
+last:<healthKind=medicine>|2,-2
+last:<healthKind=visit>|-2,2
+last:<healthKind>|-4,4
+last:<hence>|7,-7
+last:<in>|5,-5
+last:<income=tips>|8,-8
 last:<income>|8,-8
-last:<label>|-7,7
-last:<life=1>|1,-1
-last:<life=2>|-2,2
-last:<life=3>|-9,9
+last:<intention>|-3,3
+last:<label>|-1,1
+last:<life=1>|4,-4
+last:<life=2>|2,-2
+last:<life=3>|-10,10
 last:<life>|-5,5
-last:<listed=past>|-1,1
+last:<listed=infinitive>|-3,3
+last:<listed=participle>|1,-1
+last:<listed=past>|1,-1
 last:<listed=word>|-2,2
-last:<meridiem=am>|-5,5
-last:<meridiem>|-5,5
+last:<loan>|4,-4
+last:<maybeCurrency=ALL>|5,-5
 last:<metres>|3,-3
-last:<modal>|-3,3
-last:<money=2>|4,-4
+last:<money=2>|8,-8
 last:<money>|4,-4
-last:<month>|4,-4
-last:<mood>|3,-3
-last:<negation>|10,-10
-last:<note=1>|4,-4
+last:<month>|-4,4
+last:<mood>|-3,3
+last:<negation>|8,-8
+last:<note=1>|5,-5
 last:<note=3>|6,-6
 last:<note=6>|-7,7
-last:<note>|6,-6
-last:<offset>|-7,7
-last:<ordinal>|-2,2
-last:<ordinalSuffix>|9,-9
-last:<outcome=better>|-2,2
-last:<outcome>|-5,5
-last:<outward>|-7,7
+last:<note>|3,-3
+last:<offset>|-11,11
+last:<ordinalSuffix>|10,-10
+last:<outcome>|2,-2
+last:<outward>|-10,10
 last:<owed=either>|2,-2
-last:<owed=out>|1,-1
-last:<owed>|4,-4
-last:<own>|3,-3
-last:<pause>|-3,3
-last:<payer>|-4,4
-last:<per>|6,-6
-last:<period=months>|-5,5
-last:<period=weeks>|2,-2
-last:<period>|-2,2
-last:<person>|-5,5
-last:<place>|5,-5
-last:<plain>|-3,3
+last:<owed=out>|2,-2
+last:<owed>|6,-6
+last:<pause>|-2,2
+last:<per>|7,-7
+last:<period=months>|-8,8
+last:<period=weeks>|-2,2
+last:<person>|-8,8
+last:<place>|3,-3
+last:<plain>|-5,5
 last:<possessive>|5,-5
-last:<price>|3,-3
-last:<pronoun=thing>|2,-2
-last:<pronoun>|6,-6
-last:<read>|2,-2
-last:<receive=perhaps>|-3,3
-last:<receive=surely>|5,-5
+last:<price>|4,-4
+last:<pronoun=thing>|4,-4
+last:<pronoun>|7,-7
+last:<read>|-2,2
+last:<receive=perhaps>|-6,6
+last:<receive=surely>|6,-6
 last:<receive>|2,-2
-last:<secondHand>|-5,5
-last:<seconds=1>|-5,5
-last:<seconds=3600>|11,-11
-last:<seconds=60>|-7,7
-last:<seconds>|3,-3
-last:<self>|-2,2
+last:<secondHand>|-3,3
+last:<seconds=1>|-6,6
+last:<seconds=3600>|6,-6
+last:<seconds=60>|-5,5
+last:<seconds>|-2,2
+last:<self>|-4,4
 last:<shop=bills>|-3,3
-last:<shop=clothes>|-3,3
-last:<shop=coffee>|-5,5
-last:<shop=drinks>|-4,4
-last:<shop=furniture>|7,-7
-last:<shop=groceries>|3,-3
+last:<shop=clothes>|-5,5
+last:<shop=coffee>|-4,4
+last:<shop=electronics>|4,-4
+last:<shop=furniture>|8,-8
+last:<shop=groceries>|-2,2
 last:<shop=home>|4,-4
-last:<shop=presents>|-7,7
-last:<shop=school>|-5,5
-last:<shop=shopping>|6,-6
-last:<shop=travel>|-4,4
-last:<shop=vehicle>|6,-6
-last:<shop>|2,-2
-last:<spectator>|5,-5
-last:<spend=paid>|2,-2
+last:<shop=presents>|-6,6
+last:<shop=school>|-3,3
+last:<shop=shopping>|7,-7
+last:<shop=sport>|-3,3
+last:<shop=travel>|-5,5
+last:<shop=vehicle>|4,-4
+last:<slimming>|-5,5
+last:<spend=handed>|-2,2
+last:<spend=paid>|3,-3
+last:<spend>|1,-1
 last:<sport>|-4,4
-last:<stop>|-3,3
-last:<take>|4,-4
-last:<task>|-2,2
-last:<tense=future>|-7,7
-last:<tense=none>|-3,3
-last:<tense=past>|1,-1
+last:<stop>|1,-1
+last:<take>|3,-3
+last:<task>|-3,3
+last:<tense=future>|-5,5
+last:<tense=none>|-7,7
+last:<tense=past>|2,-2
 last:<tense>|-2,2
 last:<total>|6,-6
 last:<training=1>|7,-7
-last:<training>|-2,2
-last:<transfer>|2,-2
-last:<unit>|-12,12
-last:<unlisted=infinitive>|-5,5
-last:<unlisted=participle>|-4,4
-last:<unlisted=word>|-5,5
+last:<training=2>|5,-5
+last:<training>|2,-2
+last:<unit>|-6,6
+last:<unlisted=infinitive>|-8,8
+last:<unlisted=participle>|-8,8
+last:<unlisted=past>|-3,3
+last:<unlisted=word>|-4,4
 last:<unspent=perhaps>|9,-9
-last:<unspent=surely>|3,-3
-last:<unspent>|14,-14
-last:<wallet=account>|-1,1
+last:<unspent=surely>|5,-5
+last:<unspent>|11,-11
+last:<wallet=account>|-3,3
 last:<wallet=card>|5,-5
-last:<wallet=cash>|6,-6
+last:<wallet=cash>|5,-5
 last:<wallet=savings>|7,-7
-last:<wallet>|6,-6
-last:<weekday>|-1,1
-last:<which>|2,-2
-last:<work=0.8>|-6,6
+last:<wallet>|8,-8
+last:<weekday>|3,-3
+last:<work=0.8>|-7,7
 last:<work=1>|6,-6
-last:<work=2.5>|-3,3
-last:<work=2>|-1,1
-last:<work>|-6,6
-last:again|-8,8
-last:aiuto|-4,4
-last:aldi|6,-6
-last:back|-3,3
-last:booked|-6,6
-last:busta|6,-6
-last:b|-7,7
+last:<work=2.5>|-4,4
+last:<work=2>|-5,5
+last:<work>|-2,2
+last:a_testa|-7,7
+last:account|3,-3
+last:again|-6,6
+last:al_giorno|4,-4
+last:arrived|-4,4
+last:back|-5,5
+last:bag|-5,5
+last:bank|-3,3
+last:booked|-7,7
 last:came_out|-7,7
-last:card|3,-3
-last:cash|4,-4
+last:cash|2,-2
 last:cena|3,-3
+last:client|-5,5
+last:contanti|2,-2
 last:conto|2,-2
-last:corsa|-10,10
-last:days|3,-3
-last:day|-3,3
-last:desk|6,-6
-last:dinner|3,-3
-last:each|5,-5
-last:fine|-3,3
+last:corsa|-7,7
+last:day|-8,8
+last:desk|9,-9
+last:each|7,-7
 last:flat|-10,10
-last:follia|8,-8
-last:here|-7,7
-last:in_tutto|-3,3
-last:in|3,-3
-last:it|4,-4
+last:focaccia|-7,7
+last:follia|6,-6
+last:gone|-4,4
+last:here|-5,5
+last:in|5,-5
+last:it|5,-5
 last:job|3,-3
-last:lol|4,-4
-last:mamma|7,-7
-last:market|5,-5
-last:mese|-4,4
-last:month|-5,5
-last:negozio|-7,7
-last:new|4,-4
-last:now|6,-6
-last:no|6,-6
-last:off|3,-3
-last:online|4,-4
-last:out|-8,8
-last:paid|1,-1
-last:pranzo|4,-4
+last:lol|3,-3
+last:lunch|5,-5
+last:macchina|-4,4
+last:mamma|4,-4
+last:mano|8,-8
+last:market|8,-8
+last:maybe|5,-5
+last:month|-4,4
+last:now|2,-2
+last:no|11,-11
+last:off|4,-4
+last:oil|-7,7
+last:online|5,-5
+last:ouch|4,-4
+last:out|-11,11
+last:paid|4,-4
+last:phone|-5,5
+last:pot|4,-4
 last:received|2,-2
-last:regalo|4,-4
-last:sera|-5,5
-last:sogno|7,-7
-last:ticket|4,-4
+last:rent|3,-3
+last:sera|-4,4
+last:shop|6,-6
+last:s|-4,4
+last:test|-8,8
+last:thinking|6,-6
+last:ticket|6,-6
 last:total|5,-5
-last:trip|6,-6
+last:trip|4,-4
 last:troppo|8,-8
-last:us|4,-4
+last:uova|-5,5
+last:vol|-6,6
 last:wedding|-5,5
-last:year|-2,2
-last:yet|2,-2
+last:week|-5,5
+last:work|-6,6
+last:year|3,-3
+lead:+|-5,5
 lead:,|5,-5
-lead:-|-5,5
-lead::|-2,2
-lead:<about>|-3,3
-lead:<ambiguous>|-2,2
+lead::|-1,1
+lead:<ambiguous>|-3,3
 lead:<and>|-8,8
-lead:<arrival>|-3,3
-lead:<article=definite>|-4,4
-lead:<article=indefinite>|-6,6
-lead:<article>|-6,6
-lead:<asideNext>|2,-2
-lead:<asidePrevious>|-2,2
-lead:<at>|1,-1
-lead:<auxiliary>|-2,2
-lead:<beforeCents>|-1,1
-lead:<bill>|5,-5
-lead:<client>|-3,3
-lead:<clock>|-6,6
-lead:<copula>|4,-4
-lead:<correction=perhaps>|2,-2
-lead:<correction=surely>|6,-6
-lead:<correction>|2,-2
+lead:<arrival>|-1,1
+lead:<article=definite>|-5,5
+lead:<article=indefinite>|-9,9
+lead:<article>|-7,7
+lead:<asideNext>|1,-1
+lead:<asidePrevious>|-3,3
+lead:<at>|-1,1
+lead:<auxiliary>|-1,1
+lead:<beforeCents>|-2,2
+lead:<bill>|4,-4
+lead:<client>|-6,6
+lead:<clock>|-2,2
+lead:<copula>|2,-2
+lead:<correction=perhaps>|3,-3
+lead:<correction=surely>|8,-8
+lead:<correction>|1,-1
 lead:<day=-1>|3,-3
-lead:<day=0>|-6,6
-lead:<day>|-9,9
-lead:<deadline=by>|-7,7
-lead:<deadline=until>|-5,5
-lead:<deadline>|-5,5
-lead:<dealing>|1,-1
-lead:<declares=goals>|-2,2
-lead:<declares>|-2,2
-lead:<destined=presents>|4,-4
-lead:<destined=vehicle>|-7,7
-lead:<destined=work>|2,-2
-lead:<destined>|3,-3
+lead:<day=0>|-4,4
+lead:<day>|-3,3
+lead:<deadline=by>|-8,8
+lead:<deadline>|-3,3
+lead:<dealing>|3,-3
+lead:<declares=goals>|-4,4
+lead:<declares>|2,-2
+lead:<destined=courses>|-3,3
+lead:<destined=pets>|4,-4
+lead:<destined=presents>|3,-3
+lead:<destined=vehicle>|-5,5
+lead:<destined=work>|3,-3
 lead:<dimension>|-4,4
-lead:<every>|-7,7
-lead:<exercise>|-14,14
-lead:<expense=beauty>|11,-11
-lead:<expense=bills>|-3,3
-lead:<expense=books>|2,-2
-lead:<expense=childcare>|2,-2
-lead:<expense=clothes>|-7,7
+lead:<every>|-4,4
+lead:<exercise>|-11,11
+lead:<expense=beauty>|10,-10
+lead:<expense=bills>|-6,6
+lead:<expense=books>|3,-3
+lead:<expense=charity>|4,-4
+lead:<expense=childcare>|5,-5
+lead:<expense=clothes>|-8,8
 lead:<expense=coffee>|3,-3
 lead:<expense=courses>|2,-2
-lead:<expense=drinks>|4,-4
-lead:<expense=electricity>|2,-2
-lead:<expense=electronics>|5,-5
-lead:<expense=events>|-3,3
-lead:<expense=family>|7,-7
-lead:<expense=flights>|-13,13
-lead:<expense=fuel>|4,-4
-lead:<expense=furniture>|-3,3
-lead:<expense=games>|-3,3
+lead:<expense=drinks>|6,-6
+lead:<expense=electricity>|3,-3
+lead:<expense=electronics>|8,-8
+lead:<expense=events>|4,-4
+lead:<expense=family>|9,-9
+lead:<expense=flights>|-7,7
+lead:<expense=furniture>|-4,4
+lead:<expense=games>|-2,2
+lead:<expense=garden>|-2,2
 lead:<expense=groceries>|7,-7
 lead:<expense=hair>|8,-8
-lead:<expense=health>|3,-3
-lead:<expense=home>|4,-4
-lead:<expense=household>|6,-6
-lead:<expense=insurance>|3,-3
+lead:<expense=heating>|2,-2
+lead:<expense=hobbies>|-3,3
+lead:<expense=home>|5,-5
+lead:<expense=household>|3,-3
+lead:<expense=insurance>|2,-2
 lead:<expense=internet>|4,-4
-lead:<expense=lodging>|-10,10
-lead:<expense=materials>|-3,3
-lead:<expense=petfood>|3,-3
-lead:<expense=pets>|6,-6
-lead:<expense=pharmacy>|7,-7
-lead:<expense=phone>|2,-2
-lead:<expense=presents>|6,-6
-lead:<expense=rent>|-8,8
-lead:<expense=restaurant>|8,-8
-lead:<expense=school>|4,-4
-lead:<expense=snacks>|7,-7
-lead:<expense=software>|2,-2
-lead:<expense=sport>|3,-3
-lead:<expense=takeaway>|3,-3
-lead:<expense=taxes>|7,-7
-lead:<expense=therapy>|6,-6
-lead:<expense=tobacco>|5,-5
-lead:<expense=tolls>|-2,2
-lead:<expense=tools>|14,-14
-lead:<expense=toys>|4,-4
-lead:<expense=transit>|-6,6
+lead:<expense=leisure>|3,-3
+lead:<expense=lodging>|-11,11
+lead:<expense=materials>|3,-3
+lead:<expense=parking>|-6,6
+lead:<expense=petfood>|-3,3
+lead:<expense=pets>|7,-7
+lead:<expense=pharmacy>|5,-5
+lead:<expense=phone>|3,-3
+lead:<expense=presents>|4,-4
+lead:<expense=rent>|-10,10
+lead:<expense=repairs>|-2,2
+lead:<expense=restaurant>|3,-3
+lead:<expense=school>|10,-10
+lead:<expense=snacks>|8,-8
+lead:<expense=software>|3,-3
+lead:<expense=sport>|7,-7
+lead:<expense=streaming>|-4,4
+lead:<expense=taxes>|5,-5
+lead:<expense=therapy>|3,-3
+lead:<expense=tobacco>|3,-3
+lead:<expense=tolls>|-5,5
+lead:<expense=tools>|11,-11
+lead:<expense=transit>|-8,8
 lead:<expense=travel>|7,-7
-lead:<expense=work>|-2,2
+lead:<expense=vehicle>|-3,3
+lead:<expense=vet>|3,-3
+lead:<expense=work>|-4,4
 lead:<expense>|3,-3
-lead:<filler>|1,-1
-lead:<for>|-2,2
-lead:<from>|-6,6
+lead:<filler>|5,-5
+lead:<from>|-7,7
 lead:<gaining=made>|-4,4
-lead:<gaining=won>|11,-11
-lead:<gaining>|3,-3
-lead:<generic>|-1,1
-lead:<give>|2,-2
-lead:<goals=3>|8,-8
-lead:<heading=goals>|-2,2
-lead:<heading=note>|2,-2
-lead:<heading=work>|3,-3
-lead:<heading>|2,-2
-lead:<health=1>|-1,1
+lead:<gaining=won>|5,-5
+lead:<gaining>|8,-8
+lead:<generic>|-2,2
+lead:<give>|-2,2
+lead:<goals=2>|-3,3
+lead:<goals=3>|6,-6
+lead:<goals>|3,-3
+lead:<heading=note>|-2,2
+lead:<heading=training>|3,-3
+lead:<health=1>|-4,4
+lead:<health=2>|3,-3
 lead:<health>|-5,5
-lead:<healthKind=measurement>|-7,7
-lead:<healthKind=symptom>|8,-8
-lead:<healthKind=visit>|12,-12
-lead:<healthKind>|-4,4
-lead:<hence>|-2,2
-lead:<in>|-7,7
-lead:<income=pension>|2,-2
-lead:<income=refund>|2,-2
-lead:<income=salary>|4,-4
-lead:<income=sales>|-6,6
-lead:<income>|4,-4
-lead:<intention=2>|6,-6
-lead:<intention=5>|-10,10
-lead:<intention=6>|2,-2
-lead:<intention>|2,-2
-lead:<kilos=1>|7,-7
-lead:<kilos>|6,-6
+lead:<healthKind=measurement>|-12,12
+lead:<healthKind=medicine>|-2,2
+lead:<healthKind=symptom>|5,-5
+lead:<healthKind=visit>|10,-10
+lead:<healthKind>|-2,2
+lead:<hence>|2,-2
+lead:<in>|-6,6
+lead:<inLanes>|-4,4
+lead:<income=pension>|1,-1
+lead:<income=refund>|4,-4
+lead:<income=salary>|2,-2
+lead:<income=sales>|-1,1
+lead:<income=work>|1,-1
+lead:<income>|3,-3
+lead:<intention=2>|3,-3
+lead:<intention=5>|-5,5
+lead:<intention=6>|5,-5
+lead:<intention>|-4,4
+lead:<kilos=1>|4,-4
+lead:<kilos>|8,-8
 lead:<label>|-12,12
-lead:<life=1>|4,-4
-lead:<life=2>|-3,3
-lead:<life=3>|2,-2
-lead:<life>|6,-6
-lead:<listed=future>|5,-5
+lead:<life=1>|5,-5
+lead:<life=2>|4,-4
+lead:<life=3>|-3,3
+lead:<life>|3,-3
+lead:<listed=future>|7,-7
+lead:<listed=infinitive>|3,-3
 lead:<listed=participle>|-1,1
-lead:<listed=past>|-6,6
-lead:<loan>|-3,3
-lead:<maybeCurrency=ALL>|-10,10
-lead:<maybeCurrency=EUR>|-5,5
-lead:<maybeCurrency=KRW>|6,-6
-lead:<maybeCurrency>|-5,5
-lead:<measure>|-5,5
-lead:<meridiem=am>|-3,3
-lead:<metres>|2,-2
-lead:<modal>|15,-15
+lead:<listed=past>|-5,5
+lead:<listed=word>|1,-1
+lead:<maybeCurrency=ALL>|-9,9
+lead:<maybeCurrency=EUR>|-6,6
+lead:<maybeCurrency=KRW>|5,-5
+lead:<metres=1>|8,-8
+lead:<metres>|3,-3
+lead:<modal>|11,-11
 lead:<money=2>|4,-4
 lead:<money>|3,-3
-lead:<month>|2,-2
-lead:<mood=0>|5,-5
-lead:<mood>|6,-6
+lead:<mood=0>|12,-12
+lead:<mood>|9,-9
 lead:<negation>|-12,12
-lead:<note=2>|4,-4
-lead:<note=3>|-3,3
-lead:<note>|1,-1
-lead:<of>|-6,6
+lead:<note=1>|5,-5
+lead:<note=2>|2,-2
+lead:<note=3>|-7,7
+lead:<of>|-10,10
 lead:<offer>|14,-14
-lead:<on>|-13,13
-lead:<outcome=better>|1,-1
-lead:<over>|-7,7
-lead:<owed=either>|4,-4
-lead:<owed=in>|6,-6
-lead:<owed=out>|5,-5
-lead:<owed>|9,-9
-lead:<paperwork=invoice>|-8,8
-lead:<paperwork=quote>|8,-8
-lead:<paperwork>|5,-5
-lead:<pause>|2,-2
-lead:<payer>|3,-3
-lead:<period=days>|-7,7
-lead:<period=months>|-5,5
+lead:<on>|-10,10
+lead:<outcome=better>|3,-3
+lead:<outcome>|1,-1
+lead:<outward>|3,-3
+lead:<over>|-4,4
+lead:<owed=either>|1,-1
+lead:<owed=in>|5,-5
+lead:<owed=out>|11,-11
+lead:<owed>|11,-11
+lead:<pace>|4,-4
+lead:<paperwork=invoice>|-9,9
+lead:<paperwork=quote>|7,-7
+lead:<paperwork>|7,-7
+lead:<pause>|4,-4
+lead:<payer>|-1,1
+lead:<period=days>|-8,8
+lead:<period=months>|-4,4
 lead:<period=years>|-6,6
-lead:<period>|-11,11
-lead:<person>|3,-3
-lead:<place>|-3,3
+lead:<period>|-5,5
+lead:<person>|7,-7
+lead:<place>|-7,7
 lead:<plain>|2,-2
-lead:<possessive>|8,-8
-lead:<pronoun=thing>|3,-3
-lead:<pronoun>|3,-3
-lead:<read>|-4,4
+lead:<possessive>|7,-7
+lead:<read>|-3,3
 lead:<receive=perhaps>|3,-3
-lead:<receive=surely>|2,-2
-lead:<receive>|3,-3
-lead:<repay>|2,-2
-lead:<rescheduled>|7,-7
-lead:<secondHand>|8,-8
-lead:<seconds=1>|2,-2
-lead:<seconds=3600>|-10,10
-lead:<self>|-3,3
-lead:<shared>|5,-5
-lead:<shop=charity>|4,-4
-lead:<shop=clothes>|5,-5
-lead:<shop=coffee>|7,-7
-lead:<shop=drinks>|2,-2
-lead:<shop=events>|-5,5
-lead:<shop=groceries>|5,-5
-lead:<shop=home>|3,-3
+lead:<receive=surely>|-1,1
+lead:<receive>|2,-2
+lead:<rescheduled>|4,-4
+lead:<secondHand>|9,-9
+lead:<seconds=1>|4,-4
+lead:<seconds=3600>|-14,14
+lead:<seconds=60>|4,-4
+lead:<seconds>|-1,1
+lead:<self>|-2,2
+lead:<shop=bills>|2,-2
+lead:<shop=clothes>|6,-6
+lead:<shop=coffee>|6,-6
+lead:<shop=events>|-2,2
+lead:<shop=groceries>|3,-3
 lead:<shop=household>|3,-3
-lead:<shop=lodging>|3,-3
-lead:<shop=materials>|3,-3
-lead:<shop=other>|-7,7
-lead:<shop=pharmacy>|-5,5
-lead:<shop=phone>|2,-2
+lead:<shop=materials>|2,-2
+lead:<shop=other>|-11,11
+lead:<shop=pets>|4,-4
+lead:<shop=pharmacy>|-7,7
+lead:<shop=phone>|4,-4
 lead:<shop=presents>|-3,3
 lead:<shop=repairs>|-8,8
-lead:<shop=restaurant>|4,-4
-lead:<shop=school>|-3,3
-lead:<shop=shopping>|2,-2
-lead:<shop=snacks>|4,-4
-lead:<shop=sport>|5,-5
-lead:<shop=takeaway>|4,-4
-lead:<shop=vehicle>|2,-2
-lead:<shop=work>|-3,3
-lead:<shop>|4,-4
-lead:<short>|-9,9
-lead:<spectator>|-6,6
-lead:<spend=bought>|-7,7
-lead:<spend=handed>|3,-3
-lead:<spend=paid>|12,-12
-lead:<spend=returned>|4,-4
-lead:<spend>|6,-6
-lead:<sport>|-6,6
-lead:<stop>|-3,3
-lead:<take>|-3,3
-lead:<task>|4,-4
-lead:<tense=future>|7,-7
-lead:<tense=none>|1,-1
-lead:<tense=past>|2,-2
-lead:<tense>|1,-1
-lead:<times>|-6,6
+lead:<shop=shopping>|6,-6
+lead:<shop=sport>|8,-8
+lead:<shop=travel>|5,-5
+lead:<shop>|5,-5
+lead:<short>|-6,6
+lead:<spectator>|-7,7
+lead:<spend=bought>|-10,10
+lead:<spend=paid>|13,-13
+lead:<spend=returned>|5,-5
+lead:<spend>|8,-8
+lead:<sport>|-13,13
+lead:<stop>|-4,4
+lead:<take>|-1,1
+lead:<task>|6,-6
+lead:<tense=future>|5,-5
+lead:<tense=none>|-3,3
+lead:<tense=past>|-2,2
+lead:<tense>|4,-4
+lead:<times>|1,-1
 lead:<to>|-1,1
-lead:<toMe=after>|3,-3
-lead:<toMe>|6,-6
-lead:<total>|7,-7
-lead:<training=2.5>|-5,5
-lead:<training=2>|-9,9
+lead:<toMe=after>|-1,1
+lead:<toMe>|2,-2
+lead:<total>|3,-3
+lead:<training=2>|-4,4
 lead:<training>|-6,6
-lead:<transfer=deposit>|2,-2
+lead:<transfer=deposit>|-2,2
 lead:<transfer=internal>|4,-4
-lead:<transfer=move>|3,-3
-lead:<transfer=withdraw>|8,-8
+lead:<transfer=move>|-2,2
+lead:<transfer=withdraw>|10,-10
 lead:<transfer>|9,-9
-lead:<unit>|3,-3
+lead:<unit>|4,-4
 lead:<unlisted=future>|6,-6
 lead:<unlisted=infinitive>|6,-6
-lead:<unlisted=participle>|-4,4
-lead:<unlisted=past>|2,-2
-lead:<unlisted=word>|2,-2
-lead:<unspent=perhaps>|9,-9
-lead:<unspent=surely>|14,-14
-lead:<unspent>|9,-9
-lead:<wallet=account>|7,-7
+lead:<unlisted=participle>|-5,5
+lead:<unlisted=past>|3,-3
+lead:<unlisted=word>|3,-3
+lead:<unspent=perhaps>|6,-6
+lead:<unspent=surely>|9,-9
+lead:<unspent>|8,-8
+lead:<wallet=account>|8,-8
 lead:<wallet=card>|2,-2
-lead:<wallet=cash>|-6,6
+lead:<wallet=cash>|-4,4
 lead:<wallet=savings>|4,-4
-lead:<wallet>|2,-2
-lead:<weekday>|-7,7
+lead:<wallet>|3,-3
+lead:<weekday>|-5,5
+lead:<which=last>|3,-3
 lead:<which>|3,-3
-lead:<with>|-3,3
+lead:<with>|-6,6
 lead:<work=0.8>|-4,4
-lead:<work=1>|-3,3
-lead:<work=2.5>|-3,3
+lead:<work=1>|1,-1
+lead:<work=2.5>|-2,2
 lead:<work=2>|4,-4
-lead:<work=3>|-3,3
-lead:^|-4,4
-lead:acqua|3,-3
-lead:after|-4,4
-lead:all|-10,10
-lead:alto|-10,10
-lead:altri|3,-3
+lead:<work=3>|-4,4
+lead:<work>|-3,3
+lead:^|-2,2
+lead:account|3,-3
+lead:after|-6,6
+lead:allarme|-8,8
+lead:all|-9,9
+lead:alto|-7,7
+lead:altri|2,-2
 lead:al|-11,11
-lead:ancora|4,-4
-lead:and|-8,8
-lead:another|4,-4
-lead:are|5,-5
+lead:and|-9,9
+lead:another|3,-3
 lead:around|4,-4
-lead:arrivati|4,-4
-lead:arrivato|4,-4
-lead:at|2,-2
-lead:avuto|4,-4
-lead:az|-9,9
-lead:back|1,-1
-lead:banco|-5,5
+lead:arrivati|2,-2
+lead:at|3,-3
+lead:az|-8,8
+lead:a|-1,1
 lead:bank|4,-4
-lead:before_i_m|-5,5
+lead:before_i_m|-6,6
+lead:before_i_turn|-6,6
 lead:before|-5,5
-lead:bid|4,-4
-lead:bill|2,-2
+lead:bill|3,-3
 lead:blew|4,-4
-lead:boat|9,-9
-lead:boots|-4,4
-lead:boxes|4,-4
-lead:break|-8,8
-lead:busta|-5,5
-lead:bus|-8,8
-lead:by|-8,8
-lead:cambiati|-6,6
-lead:came_in|3,-3
-lead:came_to|3,-3
-lead:cards|5,-5
-lead:card|3,-3
-lead:caricato|-4,4
-lead:casa|6,-6
-lead:cassa|-7,7
-lead:certificate|6,-6
-lead:charge|3,-3
-lead:chiede|4,-4
-lead:chiesto|7,-7
-lead:class|-4,4
-lead:cliente|-3,3
+lead:board|-5,5
+lead:boat|6,-6
+lead:boots|-5,5
+lead:bought|-4,4
+lead:bowling|-9,9
+lead:boxes|5,-5
+lead:break|-6,6
+lead:brunch|5,-5
+lead:busta|-4,4
+lead:bus|-7,7
+lead:by|-4,4
+lead:came_in|5,-5
+lead:capo|-5,5
+lead:card|5,-5
+lead:casa|9,-9
+lead:charged|2,-2
+lead:charges|4,-4
+lead:charge|6,-6
+lead:check|2,-2
+lead:chiara|-5,5
+lead:chiede|6,-6
+lead:chiedo|5,-5
+lead:chiesto|9,-9
+lead:cliente|-4,4
 lead:coach|-5,5
-lead:code|-4,4
-lead:collect|5,-5
-lead:conto|3,-3
-lead:con|-4,4
-lead:corso|-5,5
-lead:costato|4,-4
-lead:costa|2,-2
+lead:collected|-3,3
+lead:conto|2,-2
+lead:con|-6,6
+lead:costa|4,-4
 lead:costs|4,-4
-lead:cost|5,-5
-lead:course|8,-8
-lead:court|-5,5
-lead:cover|4,-4
+lead:cost|3,-3
+lead:course|5,-5
 lead:cucina|-5,5
-lead:dad|4,-4
-lead:dal|-8,8
-lead:dati|5,-5
-lead:dato|3,-3
-lead:days|3,-3
-lead:day|-3,3
-lead:da|-3,3
-lead:dei|-9,9
-lead:del|-15,15
-lead:desk|-6,6
-lead:detto|7,-7
-lead:devo|6,-6
-lead:di|1,-1
+lead:dato|1,-1
+lead:day|-6,6
+lead:da|-1,1
+lead:dei|-6,6
+lead:del|-21,21
+lead:desk|-9,9
+lead:detto|11,-11
+lead:devo|4,-4
+lead:did|-6,6
+lead:di|3,-3
 lead:door|-6,6
+lead:drew|-4,4
+lead:dropped|4,-4
+lead:dues|2,-2
 lead:e_di|3,-3
-lead:earns|8,-8
-lead:ends|-14,14
-lead:errore|-9,9
-lead:est|5,-5
-lead:fare|-9,9
+lead:earns|10,-10
+lead:earn|4,-4
+lead:ends|-15,15
+lead:eravamo|-5,5
+lead:era|-3,3
+lead:esame|-6,6
+lead:exam|-4,4
+lead:e|-5,5
+lead:fare|-7,7
 lead:fatte|-5,5
-lead:fatti|-3,3
-lead:fatto|-7,7
-lead:fee|4,-4
-lead:filter|6,-6
-lead:forno|-4,4
-lead:for|4,-4
-lead:from|-8,8
-lead:front|-5,5
-lead:gas|3,-3
+lead:fatti|-5,5
+lead:fatto|-9,9
+lead:fee|5,-5
+lead:flight|-7,7
+lead:for|-2,2
+lead:from|-6,6
+lead:gasolio|-5,5
+lead:gas|2,-2
 lead:gauge|-6,6
-lead:get|5,-5
+lead:get|4,-4
 lead:giorni|3,-3
+lead:giorno|-4,4
 lead:girato|-4,4
-lead:goal|-5,5
+lead:goal|-6,6
 lead:goes_up_to|-5,5
-lead:going_to|9,-9
-lead:got|2,-2
-lead:grande|-8,8
-lead:g|5,-5
-lead:had|-2,2
-lead:has|5,-5
+lead:going_to|10,-10
+lead:got|-1,1
+lead:g|3,-3
+lead:has|7,-7
 lead:have|3,-3
-lead:her|7,-7
-lead:him|4,-4
-lead:hire|5,-5
-lead:his|5,-5
-lead:hit|-5,5
-lead:home|6,-6
-lead:hoodie|3,-3
-lead:ho|6,-6
-lead:ielts|-4,4
+lead:her|8,-8
+lead:him|5,-5
+lead:hire|3,-3
+lead:his|6,-6
+lead:hit|-8,8
+lead:home|7,-7
+lead:ho|8,-8
+lead:i_miei|-3,3
 lead:il|-17,17
-lead:incassato|-4,4
-lead:ingressi|-5,5
+lead:im|-6,6
+lead:incassato|-1,1
 lead:in|-6,6
-lead:is|-1,1
-lead:i|-1,1
+lead:io|5,-5
+lead:is|3,-3
 lead:jeans|-5,5
-lead:kg|3,-3
-lead:kit|3,-3
-lead:laboratorio|5,-5
+lead:kg|4,-4
+lead:kit|5,-5
+lead:laboratorio|3,-3
 lead:lasciato|1,-1
 lead:la|-16,16
+lead:leave|-5,5
 lead:leo|-4,4
 lead:letto|-9,9
-lead:le|-7,7
+lead:litri|4,-4
 lead:livello|6,-6
-lead:locker|-5,5
-lead:lost|10,-10
-lead:machine|12,-12
-lead:made|2,-2
+lead:locker|-8,8
+lead:lock|-8,8
+lead:lost|7,-7
+lead:lot|-6,6
+lead:l|-4,4
+lead:machine|14,-14
+lead:made|5,-5
 lead:makes|8,-8
 lead:mamma|-3,3
-lead:mancano|-4,4
-lead:meno|-9,9
-lead:mese|-5,5
-lead:messo|-3,3
+lead:mancano|-3,3
+lead:meno|-6,6
+lead:mensile|3,-3
+lead:mese|-4,4
+lead:messo|2,-2
 lead:mettere_da_parte|4,-4
-lead:me|8,-8
-lead:minus|-5,5
-lead:model|-9,9
-lead:moved|4,-4
-lead:my|2,-2
-lead:m|-4,4
-lead:negozio|4,-4
-lead:neri|6,-6
-lead:night|7,-7
+lead:me|6,-6
+lead:mi_deve|1,-1
+lead:misura|-5,5
+lead:modello|-4,4
+lead:model|-8,8
+lead:my|-2,2
+lead:need|9,-9
+lead:negozio|5,-5
 lead:notte|-4,4
-lead:not|-7,7
-lead:now|4,-4
-lead:no|-10,10
-lead:number|-9,9
-lead:numero|-8,8
-lead:nuova|8,-8
+lead:not|-8,8
+lead:now|3,-3
+lead:no|-9,9
+lead:number|-8,8
+lead:numero|-9,9
+lead:nuoto|-5,5
+lead:nuova|7,-7
 lead:nuovo|9,-9
-lead:obiettivo|-3,3
-lead:offered|7,-7
-lead:offre|6,-6
+lead:offered|3,-3
+lead:offre|5,-5
 lead:offrono|4,-4
-lead:olio|-7,7
-lead:ora|-9,9
-lead:ordine|-7,7
-lead:oven|-7,7
-lead:owes|3,-3
-lead:padlock|-8,8
+lead:ora|-7,7
+lead:ordine|-6,6
+lead:ormeggio|-6,6
+lead:oven|-8,8
+lead:owes_me|1,-1
+lead:owes|4,-4
+lead:owe|3,-3
 lead:pagato|4,-4
-lead:paid|-2,2
-lead:parte|-4,4
-lead:pass|3,-3
-lead:pasta|-8,8
-lead:paying|4,-4
+lead:paid|3,-3
+lead:pass|4,-4
 lead:pays|6,-6
-lead:perso|5,-5
-lead:per|1,-1
-lead:ph|-9,9
-lead:piu|-6,6
+lead:perso|4,-4
+lead:pesa|-6,6
+lead:ph|-7,7
+lead:plan|5,-5
+lead:porto|-4,4
 lead:posto|-6,6
-lead:prelevati|2,-2
-lead:prelevato|2,-2
 lead:prende|11,-11
-lead:presi|5,-5
-lead:preso|-9,9
+lead:presi|8,-8
+lead:preso|-2,2
 lead:preventivo|4,-4
-lead:primi|-5,5
-lead:put|6,-6
-lead:quotato|4,-4
+lead:primi|-6,6
+lead:propone|4,-4
+lead:put|5,-5
 lead:quoted|4,-4
+lead:quote|2,-2
 lead:raised|8,-8
-lead:ral|-7,7
-lead:rate|-8,8
+lead:ral|-11,11
+lead:rank|-7,7
+lead:rate|-9,9
 lead:reached|-6,6
-lead:reach|-6,6
-lead:received|-5,5
-lead:renewal|3,-3
-lead:restano|-3,3
-lead:ridati|3,-3
-lead:risparmiare|3,-3
+lead:read|-3,3
+lead:received|-3,3
+lead:refund|2,-2
+lead:registration|4,-4
+lead:renewal|4,-4
+lead:reso|-3,3
+lead:restano|-4,4
+lead:ricevuto|2,-2
+lead:ridati|2,-2
+lead:risparmiare|4,-4
+lead:ritirati|3,-3
 lead:ritorno|-8,8
-lead:roof|8,-8
-lead:round|3,-3
-lead:said|14,-14
+lead:room|-2,2
+lead:round|4,-4
+lead:said|11,-11
 lead:saldato|-3,3
 lead:saranno|7,-7
-lead:save|7,-7
-lead:score|-5,5
-lead:segna|-4,4
-lead:service|5,-5
-lead:settimana|-3,3
-lead:share|7,-7
-lead:shoes|-4,4
-lead:sold|-4,4
-lead:sono|3,-3
-lead:spent|6,-6
-lead:speso|2,-2
-lead:spostato|3,-3
+lead:save|4,-4
+lead:says|3,-3
+lead:scuola|5,-5
+lead:segna|-7,7
+lead:sent|-2,2
+lead:service|3,-3
+lead:servono|4,-4
+lead:share|6,-6
+lead:solo|5,-5
+lead:sono|-5,5
+lead:so|3,-3
+lead:spent|2,-2
+lead:sportello|-5,5
 lead:stand|-8,8
-lead:stanza|-8,8
+lead:stanza|-11,11
+lead:sta|5,-5
 lead:steam|-6,6
-lead:stivali|-7,7
+lead:stivali|-8,8
+lead:storage_unit|-6,6
 lead:studio|6,-6
 lead:subs|6,-6
-lead:sub|-4,4
-lead:sugar|-4,4
-lead:sui|4,-4
-lead:suoi|3,-3
-lead:su|-5,5
-lead:swim|6,-6
-lead:s|3,-3
-lead:table|-5,5
-lead:tachipirina|-4,4
-lead:take|-4,4
-lead:tape|10,-10
-lead:target|2,-2
-lead:tavolo|-6,6
+lead:sub|-6,6
+lead:sui|3,-3
+lead:suoi|6,-6
+lead:s|6,-6
+lead:takes|-4,4
+lead:tape|4,-4
+lead:test|4,-4
 lead:the|9,-9
 lead:ticket|-3,3
-lead:tip|-8,8
-lead:took|-3,3
-lead:top|-6,6
-lead:to|-3,3
+lead:tipped|-6,6
+lead:tip|-9,9
+lead:took|3,-3
+lead:top_up|2,-2
+lead:top|-10,10
+lead:to|-2,2
+lead:trailer|-6,6
 lead:train|-9,9
-lead:tram|-6,6
+lead:tram|-4,4
+lead:transferred|2,-2
 lead:treno|-5,5
-lead:under|-5,5
-lead:un|-12,12
-lead:usato|5,-5
-lead:us|-5,5
-lead:viene|5,-5
+lead:un|-11,11
+lead:up|-2,2
+lead:usato|3,-3
+lead:us|-4,4
+lead:van|4,-4
+lead:verrebbe|3,-3
+lead:vicino|-4,4
+lead:viene|4,-4
 lead:vinto|3,-3
-lead:vista|4,-4
-lead:vogliono|4,-4
+lead:vogliono|7,-7
 lead:voglio|4,-4
-lead:volo|-8,8
+lead:volo|-9,9
 lead:vuole|4,-4
-lead:wants|2,-2
 lead:want|4,-4
-lead:was|1,-1
-lead:water|-5,5
-lead:weekend|4,-4
+lead:was|3,-3
+lead:weekend|5,-5
 lead:week|-4,4
-lead:went|-6,6
-lead:were|5,-5
-lead:with|4,-4
-lead:won|10,-10
+lead:were|2,-2
+lead:will_be|4,-4
+lead:with_a|4,-4
+lead:with|1,-1
+lead:won|6,-6
 lead:would_be|5,-5
-lead:x|-6,6
-pair:! ^|-7,7
-pair:# %176|3,-3
-pair:# ,|-2,2
+lead:x|-7,7
+pair:! <price>|3,-3
+pair:# %37|6,-6
+pair:# ,|-3,3
 pair:# -|2,-2
-pair:# .|-12,12
+pair:# .|-8,8
 pair:# /|-4,4
-pair:# :|-5,5
-pair:# <price>|-6,6
-pair:# ^|-5,5
-pair:# al|6,-6
-pair:# and|-12,12
-pair:# anni|6,-6
-pair:# at|5,-5
-pair:# a|-6,6
+pair:# :|-3,3
+pair:# <price>|-4,4
+pair:# and|-4,4
+pair:# anni|8,-8
+pair:# at|2,-2
+pair:# a|-11,11
 pair:# bags|3,-3
-pair:# bed|-4,4
-pair:# but|-6,6
-pair:# by|-4,4
-pair:# chili|5,-5
-pair:# cm|5,-5
-pair:# col|7,-7
-pair:# days|10,-10
-pair:# day|-8,8
-pair:# da|3,-3
-pair:# di|-7,7
-pair:# dozen|5,-5
-pair:# d|7,-7
-pair:# euro|5,-5
-pair:# foot|-5,5
-pair:# f|-10,10
-pair:# giorni|-2,2
-pair:# gradi|-9,9
-pair:# g|-3,3
-pair:# ho|6,-6
-pair:# in|-8,8
-pair:# i|4,-4
-pair:# kg|-2,2
-pair:# k|6,-6
-pair:# left|-5,5
-pair:# lezioni|6,-6
-pair:# litri|4,-4
-pair:# mesi|4,-4
-pair:# metri|3,-3
-pair:# mm|-4,4
-pair:# months|2,-2
-pair:# m|10,-10
-pair:# nd|5,-5
-pair:# nights|4,-4
-pair:# notti|7,-7
-pair:# off|-9,9
-pair:# of|-5,5
-pair:# on|8,-8
-pair:# paia|4,-4
-pair:# pairs|7,-7
-pair:# per|-12,12
-pair:# pezzi|6,-6
-pair:# pints|4,-4
+pair:# bed|7,-7
+pair:# bottiglie|4,-4
+pair:# bottles|4,-4
+pair:# by|-7,7
+pair:# b|-5,5
+pair:# chili|6,-6
+pair:# cm|4,-4
+pair:# colli|6,-6
+pair:# days|7,-7
+pair:# da|4,-4
+pair:# di|-4,4
+pair:# d|4,-4
+pair:# etti|4,-4
+pair:# foot|-7,7
+pair:# f|-12,12
+pair:# giorni|-5,5
+pair:# got|-5,5
+pair:# gradi|-8,8
+pair:# grammi|-6,6
+pair:# inch|-4,4
+pair:# ingressi|3,-3
+pair:# in|-5,5
+pair:# is|3,-3
+pair:# left|-6,6
+pair:# litri|2,-2
+pair:# l|-3,3
+pair:# mesi|3,-3
+pair:# metri|7,-7
+pair:# months|3,-3
+pair:# m|13,-13
+pair:# nd|-4,4
+pair:# nights|11,-11
+pair:# notti|5,-5
+pair:# off|-10,10
+pair:# of|-4,4
+pair:# on|7,-7
+pair:# paia|3,-3
+pair:# pairs|5,-5
+pair:# per|-18,18
+pair:# pezzi|7,-7
+pair:# pints|7,-7
+pair:# pizze|5,-5
 pair:# pollici|4,-4
-pair:# sacchi|10,-10
-pair:# sedute|4,-4
-pair:# subs|-14,14
-pair:# tb|6,-6
-pair:# th|-8,8
-pair:# to|-6,6
+pair:# sacchi|6,-6
+pair:# sedute|5,-5
+pair:# subs|-9,9
+pair:# s|5,-5
+pair:# tb|4,-4
+pair:# th|-4,4
+pair:# to|-12,12
 pair:# volte|-6,6
-pair:# v|5,-5
-pair:# was|-7,7
-pair:# weeks|4,-4
-pair:# x|-13,13
-pair:# years|10,-10
-pair:%55357%56877 ^|4,-4
-pair:) ^|5,-5
-pair:+ #|-7,7
-pair:+ <price>|-3,3
-pair:, <price>|7,-7
-pair:, <read>|-6,6
-pair:, all|-5,5
-pair:, and|4,-4
-pair:, aspetto|11,-11
-pair:, a|-3,3
+pair:# vol|-9,9
+pair:# was|-5,5
+pair:# x|-14,14
+pair:# years|5,-5
+pair:+ #|-5,5
+pair:, #|2,-2
+pair:, <price>|6,-6
+pair:, <read>|-7,7
+pair:, and|-2,2
+pair:, aspetto|10,-10
+pair:, a|-7,7
 pair:, ci|9,-9
-pair:, day|-7,7
-pair:, da|-3,3
 pair:, due|2,-2
-pair:, entro|8,-8
-pair:, follia|9,-9
-pair:, gloves|-10,10
-pair:, got|8,-8
-pair:, he|-4,4
-pair:, ho|2,-2
-pair:, il|-5,5
-pair:, io|8,-8
-pair:, it|10,-10
+pair:, entro|7,-7
+pair:, e|-6,6
+pair:, follia|11,-11
+pair:, gloves|-11,11
+pair:, got|-6,6
+pair:, had|-7,7
+pair:, ho|3,-3
+pair:, il|-6,6
+pair:, it|13,-13
 pair:, i|-4,4
-pair:, just|-9,9
-pair:, last|-8,8
-pair:, la|3,-3
-pair:, left|11,-11
-pair:, maybe|9,-9
-pair:, might|7,-7
-pair:, mi|4,-4
-pair:, my|-7,7
-pair:, non|9,-9
-pair:, not|5,-5
-pair:, no|4,-4
-pair:, obiettivo|7,-7
-pair:, only|-5,5
-pair:, pay|4,-4
-pair:, per|-3,3
-pair:, presi|3,-3
-pair:, preventivo|9,-9
-pair:, received|4,-4
-pair:, ridati|5,-5
-pair:, said|16,-16
-pair:, she|5,-5
-pair:, solo|4,-4
-pair:, so|6,-6
-pair:, took|5,-5
-pair:, tutti|-6,6
-pair:, una|5,-5
-pair:, un|-12,12
-pair:, was|8,-8
-pair:, which|2,-2
-pair:, who|-4,4
-pair:- <price>|-7,7
-pair:- ^|5,-5
-pair:. -|6,-6
-pair:/ #|-10,10
-pair:: #|-11,11
+pair:, just|-11,11
+pair:, last|-10,10
+pair:, la|-2,2
+pair:, left|7,-7
+pair:, lost|-7,7
+pair:, made|4,-4
+pair:, might|9,-9
+pair:, mi|6,-6
+pair:, mostly|-4,4
+pair:, my|-3,3
+pair:, non|14,-14
+pair:, no|5,-5
+pair:, pagati|4,-4
+pair:, paid|1,-1
+pair:, presi|6,-6
+pair:, received|5,-5
+pair:, ridati|4,-4
+pair:, said|17,-17
+pair:, solo|5,-5
+pair:, so|-1,1
+pair:, the|-3,3
+pair:, too_much|-6,6
+pair:, tutto|-6,6
+pair:, un|-11,11
+pair:, wait_for_sale|5,-5
+pair:, which|3,-3
+pair:- #|5,-5
+pair:- <price>|-8,8
+pair:. -|4,-4
+pair:. <price>|-5,5
+pair:/ #|-7,7
+pair:: #|-17,17
 pair:: <price>|-2,2
 pair:<price> !|-3,3
-pair:<price> #|-5,5
+pair:<price> #|-4,4
 pair:<price> %55357%56877|5,-5
-pair:<price> +|4,-4
+pair:<price> (|6,-6
+pair:<price> +|3,-3
 pair:<price> ,|-3,3
-pair:<price> .|5,-5
-pair:<price> /|10,-10
-pair:<price> :|-6,6
-pair:<price> <read>|10,-10
-pair:<price> ^|3,-3
+pair:<price> .|4,-4
+pair:<price> /|11,-11
+pair:<price> <read>|8,-8
 pair:<price> a_head|6,-6
-pair:<price> a_kilo|11,-11
-pair:<price> a_night|10,-10
-pair:<price> a_notte|6,-6
-pair:<price> a_testa|-5,5
-pair:<price> across|-6,6
-pair:<price> ad|4,-4
-pair:<price> after|2,-2
-pair:<price> again|-4,4
-pair:<price> al_chilo|4,-4
-pair:<price> al_giorno|9,-9
+pair:<price> a_kilo|7,-7
+pair:<price> a_night|11,-11
+pair:<price> a_notte|7,-7
+pair:<price> a_testa|-3,3
+pair:<price> across|-7,7
+pair:<price> ad|8,-8
+pair:<price> again|-6,6
+pair:<price> al_bancomat|3,-3
+pair:<price> al_chilo|3,-3
+pair:<price> al_giorno|5,-5
 pair:<price> al_metro|6,-6
-pair:<price> al_quintale|5,-5
+pair:<price> all_in|7,-7
+pair:<price> alla|8,-8
 pair:<price> alle|6,-6
-pair:<price> all|-5,5
-pair:<price> al|9,-9
-pair:<price> ancora|3,-3
-pair:<price> and|-2,2
-pair:<price> approved|-7,7
-pair:<price> arrived|3,-3
-pair:<price> as|3,-3
-pair:<price> at|6,-6
-pair:<price> a|14,-14
-pair:<price> back|14,-14
-pair:<price> bags|-9,9
-pair:<price> before|-3,3
-pair:<price> books|-5,5
-pair:<price> bottle|16,-16
-pair:<price> boxes|-6,6
-pair:<price> bus|-6,6
-pair:<price> by|-2,2
-pair:<price> caffe|-4,4
-pair:<price> came_in|3,-3
-pair:<price> cash|3,-3
-pair:<price> charge|10,-10
+pair:<price> all|-10,10
+pair:<price> al|11,-11
+pair:<price> ancora|5,-5
+pair:<price> and|-5,5
+pair:<price> approved|-12,12
+pair:<price> arrivati|5,-5
+pair:<price> arrivato|3,-3
+pair:<price> arrived|5,-5
+pair:<price> as|5,-5
+pair:<price> at|1,-1
+pair:<price> a|7,-7
+pair:<price> back|7,-7
+pair:<price> bags|-13,13
+pair:<price> bar|-9,9
+pair:<price> before|-6,6
+pair:<price> bonus|4,-4
+pair:<price> books|-7,7
+pair:<price> bottle|12,-12
+pair:<price> by|-3,3
+pair:<price> cash_out|4,-4
+pair:<price> cash|7,-7
+pair:<price> charge|9,-9
 pair:<price> che|8,-8
-pair:<price> con|2,-2
-pair:<price> course|5,-5
+pair:<price> clienti|-7,7
+pair:<price> col|-7,7
+pair:<price> comes|8,-8
+pair:<price> con|-2,2
 pair:<price> cups|-5,5
-pair:<price> da_pagare|1,-1
-pair:<price> dalla|6,-6
-pair:<price> dal|1,-1
-pair:<price> da|1,-1
-pair:<price> dei|3,-3
-pair:<price> della|3,-3
-pair:<price> dell|5,-5
+pair:<price> cushion|7,-7
+pair:<price> da_pagare|2,-2
+pair:<price> da_saldare|2,-2
+pair:<price> dalla|8,-8
+pair:<price> dal|-3,3
+pair:<price> da|4,-4
+pair:<price> dei|5,-5
+pair:<price> della|-4,4
+pair:<price> dell|3,-3
 pair:<price> del|2,-2
-pair:<price> didnt|6,-6
-pair:<price> di|4,-4
-pair:<price> done|-8,8
-pair:<price> dopo|-6,6
+pair:<price> di|2,-2
+pair:<price> done|-3,3
+pair:<price> dopo|-7,7
 pair:<price> due|9,-9
-pair:<price> each|7,-7
+pair:<price> each|6,-6
+pair:<price> eggs|-6,6
 pair:<price> emergency_fund|5,-5
-pair:<price> entro|-2,2
-pair:<price> extra|13,-13
-pair:<price> e|-2,2
-pair:<price> fine|5,-5
-pair:<price> for|8,-8
-pair:<price> foto|-7,7
-pair:<price> from|8,-8
-pair:<price> f|-6,6
-pair:<price> gol|-8,8
-pair:<price> gone|5,-5
-pair:<price> guitar|8,-8
-pair:<price> g|-10,10
-pair:<price> has|-12,12
-pair:<price> ha|-11,11
-pair:<price> if_i|6,-6
-pair:<price> if|5,-5
-pair:<price> im|12,-12
-pair:<price> in_attesa|5,-5
-pair:<price> in_meno|4,-4
-pair:<price> in_prestito|7,-7
+pair:<price> entro|-3,3
+pair:<price> expected|-6,6
+pair:<price> extra|12,-12
+pair:<price> fine|10,-10
+pair:<price> first|7,-7
+pair:<price> fitted|6,-6
+pair:<price> for|9,-9
+pair:<price> foto|-6,6
+pair:<price> from|10,-10
+pair:<price> front|-6,6
+pair:<price> f|-9,9
+pair:<price> gone|8,-8
+pair:<price> got|-4,4
+pair:<price> g|-5,5
+pair:<price> has|-6,6
+pair:<price> ha|-12,12
+pair:<price> if|4,-4
+pair:<price> il|-5,5
+pair:<price> im|8,-8
+pair:<price> in_meno|6,-6
 pair:<price> in_tutto|-3,3
-pair:<price> into|9,-9
-pair:<price> invoice|3,-3
-pair:<price> in|3,-3
-pair:<price> is|-7,7
+pair:<price> into|11,-11
+pair:<price> in|-1,1
+pair:<price> is|-4,4
 pair:<price> just|6,-6
-pair:<price> l_ora|7,-7
-pair:<price> l_una|4,-4
-pair:<price> labour|9,-9
-pair:<price> lah|6,-6
-pair:<price> left|5,-5
-pair:<price> libri|-5,5
+pair:<price> key|6,-6
+pair:<price> l_una|6,-6
+pair:<price> l_uno|4,-4
+pair:<price> labour|6,-6
+pair:<price> lah|8,-8
+pair:<price> la|3,-3
+pair:<price> libri|-8,8
 pair:<price> lol|7,-7
 pair:<price> lo|6,-6
-pair:<price> l|8,-8
-pair:<price> ma|-4,4
+pair:<price> l|10,-10
+pair:<price> mandata|5,-5
+pair:<price> ma|4,-4
 pair:<price> montato|7,-7
 pair:<price> monthly|4,-4
-pair:<price> more|-13,13
-pair:<price> nella|3,-3
-pair:<price> nel|5,-5
-pair:<price> netti|9,-9
+pair:<price> more|-14,14
+pair:<price> nel|9,-9
+pair:<price> netti|13,-13
 pair:<price> never|-9,9
-pair:<price> new|-3,3
-pair:<price> next|-3,3
-pair:<price> night|-10,10
-pair:<price> non|2,-2
-pair:<price> not|-13,13
-pair:<price> now|-3,3
-pair:<price> no|5,-5
+pair:<price> new|-4,4
+pair:<price> night|-8,8
+pair:<price> nm|-7,7
+pair:<price> not|-5,5
+pair:<price> now|-6,6
 pair:<price> off|4,-4
-pair:<price> of|-13,13
-pair:<price> ok|-6,6
-pair:<price> online|11,-11
-pair:<price> only|-8,8
-pair:<price> on|-2,2
+pair:<price> of|-17,17
+pair:<price> ok|-5,5
+pair:<price> online|12,-12
 pair:<price> ouch|7,-7
-pair:<price> out_of_pocket|9,-9
-pair:<price> out_of|-8,8
-pair:<price> out|8,-8
-pair:<price> over|9,-9
-pair:<price> owed|8,-8
-pair:<price> paid|2,-2
+pair:<price> out_of_pocket|7,-7
+pair:<price> out_of|-3,3
+pair:<price> out|13,-13
+pair:<price> paid|3,-3
+pair:<price> panini|-7,7
 pair:<price> past|-8,8
 pair:<price> patients|-7,7
-pair:<price> per_le|-9,9
-pair:<price> per|1,-1
-pair:<price> pe|4,-4
-pair:<price> piu|4,-4
-pair:<price> plus|11,-11
-pair:<price> pocket_money|5,-5
-pair:<price> presi|3,-3
-pair:<price> prima|-5,5
-pair:<price> psi|-8,8
-pair:<price> raise|5,-5
+pair:<price> per|5,-5
+pair:<price> pe|5,-5
+pair:<price> photos|-10,10
+pair:<price> piatti|-6,6
+pair:<price> plus|10,-10
+pair:<price> pocket_money|7,-7
+pair:<price> presa|-5,5
+pair:<price> presi|5,-5
+pair:<price> preso|-4,4
+pair:<price> prize|5,-5
 pair:<price> received|4,-4
-pair:<price> ricevuti|3,-3
-pair:<price> rounds_of|-8,8
-pair:<price> round|-7,7
-pair:<price> saved|6,-6
-pair:<price> scade|3,-3
-pair:<price> sent|4,-4
-pair:<price> se|5,-5
-pair:<price> short|17,-17
-pair:<price> since|-4,4
+pair:<price> right|-5,5
+pair:<price> rounds_of|-7,7
+pair:<price> saved|8,-8
+pair:<price> scade|2,-2
+pair:<price> scripts|-7,7
+pair:<price> sent|8,-8
+pair:<price> service|9,-9
+pair:<price> se|-6,6
+pair:<price> short|15,-15
+pair:<price> since|10,-10
 pair:<price> sono|-5,5
-pair:<price> sotto|-7,7
-pair:<price> so|3,-3
-pair:<price> still|5,-5
-pair:<price> su|-6,6
-pair:<price> tax|8,-8
-pair:<price> then|-6,6
-pair:<price> they|5,-5
-pair:<price> the|-6,6
-pair:<price> this|8,-8
-pair:<price> through|-5,5
-pair:<price> till|7,-7
-pair:<price> tip|4,-4
-pair:<price> to_be|-3,3
-pair:<price> total|-3,3
+pair:<price> sotto|-8,8
+pair:<price> still|10,-10
+pair:<price> sulla|3,-3
+pair:<price> sul|-4,4
+pair:<price> tax|4,-4
+pair:<price> then|-7,7
+pair:<price> the|-5,5
+pair:<price> this|6,-6
+pair:<price> till|6,-6
+pair:<price> to_be|-5,5
+pair:<price> total|-7,7
+pair:<price> towards|4,-4
 pair:<price> to|3,-3
+pair:<price> troppo|10,-10
+pair:<price> tutti|-6,6
 pair:<price> twice|-10,10
 pair:<price> una|-8,8
-pair:<price> un|5,-5
-pair:<price> uova|-11,11
-pair:<price> va|-5,5
-pair:<price> wants|-9,9
-pair:<price> went|4,-4
-pair:<price> when|4,-4
-pair:<price> while|-7,7
-pair:<price> will|-9,9
-pair:<price> with_a|-5,5
-pair:<price> with|4,-4
-pair:<price> x|1,-1
-pair:<read> ,|-5,5
-pair:<read> .|-1,1
-pair:<read> :|3,-3
-pair:<read> <price>|2,-2
-pair:<read> <read>|-1,1
-pair:<read> ^|1,-1
-pair:<read> al|-8,8
+pair:<price> un|6,-6
+pair:<price> uova|-13,13
+pair:<price> usata|7,-7
+pair:<price> va|-8,8
+pair:<price> wants|-11,11
+pair:<price> was|3,-3
+pair:<price> while|-8,8
+pair:<price> wide|-10,10
+pair:<price> with|6,-6
+pair:<price> x|5,-5
+pair:<read> ,|1,-1
+pair:<read> .|-5,5
+pair:<read> <price>|-1,1
+pair:<read> al|-7,7
+pair:<read> and|-3,3
 pair:<read> a|7,-7
-pair:<read> e|4,-4
-pair:<read> fa|5,-5
-pair:<read> for|5,-5
-pair:<read> ho|-7,7
+pair:<read> di|-6,6
+pair:<read> e|7,-7
+pair:<read> ho|-10,10
 pair:<read> in|-4,4
-pair:<read> it|5,-5
-pair:<read> i|4,-4
+pair:<read> it|6,-6
 pair:<read> on|-5,5
-pair:<read> scorso|4,-4
-pair:<read> sera|8,-8
-pair:<read> to|-12,12
+pair:<read> scorso|3,-3
+pair:<read> sera|4,-4
+pair:<read> to|-6,6
 pair:<read> was|4,-4
-pair:= <price>|-10,10
-pair:^ #|10,-10
-pair:^ -|11,-11
-pair:^ <price>|1,-1
-pair:^ <read>|-11,11
-pair:^ abbiamo|2,-2
-pair:^ abbonamento|-4,4
-pair:^ abc|-8,8
-pair:^ acqua|-8,8
-pair:^ after|3,-3
-pair:^ agenzia|11,-11
-pair:^ aim|7,-7
-pair:^ air_fryer|-7,7
-pair:^ airpods|5,-5
-pair:^ airport|-7,7
-pair:^ air|9,-9
-pair:^ albergo|4,-4
-pair:^ alcove|-6,6
-pair:^ alla|-7,7
-pair:^ all|2,-2
-pair:^ al|-2,2
-pair:^ amazon|-6,6
-pair:^ ambo|-7,7
-pair:^ anfibi|-8,8
-pair:^ another|5,-5
-pair:^ anticipo|5,-5
-pair:^ an|8,-8
-pair:^ appena|5,-5
-pair:^ apple|4,-4
-pair:^ armadietto|-5,5
-pair:^ arrivare|-14,14
-pair:^ arrivato|-11,11
-pair:^ asciugamani|-7,7
-pair:^ aspetto|-11,11
-pair:^ ava|10,-10
-pair:^ aws|4,-4
-pair:^ a|5,-5
-pair:^ badge|-9,9
-pair:^ bagno|6,-6
-pair:^ bait|9,-9
-pair:^ bancomat|3,-3
-pair:^ band|5,-5
-pair:^ bank|8,-8
-pair:^ bathroom|-8,8
-pair:^ battery|-8,8
-pair:^ bea|-7,7
-pair:^ benzina|4,-4
-pair:^ be|-10,10
-pair:^ bici|-8,8
-pair:^ bid|4,-4
-pair:^ biglietti|-6,6
-pair:^ biglietto|7,-7
-pair:^ bike|-11,11
-pair:^ bill|3,-3
-pair:^ bingo|-6,6
-pair:^ block|11,-11
-pair:^ blue|5,-5
-pair:^ bonifico|2,-2
-pair:^ booking|-4,4
-pair:^ book|6,-6
-pair:^ boots|-7,7
-pair:^ borrowed|5,-5
-pair:^ borsa|7,-7
-pair:^ boss|5,-5
-pair:^ bottle|-8,8
-pair:^ bowling|-6,6
-pair:^ boxing|6,-6
-pair:^ box|-7,7
-pair:^ break|-8,8
-pair:^ broadband|-6,6
-pair:^ budget|5,-5
-pair:^ buono|6,-6
-pair:^ busta|-9,9
-pair:^ bus|-9,9
-pair:^ butcher|-11,11
-pair:^ butter|7,-7
-pair:^ cabina|-10,10
-pair:^ cabin|-5,5
-pair:^ cab|4,-4
-pair:^ cafe|4,-4
-pair:^ calcolatrice|5,-5
-pair:^ camera|12,-12
-pair:^ camicia|6,-6
-pair:^ canale|-6,6
-pair:^ cancelled|10,-10
-pair:^ candele|-8,8
-pair:^ cap|-7,7
-pair:^ car_seat|-10,10
-pair:^ caricati|-8,8
-pair:^ carta|4,-4
-pair:^ cartucce|6,-6
-pair:^ car|-9,9
-pair:^ casco|4,-4
-pair:^ cassetta|-10,10
-pair:^ catena|-8,8
-pair:^ cat|5,-5
-pair:^ caught|-13,13
-pair:^ cauzione|5,-5
-pair:^ cera|7,-7
-pair:^ changed|9,-9
-pair:^ ci_hanno|-5,5
-pair:^ cialde|-7,7
-pair:^ cintura|-9,9
-pair:^ ci|6,-6
-pair:^ class|-6,6
-pair:^ cliente|9,-9
-pair:^ closed|8,-8
-pair:^ coach|-5,5
-pair:^ codice|-8,8
-pair:^ colazione|-4,4
-pair:^ col|4,-4
-pair:^ concerto|-8,8
-pair:^ concime|-10,10
-pair:^ conference|4,-4
-pair:^ contanti|7,-7
-pair:^ con|-2,2
-pair:^ corda|7,-7
-pair:^ corso|11,-11
-pair:^ costume|7,-7
-pair:^ cover|5,-5
-pair:^ credito|6,-6
-pair:^ crociera|6,-6
-pair:^ dad|3,-3
-pair:^ dai|-7,7
-pair:^ dal|4,-4
-pair:^ data|4,-4
-pair:^ dati|8,-8
-pair:^ day_rate|5,-5
-pair:^ daycare|3,-3
-pair:^ day|-7,7
-pair:^ da|10,-10
-pair:^ delivery|-5,5
-pair:^ department|5,-5
-pair:^ deposito|-9,9
-pair:^ deposit|6,-6
-pair:^ detto|11,-11
-pair:^ devo|10,-10
-pair:^ did|-12,12
-pair:^ diesel|4,-4
-pair:^ dinner|-4,4
-pair:^ distributore|6,-6
-pair:^ doccia|6,-6
-pair:^ dog|9,-9
-pair:^ donated|-4,4
-pair:^ dopo|5,-5
-pair:^ down|10,-10
-pair:^ drew|4,-4
-pair:^ dropped|8,-8
-pair:^ drove|-9,9
-pair:^ dry|-9,9
-pair:^ dual|10,-10
-pair:^ dyson|4,-4
-pair:^ earned|-6,6
-pair:^ eggs|9,-9
-pair:^ egg|6,-6
-pair:^ electric|7,-7
-pair:^ entrata|9,-9
-pair:^ esame|-6,6
-pair:^ espresso|-8,8
-pair:^ eutirox|-8,8
-pair:^ exam|5,-5
-pair:^ ex|6,-6
-pair:^ eye|-7,7
-pair:^ e|3,-3
-pair:^ fantacalcio|-9,9
-pair:^ fantasy|-6,6
-pair:^ fatto|-6,6
-pair:^ fattura|2,-2
-pair:^ fede|-6,6
-pair:^ fee|4,-4
-pair:^ ferry|3,-3
-pair:^ festa|5,-5
-pair:^ filo|-8,8
-pair:^ filter|-12,12
-pair:^ filtro|-8,8
-pair:^ finished|-6,6
-pair:^ finish|-9,9
-pair:^ fire|12,-12
-pair:^ first|7,-7
-pair:^ fish|5,-5
-pair:^ flash|-5,5
-pair:^ flat|14,-14
-pair:^ flights|7,-7
-pair:^ flight|-6,6
-pair:^ flowers|4,-4
-pair:^ foam|-9,9
-pair:^ focaccia|-5,5
-pair:^ fondotinta|-11,11
-pair:^ fondo|8,-8
-pair:^ forbici|5,-5
-pair:^ forno|-10,10
-pair:^ french|-7,7
-pair:^ fuel|3,-3
-pair:^ full|9,-9
-pair:^ funeral|-5,5
-pair:^ funicolare|6,-6
-pair:^ fusto|12,-12
-pair:^ gamma|-8,8
-pair:^ garage|-5,5
-pair:^ gas|11,-11
-pair:^ gate_code|-6,6
-pair:^ gate|-17,17
-pair:^ gel|3,-3
-pair:^ gio|8,-8
-pair:^ girato|-7,7
-pair:^ giro|-7,7
-pair:^ gli|-6,6
-pair:^ goal|-5,5
-pair:^ gold|9,-9
-pair:^ golf|7,-7
-pair:^ gomme|-5,5
-pair:^ got|-1,1
-pair:^ grad|7,-7
-pair:^ grandad|4,-4
-pair:^ grandpa|-5,5
-pair:^ grant|7,-7
-pair:^ gran|-5,5
-pair:^ grasso|7,-7
-pair:^ grout|-7,7
-pair:^ guadagnati|-6,6
-pair:^ guanti|-4,4
-pair:^ had|3,-3
-pair:^ half|8,-8
-pair:^ hall|8,-8
-pair:^ he|4,-4
-pair:^ his|-8,8
-pair:^ holiday|5,-5
-pair:^ home|5,-5
-pair:^ hostel|5,-5
-pair:^ hot|-5,5
-pair:^ house_deposit|6,-6
-pair:^ house|-7,7
-pair:^ ho|1,-1
-pair:^ hrv|-5,5
-pair:^ hydraulic|11,-11
-pair:^ i_was_paid|5,-5
-pair:^ ibuprofene|-6,6
-pair:^ ibu|-10,10
-pair:^ if|6,-6
-pair:^ il|2,-2
-pair:^ indennita|5,-5
-pair:^ ingresso|-5,5
-pair:^ into|-7,7
-pair:^ invoiced|5,-5
-pair:^ invoice|3,-3
-pair:^ iris|7,-7
-pair:^ it|-5,5
-pair:^ i|-3,3
-pair:^ jeans|-9,9
-pair:^ job|-7,7
-pair:^ jordan|6,-6
-pair:^ jo|6,-6
-pair:^ keep|14,-14
-pair:^ key|12,-12
-pair:^ kids|5,-5
-pair:^ kirsty|7,-7
-pair:^ kit|4,-4
-pair:^ knee|8,-8
-pair:^ lampadine|-5,5
-pair:^ lamp|-10,10
-pair:^ lana|-11,11
-pair:^ landed|-6,6
-pair:^ laptop|-7,7
-pair:^ lashes|6,-6
-pair:^ latte|-6,6
-pair:^ lavaggio|5,-5
-pair:^ lavanderia|5,-5
-pair:^ la|-3,3
-pair:^ learn|-9,9
-pair:^ lecture|-8,8
-pair:^ lego|6,-6
-pair:^ let|5,-5
-pair:^ lezioni|4,-4
-pair:^ light|-6,6
-pair:^ lisa|11,-11
-pair:^ lista|6,-6
-pair:^ littmann|8,-8
-pair:^ loaded|-4,4
-pair:^ load|6,-6
-pair:^ locker|-3,3
-pair:^ lock|9,-9
-pair:^ locomotiva|7,-7
-pair:^ lost|4,-4
-pair:^ lotto|-7,7
-pair:^ low|-7,7
-pair:^ lo|-8,8
-pair:^ lucchetto|-10,10
-pair:^ luce|-4,4
-pair:^ lucy|5,-5
-pair:^ l|10,-10
-pair:^ made|2,-2
-pair:^ malta|-5,5
-pair:^ mancano|-6,6
-pair:^ mancia|7,-7
-pair:^ mandata|4,-4
-pair:^ mandato|5,-5
-pair:^ manga|5,-5
-pair:^ mason|-7,7
-pair:^ materasso|7,-7
-pair:^ melatonin|8,-8
-pair:^ metano|5,-5
-pair:^ meter|-9,9
-pair:^ metro|8,-8
-pair:^ metti|5,-5
-pair:^ mi_hanno|-4,4
-pair:^ mi_restano|-6,6
-pair:^ minibus|6,-6
-pair:^ mini|-6,6
-pair:^ mio|-4,4
-pair:^ missed|-7,7
-pair:^ mi|10,-10
-pair:^ model|6,-6
-pair:^ monitor|-11,11
-pair:^ monopattino|4,-4
-pair:^ monzo|5,-5
-pair:^ mooring|-12,12
-pair:^ mortgage|5,-5
-pair:^ moved|-1,1
-pair:^ mr|-11,11
-pair:^ mum|-7,7
-pair:^ muta|5,-5
-pair:^ my|-6,6
-pair:^ m|8,-8
-pair:^ navetta|-13,13
-pair:^ need_to|8,-8
-pair:^ nella|11,-11
-pair:^ never|8,-8
-pair:^ new|11,-11
-pair:^ niente|5,-5
-pair:^ night|-5,5
-pair:^ noah|-11,11
-pair:^ nobody|-4,4
-pair:^ noleggio|4,-4
-pair:^ nonna|-4,4
-pair:^ non|2,-2
-pair:^ not|12,-12
-pair:^ number|7,-7
-pair:^ nuova|-6,6
-pair:^ nuovo|7,-7
-pair:^ obiettivo|-5,5
-pair:^ old|3,-3
-pair:^ ombrello|5,-5
-pair:^ only|-4,4
-pair:^ on|-10,10
-pair:^ order|4,-4
-pair:^ ormeggio|-8,8
-pair:^ oura|-8,8
-pair:^ our|-4,4
-pair:^ oven|-9,9
-pair:^ overdraft|5,-5
-pair:^ owe|4,-4
-pair:^ pacchetto|5,-5
-pair:^ pagato|1,-1
-pair:^ paid|-1,1
-pair:^ paint|-7,7
-pair:^ pane|5,-5
-pair:^ pantaloni|-6,6
-pair:^ papa|8,-8
-pair:^ paper|6,-6
-pair:^ parcheggio|5,-5
-pair:^ parking|3,-3
-pair:^ passato|4,-4
-pair:^ passed|5,-5
-pair:^ pass|-11,11
-pair:^ pasta|-10,10
-pair:^ pastiglie|5,-5
-pair:^ payment|-6,6
-pair:^ payroll|-10,10
-pair:^ pay|-7,7
-pair:^ pedaggio|4,-4
-pair:^ per|-1,1
-pair:^ petrol|4,-4
-pair:^ pettorale|-11,11
-pair:^ phone|11,-11
-pair:^ physio|-9,9
-pair:^ piazzola|-7,7
-pair:^ pin|-8,8
-pair:^ pitch|-9,9
-pair:^ poltrona|8,-8
-pair:^ portfolio|7,-7
-pair:^ posteggio|-7,7
-pair:^ pranzo|5,-5
-pair:^ prelevati|2,-2
-pair:^ presa|-9,9
-pair:^ presi|-4,4
-pair:^ preso|-11,11
-pair:^ preventivo|5,-5
-pair:^ prev|9,-9
-pair:^ pre|-7,7
-pair:^ priced|4,-4
-pair:^ prima_di|6,-6
-pair:^ prima|10,-10
-pair:^ printer|-12,12
-pair:^ private|6,-6
-pair:^ probate|-4,4
-pair:^ propane|5,-5
-pair:^ pub|-4,4
-pair:^ pulled|-8,8
-pair:^ putting|13,-13
-pair:^ put|17,-17
-pair:^ p|-11,11
-pair:^ quasi|8,-8
-pair:^ quiz|4,-4
-pair:^ quota|2,-2
-pair:^ quoted|2,-2
-pair:^ radio|-7,7
-pair:^ raise|7,-7
-pair:^ ral|-11,11
-pair:^ read|-8,8
-pair:^ received|-4,4
-pair:^ recruiter|11,-11
-pair:^ refund|2,-2
-pair:^ refused|6,-6
-pair:^ reperibilita|9,-9
-pair:^ resa|-15,15
-pair:^ reserved|-7,7
-pair:^ reso|-10,10
-pair:^ resting|-5,5
-pair:^ retention|-6,6
-pair:^ revisione|3,-3
-pair:^ ricevuti|-4,4
-pair:^ rifiutato|-5,5
-pair:^ rimborso|2,-2
-pair:^ ring_light|6,-6
-pair:^ rinnovo|3,-3
-pair:^ ritirati|3,-3
-pair:^ ritirato|-5,5
-pair:^ ritiro|5,-5
-pair:^ rob|7,-7
-pair:^ roof|-9,9
-pair:^ room|7,-7
-pair:^ rosa|7,-7
-pair:^ rose|-7,7
-pair:^ rtx|7,-7
-pair:^ rugby|-6,6
-pair:^ run|-7,7
-pair:^ said|18,-18
-pair:^ salary|5,-5
-pair:^ saldato|-8,8
-pair:^ saldo|7,-7
-pair:^ sale|-9,9
-pair:^ saved|-9,9
-pair:^ save|10,-10
-pair:^ scala|8,-8
-pair:^ scarpe|-7,7
-pair:^ scarponi|6,-6
-pair:^ sci|5,-5
-pair:^ sconto|-9,9
-pair:^ scored|-5,5
-pair:^ scrap|-5,5
-pair:^ scuola|7,-7
-pair:^ seconda|5,-5
-pair:^ sedia|9,-9
-pair:^ seen|4,-4
-pair:^ segna|5,-5
-pair:^ sell|-6,6
-pair:^ servono|7,-7
-pair:^ se|7,-7
-pair:^ shampoo|-7,7
-pair:^ shed|12,-12
-pair:^ she|-6,6
-pair:^ shoes|-4,4
-pair:^ shutter|-6,6
-pair:^ signora|-8,8
-pair:^ sim|4,-4
-pair:^ ski_pass|10,-10
-pair:^ skip|-6,6
-pair:^ sofa|-9,9
-pair:^ sofia|6,-6
-pair:^ sold|-5,5
-pair:^ spent|-7,7
-pair:^ spesi|3,-3
-pair:^ split|-7,7
-pair:^ sponsor|8,-8
-pair:^ spostato|-7,7
-pair:^ spotify|-4,4
-pair:^ stage|7,-7
-pair:^ staging|-8,8
-pair:^ stagionale|4,-4
-pair:^ stair|-6,6
-pair:^ stampa|6,-6
-pair:^ standing_desk|8,-8
-pair:^ stand|-16,16
-pair:^ stanza|-3,3
-pair:^ stivali|-9,9
-pair:^ storage_unit|-12,12
-pair:^ store|5,-5
-pair:^ sto|7,-7
-pair:^ stuck|-4,4
-pair:^ studio|-11,11
-pair:^ sub|-10,10
-pair:^ sugar|-8,8
-pair:^ sulla|9,-9
-pair:^ sul|11,-11
-pair:^ super|-6,6
-pair:^ supplier|-9,9
-pair:^ su|9,-9
-pair:^ tablet|-5,5
-pair:^ tachipirina|6,-6
-pair:^ tagliando|5,-5
-pair:^ taglia|8,-8
-pair:^ taglio|5,-5
-pair:^ take|-6,6
-pair:^ tappi|7,-7
-pair:^ targa|-9,9
-pair:^ target|-6,6
-pair:^ tartufo|-9,9
-pair:^ teacher|-6,6
-pair:^ tea|7,-7
-pair:^ telecaster|8,-8
-pair:^ term|7,-7
-pair:^ tessera|5,-5
-pair:^ te|7,-7
-pair:^ that|12,-12
-pair:^ there|9,-9
-pair:^ thermal|6,-6
-pair:^ they_want|5,-5
-pair:^ they|2,-2
-pair:^ the|-3,3
-pair:^ threw|-5,5
-pair:^ ticket|-13,13
-pair:^ till|13,-13
-pair:^ tim|-6,6
-pair:^ tinta|-8,8
-pair:^ tipped|-8,8
-pair:^ tips|-10,10
-pair:^ tip|-10,10
-pair:^ toefl|-9,9
-pair:^ told|12,-12
-pair:^ toner|-11,11
-pair:^ took|-6,6
-pair:^ torta|5,-5
-pair:^ track|7,-7
-pair:^ traghetto|5,-5
-pair:^ trainers|-7,7
-pair:^ train|-4,4
-pair:^ transfer|7,-7
-pair:^ trasferiti|3,-3
-pair:^ travel|5,-5
-pair:^ treno|-3,3
-pair:^ tubo|-8,8
-pair:^ turno|4,-4
-pair:^ tuta|-6,6
-pair:^ tv|7,-7
-pair:^ ultimo|-11,11
-pair:^ umidita|-7,7
-pair:^ una|14,-14
-pair:^ un|7,-7
-pair:^ uscita|6,-6
-pair:^ u|-9,9
-pair:^ vaccino|5,-5
-pair:^ van|-4,4
-pair:^ vendor|6,-6
-pair:^ vinile|5,-5
-pair:^ visa|-10,10
-pair:^ visita|-4,4
-pair:^ visto|-6,6
-pair:^ vodafone|7,-7
-pair:^ volevo|6,-6
-pair:^ volo|-3,3
-pair:^ vorrei|4,-4
-pair:^ wages|3,-3
-pair:^ waiting_for|-7,7
-pair:^ walk|-7,7
-pair:^ wallet|7,-7
-pair:^ want_to|-3,3
-pair:^ ward|-6,6
-pair:^ warhammer|7,-7
-pair:^ wash|-7,7
-pair:^ was|5,-5
-pair:^ water|8,-8
-pair:^ wedding|3,-3
-pair:^ weighed_in|6,-6
-pair:^ we|4,-4
-pair:^ wifi|-4,4
-pair:^ wool|-6,6
-pair:^ work|3,-3
-pair:^ wrote|-7,7
-pair:^ x|4,-4
-pair:^ yard|5,-5
-pair:^ zelle|4,-4
-pair:^ zoe|-6,6
-pair:^ zoo|6,-6
-pair:a #|-13,13
-pair:a 4|-8,8
-pair:a <price>|2,-2
-pair:a <read>|-4,4
-pair:a casa|2,-2
-pair:a cena|-10,10
-pair:a cheque|4,-4
+pair:<read> with|-6,6
+pair:= <price>|-5,5
+pair:@ <price>|4,-4
+pair:a #|-19,19
+pair:a 4|-6,6
+pair:a <price>|3,-3
+pair:a bag|5,-5
+pair:a cardigan|7,-7
+pair:a car|4,-4
+pair:a cena|-6,6
+pair:a client|4,-4
 pair:a coat|5,-5
-pair:a colazione|-13,13
-pair:a colleague|-8,8
-pair:a customer|-2,2
-pair:a gift|-7,7
+pair:a colazione|-9,9
+pair:a colleague|-9,9
+pair:a customer|-5,5
+pair:a friend|-8,8
 pair:a little|-7,7
-pair:a loan|5,-5
-pair:a mamma|8,-8
-pair:a meno|-10,10
-pair:a me|4,-4
-pair:a mia|-7,7
-pair:a mio|3,-3
-pair:a noleggio|5,-5
-pair:a pranzo|-5,5
-pair:a price|-7,7
+pair:a loan|6,-6
+pair:a mamma|6,-6
+pair:a meno|-7,7
+pair:a me|2,-2
+pair:a mia|-6,6
+pair:a mio|2,-2
+pair:a month|4,-4
+pair:a natale|4,-4
+pair:a new|-3,3
+pair:a noleggio|7,-7
+pair:a price|-9,9
 pair:a quote|11,-11
-pair:a refund|-6,6
-pair:a riposo|-6,6
-pair:a scratchcard|6,-6
+pair:a refund|-7,7
 pair:a secco|-6,6
 pair:a set|10,-10
-pair:a tavola|-10,10
-pair:a un|-6,6
-pair:a week|8,-8
-pair:a year|7,-7
-pair:a_testa ^|-4,4
-pair:abbiamo preso|4,-4
-pair:account <price>|3,-3
-pair:account ^|2,-2
-pair:accreditati <price>|3,-3
-pair:acqua #|5,-5
-pair:acqua <price>|8,-8
-pair:acqua del|-8,8
-pair:addebitato <price>|4,-4
-pair:advertised at|6,-6
-pair:affitto ^|4,-4
-pair:after <price>|-11,11
+pair:a sofa|6,-6
+pair:a tavola|-14,14
+pair:a tent|8,-8
+pair:a un|-5,5
+pair:a wedding|-7,7
+pair:a week|4,-4
+pair:a year|9,-9
+pair:about <price>|-4,4
+pair:accantonato <price>|7,-7
+pair:account <price>|6,-6
+pair:acqua <price>|11,-11
+pair:acqua del|-5,5
+pair:advertised at|10,-10
+pair:affitto di|5,-5
+pair:after <price>|-10,10
 pair:after all|14,-14
-pair:after lunch|-8,8
-pair:after the|11,-11
-pair:air_fryer at|7,-7
+pair:after lunch|-5,5
+pair:after the|9,-9
+pair:age #|-5,5
+pair:air_fryer at|8,-8
 pair:airwrap <price>|5,-5
-pair:al <price>|-16,16
-pair:al banco|10,-10
-pair:al canile|-6,6
-pair:al cliente|4,-4
-pair:al mercatino|-9,9
-pair:al mercato|5,-5
-pair:al mese|11,-11
-pair:al vicino|4,-4
-pair:al_chilo ^|-5,5
-pair:al_giorno ,|-7,7
-pair:al_giorno ^|6,-6
-pair:alarm <price>|-9,9
-pair:all <price>|-13,13
-pair:all ^|7,-7
-pair:all asta|7,-7
-pair:all night|-8,8
-pair:all_in ^|6,-6
-pair:alla fine|4,-4
-pair:alla maturita|-6,6
+pair:al <price>|-19,19
+pair:al banco|12,-12
+pair:al canile|-8,8
+pair:al lotto|4,-4
+pair:al massimo|6,-6
+pair:al mercatino|-12,12
+pair:al mercato|6,-6
+pair:al mese|10,-10
+pair:al mio|3,-3
+pair:al pub|-4,4
+pair:al vicino|6,-6
+pair:alarm <price>|-8,8
+pair:albergo <price>|7,-7
+pair:all #|4,-4
+pair:all .|6,-6
+pair:all <price>|-14,14
+pair:all apprendista|7,-7
+pair:all asta|4,-4
+pair:all night|-13,13
+pair:alla fine|6,-6
+pair:alla maturita|-10,10
 pair:alla posta|4,-4
-pair:alla sua|6,-6
-pair:allarme <price>|-13,13
-pair:alle <read>|-4,4
-pair:almeno <price>|3,-3
-pair:alto <price>|-18,18
-pair:alzare a|21,-21
-pair:am <price>|-4,4
-pair:an <price>|-5,5
-pair:ancora <price>|7,-7
-pair:ancora la|-5,5
-pair:and #|-5,5
-pair:and <price>|-12,12
-pair:and <read>|-3,3
-pair:and a|-5,5
+pair:allarme <price>|-12,12
+pair:alle <read>|-5,5
+pair:allungato <price>|4,-4
+pair:along the|-6,6
+pair:alto <price>|-12,12
+pair:alzare a|14,-14
+pair:am <price>|-8,8
+pair:ancora <price>|6,-6
+pair:ancora non|5,-5
+pair:and <price>|-10,10
+pair:and a|-2,2
+pair:and bought|4,-4
 pair:and had|4,-4
-pair:and i|2,-2
-pair:and not|-8,8
-pair:and now|-4,4
-pair:and only|-5,5
-pair:and she|-3,3
-pair:and still|-9,9
-pair:and then|4,-4
-pair:and they|-5,5
-pair:and the|-9,9
-pair:and took|-11,11
+pair:and he|-4,4
+pair:and i|1,-1
+pair:and my|-11,11
+pair:and not|-6,6
+pair:and paid|2,-2
+pair:and still|-11,11
+pair:and then|5,-5
+pair:and they|-3,3
+pair:and the|-2,2
+pair:and took|-10,10
+pair:and was|4,-4
 pair:and we|-11,11
-pair:andata_e_ritorno <price>|7,-7
-pair:andato a|6,-6
-pair:anni <price>|-5,5
-pair:anno ,|6,-6
-pair:anno .|-6,6
-pair:another <price>|7,-7
-pair:april ^|7,-7
-pair:are <price>|3,-3
-pair:are a|-13,13
-pair:around <price>|7,-7
-pair:arrivare a|-10,10
-pair:arrivati <price>|3,-3
-pair:arrivato <price>|5,-5
-pair:arrivato ^|3,-3
-pair:arrivato il|-14,14
-pair:arrived ^|-5,5
-pair:aspetto che|6,-6
-pair:at #|-13,13
-pair:at <price>|2,-2
-pair:at <read>|5,-5
-pair:at age|-8,8
-pair:at aldi|10,-10
+pair:andata_e_ritorno <price>|8,-8
+pair:andato a|7,-7
+pair:anello x|7,-7
+pair:anni <price>|-6,6
+pair:anno ,|8,-8
+pair:another <price>|5,-5
+pair:anticipo casa|5,-5
+pair:are <price>|4,-4
+pair:are a|-10,10
+pair:around <price>|10,-10
+pair:arrivare a|-8,8
+pair:arrivati <price>|4,-4
+pair:arrivato <price>|6,-6
+pair:arrivato il|-19,19
+pair:asciugatrice <price>|6,-6
+pair:asked <price>|9,-9
+pair:at #|-10,10
+pair:at <price>|-1,1
+pair:at <read>|2,-2
+pair:at age|-7,7
+pair:at aldi|7,-7
 pair:at a|-4,4
-pair:at bingo|8,-8
-pair:at no|-5,5
-pair:at the|5,-5
-pair:ate <price>|-5,5
-pair:aula <price>|-8,8
-pair:aumento di|5,-5
-pair:auto <price>|5,-5
-pair:ava s|9,-9
-pair:avuto <price>|4,-4
-pair:away .|7,-7
-pair:az <price>|-12,12
-pair:b #|-3,3
-pair:b <price>|-4,4
-pair:b ^|-9,9
-pair:back .|-5,5
-pair:back <price>|8,-8
-pair:back at|-5,5
-pair:back door|-9,9
-pair:back for|6,-6
+pair:at exit|-8,8
+pair:at last|5,-5
+pair:at the|-2,2
+pair:ate <price>|-4,4
+pair:aula <price>|-6,6
+pair:aumento di|9,-9
+pair:auto to|6,-6
+pair:ava s|10,-10
+pair:avanza <price>|4,-4
+pair:avevo <price>|-6,6
+pair:avuto <price>|5,-5
+pair:az <price>|-11,11
+pair:b #|-4,4
+pair:b <price>|5,-5
+pair:back .|-4,4
+pair:back <price>|10,-10
+pair:back and|5,-5
+pair:back door|-6,6
+pair:back for|7,-7
+pair:back from|3,-3
+pair:back off|5,-5
 pair:back on|4,-4
-pair:back to|-4,4
-pair:bag ^|-5,5
+pair:back to|-6,6
+pair:bag <price>|-3,3
 pair:bags <price>|3,-3
-pair:bags of|-4,4
-pair:bait <price>|9,-9
-pair:balance <price>|3,-3
-pair:balloons <price>|-7,7
-pair:bank <price>|6,-6
-pair:bank ^|-2,2
-pair:bar <price>|3,-3
-pair:bar ^|-5,5
-pair:barca <price>|6,-6
-pair:base d|10,-10
-pair:battery <price>|6,-6
-pair:bay #|-8,8
-pair:beans <price>|-6,6
-pair:bed <price>|-5,5
-pair:been #|-8,8
-pair:been <price>|-9,9
-pair:before <price>|-10,10
-pair:before <read>|7,-7
-pair:before im|-9,9
-pair:before the|-5,5
-pair:before_i_m <price>|-6,6
-pair:before_i_turn <price>|-9,9
-pair:behind the|-5,5
-pair:below <price>|7,-7
-pair:benzina <price>|6,-6
-pair:bianco <price>|11,-11
-pair:bici di|-10,10
-pair:bid <price>|5,-5
+pair:bags of|-3,3
+pair:balance <price>|2,-2
+pair:banco <price>|-8,8
+pair:banco <read>|7,-7
+pair:band <price>|6,-6
+pair:bank <price>|4,-4
+pair:barca <price>|5,-5
+pair:base d|11,-11
+pair:bay #|-10,10
+pair:bed .|-5,5
+pair:bed <price>|-9,9
+pair:before <price>|-12,12
+pair:before im|-6,6
+pair:before i|-5,5
+pair:before_i_m <price>|-5,5
+pair:before_i_turn <price>|-10,10
+pair:behind the|-6,6
+pair:below <price>|8,-8
+pair:bianco <price>|6,-6
+pair:bici <price>|-5,5
+pair:bici di|-8,8
+pair:biglietti da|8,-8
 pair:biglietto da|6,-6
-pair:billed <price>|-7,7
-pair:bilocale <price>|-7,7
-pair:bimbi <price>|-6,6
-pair:bingo ^|6,-6
+pair:biglietto per|5,-5
+pair:bike <price>|-9,9
+pair:bike is|-8,8
 pair:birra <price>|4,-4
-pair:blanket <price>|9,-9
-pair:blew <price>|6,-6
-pair:block of|7,-7
-pair:board <price>|-4,4
-pair:boat <price>|11,-11
-pair:booked ^|-10,10
-pair:boots <price>|-20,20
-pair:boots ^|8,-8
-pair:bought a|11,-11
-pair:bought her|-5,5
-pair:bowling <price>|-7,7
-pair:box <price>|-3,3
+pair:blanket <price>|7,-7
+pair:block of|10,-10
+pair:board <price>|-6,6
+pair:boat <price>|10,-10
+pair:bonus di|6,-6
+pair:book <price>|5,-5
+pair:booking ha|5,-5
+pair:boots <price>|-11,11
+pair:borsa :|6,-6
+pair:bought <price>|-8,8
+pair:bought a|10,-10
+pair:bowling <price>|-8,8
 pair:box of|8,-8
-pair:boxes <price>|9,-9
-pair:bread <price>|6,-6
-pair:break <price>|-12,12
-pair:bridal party|-9,9
-pair:brother <price>|8,-8
-pair:brunch <price>|6,-6
-pair:buffer ^|9,-9
+pair:boxes <price>|7,-7
+pair:bread <price>|4,-4
+pair:break <price>|-10,10
+pair:bridal party|-8,8
+pair:bridge on|-6,6
+pair:brought <price>|3,-3
+pair:brunch <price>|5,-5
 pair:buono da|7,-7
-pair:bus #|-8,8
-pair:bus <price>|-11,11
-pair:bus to|-7,7
-pair:bus_pass <price>|5,-5
-pair:busta <price>|-7,7
-pair:busta ^|10,-10
-pair:buy a|6,-6
-pair:buy the|8,-8
-pair:by <price>|-15,15
-pair:by <read>|2,-2
-pair:by a|6,-6
-pair:by for|7,-7
-pair:by next|-5,5
-pair:by_summer ^|-8,8
-pair:c era|6,-6
-pair:cabina <price>|-5,5
-pair:caffe <price>|2,-2
-pair:caffe e|4,-4
-pair:calibro <price>|-10,10
-pair:cambiati <price>|-8,8
-pair:came back|-7,7
-pair:came_in <price>|8,-8
-pair:came_in at|5,-5
-pair:came_out ^|-12,12
-pair:came_to <price>|7,-7
-pair:camera <price>|-5,5
-pair:camera ^|-9,9
-pair:camera for|6,-6
-pair:camp <price>|9,-9
-pair:cans at|-8,8
-pair:cantina <price>|-6,6
-pair:capo <price>|-5,5
-pair:card .|-6,6
-pair:card <price>|5,-5
-pair:card ^|3,-3
+pair:bus <price>|-12,12
+pair:busta <price>|-8,8
+pair:but i|-4,4
+pair:buy a|7,-7
+pair:buy the|7,-7
+pair:by #|-2,2
+pair:by <price>|-5,5
+pair:by <read>|1,-1
+pair:by a|7,-7
+pair:by card|4,-4
+pair:by for|5,-5
+pair:by the|-5,5
+pair:c era|9,-9
+pair:cabina <price>|-8,8
+pair:calibro <price>|-9,9
+pair:cambiati <price>|-7,7
+pair:came back|-5,5
+pair:came home|-4,4
+pair:came_in <price>|7,-7
+pair:came_to <price>|3,-3
+pair:camera <price>|-6,6
+pair:camp <price>|5,-5
+pair:cancelled the|7,-7
+pair:cans at|-6,6
+pair:cantiere <price>|5,-5
+pair:cantina <price>|-7,7
+pair:capo <price>|-8,8
+pair:car s|-6,6
+pair:card .|-8,8
+pair:card <price>|10,-10
+pair:cardigan at|6,-6
 pair:cards <price>|5,-5
-pair:cargo bike|9,-9
-pair:caricati <price>|-8,8
+pair:cargo bike|12,-12
+pair:caricati <price>|-9,9
 pair:caricato <price>|-6,6
-pair:carta .|-7,7
+pair:carta .|-6,6
+pair:carta <price>|6,-6
 pair:casa .|5,-5
-pair:casa <price>|11,-11
-pair:casa mia|-9,9
-pair:cash ^|8,-8
-pair:cassa <price>|-11,11
-pair:cassa di|6,-6
-pair:cena .|-6,6
-pair:cena ^|8,-8
-pair:cena in|-6,6
-pair:certificate <price>|6,-6
-pair:changed my|11,-11
+pair:casa <price>|13,-13
+pair:casa mia|-10,10
+pair:case <price>|6,-6
+pair:casello <price>|6,-6
+pair:cassa di|7,-7
+pair:cassette <price>|4,-4
+pair:ce la|8,-8
+pair:certificate <price>|7,-7
+pair:chair <price>|-5,5
+pair:changed my|12,-12
+pair:changed to|-10,10
 pair:charge <price>|9,-9
-pair:charged ^|5,-5
-pair:charged my|-8,8
-pair:charges <price>|7,-7
-pair:che devo|5,-5
-pair:che ho|2,-2
-pair:check for|6,-6
-pair:chews <price>|8,-8
-pair:chiara <price>|-6,6
-pair:chiede <price>|8,-8
-pair:chiedo <price>|12,-12
-pair:chiedono <price>|3,-3
-pair:chiesto <price>|12,-12
-pair:ci ho|6,-6
-pair:ci sono|7,-7
-pair:ci_hanno dato|-6,6
-pair:ci_vogliono <price>|-7,7
-pair:civico #|7,-7
-pair:civico <price>|-7,7
-pair:client <price>|4,-4
-pair:client ^|-6,6
-pair:cliente <price>|-7,7
-pair:cliente vuole|6,-6
-pair:clienti <price>|5,-5
-pair:clinic .|-9,9
-pair:club ,|-6,6
-pair:club <price>|6,-6
-pair:cm ,|-10,10
+pair:charged <price>|3,-3
+pair:charged me|2,-2
+pair:charged my|-7,7
+pair:charges <price>|4,-4
+pair:che ho|4,-4
+pair:check <price>|8,-8
+pair:check for|3,-3
+pair:check in|-8,8
+pair:chews <price>|6,-6
+pair:chiede <price>|10,-10
+pair:chiedo <price>|10,-10
+pair:chiedono <price>|5,-5
+pair:chiesto <price>|15,-15
+pair:chucked <price>|5,-5
+pair:ci ho|4,-4
+pair:ci sono|6,-6
+pair:ci_hanno dato|-5,5
+pair:circa <price>|4,-4
+pair:civico <price>|-6,6
+pair:class #|5,-5
+pair:class <price>|-4,4
+pair:client s|5,-5
+pair:cliente .|4,-4
+pair:cliente <price>|-9,9
+pair:cliente e|5,-5
+pair:cliente per|4,-4
+pair:clienti <price>|4,-4
+pair:clinic .|-6,6
+pair:club <price>|4,-4
+pair:cm ,|-7,7
+pair:cm <price>|6,-6
 pair:coach <price>|-9,9
-pair:coat <price>|7,-7
-pair:coat for|6,-6
-pair:code for|-12,12
-pair:codice del|-5,5
-pair:colazione .|-11,11
-pair:colesterolo <price>|-6,6
+pair:coat <price>|6,-6
+pair:code for|-9,9
+pair:coffee <price>|7,-7
+pair:colazione .|-12,12
 pair:collana da|7,-7
-pair:collect <price>|6,-6
-pair:collected <price>|-4,4
-pair:collection ^|5,-5
+pair:collect <price>|9,-9
+pair:collected <price>|-2,2
+pair:collection <price>|5,-5
+pair:collega ha|7,-7
 pair:collega mi_deve|-7,7
 pair:come to|5,-5
-pair:comes out|8,-8
 pair:compleanno .|-5,5
-pair:comprato una|5,-5
-pair:con #|-2,2
-pair:con <price>|-10,10
-pair:con i|-7,7
-pair:con la|-7,7
+pair:comprato una|6,-6
+pair:compressione <price>|-6,6
+pair:con #|-6,6
+pair:con <price>|-3,3
+pair:con ed|5,-5
+pair:con la|-4,4
 pair:con le|5,-5
-pair:con lo|5,-5
-pair:con paypal|5,-5
-pair:con un|-4,4
-pair:contanti in|5,-5
+pair:con l|-4,4
+pair:con un|2,-2
+pair:condominio <price>|4,-4
+pair:contanti <price>|4,-4
+pair:conto ,|3,-3
 pair:conto <price>|2,-2
-pair:conto ^|4,-4
-pair:conto delle|-5,5
-pair:corsa ^|-16,16
-pair:corso <price>|-12,12
+pair:corso <price>|-10,10
 pair:corso di|2,-2
 pair:corso oss|9,-9
-pair:cost <price>|10,-10
-pair:costa <price>|7,-7
-pair:costato <price>|7,-7
-pair:costs <price>|5,-5
-pair:could be|8,-8
-pair:count <price>|-8,8
-pair:course <price>|15,-15
-pair:course ^|7,-7
-pair:cover <price>|6,-6
-pair:coworking desk|-6,6
-pair:cream <price>|6,-6
-pair:credit score|-7,7
-pair:cucina <price>|-6,6
-pair:customer s|10,-10
-pair:cut <price>|5,-5
-pair:d <price>|-5,5
+pair:corso serale|6,-6
+pair:cost <price>|6,-6
+pair:costa <price>|5,-5
+pair:costano <price>|5,-5
+pair:costato <price>|6,-6
+pair:costs <price>|4,-4
+pair:could be|9,-9
+pair:course <price>|10,-10
+pair:court <price>|5,-5
+pair:coworking desk|-7,7
+pair:credit score|-8,8
+pair:cucina <price>|-7,7
+pair:cugino ha|-7,7
+pair:cut <price>|8,-8
+pair:d argento|-6,6
+pair:d asta|9,-9
 pair:d be|5,-5
-pair:da #|1,-1
-pair:da <price>|-2,2
-pair:da <read>|-12,12
-pair:da aprile|10,-10
-pair:da fare|-14,14
-pair:da gennaio|6,-6
-pair:da mamma|-6,6
-pair:da parte|9,-9
-pair:da portare|9,-9
-pair:da rinnovare|7,-7
-pair:da un|4,-4
-pair:dad .|6,-6
-pair:dad <price>|6,-6
-pair:dal #|9,-9
-pair:dal <price>|-14,14
-pair:dal mio|6,-6
-pair:dalla nonna|5,-5
-pair:dati <price>|5,-5
+pair:da #|5,-5
+pair:da <price>|-1,1
+pair:da <read>|-8,8
+pair:da aprile|7,-7
+pair:da fare|-13,13
+pair:da gennaio|10,-10
+pair:da parte|13,-13
+pair:da portare|11,-11
+pair:da sola|-7,7
+pair:dad .|8,-8
+pair:dal #|6,-6
+pair:dal <price>|-12,12
+pair:dal mio|5,-5
+pair:dare <price>|4,-4
+pair:dati <price>|3,-3
 pair:dato <price>|1,-1
-pair:dato il|-6,6
-pair:dato i|5,-5
-pair:day ,|-4,4
+pair:dato a|4,-4
+pair:day #|-6,6
+pair:day ,|-5,5
 pair:day .|3,-3
-pair:day <price>|-5,5
-pair:day ^|-7,7
-pair:days <price>|6,-6
-pair:days ^|3,-3
-pair:debito di|5,-5
-pair:decided against|8,-8
-pair:deck #|-7,7
-pair:dei #|7,-7
-pair:dei <price>|-9,9
-pair:del #|2,-2
-pair:del <price>|-31,31
-pair:del <read>|7,-7
-pair:del box|-9,9
-pair:del cancello|-5,5
-pair:del cinema|-8,8
-pair:del cliente|4,-4
-pair:del corso|4,-4
-pair:del gas|4,-4
+pair:day <price>|-7,7
+pair:days <price>|5,-5
+pair:debito di|7,-7
+pair:dei #|6,-6
+pair:dei <price>|-12,12
+pair:del <price>|-27,27
+pair:del <read>|6,-6
+pair:del box|-8,8
+pair:del cliente|7,-7
+pair:del garage|-4,4
+pair:del gas|-4,4
+pair:del gruppo|7,-7
 pair:del libro|-6,6
-pair:del mese|-3,3
 pair:del mio|8,-8
-pair:del nonno|-8,8
-pair:delivery ^|5,-5
-pair:dell acqua|-5,5
-pair:dell anno|8,-8
-pair:della canonica|-7,7
-pair:della luce|4,-4
-pair:delle <read>|6,-6
-pair:deposit of|8,-8
-pair:deposited <price>|3,-3
-pair:deposito ,|-8,8
-pair:desk .|-4,4
-pair:desk <price>|-17,17
-pair:desk ^|12,-12
+pair:del negozio|4,-4
+pair:del nonno|-10,10
+pair:del vicino|-8,8
+pair:delivery <price>|-8,8
+pair:dell acqua|-4,4
+pair:dell anno|5,-5
+pair:delle <read>|7,-7
+pair:deposit of|6,-6
+pair:deposito ,|-7,7
+pair:desk <price>|-14,14
 pair:detto <price>|17,-17
-pair:detto no|7,-7
-pair:deve <price>|2,-2
+pair:deve <price>|3,-3
 pair:deve ancora|4,-4
-pair:devo <price>|10,-10
-pair:di #|7,-7
-pair:di <price>|6,-6
-pair:di <read>|11,-11
-pair:di affitto|4,-4
-pair:di casa|-8,8
-pair:di cemento|-9,9
-pair:di contributi|-7,7
-pair:di corsa|-13,13
-pair:di farina|-8,8
-pair:di gasolio|4,-4
-pair:di italiano|-5,5
+pair:devo <price>|9,-9
+pair:devo ancora|3,-3
+pair:di <price>|7,-7
+pair:di <read>|12,-12
+pair:di casa|-6,6
+pair:di cemento|-6,6
+pair:di chiara|-6,6
+pair:di contributi|-10,10
+pair:di corsa|-16,16
+pair:di farina|-10,10
+pair:di gruppo|8,-8
+pair:di italiano|-6,6
 pair:di leo|-8,8
-pair:di luce|5,-5
-pair:di mamma|-7,7
-pair:di mance|4,-4
-pair:di paghetta|6,-6
-pair:di papa|-3,3
-pair:di piu|-5,5
-pair:di pomodoro|-6,6
-pair:di preventivo|5,-5
-pair:di sicurezza|-6,6
+pair:di mamma|-5,5
+pair:di mance|9,-9
+pair:di mia|3,-3
+pair:di mio|3,-3
+pair:di multa|4,-4
+pair:di paghetta|5,-5
+pair:di papa|-6,6
+pair:di spesa|7,-7
 pair:di stacco|-9,9
-pair:di un|4,-4
-pair:di vino|7,-7
-pair:dice <price>|9,-9
+pair:dice che|4,-4
 pair:did <price>|-5,5
-pair:did a|-4,4
-pair:did not|11,-11
-pair:did the|-6,6
-pair:diesel <price>|6,-6
-pair:dinner ^|6,-6
-pair:dinner for|-8,8
-pair:do the|5,-5
-pair:doccia <price>|-10,10
-pair:donation <price>|4,-4
-pair:done ,|-11,11
-pair:door <price>|-10,10
-pair:door ^|-5,5
-pair:door is|-10,10
-pair:dopo #|3,-3
-pair:dopo il|-9,9
-pair:dopo le|-10,10
-pair:down .|-4,4
-pair:down for|-8,8
+pair:did not|6,-6
+pair:did the|-4,4
+pair:didnt_buy the|5,-5
+pair:dinner ,|-8,8
+pair:disco <price>|5,-5
+pair:divano da|8,-8
+pair:do the|8,-8
+pair:doccia <price>|-8,8
+pair:dog s|-5,5
+pair:donated <price>|-7,7
+pair:done ,|-10,10
+pair:done <price>|4,-4
+pair:door <price>|-9,9
+pair:door is|-6,6
+pair:dopo #|4,-4
+pair:dopo il|-4,4
+pair:dopo le|-7,7
+pair:down .|-8,8
+pair:down for|-9,9
 pair:down the|5,-5
-pair:down to|8,-8
-pair:drank <price>|-6,6
-pair:drew <price>|-8,8
-pair:dropped to|-6,6
-pair:due ,|-8,8
-pair:due <read>|3,-3
-pair:due by|-2,2
-pair:due in|2,-2
-pair:dues <price>|2,-2
+pair:drew <price>|-6,6
+pair:dropped <price>|3,-3
+pair:dry <price>|8,-8
+pair:due ,|-9,9
+pair:due <read>|4,-4
+pair:due on|4,-4
+pair:dues <price>|4,-4
 pair:dyson airwrap|6,-6
+pair:e #|-10,10
 pair:e <price>|-9,9
-pair:e alla|-10,10
-pair:e al|-9,9
+pair:e alla|-12,12
+pair:e al|-5,5
+pair:e arrivata|2,-2
 pair:e arrivato|5,-5
-pair:e a|-5,5
-pair:e costata|2,-2
-pair:e costato|3,-3
-pair:e ho|1,-1
-pair:e il|-14,14
+pair:e a|-15,15
+pair:e costato|4,-4
+pair:e gli|3,-3
+pair:e il|-11,11
 pair:e la|-11,11
-pair:e l|3,-3
-pair:e mi|-3,3
-pair:e non|-2,2
-pair:e partito|-7,7
-pair:e patatine|5,-5
-pair:e stata|3,-3
-pair:e stato|5,-5
-pair:e una|-10,10
-pair:e un|-4,4
-pair:e_di <price>|3,-3
-pair:each ^|9,-9
-pair:early ^|-7,7
-pair:earn <price>|4,-4
-pair:earned <price>|2,-2
-pair:earns <price>|15,-15
-pair:emergency_fund ^|5,-5
-pair:end of|5,-5
+pair:e le|5,-5
+pair:e l|4,-4
+pair:e me|-5,5
+pair:e non|2,-2
+pair:e pane|5,-5
+pair:e partito|-6,6
+pair:e sceso|-7,7
+pair:e stato|6,-6
+pair:e una|-8,8
+pair:e un|-7,7
+pair:e uscita|-5,5
+pair:e_di <price>|5,-5
+pair:earned <price>|-3,3
+pair:earns <price>|11,-11
+pair:end of|4,-4
 pair:ends <price>|-21,21
-pair:entrati <price>|5,-5
-pair:entro <read>|-4,4
-pair:entro fine|-7,7
-pair:entro il|11,-11
-pair:entro l|-6,6
-pair:entry <price>|-6,6
-pair:era <price>|-3,3
-pair:era la|-6,6
-pair:eravamo <price>|-6,6
+pair:entrata <price>|4,-4
+pair:entrati <price>|3,-3
+pair:entro <read>|1,-1
+pair:entro fine|-4,4
+pair:entro il|14,-14
+pair:entro l|-3,3
+pair:era un|5,-5
+pair:eravamo <price>|-5,5
 pair:errore <price>|-13,13
+pair:esame <price>|-8,8
+pair:espresso <price>|-6,6
 pair:est <price>|8,-8
-pair:estimated <price>|8,-8
+pair:etsy <price>|-7,7
+pair:etti di|-5,5
 pair:exam <price>|-4,4
-pair:exit <price>|-6,6
-pair:eyes <price>|7,-7
-pair:fantacalcio <price>|-7,7
-pair:fare <price>|-12,12
-pair:fare la|5,-5
-pair:farina <price>|-5,5
-pair:fatte <price>|-6,6
-pair:fatti <price>|-9,9
-pair:fatto <price>|-13,13
-pair:fatto il|4,-4
-pair:fatto un|5,-5
-pair:fatturare <price>|5,-5
-pair:fee <price>|7,-7
-pair:fees <price>|2,-2
-pair:ferry to|5,-5
-pair:fiera <price>|6,-6
-pair:figlia <price>|-5,5
-pair:figlia ha|5,-5
-pair:figlio ha|-7,7
-pair:filter <price>|8,-8
-pair:filter is|-7,7
-pair:filtri <price>|5,-5
-pair:finally ^|-6,6
-pair:fine <read>|-2,2
-pair:fine on|9,-9
-pair:first aid|5,-5
-pair:first edition|5,-5
+pair:fantacalcio <price>|-8,8
+pair:fare <price>|-10,10
+pair:farinata <price>|6,-6
+pair:farmacia .|10,-10
+pair:farmacia <price>|3,-3
+pair:fatte <price>|-9,9
+pair:fatti <price>|-6,6
+pair:fatto <price>|-6,6
+pair:fatto un|3,-3
+pair:fattura del|2,-2
+pair:fee <price>|6,-6
+pair:ferma a|7,-7
+pair:festival ticket|10,-10
+pair:fiera <price>|5,-5
+pair:figlia <price>|-4,4
+pair:figlio <price>|3,-3
+pair:figlio ha|-4,4
+pair:filter <price>|6,-6
+pair:fine on|7,-7
+pair:finisce con|-7,7
+pair:fiori per|-5,5
+pair:first edition|8,-8
 pair:fix the|-7,7
-pair:flat ^|-11,11
-pair:flex <price>|-5,5
-pair:flight <price>|-9,9
-pair:flight is|-7,7
-pair:flight to|15,-15
+pair:flight <price>|-15,15
+pair:flight is|-12,12
+pair:flight to|17,-17
 pair:flights to|5,-5
-pair:flour <price>|-7,7
-pair:focaccia ^|-8,8
-pair:follia ^|14,-14
-pair:for #|5,-5
-pair:for <price>|-2,2
-pair:for <read>|-18,18
-pair:for an|5,-5
-pair:for a|8,-8
-pair:for babysitting|12,-12
-pair:for both|5,-5
-pair:for dinner|5,-5
-pair:for her|14,-14
-pair:for his_birthday|5,-5
-pair:for his|8,-8
-pair:for its|-9,9
-pair:for lunch|4,-4
-pair:for my|-5,5
-pair:for sale|9,-9
-pair:for the|-3,3
-pair:for work|6,-6
-pair:forno <price>|-9,9
-pair:found a|-6,6
+pair:foot <price>|-8,8
+pair:for #|6,-6
+pair:for <price>|2,-2
+pair:for <read>|-5,5
+pair:for an|9,-9
+pair:for a|6,-6
+pair:for dad|-3,3
+pair:for dinner|4,-4
+pair:for her|17,-17
+pair:for his|7,-7
+pair:for my|-1,1
+pair:for new|6,-6
+pair:for our|4,-4
+pair:for sale|10,-10
+pair:for work|4,-4
+pair:forno <price>|-6,6
+pair:found a|-5,5
+pair:friggitrice a|9,-9
+pair:from #|8,-8
 pair:from <price>|-13,13
-pair:from <read>|-7,7
-pair:from april|6,-6
-pair:from dad|-5,5
-pair:from her|6,-6
-pair:from me|2,-2
-pair:from my|5,-5
-pair:from the|-2,2
-pair:front <price>|-10,10
+pair:from <read>|-4,4
+pair:from a|-6,6
+pair:from her|7,-7
+pair:from my|3,-3
+pair:from the|2,-2
+pair:front <price>|-9,9
 pair:full day|13,-13
-pair:fund <price>|4,-4
-pair:fund ^|4,-4
+pair:fuori di|-10,10
 pair:g <price>|8,-8
-pair:gas <price>|7,-7
-pair:gas ^|4,-4
-pair:gas was|6,-6
-pair:gate <price>|-5,5
-pair:gauge <price>|-11,11
-pair:gave <price>|1,-1
-pair:gave a|7,-7
-pair:gave her|7,-7
-pair:gave him|-7,7
-pair:gave me|-6,6
-pair:gave my|5,-5
-pair:gave the|2,-2
-pair:gave us|-6,6
-pair:gb <price>|4,-4
-pair:get <price>|13,-13
-pair:get my|-9,9
-pair:get the|-3,3
-pair:giorni <price>|4,-4
-pair:giorni di|-9,9
-pair:giorno #|-4,4
-pair:giorno <price>|-7,7
-pair:girato <price>|-9,9
-pair:gita a|-8,8
-pair:give <price>|4,-4
-pair:gli stivali|5,-5
+pair:gas <price>|5,-5
+pair:gas was|9,-9
+pair:gasolio <price>|-9,9
+pair:gate #|-8,8
+pair:gate <price>|-6,6
+pair:gauge <price>|-8,8
+pair:gave <price>|5,-5
+pair:gave her|9,-9
+pair:gave him|-6,6
+pair:gave me|-4,4
+pair:gave the|5,-5
+pair:gave us|-13,13
+pair:gennaio <price>|10,-10
+pair:get <price>|9,-9
+pair:get in|5,-5
+pair:get it|5,-5
+pair:get my|-10,10
+pair:gioco <price>|6,-6
+pair:giorni <price>|5,-5
+pair:giorni di|-10,10
+pair:giorno <price>|-6,6
+pair:gita a|-5,5
+pair:gli <price>|4,-4
+pair:gli altri|-7,7
+pair:gli ho|2,-2
 pair:gloves <price>|-3,3
-pair:goal <price>|-9,9
+pair:goal :|4,-4
+pair:goal <price>|-11,11
 pair:goes_up_to <price>|-12,12
-pair:going_for <price>|5,-5
-pair:going_to <price>|18,-18
-pair:gone ^|5,-5
-pair:good for|-9,9
-pair:got #|6,-6
-pair:got <price>|-5,5
-pair:got a|2,-2
+pair:going_for <price>|4,-4
+pair:going_to <price>|17,-17
+pair:got <price>|-1,1
+pair:got a|8,-8
+pair:got her|-4,4
 pair:got my|12,-12
-pair:grande <price>|-14,14
-pair:groceries ^|5,-5
-pair:gt <price>|-7,7
-pair:guadagna <price>|4,-4
-pair:guadagnati <price>|-5,5
-pair:guanti <price>|9,-9
-pair:guide <price>|8,-8
-pair:h <read>|5,-5
-pair:ha avuto|9,-9
-pair:ha chiesto|-5,5
-pair:ha comprato|3,-3
-pair:ha dato|7,-7
-pair:ha fatto|-5,5
-pair:ha mandato|-7,7
-pair:ha pagato|3,-3
-pair:ha perso|12,-12
-pair:ha speso|9,-9
-pair:ha venduto|5,-5
-pair:ha vinto|3,-3
-pair:had #|4,-4
-pair:had <price>|-6,6
-pair:had a|5,-5
-pair:had my|7,-7
-pair:had the|6,-6
-pair:has <price>|5,-5
-pair:has a|-7,7
-pair:has_to be|-7,7
-pair:have <price>|2,-2
-pair:have not|-5,5
-pair:he s|6,-6
+pair:grande <price>|-11,11
+pair:gt <price>|-6,6
+pair:guard <price>|6,-6
+pair:guide <price>|6,-6
+pair:gym <price>|5,-5
+pair:ha avuto|10,-10
+pair:ha comprato|4,-4
+pair:ha dato|10,-10
+pair:ha mandato|-8,8
+pair:ha pagato|5,-5
+pair:ha perso|13,-13
+pair:ha restituito|4,-4
+pair:ha ricevuto|6,-6
+pair:ha speso|6,-6
+pair:ha un|5,-5
+pair:ha vinto|4,-4
+pair:had <price>|-5,5
+pair:had my|6,-6
+pair:had to|4,-4
+pair:half <price>|-5,5
+pair:half of|7,-7
+pair:half the|-6,6
+pair:has <price>|11,-11
+pair:has a|-9,9
+pair:has been|-9,9
+pair:has_to be|-11,11
+pair:have <price>|8,-8
+pair:have the|-6,6
+pair:hb <price>|-7,7
+pair:he s|5,-5
 pair:hedge .|6,-6
-pair:helmet <price>|-8,8
-pair:her <price>|10,-10
-pair:here ^|-12,12
-pair:him <price>|6,-6
-pair:him ^|6,-6
-pair:him a|-6,6
-pair:hire <price>|5,-5
-pair:his <price>|13,-13
-pair:hit <price>|-11,11
-pair:ho #|12,-12
-pair:ho <price>|11,-11
-pair:ho caricato|-7,7
-pair:ho comprato|1,-1
-pair:ho dato|8,-8
-pair:ho detto|5,-5
-pair:ho fatto|7,-7
-pair:ho inviato|-5,5
-pair:ho mandato|-5,5
-pair:ho messo|-4,4
-pair:ho pagato|3,-3
-pair:ho portato|-3,3
+pair:height <price>|-5,5
+pair:helmet <price>|-10,10
+pair:her <price>|16,-16
+pair:her a|4,-4
+pair:her first|-9,9
+pair:him <price>|7,-7
+pair:hire <price>|8,-8
+pair:his <price>|14,-14
+pair:his first|-6,6
+pair:hit <price>|-13,13
+pair:hit with_a|9,-9
+pair:ho #|17,-17
+pair:ho <price>|9,-9
+pair:ho dato|2,-2
+pair:ho detto|9,-9
+pair:ho fatto|-1,1
+pair:ho lasciato|4,-4
+pair:ho mandato|-3,3
+pair:ho messo|4,-4
+pair:ho pagato|1,-1
+pair:ho portato|-4,4
 pair:ho preso|-4,4
-pair:ho rifiutato|10,-10
+pair:ho prestato|-5,5
+pair:ho ricevuto|-5,5
+pair:ho risparmiato|6,-6
 pair:ho saldato|-6,6
-pair:ho solo|6,-6
-pair:ho speso|-3,3
-pair:ho_chiesto <price>|5,-5
-pair:home <price>|6,-6
+pair:ho speso|-2,2
+pair:ho trovato|5,-5
+pair:ho visto|5,-5
+pair:ho_chiesto <price>|4,-4
+pair:home <price>|9,-9
+pair:home for|-4,4
 pair:home with|5,-5
-pair:hoodie <price>|4,-4
-pair:hotel <price>|5,-5
-pair:house <price>|-6,6
-pair:house ^|6,-6
-pair:house in|7,-7
-pair:i #|-4,4
-pair:i <price>|2,-2
-pair:i asked|5,-5
-pair:i bought|-2,2
-pair:i cani|-7,7
-pair:i cant|5,-5
-pair:i charged|-9,9
-pair:i could|5,-5
+pair:hoodie <price>|6,-6
+pair:hotel <price>|4,-4
+pair:house <price>|-5,5
+pair:house in|8,-8
+pair:i #|-5,5
+pair:i <price>|4,-4
+pair:i am|-6,6
+pair:i bought|1,-1
+pair:i cani|-8,8
 pair:i d_like_to|-10,10
-pair:i did|-5,5
-pair:i d|6,-6
-pair:i earned|-4,4
 pair:i found|-5,5
-pair:i gave|3,-3
-pair:i got|-8,8
-pair:i had|-5,5
-pair:i have|3,-3
+pair:i gave|2,-2
+pair:i got|-2,2
+pair:i had|-4,4
+pair:i havent|4,-4
+pair:i have|4,-4
 pair:i jeans|8,-8
-pair:i like|7,-7
+pair:i like|5,-5
 pair:i ll|9,-9
-pair:i m|-11,11
-pair:i owe|4,-4
-pair:i paid|-5,5
-pair:i primi|-7,7
-pair:i saw|8,-8
-pair:i sent|-6,6
-pair:i sold|-3,3
-pair:i spent|-2,2
-pair:i suoi|7,-7
-pair:i ve_got|-5,5
-pair:i ve|10,-10
-pair:i voli|10,-10
-pair:i want|6,-6
-pair:i won|-2,2
-pair:i_miei <price>|-6,6
-pair:i_was_paid <price>|5,-5
-pair:ibuprofen <price>|-11,11
-pair:ibuprofene <price>|-7,7
-pair:ielts <price>|-8,8
-pair:il #|-8,8
-pair:il <price>|-23,23
-pair:il <read>|15,-15
-pair:il banco|-11,11
-pair:il biglietto|7,-7
-pair:il bonifico|4,-4
-pair:il calzolaio|5,-5
-pair:il capo|5,-5
-pair:il cliente|3,-3
-pair:il codice|-7,7
-pair:il contatore|-9,9
-pair:il conto|-4,4
-pair:il corso|5,-5
-pair:il debito|5,-5
-pair:il divano|-7,7
-pair:il dottore|-4,4
-pair:il giro|5,-5
-pair:il gommista|7,-7
-pair:il latte|5,-5
-pair:il matrimonio|5,-5
-pair:il mese|3,-3
+pair:i made|-8,8
+pair:i must|4,-4
+pair:i m|-6,6
+pair:i owe|7,-7
+pair:i paid|-6,6
+pair:i passed|-4,4
+pair:i plan_to|8,-8
+pair:i planted|-6,6
+pair:i primi|-4,4
+pair:i put|-3,3
+pair:i said|-7,7
+pair:i saw|6,-6
+pair:i shall|-7,7
+pair:i soldi|5,-5
+pair:i suoi|9,-9
+pair:i took|3,-3
+pair:i ve_got|-4,4
+pair:i ve|9,-9
+pair:i walked|4,-4
+pair:i want_to|-3,3
+pair:i want|9,-9
+pair:i was|3,-3
+pair:i won|4,-4
+pair:i_miei <price>|-5,5
+pair:ielts <price>|-5,5
+pair:if it|-7,7
+pair:if we|7,-7
+pair:il #|-11,11
+pair:il <price>|-26,26
+pair:il <read>|16,-16
+pair:il banco|-7,7
+pair:il biglietto|5,-5
+pair:il bus|-6,6
+pair:il cinema|5,-5
+pair:il cliente|4,-4
+pair:il codice|-4,4
+pair:il compleanno|4,-4
+pair:il contatore|-10,10
+pair:il conto|-2,2
+pair:il corso|6,-6
+pair:il divano|-6,6
+pair:il furgone|7,-7
+pair:il latte|7,-7
+pair:il matrimonio|4,-4
+pair:il meccanico|5,-5
+pair:il medico|-5,5
+pair:il mese|5,-5
 pair:il mio|4,-4
 pair:il notaio|-8,8
-pair:il numero|-7,7
-pair:il pacco|-4,4
-pair:il parcheggio|-6,6
-pair:il premio|7,-7
-pair:il preventivo|4,-4
-pair:il progetto|-6,6
-pair:il regalo|4,-4
-pair:il rimborso|-12,12
-pair:il sacco|-6,6
-pair:il signor|6,-6
-pair:il telecomando|-9,9
-pair:il telefono|-4,4
-pair:il tetto|3,-3
-pair:il treno|-8,8
-pair:il vicino|5,-5
+pair:il numero|-10,10
+pair:il parcheggio|-10,10
+pair:il pieno|4,-4
+pair:il pranzo|5,-5
+pair:il premio|8,-8
+pair:il prezzo|6,-6
+pair:il primo|4,-4
+pair:il regalo|7,-7
+pair:il rimborso|-10,10
+pair:il taglio|9,-9
+pair:il teatro|5,-5
+pair:il telecomando|-7,7
+pair:il tfr|5,-5
+pair:il treno|-7,7
+pair:il viaggio|4,-4
 pair:im <price>|-9,9
-pair:in #|-2,2
-pair:in ,|-4,4
-pair:in .|10,-10
-pair:in <price>|-7,7
-pair:in <read>|-8,8
-pair:in ^|6,-6
-pair:in april|10,-10
-pair:in argos|7,-7
+pair:in #|-3,3
+pair:in ,|-6,6
+pair:in .|5,-5
+pair:in <price>|-3,3
+pair:in <read>|-6,6
+pair:in april|6,-6
+pair:in a|8,-8
 pair:in banca|3,-3
-pair:in busta|11,-11
-pair:in camera|-6,6
+pair:in bed|-5,5
+pair:in busta|14,-14
+pair:in camera|-5,5
 pair:in carbonio|8,-8
-pair:in cassa|4,-4
-pair:in farmacia|8,-8
-pair:in fiera|6,-6
-pair:in it|6,-6
-pair:in june|-7,7
-pair:in macchina|-7,7
+pair:in cassa|9,-9
+pair:in chiesa|-7,7
+pair:in contanti|2,-2
+pair:in farmacia|11,-11
+pair:in macchina|-9,9
 pair:in mano|10,-10
-pair:in may|-7,7
-pair:in my|-6,6
-pair:in pensione|-16,16
-pair:in piu|8,-8
-pair:in pocket_money|7,-7
-pair:in posta|4,-4
-pair:in savings|5,-5
-pair:in spring|6,-6
-pair:in tasca|7,-7
-pair:in una|3,-3
-pair:in vegas|8,-8
-pair:in via|-6,6
-pair:in week|-9,9
-pair:in_tutto ^|-7,7
-pair:incassati <price>|2,-2
-pair:incassato <price>|-5,5
-pair:ingressi <price>|-5,5
-pair:internet <price>|3,-3
+pair:in my|-8,8
+pair:in pensione|-15,15
+pair:in piazza|-5,5
+pair:in piu|9,-9
+pair:in savings|7,-7
+pair:in the|2,-2
+pair:in tips|12,-12
+pair:in week|-14,14
+pair:incassato <price>|-3,3
+pair:ingressi <price>|-8,8
+pair:ingresso <price>|5,-5
+pair:internet <price>|4,-4
 pair:into a|-7,7
-pair:into my|2,-2
-pair:into the|3,-3
-pair:inviato <price>|-4,4
-pair:invoiced the|4,-4
-pair:io <price>|7,-7
-pair:is #|-13,13
-pair:is <price>|6,-6
-pair:is about|-12,12
+pair:into my|4,-4
+pair:into the|5,-5
+pair:invoice #|4,-4
+pair:invoice for|4,-4
+pair:invoiced the|6,-6
+pair:is #|-16,16
+pair:is <price>|5,-5
+pair:is about|-4,4
 pair:is at|-14,14
 pair:is a|-24,24
-pair:is behind|5,-5
-pair:is due|3,-3
-pair:is in|-6,6
-pair:is number|-7,7
-pair:is paid|4,-4
-pair:is the|-17,17
-pair:is to|-4,4
-pair:it .|2,-2
-pair:it ^|4,-4
-pair:it back|-7,7
-pair:it for|3,-3
-pair:it is|5,-5
-pair:it s|-6,6
-pair:it was|-12,12
-pair:iva ^|6,-6
-pair:jeans ,|12,-12
-pair:jeans <price>|-6,6
-pair:job ^|8,-8
-pair:job at|-6,6
-pair:june ^|-9,9
-pair:kebab <price>|6,-6
-pair:kg <price>|5,-5
-pair:kim :|4,-4
-pair:kit <price>|6,-6
-pair:kitchen .|6,-6
-pair:klarna <price>|5,-5
-pair:l <price>|-4,4
-pair:l <read>|-6,6
-pair:l affitto|6,-6
-pair:l albergo|3,-3
-pair:l anno|10,-10
-pair:l auto|6,-6
-pair:l esame|6,-6
-pair:l f_24|-5,5
-pair:l ha|-5,5
-pair:l ho|13,-13
-pair:l_ora ^|6,-6
-pair:l_una ^|4,-4
-pair:l_uno ^|4,-4
-pair:la <price>|-21,21
+pair:is number|-6,6
+pair:is only|7,-7
+pair:is still|5,-5
+pair:is the|-18,18
+pair:is to|-6,6
+pair:is up|6,-6
+pair:is_now <price>|-6,6
+pair:iscrizione <price>|4,-4
+pair:it back|-5,5
+pair:it cost|5,-5
+pair:it d|5,-5
+pair:it for|6,-6
+pair:it s|-4,4
+pair:it was|-8,8
+pair:its <price>|3,-3
+pair:jeans ,|6,-6
+pair:jeans <price>|-8,8
+pair:job at|-5,5
+pair:keep the|-6,6
+pair:kg <price>|9,-9
+pair:kibble <price>|-7,7
+pair:kim :|6,-6
+pair:kit <price>|7,-7
+pair:klarna <price>|8,-8
+pair:l <price>|-10,10
+pair:l affitto|4,-4
+pair:l altro|-6,6
+pair:l anno|8,-8
+pair:l auto|4,-4
+pair:l azienda|4,-4
+pair:l f_24|-8,8
+pair:l ha|-4,4
+pair:l ho|11,-11
+pair:l obiettivo|-5,5
+pair:la #|7,-7
+pair:la <price>|-23,23
 pair:la banca|-5,5
-pair:la bici|9,-9
-pair:la caldaia|-4,4
-pair:la classe|5,-5
-pair:la collega|4,-4
-pair:la coppia|6,-6
+pair:la bici|7,-7
+pair:la casa|3,-3
+pair:la cena|3,-3
+pair:la collega|6,-6
+pair:la coppia|8,-8
 pair:la ditta|4,-4
-pair:la festa|-11,11
-pair:la fibra|-5,5
-pair:la friggitrice|6,-6
-pair:la laurea|4,-4
-pair:la legna|7,-7
-pair:la luce|-4,4
-pair:la maestra|-6,6
-pair:la media|-7,7
-pair:la mia|7,-7
-pair:la minima|-5,5
-pair:la moto|-9,9
-pair:la paga|10,-10
-pair:la palestra|7,-7
-pair:la pensione|5,-5
-pair:la promozione|6,-6
-pair:la quota|5,-5
-pair:la rata|4,-4
-pair:la riparazione|5,-5
-pair:la sala|5,-5
-pair:la sera|-11,11
-pair:la settimana|8,-8
+pair:la farmacia|-5,5
+pair:la festa|-5,5
+pair:la gita|3,-3
+pair:la lavatrice|-6,6
+pair:la legna|6,-6
+pair:la luce|-3,3
+pair:la macchina|4,-4
+pair:la mia|11,-11
+pair:la palestra|6,-6
+pair:la pensione|4,-4
+pair:la sala|7,-7
+pair:la schedina|9,-9
+pair:la sera|-12,12
+pair:la settimana|5,-5
+pair:la signora|-5,5
+pair:la spesa|3,-3
 pair:la stagione|8,-8
-pair:la sua|6,-6
-pair:la tata|7,-7
-pair:la tenda|-10,10
-pair:la zia|6,-6
-pair:labels <price>|6,-6
-pair:laboratorio ,|-5,5
-pair:laboratorio <price>|9,-9
+pair:la sua|8,-8
+pair:la tata|6,-6
+pair:la tenda|-7,7
+pair:la valigia|-8,8
+pair:laboratorio <price>|6,-6
 pair:laid <price>|-6,6
-pair:lampadine e|-10,10
-pair:laptop ^|8,-8
-pair:lasciato <price>|2,-2
+pair:lamp <price>|6,-6
+pair:lampadine e|-9,9
+pair:lasciato <price>|3,-3
 pair:lasciato a|6,-6
-pair:lashes done|7,-7
-pair:laurea <price>|5,-5
-pair:ldl <price>|-4,4
-pair:le <price>|-12,12
-pair:le pile|-6,6
-pair:le scarpe|11,-11
-pair:league <price>|8,-8
-pair:leave <price>|-6,6
-pair:left <price>|-6,6
+pair:last #|7,-7
+pair:lavatrice <price>|5,-5
+pair:le <price>|-8,8
+pair:le pile|-10,10
+pair:le scarpe|13,-13
+pair:le spese|5,-5
+pair:learn <price>|-5,5
+pair:left .|-8,8
+pair:left <price>|-4,4
 pair:left for|6,-6
-pair:left the|4,-4
-pair:leggere <price>|-9,9
-pair:leo <price>|-11,11
-pair:letto <price>|-15,15
-pair:lezione <price>|-12,12
-pair:lezioni di|7,-7
-pair:li ho|2,-2
-pair:library <price>|7,-7
-pair:like is|7,-7
-pair:lima <price>|6,-6
-pair:line <price>|8,-8
-pair:litri <price>|5,-5
+pair:leggere <price>|-5,5
+pair:leo <price>|-10,10
+pair:letto <price>|-13,13
+pair:lezione <price>|-6,6
+pair:lezioni di|10,-10
+pair:li ha|-8,8
+pair:licence <price>|3,-3
+pair:like is|5,-5
+pair:lime <price>|-6,6
+pair:line <price>|10,-10
+pair:litri <price>|9,-9
+pair:litri a|5,-5
 pair:littmann <price>|8,-8
-pair:livello #|-9,9
-pair:livello <price>|12,-12
-pair:lo studio|-7,7
-pair:loaded <price>|-4,4
-pair:lock <price>|-8,8
-pair:locker #|8,-8
-pair:locker <price>|-11,11
-pair:lodged <price>|5,-5
-pair:loft conversion|6,-6
-pair:lol ^|5,-5
+pair:livello #|-7,7
+pair:livello <price>|10,-10
+pair:ll be|10,-10
+pair:lo studio|-13,13
+pair:lo zucchero|-6,6
+pair:lock <price>|-7,7
+pair:locker #|5,-5
+pair:locker <price>|-5,5
+pair:looked at|6,-6
 pair:lost <price>|7,-7
-pair:lot <price>|-12,12
-pair:lotto #|-8,8
-pair:lotto <price>|-5,5
-pair:luce <price>|-3,3
-pair:lunch ^|6,-6
-pair:m #|12,-12
-pair:m <price>|-7,7
-pair:ma non|5,-5
-pair:macchina ^|-5,5
-pair:macellaio <price>|5,-5
-pair:machine <price>|20,-20
-pair:made <price>|3,-3
-pair:made a|5,-5
-pair:magazzino <price>|-6,6
+pair:lot <price>|-9,9
+pair:lucchetto <price>|-6,6
+pair:lunch <price>|-7,7
+pair:m #|14,-14
+pair:machine <price>|24,-24
+pair:made <price>|8,-8
+pair:made a|6,-6
+pair:magazzino <price>|-5,5
 pair:makes <price>|14,-14
-pair:mamma <price>|-9,9
-pair:mamma ^|7,-7
-pair:mance ^|6,-6
-pair:mandato <price>|-1,1
-pair:mano ^|10,-10
-pair:mark <price>|-9,9
-pair:market ^|11,-11
-pair:mason s|-10,10
-pair:matrimonio ^|-7,7
-pair:maturato <price>|7,-7
-pair:max <price>|-8,8
-pair:maybe ^|8,-8
-pair:me .|5,-5
-pair:me <price>|6,-6
-pair:me ^|-3,3
-pair:me and|7,-7
-pair:me a|-8,8
-pair:me for|6,-6
-pair:me in|-6,6
-pair:me la|10,-10
+pair:mamma <price>|-6,6
+pair:mamma di|6,-6
+pair:mandati <price>|-4,4
+pair:mandato <price>|-5,5
+pair:mark <price>|-7,7
+pair:market for|-6,6
+pair:mason s|-7,7
+pair:maturato <price>|10,-10
+pair:max <price>|-7,7
+pair:me .|2,-2
+pair:me <price>|9,-9
+pair:me at|-7,7
+pair:me a|-6,6
+pair:me for|5,-5
+pair:me in|-7,7
+pair:me la|5,-5
+pair:me li|4,-4
 pair:me l|-5,5
-pair:melatonin <price>|6,-6
-pair:meno <price>|-5,5
-pair:meno di|6,-6
-pair:mensile <price>|3,-3
-pair:mese ,|3,-3
-pair:mese .|-9,9
-pair:mese <price>|-9,9
-pair:mese ^|-5,5
-pair:mese con|5,-5
-pair:mese di|4,-4
-pair:mese prossimo|5,-5
-pair:mettere_da_parte <price>|7,-7
-pair:metto <price>|12,-12
-pair:metto a|9,-9
-pair:mi sono|9,-9
-pair:mi_deve <price>|-5,5
-pair:mi_deve ancora|8,-8
-pair:mi_ha dato|-6,6
-pair:mi_ha fatto|4,-4
-pair:mi_ha messo|-4,4
-pair:mi_ha_ridato <price>|3,-3
-pair:mi_hanno dato|-3,3
-pair:mia cugina|4,-4
-pair:mia figlia|-2,2
-pair:mia madre|-8,8
-pair:mia moglie|4,-4
+pair:me my|3,-3
+pair:me with|10,-10
+pair:melatonin <price>|8,-8
+pair:meno <price>|-11,11
+pair:meno di|10,-10
+pair:mensile <price>|5,-5
+pair:mese ,|4,-4
+pair:mese <price>|-4,4
+pair:mese di|5,-5
+pair:metformin <price>|-5,5
+pair:metri <price>|6,-6
+pair:metro <price>|6,-6
+pair:mettere <price>|6,-6
+pair:mettere_da_parte <price>|5,-5
+pair:metto <price>|9,-9
+pair:metto a|11,-11
+pair:mezzo chilo|-6,6
+pair:mi sono|7,-7
+pair:mi_deve <price>|3,-3
+pair:mi_deve ancora|6,-6
+pair:mi_ha dato|-7,7
+pair:mi_ha mandato|4,-4
+pair:mi_hanno fatto|-4,4
+pair:mia <price>|-5,5
+pair:mia carta|4,-4
+pair:mia figlia|-6,6
+pair:mia madre|-2,2
+pair:mia moglie|3,-3
 pair:mia sorella|5,-5
-pair:middle of|10,-10
-pair:milano <price>|-11,11
-pair:minus <price>|-9,9
-pair:mio amico|5,-5
+pair:middle of|7,-7
+pair:milano <price>|-8,8
+pair:mio amico|7,-7
 pair:mio cognato|-5,5
 pair:mio conto|1,-1
-pair:mio cugino|-4,4
-pair:mio figlio|4,-4
-pair:mio nipote|-5,5
-pair:mio vecchio|-6,6
-pair:misura #|-8,8
-pair:model <price>|-18,18
-pair:modello <price>|-9,9
-pair:monitor #|11,-11
-pair:month #|4,-4
-pair:month ,|6,-6
-pair:month .|6,-6
-pair:month ^|-5,5
-pair:morta ^|-7,7
-pair:moved <price>|6,-6
-pair:moved my|-7,7
-pair:moved to|-5,5
-pair:mum <price>|3,-3
-pair:museum .|10,-10
-pair:my #|7,-7
-pair:my <price>|-3,3
+pair:mio cugino|-9,9
+pair:mio ex|4,-4
+pair:mio figlio|-2,2
+pair:mio fratello|5,-5
+pair:mio nonno|9,-9
+pair:mio padre|-7,7
+pair:misura <price>|-7,7
+pair:model <price>|-14,14
+pair:modello <price>|-8,8
+pair:monitor #|8,-8
+pair:month ,|4,-4
+pair:monthly <price>|5,-5
+pair:morning .|-6,6
+pair:moved <price>|2,-2
+pair:moved my|-6,6
+pair:moved to|-8,8
+pair:multa di|3,-3
+pair:mum <price>|6,-6
+pair:mum s|-7,7
+pair:museum .|6,-6
+pair:my #|9,-9
 pair:my account|3,-3
-pair:my aunt|8,-8
-pair:my brother|4,-4
-pair:my card|3,-3
-pair:my cousin|13,-13
-pair:my daughter|3,-3
-pair:my flatmate|4,-4
-pair:my grandson|5,-5
-pair:my neighbour|8,-8
-pair:my nephew|4,-4
-pair:my niece|-5,5
-pair:my own|-4,4
-pair:my phone|-14,14
-pair:my quote|10,-10
-pair:my seat|-8,8
+pair:my aunt|6,-6
+pair:my bank|2,-2
+pair:my brother|8,-8
+pair:my card|7,-7
+pair:my car|5,-5
+pair:my cousin|11,-11
+pair:my daughter|-3,3
+pair:my flatmate|5,-5
+pair:my handicap|-6,6
+pair:my husband|-6,6
+pair:my neighbour|9,-9
+pair:my old|5,-5
+pair:my own|-6,6
+pair:my phone|-11,11
+pair:my quote|6,-6
+pair:my seat|-6,6
 pair:my sister|3,-3
-pair:my ticket|-8,8
-pair:my wife|-4,4
-pair:myself .|-5,5
-pair:n .|-4,4
-pair:nascita <price>|6,-6
-pair:natale <price>|6,-6
-pair:ne restano|-10,10
-pair:need <price>|5,-5
-pair:need_to pay|4,-4
-pair:needs a|-9,9
-pair:needs_to be|-6,6
-pair:negozio <price>|3,-3
-pair:negozio ^|-5,5
-pair:neighbour ,|5,-5
-pair:nella busta|5,-5
-pair:neri <price>|8,-8
-pair:new #|5,-5
-pair:new ^|8,-8
+pair:my son|-3,3
+pair:my wife|-9,9
+pair:my_goal is|-5,5
+pair:ne ho|-4,4
+pair:ne restano|-9,9
+pair:need <price>|8,-8
+pair:needs a|-6,6
+pair:needs_to be|-14,14
+pair:negozio <price>|7,-7
+pair:neighbour ,|9,-9
+pair:neri <price>|9,-9
 pair:new glasses|-8,8
-pair:next month|-4,4
-pair:niente .|-4,4
-pair:night .|-8,8
+pair:next <read>|-6,6
+pair:next door|3,-3
+pair:next month|-9,9
+pair:niente .|-6,6
 pair:night <price>|8,-8
-pair:night ^|-3,3
-pair:night train|-6,6
-pair:nights .|-4,4
-pair:no #|-4,4
-pair:no ,|-4,4
-pair:no <price>|-11,11
-pair:no ^|15,-15
-pair:no_. ^|7,-7
-pair:nolo <price>|6,-6
-pair:non e|4,-4
-pair:non ho|6,-6
-pair:non li|7,-7
-pair:non l|8,-8
-pair:non me|7,-7
+pair:nights ,|-5,5
+pair:nights <price>|-6,6
+pair:nipote per|-5,5
+pair:no #|-12,12
+pair:no ,|-6,6
+pair:no <price>|-13,13
+pair:no to|7,-7
+pair:noleggio <price>|5,-5
+pair:nolo <price>|7,-7
+pair:non e|3,-3
+pair:non ho|4,-4
+pair:non li|8,-8
+pair:non l|5,-5
+pair:non me|6,-6
 pair:non mi|-4,4
-pair:not <price>|-10,10
-pair:not a|-8,8
+pair:non va|-9,9
+pair:not <price>|-14,14
 pair:not paid|5,-5
-pair:now <price>|7,-7
-pair:now ^|5,-5
-pair:now i|-4,4
-pair:number #|10,-10
-pair:number <price>|-18,18
-pair:number ends|-7,7
-pair:number is|9,-9
-pair:numero <price>|-16,16
-pair:nuova ,|7,-7
-pair:nuova <price>|13,-13
-pair:nuove <price>|7,-7
-pair:nuovi ,|7,-7
+pair:not paying|6,-6
+pair:notte <price>|-5,5
+pair:notti <price>|3,-3
+pair:now .|-9,9
+pair:now <price>|4,-4
+pair:number #|6,-6
+pair:number <price>|-16,16
+pair:number ends|-11,11
+pair:number is|10,-10
+pair:numero #|4,-4
+pair:numero <price>|-15,15
+pair:nuova ,|8,-8
+pair:nuova <price>|14,-14
+pair:nuovi ,|6,-6
 pair:nuovo ,|6,-6
-pair:nuovo <price>|15,-15
-pair:nuovo ^|4,-4
-pair:obbiettivo <price>|6,-6
-pair:obiettivo <price>|-8,8
-pair:of #|5,-5
+pair:nuovo <price>|13,-13
+pair:obiettivo :|7,-7
+pair:of #|9,-9
 pair:of <price>|2,-2
-pair:of <read>|-5,5
-pair:of a|3,-3
+pair:of <read>|4,-4
+pair:of my|-5,5
 pair:of them|-8,8
-pair:of the|-4,4
-pair:of us|3,-3
-pair:off ,|-7,7
-pair:off <price>|-7,7
-pair:off ^|7,-7
-pair:off the|3,-3
-pair:offered <price>|8,-8
+pair:of the|-2,2
+pair:of us|-6,6
+pair:off <price>|-6,6
+pair:off i|-8,8
+pair:off the|-9,9
+pair:offered <price>|5,-5
 pair:offering <price>|3,-3
-pair:offerta di|5,-5
-pair:offre <price>|12,-12
-pair:offrono <price>|8,-8
-pair:offset ^|5,-5
-pair:oil <price>|4,-4
-pair:oil ^|-8,8
+pair:office <price>|5,-5
+pair:offre <price>|8,-8
+pair:offrono <price>|9,-9
+pair:oil <price>|3,-3
 pair:old #|-4,4
-pair:olio <price>|-10,10
-pair:on #|-12,12
-pair:on <read>|-6,6
-pair:on a|11,-11
-pair:on day|-6,6
+pair:on #|-13,13
+pair:on <read>|-8,8
+pair:on an|-4,4
+pair:on a|7,-7
 pair:on it|6,-6
-pair:on my|-8,8
-pair:on the|-3,3
-pair:on time|-5,5
-pair:online .|5,-5
+pair:on my|-9,9
 pair:only <price>|5,-5
 pair:option <price>|-8,8
-pair:ora <price>|-8,8
-pair:ordine <price>|-13,13
-pair:ordine da|13,-13
-pair:ormeggio <price>|-8,8
-pair:ouch ^|8,-8
-pair:our first|7,-7
-pair:out <read>|8,-8
-pair:out ^|-10,10
-pair:out at|-13,13
-pair:out for|6,-6
-pair:out on|5,-5
-pair:out_of my|-5,5
+pair:ora <price>|-13,13
+pair:order of|-8,8
+pair:ordine <price>|-11,11
+pair:ordine da|15,-15
+pair:ormeggio <price>|-9,9
+pair:ospedale <price>|5,-5
+pair:our #|7,-7
+pair:our <price>|-3,3
+pair:out <price>|-4,4
+pair:out <read>|5,-5
+pair:out at|-11,11
+pair:out on|7,-7
+pair:out_of #|-6,6
+pair:out_of <price>|4,-4
 pair:out_of the|5,-5
-pair:outside the|-12,12
-pair:outstanding .|-5,5
-pair:oven <price>|-15,15
-pair:over #|7,-7
-pair:over the|3,-3
-pair:over to|3,-3
-pair:owed <price>|4,-4
-pair:owed ^|5,-5
-pair:owed to|8,-8
-pair:owes <price>|8,-8
-pair:owes_me <price>|-4,4
-pair:p #|-4,4
-pair:padlock <price>|-14,14
-pair:padre .|6,-6
+pair:outside the|-9,9
+pair:oven <price>|-14,14
+pair:over the|-8,8
+pair:owe <price>|5,-5
+pair:owed <price>|8,-8
+pair:owes <price>|7,-7
+pair:owes_me <price>|-1,1
+pair:pack <price>|4,-4
+pair:padlock <price>|-11,11
 pair:paga <price>|4,-4
-pair:pagano <price>|5,-5
+pair:paga del|7,-7
 pair:pagare <price>|5,-5
-pair:pagato <price>|5,-5
-pair:pagato il|2,-2
-pair:pagherebbe <price>|7,-7
-pair:paid <price>|1,-1
-pair:paid ^|5,-5
-pair:paid a|-3,3
-pair:paid me|1,-1
+pair:pagato <price>|8,-8
+pair:paid <price>|-2,2
+pair:paid a|-4,4
+pair:paid my|2,-2
 pair:paid the|8,-8
-pair:paid to|3,-3
-pair:pane <price>|5,-5
-pair:papa <price>|-4,4
-pair:papa ^|-6,6
-pair:parte .|9,-9
-pair:parte <price>|-8,8
-pair:party ^|7,-7
-pair:pass <price>|10,-10
+pair:pane <price>|6,-6
+pair:pane e|5,-5
+pair:pantone <price>|-8,8
+pair:pantoprazolo <price>|5,-5
+pair:parking <price>|4,-4
+pair:parte .|7,-7
+pair:parte <price>|-3,3
+pair:pass <price>|5,-5
+pair:passa_a <price>|6,-6
+pair:passato <price>|3,-3
 pair:passato a|5,-5
-pair:passed <price>|-9,9
-pair:passed on|6,-6
-pair:pasta <price>|-12,12
-pair:patatine <price>|5,-5
-pair:patente <price>|-8,8
-pair:pattinaggio <price>|6,-6
-pair:paying <price>|6,-6
-pair:pays <price>|9,-9
-pair:pellegrinaggio a|5,-5
-pair:pens <price>|6,-6
-pair:per #|2,-2
-pair:per <price>|-4,4
-pair:per andare|-8,8
-pair:per gli|6,-6
+pair:passed <price>|-5,5
+pair:passed on|9,-9
+pair:pasta <price>|-11,11
+pair:patente <price>|-10,10
+pair:pay <price>|2,-2
+pair:paying <price>|7,-7
+pair:payment of|4,-4
+pair:paypal .|5,-5
+pair:pays <price>|14,-14
+pair:per #|-2,2
+pair:per <price>|-3,3
+pair:per <read>|-4,4
+pair:per andare|-6,6
+pair:per catania|-7,7
+pair:per fare|6,-6
+pair:per gli|4,-4
+pair:per i_miei|-6,6
 pair:per il|1,-1
 pair:per i|-3,3
-pair:per la|4,-4
-pair:per lo|-4,4
-pair:per l|-2,2
-pair:per me|-6,6
-pair:per natale|7,-7
-pair:per ora|-8,8
-pair:per rifare|8,-8
-pair:per tutti|4,-4
-pair:per una|15,-15
-pair:per un|4,-4
-pair:perso <price>|8,-8
-pair:personal ^|6,-6
-pair:pesa <price>|-11,11
-pair:ph <price>|-9,9
-pair:pharmacy ^|6,-6
-pair:phone <price>|5,-5
-pair:phone ^|-7,7
-pair:piano <price>|8,-8
-pair:pickup <price>|-6,6
-pair:pie and|-6,6
-pair:piu .|-3,3
-pair:piu <price>|-4,4
-pair:piu ^|5,-5
-pair:plan <price>|9,-9
-pair:planted <price>|-7,7
+pair:per la|-3,3
+pair:per lo|3,-3
+pair:per l|-3,3
+pair:per me|-5,5
+pair:per ora|-6,6
+pair:per rifare|5,-5
+pair:per una|11,-11
+pair:per un|10,-10
+pair:perso <price>|4,-4
+pair:personal <price>|5,-5
+pair:pesa <price>|-9,9
+pair:ph <price>|-8,8
+pair:piano <price>|10,-10
+pair:piantine di|-6,6
+pair:pie .|-6,6
+pair:pie and|-7,7
+pair:piega <price>|6,-6
+pair:piu <price>|-6,6
+pair:piu iva|6,-6
+pair:plan <price>|12,-12
+pair:planted <price>|-9,9
+pair:plus <price>|-3,3
 pair:pocket_money .|6,-6
 pair:popcorn <price>|5,-5
-pair:portare a|17,-17
-pair:portato a|-8,8
-pair:porto <price>|-8,8
-pair:porto a|16,-16
-pair:posizione <price>|-13,13
-pair:posta <price>|7,-7
-pair:posto <price>|-11,11
-pair:pranzo ^|7,-7
-pair:prelevati <price>|5,-5
-pair:prende <price>|19,-19
-pair:presi <price>|10,-10
-pair:presi ^|3,-3
-pair:preso #|5,-5
-pair:preso <price>|-14,14
-pair:preso ^|5,-5
-pair:preso a|6,-6
-pair:pressed <price>|-5,5
-pair:preventivo <price>|7,-7
-pair:preventivo da|5,-5
-pair:prevista <price>|7,-7
-pair:prezzo di|6,-6
-pair:priced_at <price>|3,-3
-pair:prima che|4,-4
-pair:prima dei|-14,14
+pair:porta il|-6,6
+pair:portare a|18,-18
+pair:portatile <price>|8,-8
+pair:portato a|-13,13
+pair:portato i|4,-4
+pair:portato via|4,-4
+pair:porto <price>|-9,9
+pair:porto a|15,-15
+pair:posizione <price>|-6,6
+pair:postage <price>|6,-6
+pair:posto <price>|-8,8
+pair:pouches <price>|4,-4
+pair:pratica <price>|-7,7
+pair:prelevati <price>|6,-6
+pair:prelevato <price>|3,-3
+pair:prelievo <price>|4,-4
+pair:prende <price>|17,-17
+pair:presi <price>|9,-9
+pair:preso #|3,-3
+pair:preso <price>|-15,15
+pair:preso il|3,-3
+pair:preso un|-2,2
+pair:preventivo <price>|8,-8
+pair:preventivo da|7,-7
+pair:prevista <price>|5,-5
+pair:priced_at <price>|5,-5
+pair:prima dei|-13,13
 pair:primi <price>|-8,8
-pair:primo livello|9,-9
 pair:privata <price>|8,-8
-pair:propone <price>|10,-10
-pair:pullman <price>|-7,7
+pair:proposto <price>|3,-3
+pair:pullman <price>|-8,8
 pair:put <price>|8,-8
+pair:put by|5,-5
+pair:put in|6,-6
+pair:pz <price>|4,-4
+pair:quarter .|7,-7
 pair:quello nuovo|7,-7
-pair:questo mese|-6,6
+pair:questo mese|-2,2
+pair:quota <price>|4,-4
 pair:quotato <price>|6,-6
-pair:quote <price>|4,-4
+pair:quote <price>|5,-5
 pair:quote of|10,-10
-pair:quoted <price>|8,-8
+pair:quoted <price>|6,-6
 pair:r #|-8,8
-pair:r <price>|7,-7
-pair:raffle ^|6,-6
-pair:raised <price>|7,-7
-pair:ral <price>|-14,14
-pair:rank <price>|-13,13
-pair:rate <price>|-10,10
-pair:rating <price>|-5,5
-pair:reach <price>|-7,7
-pair:reached <price>|-10,10
-pair:read <price>|-4,4
-pair:received .|3,-3
-pair:received <price>|-5,5
-pair:received ^|2,-2
-pair:reel <price>|-7,7
-pair:refund ^|-8,8
-pair:registration <price>|4,-4
-pair:removal firm|6,-6
+pair:r <price>|9,-9
+pair:raised <price>|13,-13
+pair:ral <price>|-19,19
+pair:rank <price>|-14,14
+pair:rata <price>|2,-2
+pair:rata del|3,-3
+pair:rate <price>|-9,9
+pair:reach <price>|-9,9
+pair:reached <price>|-9,9
+pair:read <price>|-6,6
+pair:received <price>|-6,6
+pair:received a|4,-4
+pair:reel <price>|-8,8
+pair:refund <price>|3,-3
+pair:refunded <price>|4,-4
+pair:regionale <price>|-7,7
+pair:registration <price>|3,-3
+pair:removal firm|9,-9
+pair:renewal <price>|5,-5
 pair:rent is|6,-6
-pair:replacing the|7,-7
-pair:reso <price>|-3,3
+pair:rental <price>|3,-3
+pair:reparto <price>|5,-5
+pair:residuo <price>|6,-6
+pair:reso <price>|-6,6
+pair:restano <price>|-3,3
 pair:restauro del|5,-5
-pair:restituire <price>|6,-6
-pair:retire at|-11,11
-pair:return <price>|4,-4
-pair:ricevute <price>|-5,5
-pair:ricevuti ^|3,-3
-pair:ricevuto <price>|1,-1
-pair:ridati <price>|6,-6
-pair:rimesso <price>|4,-4
-pair:rises to|6,-6
-pair:risparmiare <price>|4,-4
-pair:risparmiati <price>|6,-6
-pair:ristorante <price>|-5,5
-pair:ritirati <price>|2,-2
-pair:ritorno <price>|-15,15
-pair:rode the|-6,6
+pair:rete <price>|10,-10
+pair:retire at|-7,7
+pair:return <price>|5,-5
+pair:rewiring .|6,-6
+pair:ricevuto <price>|3,-3
+pair:ridati <price>|7,-7
+pair:ridato <price>|2,-2
+pair:rimborso del|-15,15
+pair:rimborso di|3,-3
+pair:rises to|9,-9
+pair:risparmiare <price>|7,-7
+pair:risparmiati <price>|5,-5
+pair:ritirati <price>|5,-5
+pair:ritorno <price>|-12,12
 pair:rolls <price>|5,-5
-pair:roof <price>|8,-8
-pair:room <price>|-8,8
-pair:room in|7,-7
-pair:round <price>|7,-7
-pair:rug for|6,-6
-pair:run <price>|-6,6
-pair:s #|-3,3
-pair:s <price>|5,-5
-pair:s ^|-4,4
-pair:s account|4,-4
-pair:s a|5,-5
-pair:s birthday|4,-4
-pair:s card|10,-10
-pair:s car|6,-6
-pair:s new|-6,6
-pair:s rent|6,-6
-pair:sacchi <price>|5,-5
-pair:sacchi a|5,-5
+pair:roof <price>|11,-11
+pair:room #|4,-4
+pair:room <price>|-9,9
+pair:room in|8,-8
+pair:room is|-7,7
+pair:rug for|9,-9
+pair:run ,|4,-4
+pair:s #|-4,4
+pair:s <price>|9,-9
+pair:s a|4,-4
+pair:s car|7,-7
+pair:s for|4,-4
+pair:s new|-8,8
+pair:sacchi <price>|7,-7
+pair:sacchi a|4,-4
+pair:sacchi da|-5,5
+pair:safe deposit|-6,6
 pair:said <price>|16,-16
-pair:said he|-6,6
+pair:said he|-7,7
+pair:said no|9,-9
 pair:saldato <price>|-7,7
-pair:sale ^|6,-6
-pair:sale at|5,-5
-pair:sale a|10,-10
-pair:sales <price>|4,-4
-pair:salone <price>|5,-5
-pair:saranno <price>|12,-12
-pair:sarebbe <price>|5,-5
-pair:sauna <price>|6,-6
-pair:save <price>|9,-9
-pair:saved for|6,-6
-pair:savings to|3,-3
-pair:saw a|9,-9
-pair:says <price>|3,-3
-pair:says he|4,-4
+pair:sale #|-6,6
+pair:sale .|-8,8
+pair:sale <price>|3,-3
+pair:sales <price>|5,-5
+pair:salito a|11,-11
+pair:saranno <price>|11,-11
+pair:save <price>|5,-5
+pair:saved <price>|-3,3
+pair:saved for|8,-8
 pair:says the|-9,9
-pair:scade <read>|3,-3
-pair:scarpe a|6,-6
-pair:scarpette <price>|6,-6
-pair:sceso a|-10,10
-pair:schedina <price>|6,-6
-pair:score <price>|-5,5
-pair:scuola di|4,-4
-pair:seat <price>|-4,4
-pair:see <price>|-8,8
-pair:seen a|4,-4
-pair:segna <price>|-9,9
-pair:sent ,|6,-6
-pair:sent <price>|-3,3
-pair:sent ^|5,-5
-pair:sent a|4,-4
-pair:sent her|7,-7
-pair:sent me|-11,11
-pair:sent my|-4,4
-pair:sent to|4,-4
+pair:scade <read>|5,-5
+pair:scarpe <price>|-5,5
+pair:scarpe da|-7,7
+pair:sceso a|-13,13
+pair:sciroppo <price>|8,-8
+pair:scooter <price>|4,-4
+pair:scored <price>|-6,6
+pair:seat <price>|-6,6
+pair:seat is|7,-7
+pair:second hand|4,-4
+pair:seduta <price>|-7,7
+pair:see <price>|-10,10
+pair:seen a|6,-6
+pair:segna <price>|-12,12
+pair:sent ,|9,-9
+pair:sent <price>|-7,7
+pair:sent her|4,-4
+pair:sent me|-8,8
+pair:sent the|6,-6
 pair:sera .|-5,5
-pair:sera ^|-10,10
-pair:serata ^|7,-7
-pair:service <price>|6,-6
+pair:service ,|-6,6
+pair:service <price>|10,-10
 pair:service at|-15,15
-pair:settimana <price>|-5,5
-pair:settimana ^|4,-4
+pair:servono <price>|7,-7
+pair:set <price>|-5,5
+pair:settimana <price>|-8,8
 pair:settled the|5,-5
-pair:share <price>|10,-10
-pair:shoes <price>|-4,4
-pair:shop ^|9,-9
-pair:shows <price>|-5,5
-pair:si e|6,-6
-pair:siamo a|-8,8
-pair:sitting at|7,-7
-pair:size #|8,-8
-pair:skipped the|10,-10
+pair:share <price>|9,-9
+pair:she s|6,-6
+pair:shifted <price>|-5,5
+pair:short by|11,-11
+pair:si e|10,-10
+pair:siamo a|-9,9
+pair:side job|4,-4
+pair:sitting at|8,-8
+pair:sitting on|6,-6
+pair:skipped the|8,-8
 pair:sm #|8,-8
-pair:so i|3,-3
-pair:so that|-7,7
-pair:socks <price>|4,-4
-pair:soda <price>|-6,6
-pair:sofa ^|-6,6
+pair:so <price>|5,-5
+pair:so i|11,-11
+pair:so that|-13,13
+pair:so we|4,-4
+pair:socks <price>|7,-7
+pair:soda <price>|-8,8
 pair:sofa at|8,-8
-pair:sold <price>|-9,9
-pair:sold my|6,-6
-pair:solo <price>|7,-7
+pair:sold <price>|-4,4
+pair:sold my|4,-4
+pair:sold the|3,-3
+pair:solo <price>|9,-9
 pair:son got|-8,8
-pair:sono <price>|6,-6
-pair:sono andato|4,-4
-pair:sono arrivati|11,-11
-pair:sotto di|5,-5
-pair:sotto i|-5,5
-pair:spend <price>|4,-4
-pair:spendere <price>|6,-6
-pair:spent <price>|7,-7
-pair:spent the|7,-7
-pair:spesa ^|6,-6
-pair:spesi <price>|5,-5
-pair:speso <price>|3,-3
-pair:sportello <price>|-6,6
-pair:spray <price>|6,-6
+pair:son s|-4,4
+pair:sono arrivati|10,-10
+pair:sono fatta|4,-4
+pair:sotto di|6,-6
+pair:sotto il|-5,5
+pair:spend <price>|8,-8
+pair:spendere <price>|8,-8
+pair:spent <price>|4,-4
+pair:spent the|12,-12
+pair:spesi <price>|3,-3
+pair:speso <price>|12,-12
+pair:spinning <price>|-7,7
+pair:sportello <price>|-8,8
+pair:spostato <price>|2,-2
+pair:spray <price>|8,-8
 pair:squat <price>|-8,8
-pair:sta <price>|6,-6
-pair:sta sui|7,-7
-pair:stand <price>|-12,12
-pair:standing_desk <price>|8,-8
-pair:stands at|-8,8
-pair:stanza <price>|-16,16
+pair:sta <price>|8,-8
+pair:stand <price>|-16,16
+pair:standing_desk <price>|7,-7
+pair:stanza <price>|-8,8
 pair:stanza a|9,-9
-pair:start at|18,-18
-pair:stazione <price>|6,-6
-pair:steam <price>|-9,9
-pair:still #|14,-14
-pair:still to|-3,3
-pair:stivali <price>|-8,8
-pair:strips <price>|6,-6
-pair:strisce_blu <price>|7,-7
-pair:studio <price>|5,-5
-pair:su #|-18,18
-pair:su <price>|-9,9
-pair:su misura|7,-7
-pair:su subito|6,-6
-pair:sub <price>|-4,4
-pair:subs <price>|13,-13
-pair:sugar <price>|-5,5
-pair:sui <price>|4,-4
+pair:stare sotto|5,-5
+pair:start at|19,-19
+pair:steam <price>|-11,11
+pair:still #|12,-12
+pair:still <price>|-4,4
+pair:stivali <price>|-13,13
+pair:stivali a|-7,7
+pair:strips <price>|4,-4
+pair:studio <price>|7,-7
+pair:su #|-19,19
+pair:su <price>|-7,7
+pair:su misura|13,-13
+pair:su vinted|6,-6
+pair:sub <price>|-5,5
+pair:subs <price>|12,-12
+pair:sui <price>|5,-5
+pair:sul <price>|-8,8
 pair:sul conto|8,-8
-pair:sul tavolo|9,-9
-pair:sulla mia|3,-3
-pair:suoi <price>|10,-10
-pair:table <price>|-11,11
-pair:taglia #|8,-8
-pair:taglia <price>|-10,10
-pair:takes <price>|-9,9
-pair:takes a|-7,7
-pair:tape <price>|15,-15
-pair:target_is <price>|9,-9
-pair:tavola ^|-9,9
-pair:tavolo <price>|-10,10
-pair:tax free|5,-5
-pair:tax refund|5,-5
-pair:te e|5,-5
-pair:test ^|-8,8
-pair:th <price>|5,-5
+pair:sul mio|3,-3
+pair:sul tavolo|8,-8
+pair:sulla carta|6,-6
+pair:sulla mia|4,-4
+pair:suoi <price>|6,-6
+pair:swim <price>|-5,5
+pair:tachipirina <price>|-5,5
+pair:taglia #|4,-4
+pair:taglia <price>|-8,8
+pair:takes #|-7,7
+pair:takes <price>|-12,12
+pair:tape <price>|11,-11
+pair:target <price>|8,-8
+pair:target_is <price>|8,-8
+pair:taught <price>|-6,6
+pair:tavolo <price>|-13,13
+pair:tax refund|3,-3
+pair:tea <price>|3,-3
+pair:test <price>|4,-4
+pair:thanks to|6,-6
 pair:that i|-4,4
-pair:the #|-1,1
-pair:the <price>|6,-6
-pair:the <read>|11,-11
+pair:that s|8,-8
+pair:the #|6,-6
+pair:the <price>|4,-4
+pair:the <read>|4,-4
+pair:the account|5,-5
 pair:the air_fryer|6,-6
-pair:the airport|-5,5
-pair:the atm|3,-3
-pair:the baby|-7,7
-pair:the bank|-16,16
-pair:the bathroom|9,-9
-pair:the bed|6,-6
-pair:the bike|5,-5
-pair:the boots|5,-5
-pair:the bottom|-8,8
-pair:the bride|6,-6
+pair:the baby|-9,9
+pair:the back|-4,4
+pair:the bakery|4,-4
+pair:the band|5,-5
+pair:the bank|-18,18
+pair:the bar|4,-4
+pair:the bathroom|11,-11
+pair:the bike|4,-4
+pair:the boots|7,-7
+pair:the bottom|-10,10
 pair:the building|7,-7
-pair:the butcher|5,-5
-pair:the cafe|-7,7
-pair:the car_park|9,-9
+pair:the bus|4,-4
+pair:the cafe|-9,9
+pair:the car_park|8,-8
+pair:the card|-5,5
+pair:the care_home|-5,5
 pair:the car|4,-4
+pair:the cash|-7,7
+pair:the catalogue|7,-7
 pair:the cat|-5,5
-pair:the chiropodist|7,-7
-pair:the choir|8,-8
-pair:the christmas|5,-5
-pair:the church|-5,5
-pair:the class|-6,6
-pair:the client|-4,4
-pair:the clinic|-4,4
-pair:the co_op|3,-3
+pair:the chiropodist|8,-8
+pair:the choir|7,-7
+pair:the christmas|6,-6
+pair:the church|-6,6
+pair:the class|-7,7
+pair:the client|-7,7
+pair:the clutch|5,-5
+pair:the coach|7,-7
 pair:the council|3,-3
-pair:the couple|-6,6
 pair:the credit_union|3,-3
-pair:the dentist|3,-3
-pair:the dog|-9,9
+pair:the customer|6,-6
+pair:the day|-5,5
+pair:the doctor|4,-4
+pair:the dog|-13,13
 pair:the dress|4,-4
-pair:the driver|-6,6
-pair:the fair|-4,4
-pair:the final|-10,10
-pair:the flat|4,-4
-pair:the flight|10,-10
-pair:the garden_centre|5,-5
-pair:the gate|10,-10
-pair:the hospital|3,-3
+pair:the exam|8,-8
+pair:the ferry|-6,6
+pair:the final|-6,6
+pair:the first_time|-9,9
+pair:the flat|6,-6
+pair:the flight|6,-6
+pair:the fridge|-7,7
+pair:the garage|-3,3
+pair:the gas|-3,3
+pair:the gate|8,-8
+pair:the guest|-9,9
+pair:the holiday|9,-9
+pair:the hotel|3,-3
+pair:the jacket|4,-4
 pair:the jeans|6,-6
-pair:the kids|-3,3
-pair:the lads|5,-5
+pair:the kids|-5,5
+pair:the kitchen|-4,4
+pair:the lad|5,-5
 pair:the last|-3,3
-pair:the library|-6,6
+pair:the library|-9,9
 pair:the lift|-10,10
-pair:the line|7,-7
-pair:the loft|6,-6
-pair:the market|9,-9
-pair:the match|9,-9
+pair:the loft|7,-7
+pair:the mall|9,-9
+pair:the market|8,-8
+pair:the match|10,-10
 pair:the matinee|-7,7
-pair:the move|7,-7
-pair:the museum|11,-11
-pair:the new|-2,2
-pair:the night|11,-11
+pair:the middle|4,-4
+pair:the museum|6,-6
+pair:the new|-4,4
 pair:the old|6,-6
-pair:the other|6,-6
-pair:the park|-6,6
+pair:the other|7,-7
+pair:the pair|-4,4
+pair:the park|-5,5
 pair:the pier|-5,5
-pair:the pitch|-12,12
-pair:the pub|-11,11
+pair:the pitch|-10,10
+pair:the plumber|4,-4
+pair:the post_office|3,-3
+pair:the post|4,-4
 pair:the removal|6,-6
-pair:the rewiring|6,-6
-pair:the sale|5,-5
-pair:the school|-2,2
-pair:the shop|-2,2
-pair:the show|5,-5
-pair:the sofa|8,-8
-pair:the studio|10,-10
-pair:the taxi|5,-5
-pair:the tin|15,-15
-pair:the tooth_fairy|6,-6
-pair:the train|-5,5
+pair:the rent|4,-4
+pair:the road|5,-5
+pair:the rugby|6,-6
+pair:the sale|6,-6
+pair:the shop|5,-5
+pair:the sofa|6,-6
+pair:the spaniel|-6,6
+pair:the station|4,-4
+pair:the studio|12,-12
+pair:the taxi|12,-12
+pair:the tin|12,-12
 pair:the tram|10,-10
-pair:the truck|-7,7
-pair:the twins|-6,6
-pair:the van|3,-3
-pair:the watch|6,-6
-pair:the way|6,-6
-pair:the wedding|-2,2
-pair:the weekend|7,-7
+pair:the truck|-6,6
+pair:the van|4,-4
+pair:the watch|5,-5
+pair:the wedding|-5,5
 pair:the week|5,-5
-pair:the whole|-5,5
-pair:the yard|-8,8
-pair:the year|-6,6
-pair:them <price>|4,-4
-pair:there is|5,-5
-pair:there s|3,-3
+pair:the whole|-6,6
+pair:the yard|-5,5
+pair:the year|-3,3
+pair:the young|-6,6
+pair:the_end of|4,-4
+pair:theatre ticket|7,-7
+pair:there is|7,-7
+pair:there s|5,-5
 pair:they gave|-6,6
-pair:they offered|7,-7
-pair:they ve|-5,5
-pair:thinking ^|10,-10
-pair:this month|-5,5
-pair:this season|-8,8
-pair:this week|-3,3
-pair:through the|-7,7
-pair:ticket <price>|-5,5
-pair:ticket ^|9,-9
-pair:till <read>|4,-4
-pair:time .|-5,5
-pair:tip <price>|-8,8
-pair:tip for|6,-6
-pair:tipped <price>|-6,6
-pair:tipped the|7,-7
-pair:tips ^|6,-6
-pair:to #|-18,18
-pair:to <price>|-9,9
-pair:to a|-3,3
-pair:to checking|4,-4
-pair:to come|4,-4
-pair:to do|6,-6
-pair:to get|6,-6
+pair:this quarter|8,-8
+pair:this week|-5,5
+pair:this year|-4,4
+pair:through the|-3,3
+pair:ticket <price>|3,-3
+pair:tickets <price>|3,-3
+pair:till <read>|6,-6
+pair:time .|-4,4
+pair:times <price>|7,-7
+pair:tip <price>|-10,10
+pair:tipped <price>|-11,11
+pair:tipped the|6,-6
+pair:to #|-15,15
+pair:to <price>|-4,4
+pair:to back|-5,5
+pair:to come|6,-6
+pair:to do|-6,6
+pair:to get|7,-7
 pair:to give|3,-3
-pair:to go|-4,4
-pair:to last|10,-10
+pair:to go|-8,8
+pair:to keep|-5,5
+pair:to last|11,-11
 pair:to make|5,-5
-pair:to my|2,-2
-pair:to personal|4,-4
-pair:to see|-5,5
-pair:token <price>|-5,5
-pair:told him|7,-7
-pair:told the|6,-6
-pair:toner <price>|7,-7
-pair:took <price>|11,-11
-pair:took <read>|-10,10
+pair:to my|11,-11
+pair:to_pay the|5,-5
+pair:told her|9,-9
+pair:told him|8,-8
+pair:tolls <price>|6,-6
+pair:toner <price>|5,-5
+pair:took <price>|10,-10
+pair:took <read>|-7,7
 pair:took the|5,-5
 pair:top <price>|-13,13
-pair:top_up <price>|3,-3
-pair:topped_up my|4,-4
-pair:torneo di|6,-6
-pair:total ^|9,-9
+pair:top_up <price>|5,-5
+pair:torneo di|5,-5
+pair:tour <price>|5,-5
 pair:trailer <price>|-11,11
-pair:train <price>|-16,16
-pair:train to|8,-8
-pair:tram <price>|-7,7
-pair:transfer of|8,-8
-pair:treno <price>|-8,8
-pair:trip ^|7,-7
-pair:troppo ^|13,-13
+pair:train <price>|-14,14
+pair:train to|5,-5
+pair:tram <price>|-8,8
+pair:transfer of|7,-7
+pair:transferred <price>|4,-4
+pair:treno <price>|-7,7
+pair:trimestre <price>|5,-5
+pair:truck stop|6,-6
+pair:turned up|-5,5
+pair:turno <price>|-6,6
 pair:tutti <price>|6,-6
-pair:tutti_i <price>|-7,7
-pair:twice a|-12,12
-pair:tyres <price>|-6,6
+pair:tutto il|4,-4
+pair:tv #|6,-6
+pair:twice a|-11,11
+pair:tyre <price>|6,-6
+pair:umbrella <price>|5,-5
 pair:un <price>|-15,15
-pair:un altra|4,-4
-pair:un chilo|-6,6
-pair:un cliente|4,-4
+pair:un cappotto|4,-4
+pair:un chilo|-5,5
 pair:un collega|-10,10
-pair:un mese|-8,8
-pair:un telefono|5,-5
+pair:un divano|6,-6
+pair:un mese|-5,5
 pair:una volta|-11,11
 pair:under #|7,-7
-pair:under <price>|-9,9
-pair:unit #|5,-5
-pair:until i|-5,5
-pair:until the|8,-8
-pair:uova ^|-6,6
-pair:up from|-5,5
-pair:up to|3,-3
-pair:us ,|-5,5
-pair:us .|4,-4
-pair:us <price>|-7,7
-pair:usata <price>|5,-5
-pair:usata ^|7,-7
-pair:usato <price>|9,-9
-pair:uscita con|-5,5
-pair:va in|-5,5
-pair:vado a|7,-7
-pair:van <price>|11,-11
-pair:van ^|6,-6
-pair:van s|-8,8
-pair:venduto il|4,-4
-pair:venuto <price>|-4,4
-pair:verrebbe <price>|4,-4
-pair:versati <price>|2,-2
-pair:via <price>|4,-4
-pair:viene <price>|9,-9
-pair:vinti <price>|3,-3
-pair:vinto #|-8,8
-pair:vinto <price>|6,-6
-pair:visita <price>|10,-10
+pair:under <price>|-4,4
+pair:unit <price>|9,-9
+pair:until the|10,-10
+pair:up <price>|-5,5
+pair:up a|6,-6
+pair:up from|-8,8
+pair:up the|-7,7
+pair:us .|3,-3
+pair:us <price>|-8,8
+pair:usata <price>|6,-6
+pair:usato <price>|6,-6
+pair:uscita <price>|6,-6
+pair:used <price>|7,-7
+pair:vado a|8,-8
+pair:van <price>|7,-7
+pair:venduti <price>|3,-3
+pair:verrebbe <price>|6,-6
+pair:versato <price>|1,-1
+pair:vicino <price>|-9,9
+pair:vicino ha|8,-8
+pair:viene <price>|8,-8
+pair:vinte <price>|-6,6
+pair:vinti <price>|4,-4
+pair:vinto #|-6,6
+pair:vinto <price>|3,-3
+pair:visit <price>|-4,4
 pair:vista <price>|7,-7
-pair:vista a|13,-13
-pair:visto <price>|-7,7
-pair:visto a|3,-3
-pair:visto un|4,-4
-pair:voglio <price>|4,-4
-pair:vogliono <price>|10,-10
-pair:vol ^|-8,8
-pair:volo <price>|-11,11
-pair:volo di|-8,8
-pair:volo per|14,-14
-pair:vuole <price>|9,-9
-pair:vuole il|-10,10
-pair:w #|7,-7
+pair:vista a|10,-10
+pair:visto <price>|-6,6
+pair:visto un|5,-5
+pair:voglio <price>|6,-6
+pair:voglio chiudere|6,-6
+pair:voglio risparmiare|4,-4
+pair:vogliono <price>|7,-7
+pair:volo <price>|-12,12
+pair:volo per|13,-13
+pair:vuole <price>|4,-4
+pair:vuole il|-6,6
 pair:w <price>|-7,7
-pair:wages are|7,-7
 pair:waiting_for the|-9,9
-pair:walk <price>|-6,6
+pair:walk the|-8,8
+pair:walked away|7,-7
 pair:want <price>|5,-5
-pair:want_to be|-6,6
-pair:want_to have|6,-6
-pair:wanted <price>|4,-4
-pair:wants <price>|8,-8
-pair:was #|6,-6
-pair:was <price>|5,-5
-pair:wash <price>|-12,12
-pair:water <price>|-3,3
-pair:we had|-9,9
-pair:we have|-5,5
-pair:we paid|-6,6
-pair:we re|5,-5
-pair:we went|-7,7
-pair:wedding ^|-9,9
-pair:week <price>|-7,7
-pair:week ^|-5,5
-pair:weekend <price>|5,-5
-pair:went <price>|-14,14
-pair:went for|4,-4
+pair:want the|6,-6
+pair:wanted <price>|5,-5
+pair:wants <price>|7,-7
+pair:wants a|-7,7
+pair:was <price>|7,-7
+pair:wash <price>|-9,9
+pair:watch ,|5,-5
+pair:water <price>|-7,7
+pair:we had|-4,4
+pair:we have|-8,8
+pair:we liked|7,-7
+pair:we paid|-3,3
+pair:we went|-5,5
+pair:week #|-6,6
+pair:weekend <price>|8,-8
+pair:weeks of|-6,6
+pair:went <price>|-10,10
+pair:went for|10,-10
 pair:were #|4,-4
-pair:were <price>|7,-7
-pair:wheel <price>|-7,7
-pair:when i|6,-6
-pair:which is|-4,4
-pair:who is|-10,10
-pair:whole <price>|-6,6
-pair:will get|6,-6
-pair:will pay|3,-3
-pair:will_be <price>|5,-5
-pair:wishlist ^|-8,8
-pair:with #|-5,5
-pair:with <price>|11,-11
-pair:with my|-3,3
-pair:with the|-2,2
-pair:with_a <price>|9,-9
-pair:won <price>|16,-16
-pair:won a|-7,7
+pair:which is|-6,6
+pair:who is|-9,9
+pair:will not|-9,9
+pair:will_be <price>|9,-9
+pair:wine <price>|8,-8
+pair:wipes <price>|4,-4
+pair:with #|-6,6
+pair:with <price>|6,-6
+pair:with the|5,-5
+pair:with_a <price>|5,-5
+pair:withdrew <price>|2,-2
+pair:won <price>|13,-13
 pair:work <price>|6,-6
-pair:work ^|-7,7
-pair:would_be <price>|9,-9
-pair:would_have been|-11,11
-pair:x #|-7,7
-pair:x <price>|-11,11
-pair:x il|-2,2
-pair:x la|8,-8
-pair:year .|-6,6
-pair:year ^|-6,6
-pair:yet ^|5,-5
-role:and|5,-5
-role:article=indefinite|1,-1
-role:article|1,-1
-role:asideNext|4,-4
-role:beforeCents|2,-2
-role:between|1,-1
-role:bill|6,-6
-role:cent=GBP|-5,5
+pair:would_be <price>|6,-6
+pair:would_have been|-6,6
+pair:wrote up|-7,7
+pair:x <price>|-6,6
+pair:x la|9,-9
+pair:year .|-7,7
+pair:year <price>|-5,5
+pair:yoga <price>|-5,5
+pair:zaino <price>|-7,7
+pair:zara <price>|4,-4
+role:about|-2,2
+role:ago|-3,3
+role:and|3,-3
+role:article=definite|1,-1
+role:article=indefinite|4,-4
+role:article|2,-2
+role:asideNext|6,-6
+role:asidePrevious|1,-1
+role:at|1,-1
+role:auxiliary|1,-1
+role:beforeCents|-1,1
+role:between|-5,5
+role:bill|12,-12
+role:cent=GBP|-7,7
+role:cent|3,-3
 role:client|3,-3
-role:contrast|4,-4
+role:clock|1,-1
 role:copula|-2,2
-role:correction=perhaps|-1,1
-role:correction=surely|10,-10
-role:correction|2,-2
-role:currencyLetter|7,-7
+role:correction=surely|9,-9
+role:correction|5,-5
+role:currencyLetter|4,-4
 role:currency|5,-5
-role:day=-1|4,-4
-role:day=0|-1,1
-role:day=1|-3,3
-role:day|3,-3
+role:day=-1|10,-10
+role:day=0|-4,4
+role:day|-1,1
 role:deadline=by|-4,4
-role:deadline=due|-4,4
-role:deadline=until|2,-2
-role:deadline|1,-1
-role:declares=goals|2,-2
-role:declares=life|-3,3
-role:declares=money|3,-3
-role:declares=work|-2,2
+role:deadline=until|3,-3
+role:deadline|-1,1
+role:dealing|-2,2
+role:declares=goals|6,-6
+role:declares=money|4,-4
 role:declares|3,-3
-role:destined=courses|4,-4
-role:destined=lodging|5,-5
+role:destined=courses|5,-5
 role:destined=pets|-6,6
 role:destined=presents|7,-7
-role:destined=vehicle|-8,8
-role:destined|-2,2
-role:dimension|-5,5
-role:dispenser|2,-2
-role:each|4,-4
-role:endOf|-1,1
-role:every|-1,1
-role:exercise|-15,15
-role:expense=beauty|8,-8
-role:expense=bills|4,-4
-role:expense=books|1,-1
-role:expense=charity|4,-4
-role:expense=childcare|11,-11
-role:expense=clothes|8,-8
+role:destined=vehicle|-6,6
+role:destined=vet|2,-2
+role:destined=work|1,-1
+role:destined|-1,1
+role:dimension|-6,6
+role:each|7,-7
+role:every|2,-2
+role:exercise|-10,10
+role:expense=beauty|6,-6
+role:expense=bills|-2,2
+role:expense=books|-2,2
+role:expense=charity|8,-8
+role:expense=childcare|8,-8
+role:expense=clothes|5,-5
+role:expense=coffee|-1,1
 role:expense=courses|-1,1
-role:expense=dentist|4,-4
-role:expense=doctor|4,-4
-role:expense=electricity|3,-3
-role:expense=events|3,-3
-role:expense=family|6,-6
-role:expense=fees|7,-7
-role:expense=fines|7,-7
-role:expense=flights|4,-4
-role:expense=food|-3,3
+role:expense=dentist|5,-5
+role:expense=doctor|3,-3
+role:expense=electricity|4,-4
+role:expense=events|2,-2
+role:expense=family|5,-5
+role:expense=fees|8,-8
+role:expense=fines|11,-11
+role:expense=flights|1,-1
+role:expense=food|5,-5
 role:expense=fuel|8,-8
 role:expense=games|6,-6
-role:expense=groceries|-2,2
-role:expense=hair|7,-7
-role:expense=health|10,-10
-role:expense=heating|6,-6
-role:expense=hobbies|-3,3
-role:expense=insurance|4,-4
-role:expense=lodging|2,-2
-role:expense=materials|-1,1
+role:expense=groceries|-1,1
+role:expense=hair|5,-5
+role:expense=health|4,-4
+role:expense=heating|2,-2
+role:expense=home|1,-1
+role:expense=household|3,-3
+role:expense=insurance|2,-2
+role:expense=leisure|3,-3
+role:expense=lodging|-2,2
+role:expense=materials|-2,2
+role:expense=mortgage|-4,4
 role:expense=optician|3,-3
-role:expense=other|-1,1
-role:expense=parking|1,-1
-role:expense=pets|1,-1
-role:expense=pharmacy|2,-2
-role:expense=phone|3,-3
-role:expense=presents|4,-4
-role:expense=rent|1,-1
+role:expense=petfood|-2,2
+role:expense=pets|-5,5
+role:expense=phone|2,-2
+role:expense=presents|-1,1
+role:expense=rent|-3,3
 role:expense=repairs|3,-3
+role:expense=restaurant|1,-1
 role:expense=school|6,-6
-role:expense=shopping|-3,3
-role:expense=snacks|-2,2
-role:expense=software|2,-2
-role:expense=sport|1,-1
-role:expense=streaming|3,-3
-role:expense=takeaway|4,-4
-role:expense=taxes|1,-1
-role:expense=taxi|4,-4
+role:expense=shopping|-1,1
+role:expense=snacks|1,-1
+role:expense=software|4,-4
+role:expense=sport|3,-3
+role:expense=streaming|5,-5
+role:expense=takeaway|7,-7
+role:expense=taxes|2,-2
+role:expense=taxi|6,-6
 role:expense=therapy|6,-6
-role:expense=tobacco|5,-5
-role:expense=toiletries|4,-4
-role:expense=tools|1,-1
-role:expense=toys|2,-2
-role:expense=transit|1,-1
-role:expense=travel|-3,3
+role:expense=tobacco|3,-3
+role:expense=toiletries|5,-5
+role:expense=tolls|4,-4
+role:expense=toys|-1,1
+role:expense=travel|-1,1
 role:expense=vehicle|2,-2
-role:expense=vet|4,-4
-role:expense=water|1,-1
-role:expense|3,-3
-role:feast=12-25|5,-5
-role:feast|9,-9
-role:filler|1,-1
-role:fixture|-2,2
+role:expense=vet|5,-5
+role:expense=water|2,-2
+role:expense=work|2,-2
+role:expense|4,-4
+role:feast=12-25|4,-4
+role:feast|11,-11
+role:filler|5,-5
+role:fixture|4,-4
 role:for|4,-4
-role:fraction=0.5|-4,4
-role:from|-2,2
-role:gaining=made|-3,3
-role:gaining=won|5,-5
-role:gaining|3,-3
-role:generic|2,-2
-role:give|5,-5
-role:goals=1|-5,5
-role:goals=2|1,-1
-role:heading=goals|2,-2
-role:heading=money|1,-1
-role:heading=note|-2,2
-role:heading=training|3,-3
-role:heading|1,-1
-role:health=1|-1,1
-role:health=2|-2,2
+role:fraction=0.5|-5,5
+role:fraction|-4,4
+role:from|1,-1
+role:gaining=made|-4,4
+role:gaining=won|1,-1
+role:gaining|-1,1
+role:generic|-1,1
+role:give|6,-6
+role:goals=3|-5,5
+role:goals|-1,1
+role:heading=goals|3,-3
+role:heading=money|4,-4
+role:heading=note|1,-1
+role:heading=training|7,-7
+role:heading=work|1,-1
+role:heading|2,-2
+role:health=1|-2,2
 role:healthKind=measurement|-13,13
-role:healthKind=symptom|-2,2
-role:healthKind=visit|2,-2
-role:healthKind|-4,4
-role:health|-1,1
-role:hence|-1,1
-role:hour=1|1,-1
-role:hour|-3,3
-role:inLanes|-3,3
-role:income=bonus|9,-9
+role:healthKind=visit|-3,3
+role:healthKind|-6,6
+role:health|-7,7
+role:hour|2,-2
+role:inLanes|-9,9
+role:income=bonus|12,-12
 role:income=dividends|2,-2
-role:income=gifts|3,-3
+role:income=gifts|5,-5
 role:income=interest|3,-3
-role:income=investments|2,-2
-role:income=other|4,-4
-role:income=pension|3,-3
-role:income=refund|1,-1
-role:income=salary|9,-9
-role:income=sales|1,-1
-role:income=tips|4,-4
-role:income=work|7,-7
-role:income|14,-14
-role:intention=5|-6,6
-role:intention=6|-5,5
+role:income=investments|1,-1
+role:income=other|5,-5
+role:income=pension|2,-2
+role:income=refund|5,-5
+role:income=salary|15,-15
+role:income=sales|6,-6
+role:income=tips|9,-9
+role:income=work|6,-6
+role:income|13,-13
+role:intention=2|3,-3
+role:intention=5|-4,4
+role:intention=6|-2,2
 role:intention|-1,1
-role:in|-3,3
-role:kilos=1|-2,2
-role:kilos|-3,3
-role:label|-3,3
-role:life=1|-1,1
-role:life=2|1,-1
-role:life=3|-1,1
-role:life|-1,1
-role:listed=future|7,-7
-role:listed=infinitive|1,-1
-role:listed=participle|1,-1
+role:kilos=0.45359237|2,-2
+role:kilos=1|-1,1
+role:kilos|-1,1
+role:label|-5,5
+role:life=1|-2,2
+role:life=2|-1,1
+role:life=3|-3,3
+role:listed=future|5,-5
+role:listed=infinitive|-2,2
 role:listed=past|1,-1
 role:listed=word|1,-1
-role:loan|-6,6
-role:maybeCurrency=ALL|-3,3
-role:maybeCurrency=EUR|-2,2
-role:maybeCurrency|-3,3
-role:measure=pressure|-2,2
-role:measure=weight|-5,5
-role:measure|-8,8
+role:loan|-2,2
+role:maybeCurrency=ALL|-2,2
+role:maybeCurrency=EUR|2,-2
+role:maybeCurrency=GEL|5,-5
+role:maybeCurrency|2,-2
+role:measure=pressure|-4,4
+role:measure|-4,4
 role:meridiem=am|-7,7
 role:meridiem|-5,5
-role:metres|-4,4
-role:modal|3,-3
-role:money=2|11,-11
-role:money|9,-9
-role:mood=5|-4,4
-role:mood|-1,1
-role:negation|5,-5
-role:note=1|1,-1
-role:note=2|-1,1
-role:note=3|-1,1
-role:note=6|-4,4
-role:note|-3,3
-role:offer|17,-17
-role:of|-2,2
-role:on|1,-1
-role:ordinalSuffix|3,-3
-role:ordinal|-2,2
-role:outcome=better|1,-1
+role:metres=1000|-2,2
+role:metres=1|1,-1
+role:metres|-1,1
+role:modal|6,-6
+role:money=2|10,-10
+role:money|10,-10
+role:month|6,-6
+role:mood=0|-1,1
+role:mood=5|-3,3
+role:mood|-3,3
+role:negation|3,-3
+role:note=1|-2,2
+role:note=2|-2,2
+role:note=3|-5,5
+role:note=6|-5,5
+role:offer|16,-16
+role:offset|6,-6
+role:of|-1,1
+role:ordinalSuffix|1,-1
+role:ordinal|-4,4
+role:outcome=better|2,-2
 role:outcome=worse|4,-4
-role:outcome|1,-1
-role:outward|-3,3
+role:outward|1,-1
 role:over|1,-1
-role:owed=in|10,-10
-role:owed=out|9,-9
-role:owed|16,-16
-role:own|-6,6
-role:pace|-3,3
+role:owed=either|-2,2
+role:owed=in|7,-7
+role:owed=out|8,-8
+role:owed|10,-10
+role:own|-5,5
+role:pace|-2,2
 role:paperwork=invoice|2,-2
 role:paperwork=quote|16,-16
-role:paperwork|11,-11
-role:payer|7,-7
-role:period=days|-1,1
-role:period=months|9,-9
+role:paperwork|12,-12
+role:pause|-1,1
+role:payer|2,-2
+role:period=days|1,-1
+role:period=months|8,-8
 role:period=weeks|-1,1
-role:period=years|-5,5
+role:period=years|2,-2
 role:period|1,-1
-role:person|1,-1
-role:per|12,-12
-role:place|-1,1
-role:point|-6,6
-role:possessive|3,-3
-role:pronoun=person|3,-3
-role:pronoun=thing|3,-3
-role:pronoun|4,-4
-role:receive=surely|15,-15
-role:receive|2,-2
-role:repay|1,-1
-role:scale=1000|-4,4
-role:scale|-5,5
-role:secondHand|8,-8
-role:seconds=1|-1,1
-role:seconds=3600|3,-3
-role:seconds=60|-3,3
-role:seconds|1,-1
+role:per|10,-10
+role:plain|-1,1
+role:point|-7,7
+role:possessive|1,-1
+role:pronoun=person|4,-4
+role:pronoun=thing|7,-7
+role:pronoun|-3,3
+role:receive=surely|12,-12
+role:receive|3,-3
+role:repay|2,-2
+role:rescheduled|-4,4
+role:scale=1000|-3,3
+role:scale|-4,4
+role:secondHand|13,-13
+role:seconds=3600|5,-5
+role:seconds|-2,2
 role:self|1,-1
-role:sets|-2,2
-role:shared|4,-4
-role:shop=beauty|8,-8
-role:shop=bills|-2,2
-role:shop=books|4,-4
+role:sets|-3,3
+role:shared|3,-3
+role:shop=beauty|9,-9
+role:shop=bills|-4,4
+role:shop=books|7,-7
 role:shop=charity|-11,11
-role:shop=clothes|1,-1
-role:shop=coffee|6,-6
-role:shop=doctor|-2,2
-role:shop=electricity|4,-4
-role:shop=electronics|10,-10
-role:shop=events|3,-3
-role:shop=family|-4,4
-role:shop=flights|3,-3
-role:shop=games|-2,2
+role:shop=clothes|-1,1
+role:shop=coffee|3,-3
+role:shop=courses|-3,3
+role:shop=drinks|1,-1
+role:shop=electricity|2,-2
+role:shop=electronics|11,-11
+role:shop=events|7,-7
+role:shop=fuel|-2,2
+role:shop=furniture|8,-8
 role:shop=garden|-2,2
-role:shop=groceries|4,-4
-role:shop=hair|2,-2
-role:shop=home|-1,1
-role:shop=household|-5,5
-role:shop=internet|2,-2
-role:shop=lodging|5,-5
+role:shop=groceries|7,-7
+role:shop=hair|3,-3
+role:shop=health|3,-3
+role:shop=home|1,-1
+role:shop=household|-3,3
+role:shop=internet|6,-6
+role:shop=lodging|4,-4
 role:shop=materials|2,-2
-role:shop=other|-2,2
-role:shop=pets|-6,6
+role:shop=pets|-5,5
 role:shop=pharmacy|2,-2
-role:shop=phone|3,-3
-role:shop=presents|2,-2
-role:shop=repairs|-5,5
+role:shop=phone|2,-2
+role:shop=presents|1,-1
 role:shop=restaurant|-2,2
-role:shop=shopping|6,-6
-role:shop=sport|-5,5
-role:shop=takeaway|4,-4
-role:shop=taxes|-1,1
-role:shop=taxi|4,-4
-role:shop=tools|7,-7
-role:shop=transit|3,-3
-role:shop=travel|3,-3
-role:shop=work|-5,5
-role:shop|4,-4
-role:short|-3,3
-role:slimming|-1,1
-role:spectator|2,-2
-role:spend=bought|5,-5
-role:spend=handed|1,-1
-role:spend=paid|12,-12
-role:spend=returned|5,-5
-role:spend|3,-3
-role:sport|-5,5
-role:stranger|5,-5
+role:shop=school|-1,1
+role:shop=shopping|5,-5
+role:shop=snacks|2,-2
+role:shop=sport|3,-3
+role:shop=takeaway|6,-6
+role:shop=taxi|5,-5
+role:shop=toiletries|-4,4
+role:shop=travel|2,-2
+role:shop=vehicle|4,-4
+role:shop=work|-2,2
+role:shop|3,-3
+role:short|-7,7
+role:slimming|-2,2
+role:spectator|3,-3
+role:spend=bought|6,-6
+role:spend=handed|-1,1
+role:spend=paid|14,-14
+role:spend=returned|6,-6
+role:spend|4,-4
+role:sport|-3,3
+role:stranger|9,-9
 role:supposing|9,-9
 role:take|-1,1
+role:task|2,-2
 role:tense=future|-2,2
-role:tense=none|1,-1
-role:tense=past|1,-1
-role:thirdPerson|5,-5
-role:toMe=after|2,-2
-role:toMe=before|2,-2
-role:toMe|1,-1
+role:tense=none|3,-3
+role:tense|1,-1
+role:thirdPerson|2,-2
+role:times|3,-3
+role:toMe=after|4,-4
+role:toMe|-1,1
 role:total|3,-3
 role:to|-1,1
-role:training=1|-2,2
-role:training=2.5|-7,7
+role:training=2.5|-2,2
 role:training=2|1,-1
-role:training=3|-7,7
-role:training|-2,2
-role:transfer=deposit|2,-2
+role:training=3|-6,6
+role:training|1,-1
+role:transfer=deposit|5,-5
 role:transfer=internal|5,-5
-role:transfer=move|-1,1
-role:transfer=withdraw|8,-8
+role:transfer=move|1,-1
+role:transfer=withdraw|12,-12
 role:transfer|9,-9
+role:unit|-3,3
 role:unlisted=future|8,-8
-role:unlisted=infinitive|1,-1
-role:unlisted=participle|1,-1
-role:unlisted=past|4,-4
-role:unlisted=word|1,-1
-role:unspent=perhaps|-3,3
+role:unlisted=infinitive|-2,2
+role:unlisted=participle|2,-2
+role:unlisted=past|3,-3
+role:unlisted=word|2,-2
 role:unspent=surely|14,-14
-role:unspent|6,-6
-role:wallet=account|7,-7
-role:wallet=card|-1,1
-role:wallet=cash|3,-3
-role:wallet=savings|12,-12
-role:wallet|12,-12
-role:weekday|-4,4
-role:which=last|1,-1
-role:which=this|-1,1
-role:work=1|-2,2
-role:work=2.5|3,-3
-role:work=2|1,-1
-role:work=3.5|-4,4
+role:unspent|3,-3
+role:wallet=account|4,-4
+role:wallet=card|1,-1
+role:wallet=cash|1,-1
+role:wallet=savings|11,-11
+role:wallet|11,-11
+role:which=next|7,-7
+role:which=this|-3,3
+role:which|-3,3
+role:with|1,-1
+role:work=0.8|-1,1
+role:work=1|-1,1
+role:work=2.5|-1,1
 role:work=3|-1,1
-role:work|-1,1
-side:after !|-5,5
-side:after #|-5,5
-side:after +|2,-2
-side:after ,|3,-3
+side:after !|-6,6
+side:after #|-3,3
+side:after '|-4,4
+side:after ,|1,-1
 side:after -|3,-3
-side:after /|3,-3
+side:after .|-2,2
+side:after /|6,-6
 side:after <price>|1,-1
-side:after <read>|-5,5
-side:after a_night|5,-5
-side:after a_notte|4,-4
-side:after a_testa|-3,3
+side:after <read>|-4,4
+side:after a_night|6,-6
+side:after a_testa|-6,6
 side:after account|5,-5
+side:after across|-5,5
+side:after ad|3,-3
+side:after after|-1,1
 side:after again|-4,4
-side:after al_chilo|-3,3
-side:after al_giorno|-3,3
-side:after aldi|9,-9
-side:after all|-5,5
-side:after al|4,-4
-side:after ancora|-2,2
-side:after andato|6,-6
-side:after and|-2,2
-side:after anno|4,-4
-side:after another|-3,3
-side:after an|5,-5
+side:after al_giorno|-2,2
+side:after aldi|7,-7
+side:after alla|4,-4
+side:after al|2,-2
+side:after and|-7,7
+side:after an|-3,3
+side:after approved|-5,5
 side:after april|5,-5
-side:after arrived|-3,3
+side:after arrivati|4,-4
+side:after arrived|-4,4
 side:after asked|-3,3
+side:after aspettare|6,-6
 side:after aspetto|5,-5
 side:after as|2,-2
 side:after atm|3,-3
-side:after at|1,-1
-side:after away|7,-7
-side:after a|2,-2
-side:after babysitting|7,-7
-side:after baby|4,-4
-side:after bad|-6,6
-side:after bank|-7,7
-side:after bar|-3,3
-side:after bed|-3,3
-side:after been|4,-4
+side:after at|2,-2
+side:after away|5,-5
+side:after a|-3,3
+side:after babysitting|8,-8
+side:after back|2,-2
+side:after bags|-6,6
+side:after bank|-3,3
+side:after bed|-5,5
+side:after been|3,-3
+side:after before|-7,7
 side:after bingo|4,-4
-side:after blu|-6,6
-side:after booked|-4,4
-side:after books|-4,4
-side:after book|5,-5
-side:after boots|3,-3
-side:after bottle|6,-6
-side:after bottom|-6,6
-side:after bought|-4,4
-side:after box|5,-5
-side:after buffer|7,-7
-side:after building|5,-5
-side:after busta|8,-8
+side:after bonus|3,-3
+side:after book|4,-4
+side:after boots|5,-5
+side:after bottle|8,-8
+side:after boxes|-3,3
+side:after box|4,-4
+side:after busta|7,-7
+side:after buste|-5,5
 side:after bus|4,-4
-side:after but|3,-3
-side:after by|-2,2
-side:after b|-4,4
-side:after came_out|-7,7
-side:after came|-2,2
-side:after cancelled|-4,4
-side:after can|4,-4
-side:after carta|-5,5
+side:after by|-3,3
+side:after b|-6,6
+side:after came_out|-6,6
+side:after camera|-5,5
+side:after came|-3,3
+side:after cancelled|-8,8
+side:after cant|5,-5
+side:after can|3,-3
+side:after card|3,-3
+side:after carta|-2,2
+side:after car|3,-3
 side:after casa|3,-3
-side:after cash|6,-6
-side:after cat|-5,5
-side:after charge|6,-6
-side:after checking|1,-1
-side:after che|3,-3
-side:after christmas|3,-3
+side:after cash|5,-5
+side:after charge|4,-4
+side:after che|4,-4
+side:after cinema|4,-4
 side:after ci|3,-3
-side:after clienti|-5,5
+side:after clienti|-4,4
 side:after client|-5,5
-side:after colazione|-6,6
-side:after compleanno|3,-3
-side:after compresa|6,-6
-side:after conto|3,-3
-side:after contributi|-7,7
-side:after con|2,-2
-side:after corsa|-6,6
-side:after course|-5,5
-side:after credit|4,-4
-side:after cut|-4,4
-side:after da_pagare|2,-2
-side:after dad|5,-5
-side:after dalla|6,-6
-side:after dal|2,-2
-side:after dati|3,-3
-side:after day|5,-5
-side:after da|1,-1
-side:after dei|2,-2
+side:after coat|8,-8
+side:after coffee|-3,3
+side:after col|-5,5
+side:after coming|3,-3
+side:after contanti|3,-3
+side:after conto|2,-2
+side:after contributi|-5,5
+side:after con|1,-1
+side:after corsa|-9,9
+side:after corso|-3,3
+side:after course|-4,4
+side:after c|-7,7
+side:after da_pagare|1,-1
+side:after dad|6,-6
+side:after dai|3,-3
+side:after dalla|5,-5
+side:after dal|-1,1
+side:after days|5,-5
+side:after day|3,-3
+side:after da|-3,3
+side:after deal|5,-5
+side:after dei|3,-3
 side:after delivery|5,-5
-side:after della|4,-4
-side:after delle|2,-2
-side:after dell|4,-4
-side:after del|3,-3
-side:after dice|-9,9
-side:after did|3,-3
-side:after diesel|3,-3
-side:after dinner|3,-3
-side:after di|3,-3
-side:after done|-5,5
-side:after doors|-5,5
-side:after dopo|-5,5
-side:after down|-7,7
+side:after della|2,-2
+side:after dell|2,-2
+side:after del|4,-4
+side:after deposit|4,-4
+side:after dice|-5,5
+side:after dinner|2,-2
+side:after done|-2,2
+side:after down|-3,3
+side:after do|-4,4
+side:after dress|4,-4
 side:after driver|-6,6
-side:after due|2,-2
+side:after due|5,-5
 side:after d|3,-3
-side:after each|-1,1
-side:after early|-6,6
-side:after emergency|5,-5
-side:after entro|5,-5
+side:after each|-2,2
+side:after ebay|4,-4
 side:after even|5,-5
-side:after every|-5,5
-side:after exam|-8,8
-side:after e|2,-2
-side:after felt|6,-6
-side:after fine|3,-3
-side:after fitted|9,-9
-side:after flat|-12,12
+side:after every|-3,3
+side:after exam|-5,5
+side:after e|-1,1
+side:after fare|4,-4
+side:after felt|8,-8
+side:after finance|8,-8
+side:after fine|-2,2
+side:after finished|4,-4
+side:after fino_a|-5,5
+side:after fitted|7,-7
+side:after flat|-9,9
+side:after focaccia|-7,7
 side:after follia|8,-8
 side:after fondo|4,-4
-side:after for|2,-2
-side:after from|5,-5
-side:after full|-4,4
-side:after gas|4,-4
-side:after get|2,-2
+side:after for|3,-3
+side:after foto|-5,5
+side:after front|-4,4
+side:after gas|2,-2
+side:after get|4,-4
 side:after giornata|4,-4
-side:after gloves|-7,7
-side:after got|4,-4
-side:after go|7,-7
-side:after gradini|-6,6
-side:after groceries|4,-4
+side:after giorni|2,-2
+side:after gli|-3,3
+side:after gloves|-5,5
+side:after golf|-6,6
+side:after good|3,-3
+side:after gradini|-5,5
 side:after guitar|5,-5
-side:after g|-8,8
+side:after g|-6,6
 side:after had|-4,4
-side:after has|-4,4
-side:after havent|3,-3
-side:after have|-3,3
-side:after ha|-10,10
-side:after here|-7,7
-side:after her|7,-7
-side:after he|3,-3
-side:after him|4,-4
-side:after his|3,-3
+side:after half|-3,3
+side:after has|-6,6
+side:after havent|4,-4
+side:after ha|-6,6
+side:after held|4,-4
+side:after here|-9,9
+side:after her|12,-12
+side:after he|-3,3
+side:after high|3,-3
+side:after his|2,-2
+side:after hotel|-5,5
 side:after hour|5,-5
 side:after house|4,-4
-side:after ho|7,-7
-side:after if|4,-4
-side:after il|-2,2
+side:after ho|6,-6
+side:after if|8,-8
+side:after il|-3,3
 side:after into|6,-6
-side:after in|-1,1
-side:after io|3,-3
 side:after is|-4,4
-side:after iva|4,-4
-side:after i|-2,2
-side:after june|-5,5
-side:after keep|-5,5
-side:after kitchen|-3,3
-side:after l_ora|4,-4
+side:after it|1,-1
+side:after iva|5,-5
+side:after i|-4,4
+side:after just|3,-3
+side:after keep|-6,6
 side:after l_una|3,-3
 side:after l_uno|2,-2
-side:after laptop|5,-5
+side:after labour|6,-6
 side:after last|9,-9
-side:after late|-5,5
-side:after la|2,-2
-side:after left|-4,4
-side:after lent|-7,7
-side:after le|6,-6
+side:after la|-1,1
+side:after lent|-8,8
+side:after le|4,-4
 side:after libri|-3,3
-side:after lift|5,-5
-side:after like|3,-3
-side:after li|5,-5
-side:after load|-7,7
-side:after lol|5,-5
-side:after long|-5,5
-side:after lo|2,-2
-side:after l|-2,2
-side:after mamma|7,-7
-side:after mare|-6,6
+side:after lift|6,-6
+side:after li|8,-8
+side:after load|-6,6
+side:after loan|3,-3
+side:after lol|4,-4
+side:after lo|6,-6
+side:after lunch|4,-4
+side:after l|1,-1
+side:after macchina|-6,6
+side:after madre|-3,3
+side:after mamma|5,-5
+side:after mano|6,-6
+side:after mare|-5,5
 side:after market|5,-5
-side:after maths|-7,7
-side:after maybe|6,-6
-side:after ma|-3,3
-side:after mese|5,-5
-side:after me|2,-2
-side:after mia|-1,1
-side:after might|4,-4
-side:after mine|-2,2
-side:after mio|8,-8
-side:after month|1,-1
-side:after more|-7,7
-side:after myself|-4,4
-side:after my|-3,3
+side:after match|6,-6
+side:after maturita|-6,6
+side:after maybe|7,-7
+side:after mercatino|-6,6
+side:after mese|7,-7
+side:after me|1,-1
+side:after mio|5,-5
+side:after mi|4,-4
+side:after month|-2,2
+side:after mother|-3,3
+side:after moto|4,-4
+side:after myself|-3,3
 side:after m|6,-6
-side:after name|5,-5
 side:after nearly|-6,6
 side:after need|-6,6
-side:after negozio|-5,5
-side:after nella|-4,4
-side:after nel|-3,3
-side:after netti|3,-3
-side:after never|-3,3
-side:after new|-2,2
-side:after next|-3,3
-side:after niente|-5,5
-side:after nights|-3,3
-side:after night|-6,6
+side:after negozio|-4,4
+side:after nella|-3,3
+side:after netti|6,-6
+side:after never|-7,7
+side:after new_year|8,-8
+side:after next|-4,4
+side:after night|-8,8
 side:after nipote|-3,3
-side:after non|5,-5
-side:after notaio|-6,6
-side:after not|-1,1
-side:after n|3,-3
+side:after non|3,-3
+side:after nothing|-3,3
+side:after not|2,-2
+side:after now|7,-7
+side:after no|-4,4
 side:after off|4,-4
-side:after of|-8,8
-side:after oil|-5,5
+side:after of|-10,10
+side:after oil|-6,6
 side:after old|6,-6
-side:after olio|-5,5
+side:after online|4,-4
 side:after only|-5,5
-side:after oops|3,-3
+side:after on|2,-2
 side:after open|4,-4
-side:after ouch|5,-5
-side:after out|2,-2
-side:after over|4,-4
-side:after pagata|2,-2
-side:after pagati|1,-1
-side:after paid|9,-9
-side:after painting|-6,6
-side:after papa|-3,3
+side:after order|-3,3
+side:after or|6,-6
+side:after other|5,-5
+side:after ouch|4,-4
+side:after our|6,-6
+side:after outside|-4,4
+side:after own|2,-2
+side:after paid|6,-6
+side:after painting|-8,8
+side:after pair|-4,4
+side:after paper|5,-5
 side:after parte|5,-5
-side:after paypal|2,-2
-side:after pay|2,-2
-side:after per|4,-4
-side:after phone|-6,6
-side:after photos|-6,6
-side:after pie|-7,7
+side:after party|5,-5
+side:after pay|3,-3
+side:after per_le|-5,5
+side:after petrol|4,-4
+side:after phone|-3,3
 side:after piu|5,-5
 side:after plus|6,-6
-side:after pocket|4,-4
-side:after post|6,-6
-side:after pranzo|5,-5
-side:after preso|3,-3
-side:after quasi|-4,4
+side:after pocket_money|8,-8
+side:after post|7,-7
+side:after pot|3,-3
+side:after pranzo|4,-4
+side:after presa|-4,4
+side:after presi|4,-4
+side:after preso|4,-4
+side:after prima_di|-4,4
+side:after prima|-4,4
+side:after pub|-8,8
+side:after quello|-4,4
+side:after raffle|5,-5
 side:after received|2,-2
-side:after refund|-2,2
-side:after regalo|4,-4
+side:after regalo|6,-6
+side:after return|4,-4
 side:after right|-4,4
-side:after ring|-5,5
 side:after rinnovo|5,-5
-side:after rose|-6,6
-side:after sat|-5,5
-side:after savings|3,-3
-side:after scade|2,-2
-side:after scarpe|4,-4
-side:after sconto|5,-5
-side:after scuola|-5,5
-side:after seats|-5,5
+side:after room|-4,4
+side:after round|-5,5
+side:after sale|-3,3
+side:after saved|3,-3
+side:after savings|4,-4
+side:after scade|4,-4
+side:after scaduta|-7,7
+side:after sconto|7,-7
+side:after scripts|-6,6
+side:after scuola|-6,6
+side:after seats|-7,7
 side:after sento|5,-5
 side:after sent|6,-6
-side:after senza|3,-3
-side:after sera|-8,8
-side:after service|-4,4
-side:after settimana|5,-5
-side:after se|7,-7
-side:after she|3,-3
-side:after shop|4,-4
-side:after siamo|6,-6
-side:after since|5,-5
-side:after si|-11,11
+side:after senza|-4,4
+side:after sera|-5,5
+side:after settimana|4,-4
+side:after se|4,-4
+side:after she|2,-2
+side:after shop|6,-6
+side:after siamo|5,-5
+side:after si|-10,10
 side:after sogno|7,-7
+side:after solo|-3,3
 side:after sono|-2,2
-side:after so|-6,6
-side:after spesa|3,-3
-side:after still|2,-2
-side:after subs|-9,9
-side:after sulla|-2,2
+side:after so|-5,5
+side:after spesa|2,-2
+side:after still|-3,3
+side:after sua|4,-4
+side:after subs|-8,8
 side:after sul|1,-1
-side:after suo|4,-4
-side:after s|5,-5
+side:after suo|5,-5
+side:after su|-5,5
+side:after s|2,-2
 side:after tavola|-6,6
-side:after tavolo|5,-5
-side:after taxi|3,-3
-side:after tax|4,-4
-side:after test|-5,5
-side:after thanks|5,-5
-side:after that|11,-11
+side:after tavolo|4,-4
+side:after taxi|2,-2
+side:after tax|2,-2
+side:after test|-7,7
+side:after tetto|-4,4
+side:after that|5,-5
+side:after the_end|-3,3
 side:after them|-6,6
 side:after there|-3,3
-side:after they|4,-4
-side:after the|-5,5
-side:after think|4,-4
-side:after this|-1,1
-side:after ticket|8,-8
-side:after tin|7,-7
-side:after tips|5,-5
-side:after tip|2,-2
-side:after took|-5,5
-side:after total|-6,6
-side:after to|2,-2
-side:after tram|4,-4
-side:after trip|6,-6
-side:after try|6,-6
-side:after tutti|-4,4
-side:after twice|-6,6
-side:after una|-4,4
-side:after unpaid|2,-2
-side:after un|-3,3
-side:after uova|-6,6
-side:after up|-4,4
+side:after they|2,-2
+side:after the|-2,2
+side:after think|5,-5
+side:after ticket|7,-7
+side:after time|-4,4
+side:after tin|5,-5
+side:after tips|6,-6
+side:after tip|3,-3
+side:after to_be|-4,4
+side:after took|-4,4
+side:after to|3,-3
+side:after tram|7,-7
+side:after trip|7,-7
+side:after try|8,-8
+side:after tutti|-7,7
+side:after twice|-3,3
+side:after una|-3,3
+side:after uova|-4,4
+side:after up|2,-2
+side:after usata|4,-4
 side:after us|2,-2
-side:after vat|4,-4
-side:after va|-4,4
-side:after visits|-6,6
-side:after volo|4,-4
-side:after walked|4,-4
-side:after wants|-6,6
-side:after was|-7,7
+side:after va|-6,6
+side:after vediamo|4,-4
+side:after vicino|-4,4
+side:after volta|-5,5
+side:after wants|-7,7
+side:after was|-2,2
 side:after water|-3,3
-side:after way|4,-4
 side:after wedding|-8,8
 side:after weeks|-3,3
-side:after week|-3,3
-side:after went|5,-5
+side:after went|4,-4
 side:after were|3,-3
-side:after we|9,-9
-side:after which|-3,3
-side:after while|-4,4
-side:after who|3,-3
-side:after will|-4,4
-side:after with_a|3,-3
-side:after without|-5,5
-side:after with|-1,1
-side:after work|-5,5
-side:after x|3,-3
-side:after years|6,-6
-side:after yet|6,-6
-side:before %176|3,-3
-side:before '|4,-4
-side:before +|2,-2
+side:after we|6,-6
+side:after which|-2,2
+side:after who|6,-6
+side:after without|-7,7
+side:after work|-3,3
+side:after x|-4,4
+side:after year|-6,6
+side:after yet|2,-2
+side:before '|2,-2
+side:before +|4,-4
 side:before ,|-2,2
-side:before -|-4,4
-side:before .|11,-11
-side:before /|-4,4
-side:before :|-3,3
-side:before <price>|-8,8
-side:before <read>|5,-5
-side:before =|-7,7
-side:before abbiamo|-4,4
-side:before about|-4,4
-side:before above|-7,7
+side:before -|-7,7
+side:before .|8,-8
+side:before /|-3,3
+side:before 4|-7,7
+side:before :|1,-1
+side:before <price>|-7,7
+side:before <read>|4,-4
+side:before abbiamo|-2,2
+side:before abbonamento|-2,2
+side:before abc|-7,7
 side:before account|5,-5
-side:before addebitato|2,-2
-side:before add|-4,4
-side:before advertised|6,-6
+side:before acquario|5,-5
+side:before acqua|-4,4
 side:before ad|3,-3
-side:before affitto|2,-2
-side:before against|6,-6
-side:before agency|-2,2
-side:before agenzia|6,-6
-side:before age|-4,4
-side:before airport|-3,3
-side:before alarm|-10,10
-side:before albergo|6,-6
-side:before allarme|-7,7
-side:before alla|-7,7
+side:before affitto|1,-1
+side:before after|-6,6
+side:before agenzia|5,-5
+side:before age|-6,6
+side:before agosto|3,-3
+side:before air|-4,4
+side:before alarm|-5,5
+side:before albergo|5,-5
+side:before album|-4,4
+side:before ale|-4,4
+side:before allarme|-9,9
+side:before alla|-2,2
 side:before alle|2,-2
-side:before allora|-3,3
-side:before allowance|4,-4
-side:before allo|-3,3
-side:before all|4,-4
-side:before alto|-5,5
-side:before altri|3,-3
-side:before altro|3,-3
-side:before alzare|5,-5
-side:before al|-2,2
-side:before amazon|-3,3
-side:before amico|4,-4
-side:before amp|-4,4
-side:before am|-4,4
-side:before ancora|5,-5
-side:before andato|-3,3
+side:before allowance|2,-2
+side:before all|2,-2
+side:before alto|-8,8
+side:before altro|8,-8
+side:before amica|3,-3
+side:before amico|5,-5
+side:before am|-3,3
+side:before ancora|6,-6
+side:before andata_e_ritorno|5,-5
 side:before and|10,-10
-side:before anfibi|-6,6
-side:before anni|-2,2
-side:before anno|4,-4
+side:before anfibi|-5,5
+side:before anni|-3,3
+side:before anno|3,-3
 side:before another|4,-4
-side:before anticipo|3,-3
+side:before anticipo|4,-4
 side:before an|3,-3
-side:before apple|2,-2
-side:before app|2,-2
-side:before archive|-6,6
-side:before are|-5,5
-side:before around|4,-4
-side:before arrivare|-8,8
-side:before arrivati|2,-2
-side:before arrivato|-5,5
-side:before asciugamani|-7,7
-side:before aspetto|-6,6
+side:before army|8,-8
+side:before around|7,-7
+side:before arrivare|-6,6
+side:before arrivati|3,-3
+side:before arrivato|-6,6
+side:before articolo|-6,6
+side:before art|-4,4
+side:before asked|-3,3
+side:before aspetto|-7,7
+side:before assicurazione|2,-2
 side:before asta|7,-7
-side:before ate|-6,6
-side:before aumento|5,-5
-side:before aunt|5,-5
-side:before auto|3,-3
-side:before ava|6,-6
-side:before avuto|7,-7
-side:before away|3,-3
+side:before ate|-5,5
+side:before aula|-7,7
+side:before aumento|3,-3
+side:before aunt|4,-4
+side:before auto|2,-2
+side:before avevo|-3,3
+side:before avuto|5,-5
+side:before aws|3,-3
+side:before azienda|3,-3
 side:before az|-6,6
-side:before a|2,-2
+side:before a|1,-1
 side:before b_&_b|4,-4
-side:before baby|-6,6
-side:before back|-2,2
-side:before bagno|3,-3
-side:before bags|2,-2
-side:before bakery|4,-4
-side:before balance|2,-2
-side:before bananas|-6,6
+side:before b_12|-4,4
+side:before back|-3,3
+side:before badge|-3,3
+side:before bagno|-4,4
+side:before bags|4,-4
+side:before bag|4,-4
 side:before banca|-2,2
-side:before banco|3,-3
-side:before band|4,-4
-side:before bank|5,-5
-side:before barber|3,-3
-side:before barca|3,-3
-side:before battello|-7,7
-side:before battery|-3,3
-side:before battesimo|-3,3
-side:before been|-9,9
-side:before before_i_m|-6,6
-side:before before_i_turn|-7,7
-side:before benzina|6,-6
-side:before be|-4,4
-side:before bici|-3,3
-side:before bid|6,-6
+side:before banco|8,-8
+side:before band|5,-5
+side:before batch|-5,5
+side:before battello|-6,6
+side:before batteries|-5,5
+side:before battery|-5,5
+side:before battuto|-7,7
+side:before bed|4,-4
+side:before been|-6,6
+side:before before_i_m|-7,7
+side:before before|-4,4
+side:before benzina|4,-4
+side:before be|-2,2
+side:before bici|-5,5
+side:before bid|5,-5
 side:before biglietti|-3,3
 side:before biglietto|8,-8
-side:before big|3,-3
-side:before bingo|-3,3
-side:before birra|-2,2
-side:before blade|-5,5
-side:before blanket|5,-5
-side:before blew|-3,3
+side:before bike|-2,2
+side:before bill|1,-1
+side:before blade|-7,7
+side:before bloccato|-6,6
+side:before blu|-4,4
 side:before board|-3,3
-side:before boat|7,-7
-side:before bonifico|3,-3
-side:before bonus|5,-5
-side:before booked|3,-3
-side:before boots|-2,2
-side:before borrowed|4,-4
+side:before boat|5,-5
+side:before boiler|-4,4
+side:before bond|3,-3
+side:before bonifico|4,-4
+side:before bonus|2,-2
+side:before book|5,-5
+side:before boots|-8,8
+side:before bore|-7,7
+side:before borrowed|3,-3
 side:before borsa|4,-4
-side:before bought|5,-5
-side:before boxes|7,-7
-side:before box|7,-7
+side:before bottle|-6,6
+side:before bought|6,-6
+side:before bowled|-8,8
+side:before boxes|9,-9
+side:before box|2,-2
+side:before boy|-3,3
+side:before breakfast|3,-3
 side:before break|-4,4
-side:before bride|3,-3
-side:before brioche|-4,4
 side:before broadband|-3,3
-side:before brother|5,-5
-side:before budget|4,-4
-side:before buggy|5,-5
-side:before bug|-5,5
+side:before brother|4,-4
+side:before budget|5,-5
 side:before buono|4,-4
-side:before busta|-3,3
-side:before bus|-6,6
-side:before butcher|-6,6
-side:before buy|10,-10
-side:before by|-3,3
+side:before burro|4,-4
+side:before busta|-5,5
+side:before buste|5,-5
+side:before bus|-10,10
+side:before butcher|-7,7
+side:before buy|8,-8
+side:before by|-4,4
 side:before b|-4,4
-side:before cabin|-3,3
-side:before caffe|2,-2
+side:before caffe|5,-5
 side:before cake|3,-3
+side:before caldaia|-3,3
 side:before call|-4,4
-side:before came_in|7,-7
-side:before came_to|4,-4
-side:before camera|7,-7
-side:before came|-3,3
-side:before camper|5,-5
-side:before camp|8,-8
-side:before cancelled|8,-8
-side:before cancello|-3,3
-side:before canonica|-5,5
-side:before cantina|-4,4
-side:before capo|-5,5
-side:before cappello|4,-4
-side:before cappotto|2,-2
-side:before car_park|4,-4
-side:before car_seat|-8,8
-side:before cards|5,-5
+side:before cambiati|-5,5
+side:before came_to|2,-2
+side:before camera|5,-5
+side:before came|-2,2
+side:before camicia|-4,4
+side:before camper|3,-3
+side:before camp|4,-4
+side:before cancelled|5,-5
+side:before cane|2,-2
+side:before cantiere|3,-3
+side:before cantina|-5,5
+side:before can|-5,5
+side:before capo|-3,3
+side:before cappotto|4,-4
+side:before car_seat|-7,7
+side:before carbonio|6,-6
+side:before cards|3,-3
 side:before card|-4,4
-side:before caricati|-3,3
-side:before caricato|-4,4
+side:before care|5,-5
+side:before caricati|-4,4
+side:before carrello|4,-4
 side:before carta|3,-3
-side:before cartucce|4,-4
-side:before casa|-1,1
-side:before casco|3,-3
+side:before case|6,-6
 side:before cash|-3,3
-side:before casio|-6,6
-side:before cassa|-4,4
-side:before cassetta|-5,5
-side:before catena|-3,3
-side:before cat|-2,2
-side:before caught|-8,8
-side:before cauzione|3,-3
-side:before cena|-3,3
-side:before cera|5,-5
-side:before chain|-3,3
-side:before changed|-4,4
-side:before charged|-5,5
-side:before charges|3,-3
-side:before charity|4,-4
-side:before check|3,-3
-side:before cheque|3,-3
-side:before chess|-5,5
-side:before che|6,-6
+side:before cassa|-3,3
+side:before catering|3,-3
+side:before cat|-5,5
+side:before caught|-5,5
+side:before certificate|5,-5
+side:before channel|-5,5
+side:before charged|-1,1
+side:before charges|5,-5
+side:before charge|-4,4
+side:before checking|2,-2
+side:before che|7,-7
 side:before chiede|6,-6
-side:before chiedo|8,-8
-side:before chiesto|10,-10
+side:before chiedono|2,-2
+side:before chiedo|5,-5
+side:before chiesto|8,-8
+side:before chili|-4,4
 side:before chip|5,-5
-side:before chiusa|-5,5
-side:before chiuso|-2,2
+side:before chiropodist|4,-4
 side:before christmas|3,-3
 side:before church|3,-3
-side:before cintura|-4,4
-side:before citofono|-8,8
-side:before ci|-2,2
-side:before class|-6,6
-side:before cleaned|4,-4
-side:before clean|6,-6
-side:before cleared|-2,2
-side:before cliente|-5,5
-side:before client|4,-4
+side:before cintura|-5,5
+side:before circa|5,-5
+side:before civico|-4,4
+side:before ci|-3,3
+side:before claim|5,-5
+side:before class|-3,3
+side:before clean|4,-4
+side:before cleared|-3,3
+side:before clienti|2,-2
+side:before client|7,-7
 side:before club|4,-4
-side:before clutch|4,-4
-side:before coach|-2,2
-side:before coat|5,-5
+side:before coach|-3,3
 side:before code|-5,5
 side:before codice|-5,5
-side:before coffee|4,-4
-side:before colleague|-3,3
-side:before collected|-2,2
-side:before collector|5,-5
-side:before collect|5,-5
-side:before colore|-4,4
-side:before colour|5,-5
+side:before col|-5,5
+side:before commission|2,-2
 side:before company|3,-3
-side:before comprato|4,-4
-side:before concert_tickets|6,-6
+side:before compleanno|2,-2
+side:before concert_tickets|5,-5
 side:before concerto|-5,5
+side:before concert|3,-3
 side:before concime|-5,5
-side:before concorrente|6,-6
+side:before condominio|2,-2
 side:before congedo|-5,5
-side:before consolato|-5,5
-side:before contanti|4,-4
-side:before contatore|-6,6
-side:before conti|-7,7
-side:before conto|5,-5
+side:before consolato|-6,6
+side:before contanti|3,-3
+side:before contatore|-5,5
+side:before conti|-6,6
+side:before conto|3,-3
 side:before contract|6,-6
-side:before conversion|6,-6
-side:before con|1,-1
-side:before corrente|3,-3
-side:before costato|4,-4
-side:before costa|5,-5
-side:before costs|4,-4
-side:before cost|9,-9
-side:before count|-10,10
-side:before course|10,-10
-side:before cousin|5,-5
-side:before cover|9,-9
-side:before coworking|-5,5
+side:before conversion|7,-7
+side:before con|2,-2
+side:before coppia|-4,4
+side:before corrente|4,-4
+side:before corso|5,-5
+side:before costato|2,-2
+side:before costa|4,-4
+side:before costs|3,-3
+side:before cost|7,-7
+side:before could|5,-5
+side:before count|-7,7
+side:before course|7,-7
+side:before court|-7,7
+side:before cousin|3,-3
+side:before cover|6,-6
 side:before credito|5,-5
 side:before credit|-5,5
+side:before cricket|-6,6
 side:before crocchette|4,-4
-side:before cruise|-4,4
-side:before cucina|-2,2
-side:before cugino|-3,3
-side:before curva|-5,5
-side:before cut|4,-4
-side:before d_like_to|-6,6
-side:before dad|2,-2
-side:before dalla|2,-2
-side:before dal|-4,4
-side:before danno|6,-6
-side:before dati|2,-2
-side:before dato|3,-3
+side:before cucina|-5,5
+side:before cuffie|4,-4
+side:before cugino|-4,4
+side:before cut|-2,2
+side:before c|4,-4
+side:before d_like_to|-7,7
+side:before daily|5,-5
+side:before dai|-4,4
+side:before dal|-2,2
+side:before dance|4,-4
+side:before danno|4,-4
+side:before data|3,-3
+side:before dato|-2,2
+side:before daughter|-2,2
 side:before day_rate|4,-4
-side:before days|3,-3
-side:before day|-3,3
-side:before da|-1,1
+side:before day|2,-2
+side:before da|3,-3
 side:before debito|3,-3
-side:before decided|7,-7
-side:before deck|-3,3
-side:before declined|7,-7
-side:before dei|-4,4
-side:before delivery|-3,3
+side:before decided|5,-5
+side:before deck|-5,5
+side:before declined|9,-9
+side:before dei|-1,1
 side:before della|1,-1
-side:before delle|-1,1
-side:before dello|4,-4
+side:before delle|1,-1
+side:before dello|5,-5
 side:before dell|-1,1
-side:before del|-8,8
-side:before deposito|-3,3
-side:before deposit|4,-4
-side:before derby|-5,5
-side:before detto|12,-12
-side:before deve|1,-1
-side:before devo|2,-2
-side:before dev|-6,6
-side:before did|-5,5
-side:before dimenticato|-4,4
-side:before dinner|-6,6
-side:before dip|8,-8
-side:before diritto|5,-5
-side:before disco|3,-3
-side:before ditta|2,-2
+side:before del|-6,6
+side:before deposito|-6,6
+side:before deposit|2,-2
+side:before derby|-4,4
+side:before desk|-4,4
+side:before detto|10,-10
+side:before devo|5,-5
+side:before dev|-4,4
+side:before dice|7,-7
+side:before didnt|6,-6
+side:before did|-6,6
+side:before died|-5,5
+side:before diesel|4,-4
+side:before dimenticato|-5,5
+side:before dinner|-3,3
+side:before dip|7,-7
+side:before disco|4,-4
+side:before distributore|4,-4
+side:before ditta|3,-3
 side:before divano|5,-5
-side:before di|2,-2
-side:before dog|-5,5
-side:before door|-9,9
-side:before dopo|-5,5
-side:before doppia|8,-8
-side:before dottoressa|-4,4
-side:before down|1,-1
-side:before dress|6,-6
-side:before drew|-3,3
-side:before driver|4,-4
+side:before di|3,-3
+side:before dog|-7,7
+side:before done|-3,3
+side:before door|-5,5
+side:before doppia|10,-10
+side:before down|2,-2
+side:before draft|-6,6
+side:before dress|4,-4
+side:before drew|-4,4
+side:before driver|7,-7
 side:before dropped|2,-2
 side:before drove|-5,5
+side:before dues|4,-4
 side:before due|-4,4
-side:before duolingo|-5,5
-side:before dyson|4,-4
-side:before d|2,-2
-side:before earns|8,-8
-side:before ed|5,-5
-side:before eggs|6,-6
-side:before egg|4,-4
-side:before electric|2,-2
-side:before emdr|7,-7
-side:before emma|-3,3
-side:before emptied|-4,4
-side:before ends|-14,14
-side:before entrati|3,-3
-side:before entro|-5,5
-side:before entry|3,-3
+side:before dyson|5,-5
+side:before d|6,-6
+side:before e_di|2,-2
+side:before earns|10,-10
+side:before edition|5,-5
+side:before eggs|7,-7
+side:before electric|4,-4
+side:before ends|-13,13
+side:before entro|-6,6
+side:before entry|7,-7
 side:before eravamo|-5,5
-side:before era|-2,2
-side:before er|-5,5
-side:before estimated|6,-6
-side:before estimate|4,-4
+side:before era|-3,3
+side:before errore|-5,5
+side:before er|-6,6
+side:before esame|-5,5
+side:before espresso|-5,5
+side:before estimate|5,-5
 side:before est|6,-6
-side:before etsy|-6,6
-side:before eutirox|-4,4
+side:before etsy|-4,4
+side:before exam|-3,3
 side:before ex|4,-4
-side:before e|2,-2
-side:before faccio|6,-6
-side:before family|-3,3
-side:before fare|-3,3
-side:before fatto|-7,7
-side:before fattura|3,-3
-side:before fee|6,-6
-side:before field|-3,3
-side:before figlia|-6,6
-side:before figlio|-2,2
-side:before filo|-5,5
-side:before filtro|-6,6
-side:before finalmente|2,-2
-side:before findomestic|5,-5
-side:before fine|3,-3
-side:before finisce|-7,7
+side:before e|-1,1
+side:before f_24|-3,3
+side:before famiglia|5,-5
+side:before family|-2,2
+side:before fare|5,-5
+side:before farina|-4,4
+side:before farmacia|-4,4
+side:before fatta|4,-4
+side:before fatti|-4,4
+side:before fatturare|5,-5
+side:before fattura|1,-1
+side:before fed|-4,4
+side:before fee|7,-7
+side:before felpa|3,-3
+side:before festa|-5,5
+side:before festival|3,-3
+side:before field|-5,5
+side:before figlia|-7,7
+side:before figlio|-3,3
+side:before fine|4,-4
+side:before finisce|-5,5
 side:before finished|-6,6
-side:before finish|-4,4
-side:before finito|-3,3
+side:before finish|-5,5
 side:before fire|7,-7
-side:before first|-1,1
+side:before firm|6,-6
 side:before fixed|3,-3
 side:before flat|10,-10
-side:before flights|7,-7
+side:before flights|5,-5
 side:before flight|-6,6
-side:before float|7,-7
-side:before flowers|5,-5
-side:before foam|-4,4
-side:before focaccia|-3,3
-side:before fondo|6,-6
-side:before food|3,-3
-side:before for|3,-3
-side:before found|-3,3
-side:before free|-4,4
-side:before friggitrice|5,-5
-side:before frigo|-7,7
-side:before from|-1,1
-side:before front|-5,5
+side:before float|8,-8
+side:before fondo|4,-4
+side:before food|4,-4
+side:before foot|4,-4
+side:before forno|-3,3
+side:before for|4,-4
+side:before frame|-6,6
+side:before free|-3,3
+side:before friggitrice|4,-4
+side:before frigo|-4,4
+side:before from|-7,7
 side:before ft|3,-3
 side:before full|6,-6
-side:before fund|5,-5
-side:before funeral|-6,6
+side:before fund|3,-3
+side:before funeral|-5,5
 side:before fuoribordo|5,-5
-side:before fuori|-4,4
-side:before f|-6,6
-side:before garage|-3,3
-side:before garden|4,-4
-side:before gasolio|-4,4
-side:before gas|1,-1
-side:before gauge|-9,9
-side:before gel|3,-3
-side:before gemma|7,-7
+side:before fuori|-6,6
+side:before fusto|5,-5
+side:before f|-9,9
+side:before game|3,-3
+side:before garage|-7,7
+side:before gasolio|-3,3
+side:before gas|6,-6
+side:before gauge|-6,6
+side:before gave|-2,2
+side:before gel|4,-4
+side:before gemma|6,-6
 side:before gennaio|5,-5
-side:before getting|-5,5
-side:before get|-5,5
+side:before gets|5,-5
 side:before giardino|4,-4
-side:before giorni|-3,3
-side:before giorno|-5,5
-side:before girato|-2,2
-side:before giro|-5,5
-side:before gita|-2,2
-side:before giubbotto|-9,9
-side:before give|6,-6
-side:before gli|6,-6
-side:before gloves|3,-3
-side:before goal|-3,3
-side:before goes_up_to|-6,6
-side:before goes|6,-6
-side:before going_to|6,-6
-side:before going|-3,3
-side:before gold|4,-4
-side:before golf|5,-5
-side:before gomme|-3,3
+side:before gioco|4,-4
+side:before giornaliera|7,-7
+side:before giorni|2,-2
+side:before giorno|-3,3
+side:before gio|7,-7
+side:before girato|-3,3
+side:before giro|-2,2
+side:before giubbotto|-8,8
+side:before give|4,-4
+side:before glasses|-3,3
+side:before gli|4,-4
+side:before goal|-4,4
+side:before goes|5,-5
+side:before going_to|7,-7
+side:before gold|5,-5
+side:before golf|7,-7
+side:before gomme|-5,5
+side:before gommista|4,-4
 side:before good|-9,9
-side:before got|1,-1
-side:before go|4,-4
-side:before grant|2,-2
-side:before gran|-4,4
-side:before groceries|6,-6
-side:before guanti|-4,4
-side:before guest|-3,3
+side:before grant|3,-3
+side:before gran|-6,6
+side:before groceries|5,-5
+side:before group|-5,5
+side:before gruppo|5,-5
 side:before guida|-4,4
-side:before guide|3,-3
-side:before gym|-2,2
-side:before had|-3,3
-side:before half|3,-3
-side:before hanno|4,-4
-side:before has_to|-4,4
-side:before has|7,-7
-side:before have|3,-3
-side:before hay|4,-4
-side:before ha|5,-5
+side:before guide|4,-4
+side:before guy|2,-2
+side:before had|-4,4
+side:before half|-4,4
+side:before hall|5,-5
+side:before hand|4,-4
+side:before hanno|5,-5
+side:before has_to|-3,3
+side:before has|5,-5
+side:before have|-2,2
+side:before hay|3,-3
+side:before ha|3,-3
 side:before head|3,-3
 side:before helmet|-7,7
-side:before here|3,-3
-side:before hire|8,-8
-side:before his|2,-2
-side:before hit|-6,6
-side:before holding|-4,4
-side:before holiday|3,-3
-side:before home|9,-9
-side:before hospital|-5,5
-side:before house|-2,2
-side:before ho|1,-1
-side:before hrv|-4,4
-side:before husband|5,-5
-side:before hydraulic|8,-8
-side:before idea|6,-6
-side:before idraulico|3,-3
-side:before il|-6,6
+side:before her|-2,2
+side:before he|4,-4
+side:before him|2,-2
+side:before hire|5,-5
+side:before his|6,-6
+side:before hit|-5,5
+side:before ho_chiesto|3,-3
+side:before holding|-5,5
+side:before home|3,-3
+side:before hotel|3,-3
+side:before hot|-5,5
+side:before house|-4,4
+side:before ho|-1,1
+side:before hydraulic|7,-7
+side:before i_miei|-2,2
+side:before ibuprofen|4,-4
+side:before ibu|-9,9
+side:before idea|5,-5
+side:before idraulico|5,-5
+side:before ielts|-4,4
+side:before il|-5,5
 side:before im|-5,5
-side:before in_offerta|5,-5
+side:before in_offerta|4,-4
+side:before in_ritardo|4,-4
 side:before in_vetrina|-6,6
-side:before incassato|-2,2
-side:before ingresso|3,-3
-side:before interno|-8,8
-side:before into|-4,4
+side:before ingressi|-3,3
+side:before interno|-5,5
+side:before into|-3,3
+side:before inviata|4,-4
+side:before invitati|-5,5
+side:before invoiced|3,-3
 side:before invoice|4,-4
 side:before in|-2,2
-side:before io|1,-1
-side:before is_now|-5,5
-side:before iscrizione|3,-3
-side:before iso|-7,7
-side:before is|-8,8
-side:before it|5,-5
-side:before jab|-7,7
+side:before io|3,-3
+side:before iron|-6,6
+side:before is_now|-4,4
+side:before iscrizione|4,-4
+side:before iso|-8,8
+side:before is|-7,7
+side:before its|3,-3
+side:before it|2,-2
+side:before i|-2,2
 side:before jacket|2,-2
-side:before jeans|4,-4
-side:before just|-3,3
-side:before kebab|4,-4
-side:before keep|3,-3
-side:before kg|-1,1
-side:before kids|2,-2
+side:before jordan|4,-4
+side:before just|-7,7
+side:before key|6,-6
+side:before kirsty|5,-5
 side:before kitchen|3,-3
-side:before kit|12,-12
-side:before klarna|3,-3
-side:before lab|-3,3
-side:before lad|-3,3
+side:before kit|13,-13
+side:before knee|5,-5
+side:before laboratorio|2,-2
+side:before ladder|-5,5
+side:before lad|-7,7
+side:before laid|-5,5
 side:before lampada|4,-4
-side:before landed|-3,3
-side:before landing|6,-6
-side:before largo|-9,9
-side:before lasciato|4,-4
-side:before lashes|5,-5
-side:before last|-7,7
-side:before laundry|2,-2
+side:before lampadine|-4,4
+side:before landed|-4,4
+side:before landlord|-2,2
+side:before largo|-7,7
+side:before lasciato|6,-6
+side:before laser|3,-3
+side:before last|-5,5
+side:before latte|-3,3
 side:before laurea|-4,4
-side:before lavaggio|7,-7
-side:before lavoro|2,-2
-side:before la|-3,3
-side:before league|6,-6
-side:before learn|-5,5
-side:before lease|3,-3
-side:before leave|-4,4
+side:before lavaggio|4,-4
+side:before la|-4,4
+side:before league|5,-5
+side:before learn|-6,6
+side:before lease|5,-5
+side:before leave|-5,5
 side:before left|-3,3
 side:before legna|3,-3
-side:before lego|5,-5
-side:before lent|5,-5
-side:before leo|-6,6
-side:before lessons|6,-6
+side:before lego|4,-4
+side:before lent|3,-3
+side:before leo|-5,5
+side:before lessons|7,-7
 side:before letto|-5,5
 side:before lettura|-6,6
 side:before let|3,-3
-side:before lezione|-6,6
+side:before level|3,-3
+side:before lezione|-3,3
+side:before le|-2,2
 side:before libri|3,-3
-side:before libro|-5,5
-side:before lift|-10,10
-side:before line|2,-2
-side:before lione|-6,6
-side:before lisa|5,-5
-side:before lista|4,-4
-side:before list|-4,4
-side:before litri|6,-6
-side:before livello|4,-4
-side:before li|-3,3
-side:before ll|5,-5
+side:before licence|2,-2
+side:before lift|-7,7
+side:before like|2,-2
+side:before limite|7,-7
+side:before lisa|7,-7
+side:before lista|5,-5
+side:before litri|5,-5
+side:before littmann|6,-6
+side:before ll|4,-4
 side:before load|5,-5
-side:before local|-4,4
-side:before locker|-5,5
-side:before lock|-5,5
-side:before loft|-5,5
-side:before lost|4,-4
-side:before lotto|-3,3
-side:before lot|-7,7
-side:before low|-7,7
+side:before loan|4,-4
+side:before local|-5,5
+side:before locker|-2,2
+side:before lock|-8,8
+side:before loft|-4,4
+side:before long|3,-3
+side:before lost|-2,2
+side:before lot|-9,9
+side:before low|-10,10
 side:before lo|4,-4
-side:before lucchetto|-8,8
-side:before luce|-3,3
-side:before l|7,-7
-side:before macellaio|4,-4
-side:before machine|14,-14
-side:before made|1,-1
-side:before makes|4,-4
-side:before malta|-5,5
-side:before mamma|-8,8
-side:before mancia|3,-3
-side:before man|4,-4
-side:before margherita|7,-7
+side:before lucchetto|-10,10
+side:before luce|2,-2
+side:before l|4,-4
+side:before macbook|5,-5
+side:before macchina|3,-3
+side:before machine|10,-10
+side:before mandata|-3,3
+side:before man|5,-5
+side:before margherita|6,-6
+side:before marito|2,-2
+side:before marked|-4,4
 side:before mason|-4,4
-side:before massimo|-4,4
-side:before maternita|-4,4
+side:before massimo|-6,6
+side:before match|-5,5
+side:before materasso|5,-5
+side:before matricola|-5,5
 side:before matrimonio|3,-3
-side:before ma|3,-3
+side:before meccanico|3,-3
+side:before media|-4,4
 side:before membership|3,-3
-side:before meno|-3,3
-side:before mensile|4,-4
-side:before mercato|3,-3
-side:before mese|-4,4
-side:before mesi|2,-2
-side:before messi|2,-2
-side:before messo|-2,2
-side:before meter|-3,3
-side:before mettere_da_parte|4,-4
+side:before mensile|3,-3
+side:before menu|3,-3
+side:before mercato|4,-4
+side:before mese|-5,5
+side:before messo|2,-2
+side:before metri|3,-3
+side:before metro|-3,3
+side:before mettere_da_parte|5,-5
 side:before mettere|4,-4
-side:before metto|10,-10
-side:before met|-4,4
-side:before mezza|-5,5
-side:before me|6,-6
-side:before mi_deve|2,-2
-side:before mi_ha_reso|2,-2
-side:before mi_ha|-1,1
-side:before mi_restano|-5,5
-side:before mia|-2,2
-side:before milano|-5,5
-side:before mine|4,-4
+side:before metto|9,-9
+side:before me|2,-2
+side:before mi_deve|3,-3
+side:before mi_hanno|-1,1
+side:before mi_ha|4,-4
+side:before might|5,-5
+side:before milano|-4,4
 side:before minimo|7,-7
-side:before minus|-6,6
 side:before mio|-1,1
-side:before misura|2,-2
-side:before mixer|4,-4
-side:before mi|5,-5
-side:before modello|-5,5
-side:before model|-6,6
-side:before moglie|2,-2
+side:before mi|6,-6
+side:before modello|-4,4
+side:before model|-4,4
 side:before montati|-6,6
-side:before month|4,-4
-side:before mooring|-7,7
-side:before mortgage|-3,3
-side:before moto|-5,5
-side:before moved|-5,5
+side:before month|3,-3
+side:before mooring|-9,9
+side:before moto|-3,3
+side:before moved|-4,4
 side:before mrs|-2,2
-side:before mr|-2,2
-side:before ms|-8,8
+side:before mr|-6,6
+side:before ms|-7,7
 side:before multa|2,-2
-side:before must|3,-3
-side:before my_share|3,-3
-side:before myself|3,-3
-side:before my|-1,1
+side:before mum|2,-2
+side:before must|5,-5
+side:before mutuo|-3,3
+side:before myself|4,-4
+side:before my|-3,3
+side:before m|-4,4
 side:before nails|4,-4
-side:before name|-3,3
-side:before natale|3,-3
+side:before name|-4,4
 side:before navetta|-6,6
-side:before nearly|4,-4
-side:before need_to|2,-2
-side:before needs_to|-7,7
-side:before needs|-8,8
-side:before need|6,-6
-side:before negozio|5,-5
-side:before neighbours|3,-3
-side:before neighbour|10,-10
-side:before nel|-4,4
-side:before neri|6,-6
-side:before never|3,-3
-side:before new|8,-8
-side:before next|5,-5
-side:before ne|-8,8
-side:before niente|9,-9
+side:before nearly|8,-8
+side:before needs|-4,4
+side:before need|5,-5
+side:before negozio|9,-9
+side:before neighbour|6,-6
+side:before nella|4,-4
+side:before nel|-5,5
+side:before new|9,-9
+side:before next|7,-7
+side:before ne|-9,9
+side:before niente|8,-8
 side:before night|5,-5
-side:before nina|-5,5
-side:before nipote|3,-3
-side:before noleggio|7,-7
-side:before nolo|4,-4
+side:before nina|-4,4
+side:before noleggio|5,-5
+side:before nolo|5,-5
 side:before nonna|-5,5
-side:before non|4,-4
-side:before notaio|3,-3
-side:before notte|-3,3
+side:before non|3,-3
+side:before notaio|5,-5
+side:before notte|-2,2
 side:before notti|2,-2
 side:before notturno|-6,6
-side:before not|4,-4
-side:before no|-8,8
-side:before number|-2,2
-side:before numero|-5,5
-side:before nuova|3,-3
-side:before nuove|7,-7
-side:before nuovi|4,-4
-side:before nuovo|-2,2
-side:before nuts|-5,5
-side:before n|6,-6
-side:before obiettivo|-4,4
-side:before occhiali|3,-3
-side:before offered|8,-8
-side:before offering|4,-4
-side:before offerta|3,-3
+side:before no|-9,9
+side:before number|-7,7
+side:before numero|-7,7
+side:before nuova|7,-7
+side:before nuove|3,-3
+side:before nuovo|5,-5
+side:before n|2,-2
+side:before obiettivo|-6,6
+side:before offered|5,-5
+side:before offering|2,-2
+side:before offerta|5,-5
+side:before offerto|4,-4
+side:before office|5,-5
 side:before offre|5,-5
-side:before offrono|7,-7
-side:before off|-7,7
-side:before of|4,-4
+side:before offrono|5,-5
+side:before off|-3,3
+side:before of|3,-3
 side:before oil|3,-3
-side:before old|-2,2
-side:before olio|-3,3
-side:before online|3,-3
-side:before on|-3,3
-side:before ora|-7,7
+side:before old|-3,3
+side:before online|4,-4
+side:before on|-6,6
+side:before open|-3,3
+side:before ora|-5,5
+side:before ordered|-4,4
 side:before order|4,-4
-side:before ordine|-3,3
-side:before ore|-3,3
-side:before ormeggio|-7,7
-side:before oro|7,-7
-side:before orto|-4,4
-side:before oss|6,-6
-side:before our|-7,7
-side:before oven|-4,4
-side:before overdraft|5,-5
-side:before over|4,-4
-side:before owes_me|-3,3
-side:before owes|5,-5
+side:before ore|-4,4
+side:before oro|5,-5
+side:before orto|-5,5
+side:before our|-4,4
+side:before out|-1,1
+side:before overdraft|7,-7
+side:before over|-3,3
+side:before owed|4,-4
+side:before owes_me|-2,2
+side:before owes|4,-4
 side:before owe|3,-3
-side:before own|-4,4
-side:before pacchi|-6,6
-side:before pacco|2,-2
-side:before padlock|-5,5
-side:before pagare|2,-2
-side:before pagato|4,-4
-side:before paga|9,-9
-side:before paia|-3,3
-side:before paid|4,-4
-side:before paint|-4,4
-side:before palestra|5,-5
-side:before papa|-2,2
-side:before paper|2,-2
+side:before own|-6,6
+side:before pacco|5,-5
+side:before padel|5,-5
+side:before pagare|3,-3
+side:before pagata|1,-1
+side:before pagato|3,-3
+side:before paga|8,-8
+side:before paid|2,-2
+side:before paint|-8,8
+side:before palestra|4,-4
+side:before pane|-5,5
+side:before papa|3,-3
+side:before paper|3,-3
 side:before parcella|-8,8
-side:before parte|-4,4
-side:before partito|-4,4
-side:before party|5,-5
-side:before passare|-5,5
-side:before passed|3,-3
-side:before passport|-6,6
-side:before pass|-2,2
-side:before pasta|-4,4
+side:before parish|-5,5
+side:before park|-6,6
+side:before party|6,-6
+side:before passato|-6,6
+side:before passport|-5,5
+side:before pasta|-3,3
+side:before pastiglie|5,-5
+side:before patente|-4,4
 side:before paying|4,-4
-side:before payment|-5,5
-side:before paypal|2,-2
-side:before payroll|-5,5
-side:before pays|7,-7
-side:before pellet|3,-3
-side:before pensione|-7,7
-side:before people|5,-5
-side:before per_le|2,-2
+side:before payment|-2,2
+side:before paypal|4,-4
+side:before pays|8,-8
+side:before pay|-3,3
+side:before pensione|-9,9
 side:before permit|3,-3
 side:before per|2,-2
 side:before pesa|-6,6
-side:before petrol|3,-3
-side:before pezzi|2,-2
-side:before phone|-2,2
-side:before photo|-7,7
-side:before ph|-5,5
-side:before pickup|-6,6
-side:before pieno|-5,5
+side:before petrol|2,-2
+side:before pharmacy|-5,5
+side:before phone|-4,4
+side:before photos|4,-4
+side:before photo|-5,5
+side:before physio|-4,4
+side:before piano|2,-2
+side:before piccola|4,-4
+side:before pickup|-5,5
+side:before pieno|-3,3
 side:before pile|-4,4
-side:before pilot|6,-6
-side:before pin|-8,8
-side:before pitch|-3,3
-side:before pizza|5,-5
+side:before pints|3,-3
+side:before pin|-6,6
+side:before pitch|-4,4
+side:before pizza|3,-3
+side:before place|-3,3
 side:before plan|5,-5
-side:before plus|-5,5
-side:before poi|-4,4
-side:before polizza|-2,2
-side:before pony|-4,4
-side:before portare|8,-8
-side:before portatile|-4,4
+side:before poi|-5,5
+side:before ponte|3,-3
+side:before pork|-6,6
+side:before portare|13,-13
 side:before portato|-1,1
-side:before porta|-3,3
-side:before portone|-5,5
-side:before port|-5,5
-side:before posizione|-7,7
-side:before posta|6,-6
-side:before posted|3,-3
-side:before posto_auto|-7,7
-side:before posto|-7,7
+side:before porta|-7,7
+side:before porto|4,-4
+side:before posta|4,-4
+side:before posto_auto|-6,6
+side:before posto|-5,5
+side:before powder|6,-6
+side:before po|-6,6
 side:before pratica|-4,4
 side:before prelevati|3,-3
-side:before premio|5,-5
-side:before premium|2,-2
+side:before prelievo|2,-2
+side:before premio|4,-4
 side:before prendere|-3,3
-side:before presa|-5,5
-side:before preso|-7,7
-side:before pressure|-3,3
-side:before preventivo|9,-9
+side:before prende|7,-7
+side:before prenotato|-3,3
+side:before presa|-3,3
+side:before presi|-1,1
+side:before preso|-8,8
+side:before pressure|-4,4
+side:before press|6,-6
+side:before prestato|-5,5
+side:before preventivo|11,-11
 side:before prev|5,-5
-side:before prezzo|8,-8
+side:before prezzo|6,-6
+side:before pre|-5,5
 side:before priced|4,-4
-side:before prima|-4,4
-side:before primi|-4,4
-side:before primo|2,-2
-side:before printing|3,-3
-side:before private|4,-4
-side:before proposto|3,-3
-side:before proprietario|3,-3
-side:before pr|-6,6
-side:before pulled|-5,5
-side:before pump|-3,3
-side:before punteggio|-8,8
-side:before punti|-5,5
-side:before putting|7,-7
+side:before primi|-5,5
+side:before primo|3,-3
+side:before privata|4,-4
+side:before private|6,-6
+side:before privato|4,-4
+side:before promised|3,-3
+side:before promozione|5,-5
+side:before proposto|2,-2
+side:before proprietario|4,-4
+side:before pr|-8,8
+side:before pulled|-3,3
+side:before pump|-4,4
+side:before punteggio|-7,7
+side:before putting|10,-10
 side:before put|5,-5
-side:before quello|4,-4
-side:before queue|-7,7
+side:before quella|-4,4
+side:before quello|5,-5
+side:before quiz|-4,4
 side:before quotato|5,-5
-side:before quota|2,-2
-side:before quoted|4,-4
-side:before quote|14,-14
-side:before radio|-6,6
-side:before railway|4,-4
-side:before raised|8,-8
-side:before raise|3,-3
-side:before ral|-7,7
+side:before quota|-1,1
+side:before quoted|5,-5
+side:before quote|8,-8
+side:before radio|-7,7
+side:before raffle|-7,7
+side:before railcard|5,-5
+side:before raised|7,-7
+side:before raise|5,-5
+side:before ral|-10,10
 side:before rank|-8,8
-side:before ran|-4,4
 side:before rata|3,-3
-side:before rate|-4,4
-side:before rating|-8,8
+side:before rating|-9,9
 side:before reached|-6,6
-side:before reach|-4,4
-side:before read|-4,4
-side:before reckons|5,-5
-side:before recruiter|6,-6
-side:before reel|-12,12
-side:before reference|-6,6
-side:before refill|5,-5
-side:before refunded|1,-1
+side:before read|-7,7
+side:before recruiter|7,-7
+side:before reel|-10,10
+side:before reference|-8,8
+side:before refunded|2,-2
 side:before refund|2,-2
-side:before refused|5,-5
-side:before register|-7,7
-side:before rejected|7,-7
-side:before renewal|3,-3
-side:before renewed|2,-2
-side:before rental|3,-3
-side:before rent|6,-6
-side:before repair|5,-5
-side:before resa|-7,7
-side:before reserve|9,-9
-side:before reso|-3,3
-side:before restauro|4,-4
-side:before retire|-5,5
-side:before returned|3,-3
-side:before return|2,-2
-side:before ricevuto|2,-2
-side:before ridati|3,-3
-side:before right|-6,6
-side:before rimandato|4,-4
-side:before rimasti|5,-5
-side:before rimborso|-6,6
-side:before rimesso|3,-3
-side:before ring|-3,3
+side:before removal|4,-4
+side:before renewal|4,-4
+side:before rent|7,-7
+side:before repair|3,-3
+side:before resa|-6,6
+side:before reserve|10,-10
+side:before reso|-2,2
+side:before resting|-4,4
+side:before retreat|5,-5
+side:before revisione|4,-4
+side:before ricarica|3,-3
+side:before ricevuto|4,-4
+side:before right|-7,7
+side:before rimasti|4,-4
+side:before rimborso|-8,8
+side:before ring|-5,5
 side:before rinnovo|2,-2
 side:before ripagato|-6,6
-side:before riparazione|-4,4
-side:before riser|-6,6
-side:before rises|8,-8
-side:before ristorante|-4,4
-side:before ritirati|4,-4
-side:before river|-6,6
-side:before rode|-3,3
-side:before rolled|-4,4
-side:before roll|3,-3
+side:before riparazione|-5,5
+side:before risparmiare|3,-3
+side:before ristorante|-3,3
+side:before ritirati|3,-3
+side:before rode|-4,4
+side:before rolled|-8,8
+side:before roma|-5,5
+side:before roof|3,-3
 side:before room|-2,2
-side:before run|2,-2
-side:before sacchi|2,-2
+side:before rota|-7,7
+side:before round|2,-2
+side:before row|3,-3
+side:before rug|7,-7
+side:before ruote|-5,5
+side:before sacchi|3,-3
+side:before sacco|-3,3
 side:before safe|-5,5
-side:before said|5,-5
-side:before salary|5,-5
-side:before saldato|-4,4
+side:before sagra|4,-4
+side:before said|9,-9
+side:before salary|3,-3
+side:before saldato|-6,6
 side:before saldo|6,-6
-side:before salon|-3,3
-side:before sal|8,-8
-side:before sand|-5,5
+side:before sales|4,-4
+side:before sale|3,-3
+side:before salire|-9,9
+side:before salito|4,-4
+side:before sal|9,-9
+side:before sauna|-7,7
 side:before save|4,-4
-side:before savings|3,-3
-side:before saw|4,-4
-side:before scarponi|5,-5
-side:before scendere|-5,5
-side:before sceso|-5,5
-side:before sciarpa|4,-4
-side:before sci|3,-3
-side:before scooter|3,-3
-side:before score|-4,4
-side:before scrivania|5,-5
-side:before scuola|3,-3
-side:before seconda|3,-3
-side:before secondo|8,-8
-side:before second|-3,3
-side:before seen|6,-6
+side:before saw|3,-3
+side:before says|-3,3
+side:before sbagliato|4,-4
+side:before scarpe|2,-2
+side:before sceso|-6,6
+side:before sci|4,-4
+side:before sconto|-4,4
+side:before scoperto|5,-5
+side:before score|-5,5
+side:before scorso|3,-3
+side:before scrap|-4,4
+side:before scuola|5,-5
+side:before secondo|4,-4
+side:before second|-2,2
+side:before sedia|5,-5
 side:before see|-5,5
-side:before sent|-4,4
-side:before sera|3,-3
-side:before service|-2,2
-side:before servizio|3,-3
-side:before settled|3,-3
+side:before segna|-4,4
+side:before send|3,-3
+side:before sent|-1,1
+side:before septic_tank|-6,6
+side:before serale|4,-4
+side:before serranda|-4,4
+side:before service|-7,7
+side:before servono|4,-4
+side:before settimana|-4,4
 side:before sezione|-7,7
-side:before se|2,-2
-side:before sharpened|4,-4
-side:before she|-5,5
-side:before shirt|4,-4
-side:before shoes|-2,2
-side:before shop|-4,4
-side:before short|4,-4
+side:before se|6,-6
+side:before share|4,-4
+side:before shein|4,-4
+side:before she|-4,4
+side:before shop|-2,2
+side:before short|6,-6
 side:before showing|7,-7
-side:before siamo|-9,9
-side:before signora|-4,4
+side:before shows|-4,4
+side:before siamo|-7,7
+side:before signora|-3,3
 side:before signor|3,-3
-side:before sim|4,-4
-side:before since|-3,3
-side:before sitting|9,-9
-side:before si|3,-3
+side:before sitting|8,-8
+side:before size|-3,3
+side:before si|5,-5
 side:before ski_pass|5,-5
-side:before slot|-14,14
-side:before sofia|3,-3
-side:before soggiorno|3,-3
-side:before sold|2,-2
-side:before some|4,-4
-side:before sono|4,-4
-side:before sotto|-2,2
-side:before so|3,-3
-side:before spendere|7,-7
-side:before spend|10,-10
-side:before spent|7,-7
-side:before spesa|5,-5
-side:before spesi|2,-2
-side:before speso|4,-4
-side:before sposi|3,-3
+side:before skip|-4,4
+side:before slot|-11,11
+side:before smalto|-5,5
+side:before society|3,-3
+side:before sofia|4,-4
+side:before sono|-4,4
+side:before sorella|3,-3
+side:before spare|4,-4
+side:before spendere|6,-6
+side:before spend|9,-9
+side:before spent|3,-3
+side:before spesa|3,-3
+side:before split|3,-3
+side:before sponsor|6,-6
+side:before sportello|-3,3
+side:before spostato|-3,3
 side:before spotted|5,-5
-side:before staff|3,-3
-side:before stage|3,-3
-side:before stagione|9,-9
-side:before stair|-5,5
-side:before stampa|6,-6
+side:before stagionale|3,-3
+side:before stagione|6,-6
+side:before stair|-7,7
+side:before stampa|4,-4
 side:before standing_desk|4,-4
-side:before stand|-6,6
-side:before stanza|-4,4
-side:before starts|-7,7
-side:before start|5,-5
-side:before stati|-7,7
-side:before stato|3,-3
-side:before stava|5,-5
-side:before stazione|4,-4
-side:before sta|8,-8
-side:before steam|-2,2
-side:before still_owes|2,-2
-side:before still|-1,1
+side:before stands|-4,4
+side:before stand|-2,2
+side:before stare|5,-5
+side:before starts|-8,8
+side:before start|7,-7
+side:before star|-5,5
+side:before stava|8,-8
+side:before sta|9,-9
+side:before still|-2,2
 side:before stima|3,-3
-side:before stipendio|2,-2
+side:before stipendio|3,-3
+side:before stivali|-6,6
 side:before storage_unit|-5,5
+side:before storage|3,-3
+side:before store|3,-3
+side:before sto|4,-4
 side:before strada|-5,5
-side:before strisce_blu|4,-4
-side:before stuck|-7,7
+side:before strips|4,-4
 side:before student|2,-2
+side:before studio|-2,2
 side:before sua|3,-3
-side:before subito|4,-4
-side:before sub|-5,5
-side:before sugar|-4,4
-side:before sui|6,-6
+side:before sub|-4,4
+side:before sugar|-7,7
+side:before suitcase|-8,8
+side:before suit|4,-4
+side:before sui|3,-3
 side:before sulla|2,-2
-side:before sul|5,-5
-side:before suoi|6,-6
-side:before supplier|-5,5
-side:before su|6,-6
-side:before s|1,-1
-side:before tablet|-4,4
-side:before table|-2,2
-side:before tachipirina|-6,6
-side:before tagliati|-9,9
-side:before taglia|4,-4
-side:before taglio|5,-5
+side:before sul|6,-6
+side:before summer|4,-4
+side:before suoi|5,-5
+side:before super|-3,3
+side:before supplier|-6,6
+side:before su|8,-8
+side:before s|3,-3
+side:before tacchi|7,-7
+side:before tachipirina|-5,5
+side:before taglio|6,-6
 side:before tag|-8,8
-side:before takes|-8,8
-side:before take|-4,4
-side:before talked|8,-8
-side:before tank|-8,8
-side:before tape|5,-5
-side:before tappi|5,-5
-side:before targa|-4,4
-side:before target|-4,4
-side:before tasse|3,-3
-side:before taxi|2,-2
-side:before tax|3,-3
-side:before team|-4,4
+side:before takes|-5,5
+side:before takings|3,-3
+side:before talked|6,-6
+side:before tank|-5,5
+side:before targa|-3,3
+side:before tax|2,-2
+side:before teacher|-3,3
+side:before team|-3,3
+side:before teatro|3,-3
 side:before tea|3,-3
-side:before telecaster|4,-4
 side:before telefono|-2,2
-side:before tenda|-4,4
-side:before tennis|4,-4
-side:before term|6,-6
-side:before tessera|-6,6
-side:before tetto|3,-3
-side:before te|3,-3
-side:before that|-3,3
-side:before them|5,-5
-side:before there|4,-4
+side:before teli|5,-5
+side:before tennis|3,-3
+side:before term|7,-7
+side:before tetto|5,-5
+side:before their|4,-4
+side:before them|4,-4
+side:before there|3,-3
 side:before they|2,-2
 side:before the|4,-4
 side:before thinkpad|-9,9
-side:before this|4,-4
-side:before through|-4,4
-side:before th|-5,5
-side:before tickets|7,-7
-side:before tiles|-5,5
+side:before through|-6,6
+side:before th|-4,4
+side:before tickets|6,-6
+side:before ticket|-4,4
 side:before till|4,-4
-side:before tipo|-6,6
+side:before times|5,-5
+side:before tim|-4,4
 side:before tips|-3,3
-side:before tip|-5,5
-side:before told|9,-9
+side:before tip|-6,6
+side:before to_pay|3,-3
+side:before toefl|-5,5
+side:before told|8,-8
 side:before toner|-3,3
-side:before took|-1,1
-side:before topped_up|2,-2
-side:before top|-5,5
-side:before torta|-5,5
-side:before tourist|5,-5
-side:before tovaglie|-6,6
+side:before took|6,-6
+side:before top|-6,6
+side:before torque|-5,5
 side:before trailer|-4,4
-side:before train|-3,3
-side:before tram|-3,3
-side:before transfer|3,-3
+side:before train|-6,6
+side:before tram|-4,4
+side:before transfer|4,-4
+side:before tra|-4,4
 side:before treno|-4,4
-side:before trip|-3,3
-side:before truck|-3,3
-side:before try|-6,6
+side:before tried|6,-6
+side:before trimestre|2,-2
+side:before trip|-5,5
+side:before try|-5,5
 side:before tuned|-6,6
+side:before turned|3,-3
 side:before turno|-4,4
-side:before tuta|-4,4
-side:before tutto|7,-7
+side:before turn|-6,6
+side:before tuta|-5,5
+side:before tutti|2,-2
+side:before tutto|5,-5
 side:before tv|5,-5
-side:before tyres|-8,8
-side:before ufficio|3,-3
-side:before ultimo|-7,7
-side:before umidita|-5,5
-side:before under|3,-3
+side:before tyres|-9,9
+side:before tyre|5,-5
+side:before uber|3,-3
+side:before ufficio|4,-4
+side:before ultimo|-3,3
+side:before umbrella|3,-3
+side:before umidita|-9,9
+side:before uniform|3,-3
 side:before unit|7,-7
-side:before un|3,-3
-side:before uova|5,-5
-side:before upgrade|9,-9
-side:before up|-1,1
-side:before usata|3,-3
-side:before usato|10,-10
-side:before used|6,-6
-side:before us|-4,4
-side:before u|-4,4
-side:before valore|5,-5
-side:before vecchio|-2,2
+side:before un|5,-5
+side:before upgrade|4,-4
+side:before up|2,-2
+side:before usata|5,-5
+side:before usato|6,-6
+side:before uscita|4,-4
+side:before used|7,-7
+side:before us|-6,6
+side:before vaccino|4,-4
+side:before vale|3,-3
+side:before valore|7,-7
+side:before van|-3,3
+side:before va|-3,3
 side:before venduta|2,-2
 side:before venduto|2,-2
-side:before vespa|-4,4
-side:before vetro|5,-5
-side:before ve|7,-7
-side:before via|-2,2
-side:before vicina|4,-4
+side:before verrebbe|3,-3
+side:before vestito|3,-3
+side:before vet|3,-3
+side:before ve|5,-5
+side:before vhf|-7,7
+side:before via|3,-3
 side:before vicino|5,-5
 side:before viene|4,-4
 side:before vinto|-2,2
 side:before visa|-5,5
-side:before visita|6,-6
-side:before visto|5,-5
-side:before vita|-3,3
-side:before voglio|-5,5
-side:before voli|4,-4
-side:before volo|-2,2
-side:before vorrei|4,-4
-side:before wages|1,-1
-side:before waiting_for|-4,4
-side:before walked|-2,2
-side:before walk|-6,6
-side:before wallet|3,-3
-side:before want_to|-8,8
-side:before wanted|2,-2
-side:before wants|3,-3
+side:before visita|4,-4
+side:before visite|-6,6
+side:before visit|2,-2
+side:before vista|-2,2
+side:before visto|3,-3
+side:before vodafone|3,-3
+side:before vogliono|6,-6
+side:before voglio|-4,4
+side:before voli|5,-5
+side:before volo|-5,5
+side:before vol|5,-5
+side:before vorrei|5,-5
+side:before wages|4,-4
+side:before waiting_for|-3,3
+side:before walked|-4,4
+side:before wallet|5,-5
+side:before want_to|-7,7
+side:before wants|2,-2
 side:before ward|-7,7
-side:before warm|-5,5
 side:before was|1,-1
-side:before webinar|-5,5
-side:before wedding|4,-4
-side:before weekend|5,-5
-side:before weekly|4,-4
-side:before week|-7,7
-side:before went|-3,3
+side:before watch|4,-4
+side:before water|-5,5
+side:before wax|5,-5
+side:before wedding|6,-6
+side:before weekend|6,-6
+side:before week|-5,5
+side:before went|-4,4
 side:before were|2,-2
-side:before wet|4,-4
-side:before we|-2,2
-side:before which|3,-3
-side:before who|-8,8
+side:before we|-7,7
+side:before whole|-4,4
+side:before who|-6,6
+side:before will_be|5,-5
 side:before will|6,-6
-side:before window|-4,4
-side:before with_a|-5,5
-side:before with|-5,5
-side:before wont|4,-4
-side:before won|-3,3
-side:before workshop|3,-3
-side:before work|3,-3
+side:before wine|3,-3
+side:before wipes|-4,4
+side:before with_a|3,-3
+side:before work|4,-4
 side:before would_be|4,-4
-side:before would_have|-7,7
-side:before would|3,-3
-side:before wrote|-5,5
-side:before w|-4,4
-side:before x|1,-1
-side:before yamaha|8,-8
-side:before year|2,-2
-side:before zara|-5,5
+side:before would_have|-5,5
+side:before wouldnt|5,-5
+side:before would|7,-7
+side:before w|-2,2
+side:before x|4,-4
+side:before yamaha|7,-7
+side:before years|3,-3
+side:before yogurt|-7,7
+side:before zara|-8,8
 side:before zia|2,-2
-side:before zoo|4,-4
-side:large #|-7,7
-side:large ,|4,-4
+side:before zoe|-4,4
+side:large #|-3,3
+side:large ,|3,-3
 side:large .|-3,3
-side:large :|3,-3
-side:large <price>|4,-4
-side:large <read>|-6,6
-side:large about|3,-3
-side:large account|4,-4
-side:large affitto|3,-3
-side:large agency|-6,6
-side:large agenzia|4,-4
+side:large :|6,-6
+side:large <price>|2,-2
+side:large <read>|-5,5
+side:large about|4,-4
+side:large account|2,-2
+side:large agency|-5,5
+side:large agent|4,-4
+side:large agenzia|7,-7
 side:large aim_to|6,-6
-side:large allarme|-7,7
-side:large alla|3,-3
-side:large all|4,-4
-side:large altro|7,-7
-side:large al|-2,2
-side:large am|4,-4
-side:large ancora|2,-2
+side:large allarme|-8,8
+side:large alla|2,-2
+side:large all|3,-3
+side:large altro|8,-8
+side:large al|2,-2
+side:large amazon|-5,5
+side:large ancora|7,-7
 side:large and|-8,8
-side:large approved|-6,6
-side:large are|-4,4
-side:large arrivare|-4,4
-side:large arrived|-3,3
-side:large as|3,-3
-side:large at|-1,1
-side:large aunt|5,-5
-side:large a|2,-2
-side:large bank|-7,7
-side:large barca|5,-5
-side:large bed|6,-6
-side:large been|-5,5
-side:large be|-3,3
-side:large bike|7,-7
-side:large bill|2,-2
-side:large boat|4,-4
-side:large bonus|4,-4
+side:large anticipo|3,-3
+side:large an|2,-2
+side:large approvato|5,-5
+side:large are|-6,6
+side:large arrivare|-3,3
+side:large arrived|-4,4
+side:large asta|5,-5
+side:large at|-2,2
+side:large aunt|4,-4
+side:large a|5,-5
+side:large back|2,-2
+side:large bank|-5,5
+side:large barca|4,-4
+side:large bathroom|4,-4
+side:large bed|5,-5
+side:large before|6,-6
+side:large bid|3,-3
+side:large bike|5,-5
+side:large bill|3,-3
+side:large bloccato|-7,7
+side:large boat|6,-6
+side:large bonus|3,-3
 side:large bought|5,-5
 side:large box|-9,9
-side:large budget|5,-5
-side:large buffer|7,-7
-side:large building|6,-6
-side:large by|3,-3
+side:large budget|2,-2
+side:large build|4,-4
+side:large by|6,-6
+side:large came_in|3,-3
 side:large came|2,-2
-side:large camper|6,-6
-side:large card|-5,5
-side:large carta|5,-5
-side:large car|3,-3
-side:large casa|3,-3
+side:large camper|5,-5
+side:large can|-5,5
+side:large card|-4,4
+side:large cargo|7,-7
+side:large car|8,-8
+side:large casa|2,-2
+side:large case|-5,5
 side:large cash|-5,5
 side:large cassa|-8,8
-side:large che|-3,3
-side:large chiesto|7,-7
-side:large chiudere|6,-6
+side:large che|-2,2
+side:large chiesto|8,-8
+side:large chiudere|4,-4
+side:large chiuso|-4,4
+side:large ci|3,-3
 side:large claim|5,-5
-side:large code|-10,10
-side:large codice|-7,7
-side:large collected|-4,4
-side:large contatore|-7,7
-side:large conti|-6,6
+side:large code|-7,7
+side:large codice|-6,6
+side:large contatore|-6,6
 side:large conto|1,-1
-side:large conversion|6,-6
-side:large corpus|10,-10
-side:large course|6,-6
-side:large crociera|4,-4
-side:large dalla|2,-2
-side:large dal|-7,7
-side:large danno|5,-5
+side:large conversion|5,-5
+side:large con|-2,2
+side:large corpus|6,-6
+side:large cost|3,-3
+side:large course|5,-5
+side:large crociera|5,-5
+side:large cruise|-4,4
+side:large dal|-5,5
 side:large day|-4,4
 side:large da|10,-10
-side:large dei|-5,5
-side:large della|5,-5
-side:large dell|-5,5
-side:large del|-5,5
-side:large deposit|3,-3
-side:large di|3,-3
-side:large done|-7,7
-side:large door|-8,8
-side:large dropped|6,-6
-side:large due|-3,3
-side:large earns|6,-6
-side:large ends|-8,8
-side:large entro|4,-4
+side:large dei|-4,4
+side:large dell|-4,4
+side:large del|-8,8
+side:large detto|5,-5
+side:large dice|6,-6
+side:large di|2,-2
+side:large done|-8,8
+side:large door|-6,6
+side:large dropped|4,-4
+side:large due|-4,4
+side:large d|-3,3
+side:large earns|8,-8
+side:large ends|-12,12
+side:large end|4,-4
+side:large entro|2,-2
 side:large er|-5,5
-side:large estimate|3,-3
-side:large e|-6,6
-side:large family|-7,7
-side:large felt|6,-6
-side:large flat|8,-8
-side:large flight|-6,6
-side:large fondo|5,-5
-side:large for|5,-5
-side:large found|-8,8
-side:large friend|-8,8
-side:large from|-4,4
-side:large full|4,-4
-side:large fund|3,-3
-side:large gate_code|-4,4
-side:large gave|3,-3
+side:large estimate|6,-6
+side:large e|-3,3
+side:large fare|4,-4
+side:large felt|7,-7
+side:large flat|6,-6
+side:large flight|-4,4
+side:large floor|7,-7
+side:large fondo|3,-3
+side:large for|4,-4
+side:large found|-6,6
+side:large friend|-6,6
+side:large from|-3,3
+side:large fund|4,-4
+side:large garage|4,-4
+side:large gas|-8,8
+side:large gate_code|-5,5
+side:large gate|-4,4
+side:large gave|5,-5
 side:large gemma|7,-7
-side:large gli|5,-5
-side:large goal|-10,10
-side:large gold|4,-4
+side:large get|3,-3
+side:large giorni|3,-3
+side:large gli|3,-3
+side:large goal|-6,6
+side:large gold|5,-5
 side:large got|7,-7
-side:large go|7,-7
+side:large go|8,-8
 side:large grant|3,-3
-side:large had|-8,8
-side:large hanno|4,-4
-side:large has|-1,1
-side:large have|-2,2
+side:large had|-12,12
+side:large has_to|-6,6
 side:large ha|9,-9
 side:large here|-5,5
 side:large her|2,-2
-side:large he|3,-3
-side:large hit|-6,6
-side:large holiday|5,-5
-side:large home|9,-9
-side:large house|7,-7
-side:large ho|2,-2
-side:large il|5,-5
-side:large interno|-7,7
+side:large his|-3,3
+side:large hit|-3,3
+side:large holiday|6,-6
+side:large home|5,-5
+side:large house_deposit|5,-5
+side:large house|6,-6
+side:large ho|4,-4
+side:large il|1,-1
 side:large inverter|5,-5
-side:large in|4,-4
-side:large is|11,-11
-side:large iva|4,-4
-side:large i|-10,10
-side:large just|-3,3
-side:large key|6,-6
-side:large kitchen|-3,3
-side:large laptop|8,-8
-side:large la|9,-9
+side:large inviata|4,-4
+side:large invoice|2,-2
+side:large in|5,-5
+side:large is_now|-7,7
+side:large is|2,-2
+side:large it|4,-4
+side:large iva|5,-5
+side:large i|-9,9
+side:large key|7,-7
+side:large laptop|5,-5
+side:large last|-4,4
+side:large la|8,-8
+side:large left|-3,3
+side:large le|-3,3
 side:large lift|-6,6
-side:large load|-8,8
-side:large lockbox|-6,6
-side:large lo|2,-2
-side:large lucchetto|-6,6
-side:large l|-2,2
-side:large machine|7,-7
-side:large mese|-6,6
-side:large me|-6,6
-side:large mi_ha|-3,3
-side:large mia|3,-3
-side:large mio|6,-6
-side:large mi|7,-7
+side:large lire|7,-7
+side:large load|-6,6
+side:large loan|3,-3
+side:large lo|4,-4
+side:large lucchetto|-8,8
+side:large l|1,-1
+side:large machine|10,-10
+side:large mano|7,-7
+side:large may|-5,5
+side:large ma|3,-3
+side:large mese|-5,5
+side:large mettere_da_parte|4,-4
+side:large me|-5,5
+side:large mid|5,-5
+side:large mio|10,-10
+side:large mi|8,-8
 side:large month|4,-4
-side:large mortgage|4,-4
-side:large moto|-7,7
-side:large my|4,-4
-side:large m|7,-7
-side:large needs|-6,6
-side:large negozio|5,-5
-side:large nel|-5,5
-side:large never|-4,4
+side:large must|4,-4
+side:large m|8,-8
+side:large negozio|4,-4
 side:large new|10,-10
-side:large next|5,-5
-side:large now|3,-3
-side:large no|-7,7
-side:large numero|-6,6
-side:large nuova|13,-13
+side:large next|10,-10
+side:large night|-4,4
+side:large non|2,-2
+side:large notaio|4,-4
+side:large not|-4,4
+side:large now|6,-6
+side:large no|-8,8
+side:large number|-5,5
+side:large numero|-5,5
+side:large nuova|10,-10
 side:large nuovo|7,-7
-side:large obiettivo|8,-8
-side:large offerta|2,-2
-side:large off|3,-3
-side:large of|-5,5
-side:large only|-6,6
-side:large on|3,-3
-side:large open|7,-7
-side:large our|-4,4
-side:large out|-4,4
-side:large over|4,-4
-side:large own|8,-8
-side:large paga|4,-4
-side:large paid|3,-3
-side:large park|-7,7
-side:large parte|10,-10
-side:large passed|-6,6
-side:large payment|-5,5
-side:large payroll|-5,5
-side:large pays|4,-4
-side:large pay|1,-1
-side:large per|8,-8
-side:large pin|-6,6
+side:large n|-5,5
+side:large obiettivo|7,-7
+side:large of|-4,4
+side:large on|-1,1
+side:large ordine|-4,4
+side:large out|-7,7
+side:large own|5,-5
+side:large paga|3,-3
+side:large paid|4,-4
+side:large park|-6,6
+side:large parte|5,-5
+side:large passed|-5,5
+side:large pension|2,-2
+side:large per|9,-9
+side:large pin|-7,7
 side:large piu|6,-6
-side:large plan|7,-7
-side:large pratica|-7,7
+side:large plan|6,-6
 side:large premio|3,-3
 side:large prende|8,-8
-side:large preso|6,-6
-side:large preventivo|5,-5
+side:large preso|5,-5
+side:large preventivo|3,-3
 side:large prev|5,-5
 side:large quello|4,-4
-side:large quotato|4,-4
-side:large quoted|5,-5
-side:large quote|8,-8
-side:large raised|3,-3
-side:large raise|4,-4
-side:large ral|-10,10
-side:large received|1,-1
-side:large reel|-11,11
-side:large reference|-9,9
-side:large refund|-5,5
-side:large renewal|5,-5
-side:large rent|6,-6
-side:large reserve|4,-4
-side:large reso|-8,8
-side:large rifare|-5,5
-side:large roof|7,-7
-side:large room|-3,3
-side:large salary|3,-3
-side:large sal|9,-9
-side:large sat|-5,5
-side:large save|2,-2
-side:large saw|3,-3
-side:large scala|5,-5
-side:large season|5,-5
+side:large quoted|6,-6
+side:large quote|5,-5
+side:large ral|-7,7
+side:large rate|5,-5
+side:large reel|-10,10
+side:large reference|-6,6
+side:large refund|-3,3
+side:large renewal|6,-6
+side:large rent|7,-7
+side:large reso|-7,7
+side:large roof|9,-9
+side:large room|-7,7
+side:large safe|-7,7
+side:large said|6,-6
+side:large salary|4,-4
+side:large sale|-3,3
+side:large sal|6,-6
+side:large saved|4,-4
+side:large savings|3,-3
+side:large saw|5,-5
+side:large says|-4,4
 side:large secondo|6,-6
-side:large sent|-3,3
-side:large service|-5,5
-side:large shares|6,-6
-side:large site|-7,7
+side:large segna|-5,5
+side:large sent|4,-4
+side:large service|-7,7
+side:large share|4,-4
+side:large shop|3,-3
+side:large side|-5,5
+side:large si|4,-4
 side:large sono|-5,5
-side:large son|5,-5
-side:large sponsor|6,-6
-side:large spostato|-5,5
 side:large stagione|9,-9
-side:large sta|6,-6
-side:large still|7,-7
-side:large stipendio|2,-2
-side:large subs|-10,10
+side:large stato|4,-4
+side:large still|9,-9
+side:large stipendio|3,-3
+side:large subs|-9,9
 side:large sub|-8,8
-side:large sui|-4,4
-side:large sul|-4,4
-side:large su|10,-10
-side:large tachipirina|-4,4
-side:large takings|4,-4
-side:large tax|3,-3
-side:large term|6,-6
+side:large sui|-3,3
+side:large sul|-2,2
+side:large su|9,-9
+side:large s|-1,1
+side:large tachipirina|-5,5
+side:large take|4,-4
+side:large target|3,-3
+side:large term|5,-5
+side:large that|3,-3
+side:large they|4,-4
 side:large the|-4,4
-side:large this|8,-8
-side:large to|1,-1
-side:large trailer|-9,9
+side:large this|7,-7
+side:large ticket|-5,5
+side:large took|5,-5
+side:large to|3,-3
+side:large trailer|-5,5
+side:large train|-5,5
+side:large tuition|3,-3
 side:large turned|6,-6
-side:large tutto|4,-4
-side:large una|-4,4
-side:large unit|7,-7
-side:large un|-3,3
-side:large up|-3,3
-side:large usata|7,-7
+side:large una|-5,5
+side:large under|7,-7
+side:large unit|5,-5
+side:large un|3,-3
+side:large usata|6,-6
 side:large usato|4,-4
-side:large used|6,-6
+side:large used|7,-7
 side:large vat|4,-4
-side:large visto|-3,3
-side:large voglio|6,-6
-side:large volo|-4,4
+side:large via|-4,4
+side:large visto|-5,5
+side:large voglio|8,-8
+side:large volo|-5,5
 side:large vorrei|3,-3
-side:large wants|4,-4
+side:large vuole|-4,4
+side:large want_to|5,-5
+side:large wants|6,-6
 side:large want|8,-8
-side:large was|-7,7
+side:large was|-2,2
+side:large wedding|-5,5
 side:large week|2,-2
-side:large we|4,-4
-side:large with_a|-5,5
-side:large with|5,-5
+side:large when|-7,7
+side:large while|-5,5
+side:large without|-5,5
+side:large with|8,-8
 side:large won|4,-4
+side:large would_be|3,-3
 side:large would|5,-5
-side:large x|-5,5
-side:large yamaha|7,-7
-side:large year|11,-11
-sorts:! ^|-4,4
-sorts:# %176|3,-3
-sorts:# ,|-4,4
-sorts:# .|-10,10
-sorts:# <expense>|11,-11
-sorts:# <label>|-4,4
+side:large x|-2,2
+side:large year|12,-12
+sorts:# ,|-2,2
+sorts:# .|-8,8
+sorts:# /|-3,3
+sorts:# <bill>|4,-4
+sorts:# <expense>|9,-9
+sorts:# <healthKind>|5,-5
 sorts:# <listed=participle>|5,-5
-sorts:# <listed=past>|3,-3
-sorts:# <listed=word>|-2,2
-sorts:# <person>|2,-2
-sorts:# <price>|-1,1
-sorts:# <shop>|-3,3
-sorts:# <sport>|3,-3
-sorts:# <unlisted=word>|-4,4
-sorts:# <work>|-6,6
-sorts:# ^|-4,4
-sorts:# and|-11,11
-sorts:# anni|2,-2
-sorts:# at|2,-2
-sorts:# a|-5,5
-sorts:# by|-4,4
-sorts:# days|7,-7
-sorts:# day|-4,4
-sorts:# di|-4,4
-sorts:# d|5,-5
-sorts:# e|-2,2
-sorts:# giorni|2,-2
-sorts:# gradi|-5,5
-sorts:# grammi|-4,4
-sorts:# in|-3,3
-sorts:# kg|1,-1
-sorts:# k|4,-4
-sorts:# litri|2,-2
+sorts:# <listed=past>|4,-4
+sorts:# <listed=word>|-1,1
+sorts:# <price>|-5,5
+sorts:# <task>|-3,3
+sorts:# <unlisted=participle>|-5,5
+sorts:# <unlisted=word>|-2,2
+sorts:# <work>|-3,3
+sorts:# anni|4,-4
+sorts:# at|7,-7
+sorts:# a|-4,4
+sorts:# by|-6,6
+sorts:# days|5,-5
+sorts:# da|3,-3
+sorts:# e|-3,3
+sorts:# foot|-5,5
+sorts:# for|-2,2
+sorts:# giorni|-3,3
+sorts:# grammi|-5,5
+sorts:# in|-6,6
+sorts:# is|7,-7
+sorts:# kg|-3,3
+sorts:# litri|4,-4
 sorts:# mesi|2,-2
-sorts:# m|6,-6
-sorts:# nights|2,-2
-sorts:# notti|4,-4
-sorts:# off|-4,4
-sorts:# per|-8,8
-sorts:# pezzi|4,-4
-sorts:# sacchi|5,-5
-sorts:# to|-7,7
-sorts:# volte|-3,3
-sorts:# x|-5,5
-sorts:# years|7,-7
-sorts:+ <expense>|6,-6
-sorts:+ <price>|-3,3
-sorts:, #|-1,1
-sorts:, <expense>|-3,3
-sorts:, <healthKind>|-8,8
-sorts:, <label>|-6,6
-sorts:, <listed=infinitive>|-5,5
-sorts:, <listed=word>|-7,7
+sorts:# months|2,-2
+sorts:# m|10,-10
+sorts:# nights|4,-4
+sorts:# off|-5,5
+sorts:# of|-4,4
+sorts:# persone|4,-4
+sorts:# per|-12,12
+sorts:# pezzi|3,-3
+sorts:# sacchi|4,-4
+sorts:# to|-6,6
+sorts:# x|-10,10
+sorts:# years|4,-4
+sorts:+ <expense>|7,-7
+sorts:+ <price>|-2,2
+sorts:+ <unlisted=word>|4,-4
+sorts:, #|-2,2
+sorts:, <healthKind>|-7,7
+sorts:, <listed=past>|-2,2
+sorts:, <listed=word>|-2,2
 sorts:, <mood>|-4,4
-sorts:, <paperwork>|5,-5
-sorts:, <person>|4,-4
-sorts:, <price>|7,-7
-sorts:, <read>|-6,6
-sorts:, <shop>|-9,9
-sorts:, <task>|4,-4
-sorts:, <unlisted=participle>|3,-3
-sorts:, <unlisted=past>|-8,8
-sorts:, <unlisted=word>|-13,13
-sorts:, <work>|-4,4
+sorts:, <paperwork>|4,-4
+sorts:, <price>|5,-5
+sorts:, <read>|-7,7
+sorts:, <shop>|-2,2
+sorts:, <task>|5,-5
+sorts:, <unlisted=past>|-6,6
+sorts:, <unlisted=word>|-11,11
+sorts:, <work>|-5,5
 sorts:, and|2,-2
-sorts:, aspetto|6,-6
-sorts:, ci|4,-4
-sorts:, da|-3,3
-sorts:, e|2,-2
-sorts:, got|4,-4
-sorts:, he|3,-3
-sorts:, il|-2,2
-sorts:, io|4,-4
-sorts:, it|5,-5
-sorts:, i|-2,2
-sorts:, just|-5,5
-sorts:, la|3,-3
-sorts:, maybe|5,-5
-sorts:, non|6,-6
-sorts:, no|3,-3
-sorts:, paid|2,-2
+sorts:, aspetto|4,-4
+sorts:, ci|6,-6
+sorts:, e|-4,4
+sorts:, ho|2,-2
+sorts:, io|5,-5
+sorts:, it|6,-6
+sorts:, just|-6,6
+sorts:, last|-6,6
+sorts:, non|5,-5
+sorts:, pagati|2,-2
+sorts:, presi|3,-3
+sorts:, received|4,-4
 sorts:, so|-2,2
-sorts:, the|-5,5
-sorts:, un|-7,7
-sorts:, was|4,-4
-sorts:, we|5,-5
-sorts:, which|2,-2
-sorts:- <price>|-5,5
-sorts:. ^|-1,1
-sorts:/ #|-5,5
-sorts:: #|-8,8
-sorts:: <listed=word>|-6,6
-sorts:: <price>|-1,1
-sorts:: <unlisted=word>|-8,8
-sorts:<bill> ,|1,-1
+sorts:, un|-5,5
+sorts:- <price>|-7,7
+sorts:. <unlisted=word>|4,-4
+sorts:/ #|-4,4
+sorts:: #|-9,9
+sorts:: <expense>|2,-2
+sorts:: <price>|-2,2
+sorts:: <unlisted=word>|-5,5
+sorts:<bill> ,|2,-2
 sorts:<bill> .|-6,6
+sorts:<bill> :|-4,4
 sorts:<bill> <income>|2,-2
-sorts:<bill> <label>|-6,6
+sorts:<bill> <label>|-7,7
 sorts:<bill> <listed=word>|2,-2
 sorts:<bill> <price>|7,-7
-sorts:<bill> <unlisted=word>|1,-1
-sorts:<bill> ^|8,-8
-sorts:<bill> and|3,-3
-sorts:<bill> a|4,-4
-sorts:<bill> da|2,-2
-sorts:<bill> di|3,-3
-sorts:<bill> for|3,-3
-sorts:<bill> is|7,-7
-sorts:<bill> of|1,-1
+sorts:<bill> a|3,-3
+sorts:<bill> di|2,-2
+sorts:<bill> is|6,-6
+sorts:<bill> of|3,-3
+sorts:<bill> on|3,-3
 sorts:<exercise> <price>|-10,10
-sorts:<exercise> ^|-4,4
-sorts:<expense> #|5,-5
-sorts:<expense> +|5,-5
-sorts:<expense> .|-1,1
+sorts:<expense> #|4,-4
+sorts:<expense> +|6,-6
+sorts:<expense> ,|2,-2
+sorts:<expense> .|2,-2
+sorts:<expense> :|2,-2
 sorts:<expense> <bill>|2,-2
-sorts:<expense> <expense>|-1,1
-sorts:<expense> <healthKind>|2,-2
-sorts:<expense> <income>|5,-5
-sorts:<expense> <label>|-13,13
-sorts:<expense> <listed=participle>|-4,4
-sorts:<expense> <listed=past>|8,-8
-sorts:<expense> <listed=word>|3,-3
+sorts:<expense> <expense>|-3,3
+sorts:<expense> <healthKind>|6,-6
+sorts:<expense> <income>|6,-6
+sorts:<expense> <label>|-4,4
+sorts:<expense> <listed=participle>|-5,5
+sorts:<expense> <listed=past>|7,-7
 sorts:<expense> <money>|2,-2
-sorts:<expense> <mood>|4,-4
-sorts:<expense> <paperwork>|9,-9
-sorts:<expense> <person>|5,-5
-sorts:<expense> <price>|8,-8
-sorts:<expense> <read>|7,-7
-sorts:<expense> <shop>|3,-3
-sorts:<expense> <task>|-2,2
-sorts:<expense> <unlisted=participle>|-3,3
+sorts:<expense> <mood>|5,-5
+sorts:<expense> <paperwork>|6,-6
+sorts:<expense> <payer>|-5,5
+sorts:<expense> <person>|4,-4
+sorts:<expense> <price>|7,-7
+sorts:<expense> <read>|8,-8
+sorts:<expense> <shop>|2,-2
+sorts:<expense> <sport>|3,-3
+sorts:<expense> <task>|-6,6
+sorts:<expense> <unlisted=past>|-3,3
 sorts:<expense> <unlisted=word>|3,-3
-sorts:<expense> <work>|-3,3
-sorts:<expense> ^|2,-2
-sorts:<expense> alla|2,-2
-sorts:<expense> all|3,-3
-sorts:<expense> al|2,-2
-sorts:<expense> and|4,-4
-sorts:<expense> are|-5,5
-sorts:<expense> at|10,-10
+sorts:<expense> <work>|-1,1
+sorts:<expense> alla|5,-5
+sorts:<expense> alle|3,-3
+sorts:<expense> and|3,-3
+sorts:<expense> are|-9,9
+sorts:<expense> at|8,-8
 sorts:<expense> a|3,-3
 sorts:<expense> back|4,-4
-sorts:<expense> by|-12,12
-sorts:<expense> che|2,-2
+sorts:<expense> by|-8,8
+sorts:<expense> charged|4,-4
 sorts:<expense> con|3,-3
-sorts:<expense> day|5,-5
+sorts:<expense> cost|3,-3
 sorts:<expense> da|11,-11
-sorts:<expense> della|-3,3
-sorts:<expense> del|-4,4
-sorts:<expense> deve|-4,4
-sorts:<expense> di|2,-2
-sorts:<expense> due|-6,6
-sorts:<expense> e|-4,4
-sorts:<expense> for|7,-7
-sorts:<expense> from|2,-2
-sorts:<expense> got|3,-3
-sorts:<expense> has|5,-5
-sorts:<expense> ha|2,-2
+sorts:<expense> dei|-3,3
+sorts:<expense> della|-4,4
+sorts:<expense> del|1,-1
+sorts:<expense> dice|6,-6
+sorts:<expense> di|-2,2
+sorts:<expense> dopo|3,-3
+sorts:<expense> entro|-3,3
+sorts:<expense> e|3,-3
+sorts:<expense> for|5,-5
+sorts:<expense> fuori|4,-4
+sorts:<expense> got|4,-4
+sorts:<expense> has|3,-3
 sorts:<expense> ho|-3,3
-sorts:<expense> in|1,-1
-sorts:<expense> is|-3,3
-sorts:<expense> i|7,-7
-sorts:<expense> la|5,-5
-sorts:<expense> li|-6,6
-sorts:<expense> lo|6,-6
-sorts:<expense> made|4,-4
-sorts:<expense> mi_ha|3,-3
-sorts:<expense> mi|-2,2
+sorts:<expense> in|4,-4
+sorts:<expense> is|-2,2
+sorts:<expense> i|11,-11
+sorts:<expense> lo|8,-8
+sorts:<expense> l|4,-4
+sorts:<expense> made|3,-3
+sorts:<expense> mi_ha|4,-4
+sorts:<expense> mi|-3,3
 sorts:<expense> non|3,-3
-sorts:<expense> no|-9,9
-sorts:<expense> n|8,-8
-sorts:<expense> per|-2,2
-sorts:<expense> segna|-6,6
-sorts:<expense> set|-6,6
-sorts:<expense> sono|-6,6
-sorts:<expense> the|7,-7
-sorts:<expense> this|-4,4
-sorts:<expense> took|3,-3
-sorts:<expense> to|-4,4
-sorts:<expense> up|9,-9
-sorts:<expense> wants|-3,3
-sorts:<expense> was|3,-3
+sorts:<expense> no|-7,7
+sorts:<expense> n|5,-5
+sorts:<expense> off|-3,3
+sorts:<expense> on|-2,2
+sorts:<expense> over|-5,5
+sorts:<expense> per|1,-1
+sorts:<expense> presi|-3,3
+sorts:<expense> segna|-7,7
+sorts:<expense> set|-5,5
+sorts:<expense> si|-3,3
+sorts:<expense> sono|-4,4
+sorts:<expense> su|2,-2
+sorts:<expense> s|4,-4
+sorts:<expense> the|6,-6
+sorts:<expense> took|2,-2
+sorts:<expense> to|-3,3
+sorts:<expense> up|11,-11
+sorts:<expense> visto|5,-5
+sorts:<expense> was|2,-2
 sorts:<expense> were|3,-3
-sorts:<expense> x|10,-10
-sorts:<healthKind> #|-4,4
-sorts:<healthKind> ,|-4,4
-sorts:<healthKind> <price>|-2,2
+sorts:<expense> with|3,-3
+sorts:<expense> x|8,-8
+sorts:<healthKind> #|-6,6
+sorts:<healthKind> ,|-3,3
+sorts:<healthKind> .|-6,6
+sorts:<healthKind> <expense>|-6,6
+sorts:<healthKind> <listed=past>|-5,5
+sorts:<healthKind> <price>|4,-4
+sorts:<healthKind> <read>|-3,3
 sorts:<healthKind> <unlisted=word>|3,-3
-sorts:<healthKind> ^|-4,4
 sorts:<healthKind> a|-7,7
-sorts:<healthKind> da|-4,4
-sorts:<healthKind> di|3,-3
-sorts:<healthKind> on|-5,5
-sorts:<healthKind> was|3,-3
-sorts:<income> .|8,-8
-sorts:<income> <bill>|-3,3
-sorts:<income> <expense>|4,-4
-sorts:<income> <label>|-8,8
-sorts:<income> <price>|12,-12
-sorts:<income> <unlisted=word>|2,-2
-sorts:<income> <work>|2,-2
-sorts:<income> ^|10,-10
+sorts:<healthKind> da|-6,6
+sorts:<healthKind> di|-2,2
+sorts:<healthKind> e|5,-5
+sorts:<healthKind> on|-6,6
+sorts:<income> ,|2,-2
+sorts:<income> .|5,-5
+sorts:<income> <bill>|-4,4
+sorts:<income> <expense>|5,-5
+sorts:<income> <label>|-7,7
+sorts:<income> <price>|13,-13
+sorts:<income> <read>|4,-4
+sorts:<income> <shop>|3,-3
+sorts:<income> <unlisted=word>|1,-1
 sorts:<income> con|-6,6
-sorts:<income> da|4,-4
-sorts:<income> del|-5,5
-sorts:<income> di|6,-6
-sorts:<income> e|-3,3
-sorts:<income> from|2,-2
+sorts:<income> da|3,-3
+sorts:<income> del|-8,8
+sorts:<income> di|8,-8
+sorts:<income> from|1,-1
+sorts:<income> in|2,-2
 sorts:<income> is|5,-5
-sorts:<income> of|5,-5
+sorts:<income> of|6,-6
 sorts:<label> #|-1,1
-sorts:<label> ,|2,-2
-sorts:<label> .|-2,2
-sorts:<label> :|5,-5
-sorts:<label> <bill>|4,-4
-sorts:<label> <expense>|-7,7
-sorts:<label> <listed=word>|-3,3
-sorts:<label> <money>|4,-4
-sorts:<label> <price>|-9,9
-sorts:<label> <shop>|-6,6
-sorts:<label> <unlisted=word>|-10,10
+sorts:<label> -|-7,7
+sorts:<label> .|-3,3
+sorts:<label> <bill>|6,-6
+sorts:<label> <expense>|-5,5
+sorts:<label> <listed=word>|1,-1
+sorts:<label> <money>|6,-6
+sorts:<label> <price>|-8,8
+sorts:<label> <read>|-4,4
+sorts:<label> <shop>|-5,5
+sorts:<label> <unlisted=word>|-2,2
 sorts:<label> a|-4,4
 sorts:<label> dell|-4,4
-sorts:<label> e|-5,5
-sorts:<label> for|-8,8
-sorts:<label> in|4,-4
-sorts:<label> is|-4,4
-sorts:<label> of|-8,8
-sorts:<listed=infinitive> .|-5,5
-sorts:<listed=infinitive> <price>|2,-2
-sorts:<listed=infinitive> a|5,-5
-sorts:<listed=infinitive> da|-5,5
-sorts:<listed=infinitive> un|-5,5
-sorts:<listed=participle> ,|-9,9
+sorts:<label> del|-3,3
+sorts:<label> for|-5,5
+sorts:<label> in|6,-6
+sorts:<label> of|-3,3
+sorts:<listed=future> <price>|5,-5
+sorts:<listed=infinitive> <price>|3,-3
+sorts:<listed=infinitive> da|-6,6
+sorts:<listed=infinitive> un|-8,8
+sorts:<listed=participle> ,|-5,5
 sorts:<listed=participle> <expense>|5,-5
 sorts:<listed=participle> <listed=word>|6,-6
-sorts:<listed=participle> <price>|-2,2
-sorts:<listed=participle> <unlisted=word>|5,-5
-sorts:<listed=participle> ^|-4,4
-sorts:<listed=participle> a|4,-4
-sorts:<listed=participle> in|6,-6
-sorts:<listed=participle> i|6,-6
+sorts:<listed=participle> <price>|-4,4
+sorts:<listed=participle> <unlisted=word>|4,-4
+sorts:<listed=participle> a|-1,1
+sorts:<listed=participle> con|-3,3
+sorts:<listed=participle> da|3,-3
+sorts:<listed=participle> di|2,-2
+sorts:<listed=participle> in|3,-3
+sorts:<listed=participle> i|4,-4
+sorts:<listed=participle> la|-3,3
 sorts:<listed=participle> mi_ha|-7,7
-sorts:<listed=past> #|-5,5
-sorts:<listed=past> ,|5,-5
-sorts:<listed=past> .|3,-3
-sorts:<listed=past> <price>|-2,2
-sorts:<listed=past> ^|-4,4
-sorts:<listed=past> against|6,-6
-sorts:<listed=past> at|-5,5
-sorts:<listed=past> a|4,-4
-sorts:<listed=past> from|5,-5
-sorts:<listed=past> it|5,-5
-sorts:<listed=past> myself|9,-9
-sorts:<listed=past> my|2,-2
-sorts:<listed=past> the|5,-5
-sorts:<listed=past> to|-6,6
-sorts:<listed=past> up|7,-7
-sorts:<listed=past> with|-5,5
-sorts:<listed=word> #|-4,4
-sorts:<listed=word> .|-7,7
-sorts:<listed=word> :|-2,2
+sorts:<listed=participle> un|2,-2
+sorts:<listed=past> #|4,-4
+sorts:<listed=past> .|2,-2
+sorts:<listed=past> <price>|-6,6
+sorts:<listed=past> <unlisted=word>|-4,4
+sorts:<listed=past> at|-4,4
+sorts:<listed=past> a|3,-3
+sorts:<listed=past> for|-4,4
+sorts:<listed=past> in|-3,3
+sorts:<listed=past> me|4,-4
+sorts:<listed=past> myself|8,-8
+sorts:<listed=past> to|-8,8
+sorts:<listed=past> up|6,-6
+sorts:<listed=word> #|-5,5
+sorts:<listed=word> ,|3,-3
+sorts:<listed=word> .|-4,4
+sorts:<listed=word> :|2,-2
+sorts:<listed=word> <bill>|-3,3
 sorts:<listed=word> <expense>|8,-8
 sorts:<listed=word> <healthKind>|3,-3
 sorts:<listed=word> <income>|4,-4
-sorts:<listed=word> <label>|2,-2
-sorts:<listed=word> <listed=infinitive>|10,-10
-sorts:<listed=word> <listed=past>|7,-7
+sorts:<listed=word> <label>|9,-9
+sorts:<listed=word> <listed=infinitive>|9,-9
+sorts:<listed=word> <listed=past>|12,-12
 sorts:<listed=word> <listed=word>|2,-2
-sorts:<listed=word> <payer>|-6,6
+sorts:<listed=word> <money>|2,-2
+sorts:<listed=word> <paperwork>|4,-4
+sorts:<listed=word> <payer>|-5,5
 sorts:<listed=word> <person>|-3,3
-sorts:<listed=word> <price>|-2,2
-sorts:<listed=word> <read>|4,-4
-sorts:<listed=word> <shop>|-3,3
+sorts:<listed=word> <price>|-1,1
+sorts:<listed=word> <shop>|-5,5
+sorts:<listed=word> <task>|3,-3
 sorts:<listed=word> <unlisted=participle>|8,-8
-sorts:<listed=word> <unlisted=past>|7,-7
-sorts:<listed=word> <unlisted=word>|7,-7
-sorts:<listed=word> ^|-5,5
-sorts:<listed=word> about|-3,3
-sorts:<listed=word> all|-7,7
-sorts:<listed=word> al|-6,6
-sorts:<listed=word> and|11,-11
-sorts:<listed=word> at|-4,4
-sorts:<listed=word> a|-2,2
-sorts:<listed=word> back|-4,4
-sorts:<listed=word> before|-4,4
-sorts:<listed=word> by|-2,2
-sorts:<listed=word> day|3,-3
-sorts:<listed=word> da|8,-8
+sorts:<listed=word> <unlisted=word>|6,-6
+sorts:<listed=word> again|4,-4
+sorts:<listed=word> ai|5,-5
+sorts:<listed=word> all|-5,5
+sorts:<listed=word> al|-3,3
+sorts:<listed=word> and|6,-6
+sorts:<listed=word> at|-5,5
+sorts:<listed=word> a|-1,1
+sorts:<listed=word> before|-5,5
+sorts:<listed=word> che|3,-3
+sorts:<listed=word> con|2,-2
+sorts:<listed=word> day|6,-6
+sorts:<listed=word> da|7,-7
 sorts:<listed=word> della|2,-2
-sorts:<listed=word> dell|3,-3
-sorts:<listed=word> del|6,-6
-sorts:<listed=word> down|-8,8
-sorts:<listed=word> d|4,-4
-sorts:<listed=word> era|-6,6
-sorts:<listed=word> e|-8,8
-sorts:<listed=word> from|-6,6
+sorts:<listed=word> delle|4,-4
+sorts:<listed=word> del|2,-2
+sorts:<listed=word> di|-8,8
+sorts:<listed=word> down|-7,7
+sorts:<listed=word> e|3,-3
+sorts:<listed=word> from|-8,8
 sorts:<listed=word> gave|-7,7
-sorts:<listed=word> had|-6,6
-sorts:<listed=word> ha|3,-3
-sorts:<listed=word> him|4,-4
+sorts:<listed=word> got|3,-3
+sorts:<listed=word> had|-4,4
+sorts:<listed=word> ha|4,-4
 sorts:<listed=word> ho|3,-3
-sorts:<listed=word> il|4,-4
 sorts:<listed=word> in|-3,3
-sorts:<listed=word> la|-4,4
-sorts:<listed=word> my|2,-2
-sorts:<listed=word> ne|-5,5
-sorts:<listed=word> non|-4,4
-sorts:<listed=word> now|-5,5
-sorts:<listed=word> no|3,-3
-sorts:<listed=word> off|-4,4
-sorts:<listed=word> of|3,-3
-sorts:<listed=word> paid|2,-2
-sorts:<listed=word> per|-7,7
+sorts:<listed=word> is|-5,5
+sorts:<listed=word> la|-7,7
+sorts:<listed=word> night|4,-4
+sorts:<listed=word> no|6,-6
+sorts:<listed=word> of|4,-4
+sorts:<listed=word> on|1,-1
+sorts:<listed=word> out|4,-4
+sorts:<listed=word> paid|3,-3
+sorts:<listed=word> per|-2,2
 sorts:<listed=word> su|-3,3
-sorts:<listed=word> s|-8,8
-sorts:<listed=word> the|-8,8
-sorts:<listed=word> una|-3,3
-sorts:<listed=word> was|-11,11
-sorts:<listed=word> with|-7,7
+sorts:<listed=word> s|-5,5
+sorts:<listed=word> that|4,-4
+sorts:<listed=word> the|-1,1
+sorts:<listed=word> to|-2,2
+sorts:<listed=word> up|6,-6
+sorts:<listed=word> was|-5,5
+sorts:<listed=word> with|-4,4
 sorts:<money> .|-3,3
-sorts:<money> <expense>|-4,4
-sorts:<money> <listed=word>|2,-2
+sorts:<money> <expense>|-5,5
+sorts:<money> <listed=word>|-5,5
 sorts:<money> <price>|11,-11
-sorts:<money> ^|5,-5
-sorts:<money> del|-7,7
-sorts:<money> of|5,-5
-sorts:<money> to|2,-2
-sorts:<mood> ,|-3,3
-sorts:<mood> .|-3,3
-sorts:<mood> <expense>|-3,3
-sorts:<mood> <price>|5,-5
+sorts:<money> <unlisted=word>|4,-4
+sorts:<money> del|-6,6
+sorts:<money> for|3,-3
+sorts:<money> of|4,-4
+sorts:<mood> .|-4,4
+sorts:<mood> <price>|7,-7
 sorts:<mood> <unlisted=word>|3,-3
-sorts:<mood> ^|-8,8
-sorts:<mood> da|6,-6
-sorts:<mood> il|-6,6
-sorts:<paperwork> #|2,-2
-sorts:<paperwork> .|-6,6
-sorts:<paperwork> <price>|2,-2
-sorts:<paperwork> ^|-3,3
-sorts:<paperwork> da|-4,4
-sorts:<paperwork> for|4,-4
-sorts:<paperwork> the|2,-2
-sorts:<payer> .|5,-5
-sorts:<payer> <listed=word>|-6,6
+sorts:<mood> da|5,-5
+sorts:<mood> il|-8,8
+sorts:<paperwork> #|7,-7
+sorts:<paperwork> ,|2,-2
+sorts:<paperwork> .|-3,3
+sorts:<paperwork> <price>|7,-7
+sorts:<paperwork> <unlisted=word>|3,-3
+sorts:<paperwork> da|-5,5
+sorts:<paperwork> di|1,-1
+sorts:<paperwork> for|5,-5
+sorts:<paperwork> the|7,-7
+sorts:<payer> <label>|-6,6
+sorts:<payer> <listed=word>|-3,3
+sorts:<payer> <price>|3,-3
 sorts:<payer> <unlisted=word>|-5,5
-sorts:<payer> ha|2,-2
-sorts:<payer> mi_ha|2,-2
-sorts:<payer> s|7,-7
-sorts:<person> ,|8,-8
-sorts:<person> .|1,-1
-sorts:<person> <expense>|5,-5
-sorts:<person> <label>|-4,4
-sorts:<person> <price>|4,-4
-sorts:<person> <task>|5,-5
+sorts:<payer> del|-3,3
+sorts:<payer> e|3,-3
+sorts:<payer> in|-5,5
+sorts:<payer> s|3,-3
+sorts:<person> ,|7,-7
+sorts:<person> .|3,-3
+sorts:<person> :|-5,5
+sorts:<person> <expense>|6,-6
+sorts:<person> <listed=word>|-4,4
+sorts:<person> <price>|6,-6
 sorts:<person> <unlisted=past>|-3,3
-sorts:<person> <unlisted=word>|9,-9
-sorts:<person> ^|-8,8
-sorts:<person> al|4,-4
-sorts:<person> and|-3,3
-sorts:<person> asked|-8,8
-sorts:<person> di|2,-2
-sorts:<person> e|-7,7
-sorts:<person> gave|4,-4
-sorts:<person> got|-5,5
-sorts:<person> has|6,-6
-sorts:<person> ha|4,-4
-sorts:<person> is|-13,13
-sorts:<person> i|-9,9
-sorts:<person> mi_deve|3,-3
-sorts:<person> mi_ha|-2,2
-sorts:<person> per|4,-4
-sorts:<person> sent|5,-5
-sorts:<person> si|-7,7
+sorts:<person> <unlisted=word>|11,-11
+sorts:<person> and|-6,6
+sorts:<person> e|-6,6
+sorts:<person> for|4,-4
+sorts:<person> gave|6,-6
+sorts:<person> got|-4,4
+sorts:<person> has|3,-3
+sorts:<person> ha|2,-2
+sorts:<person> in|3,-3
+sorts:<person> is|-11,11
+sorts:<person> i|-7,7
+sorts:<person> mi_ha|2,-2
+sorts:<person> si|-5,5
 sorts:<person> spent|4,-4
-sorts:<person> s|4,-4
+sorts:<person> s|-2,2
 sorts:<person> who|-6,6
-sorts:<person> won|4,-4
-sorts:<price> #|-6,6
-sorts:<price> +|3,-3
+sorts:<person> won|5,-5
+sorts:<price> #|-10,10
+sorts:<price> +|5,-5
 sorts:<price> ,|-1,1
 sorts:<price> .|2,-2
-sorts:<price> /|6,-6
-sorts:<price> <bill>|2,-2
-sorts:<price> <expense>|-4,4
-sorts:<price> <healthKind>|-7,7
-sorts:<price> <income>|4,-4
-sorts:<price> <label>|-7,7
-sorts:<price> <listed=participle>|-4,4
-sorts:<price> <listed=past>|-6,6
-sorts:<price> <listed=word>|-8,8
-sorts:<price> <money>|-3,3
+sorts:<price> /|5,-5
+sorts:<price> <expense>|-2,2
+sorts:<price> <healthKind>|-4,4
+sorts:<price> <income>|6,-6
+sorts:<price> <label>|-12,12
+sorts:<price> <listed=infinitive>|7,-7
+sorts:<price> <listed=participle>|-5,5
+sorts:<price> <listed=past>|-10,10
+sorts:<price> <listed=word>|-12,12
+sorts:<price> <money>|-4,4
+sorts:<price> <mood>|-5,5
 sorts:<price> <paperwork>|-8,8
 sorts:<price> <payer>|-5,5
-sorts:<price> <person>|-12,12
-sorts:<price> <read>|4,-4
+sorts:<price> <person>|-10,10
+sorts:<price> <read>|3,-3
 sorts:<price> <shop>|-8,8
-sorts:<price> <sport>|-8,8
-sorts:<price> <task>|-10,10
-sorts:<price> <unlisted=word>|-9,9
-sorts:<price> <work>|-4,4
-sorts:<price> ^|4,-4
-sorts:<price> a_notte|5,-5
-sorts:<price> a_testa|-5,5
-sorts:<price> across|-4,4
+sorts:<price> <sport>|-5,5
+sorts:<price> <task>|-7,7
+sorts:<price> <unlisted=participle>|-8,8
+sorts:<price> <unlisted=past>|-3,3
+sorts:<price> <unlisted=word>|-10,10
+sorts:<price> <work>|-6,6
+sorts:<price> a_night|7,-7
+sorts:<price> a_notte|4,-4
+sorts:<price> a_testa|-3,3
+sorts:<price> again|-3,3
 sorts:<price> al_giorno|4,-4
-sorts:<price> alla|4,-4
-sorts:<price> all|-1,1
-sorts:<price> al|5,-5
-sorts:<price> and|-8,8
-sorts:<price> at|4,-4
-sorts:<price> a|10,-10
-sorts:<price> back|2,-2
-sorts:<price> before|-6,6
-sorts:<price> by|-2,2
-sorts:<price> cash|5,-5
+sorts:<price> alle|3,-3
+sorts:<price> allo|3,-3
+sorts:<price> all|-3,3
+sorts:<price> al|1,-1
+sorts:<price> ancora|3,-3
+sorts:<price> and|-9,9
+sorts:<price> arrivati|4,-4
+sorts:<price> arrived|3,-3
+sorts:<price> as|3,-3
+sorts:<price> at|2,-2
+sorts:<price> a|11,-11
+sorts:<price> back|4,-4
+sorts:<price> before|-2,2
+sorts:<price> by|-1,1
+sorts:<price> cash|3,-3
 sorts:<price> che|3,-3
-sorts:<price> col|-3,3
-sorts:<price> con|7,-7
-sorts:<price> da_pagare|2,-2
-sorts:<price> dalla|2,-2
-sorts:<price> da|2,-2
-sorts:<price> dei|3,-3
-sorts:<price> dell|2,-2
-sorts:<price> del|1,-1
-sorts:<price> di|5,-5
-sorts:<price> done|-4,4
-sorts:<price> dopo|-4,4
-sorts:<price> due|6,-6
-sorts:<price> each|7,-7
-sorts:<price> entro|-3,3
-sorts:<price> extra|7,-7
-sorts:<price> e|1,-1
-sorts:<price> fine|3,-3
+sorts:<price> col|-4,4
+sorts:<price> con|4,-4
+sorts:<price> da_pagare|1,-1
+sorts:<price> dalla|4,-4
+sorts:<price> dal|-3,3
+sorts:<price> da|-2,2
+sorts:<price> del|2,-2
+sorts:<price> di|1,-1
+sorts:<price> done|-5,5
+sorts:<price> dopo|-3,3
+sorts:<price> due|5,-5
+sorts:<price> each|4,-4
+sorts:<price> extra|8,-8
+sorts:<price> e|2,-2
+sorts:<price> fine|5,-5
 sorts:<price> for|5,-5
-sorts:<price> from|9,-9
-sorts:<price> g|-6,6
+sorts:<price> from|6,-6
+sorts:<price> got|-5,5
 sorts:<price> has|-6,6
-sorts:<price> ha|-8,8
+sorts:<price> ha|-5,5
+sorts:<price> il|-6,6
+sorts:<price> im|6,-6
 sorts:<price> in_tutto|-3,3
 sorts:<price> into|6,-6
-sorts:<price> in|3,-3
-sorts:<price> is|-6,6
-sorts:<price> l_una|2,-2
+sorts:<price> in|1,-1
+sorts:<price> is|-4,4
+sorts:<price> i|2,-2
+sorts:<price> l_ora|4,-4
+sorts:<price> l_una|3,-3
 sorts:<price> l_uno|2,-2
-sorts:<price> left|7,-7
-sorts:<price> lol|3,-3
+sorts:<price> la|3,-3
+sorts:<price> lol|4,-4
 sorts:<price> l|3,-3
-sorts:<price> more|-6,6
-sorts:<price> nel|5,-5
-sorts:<price> not|-4,4
-sorts:<price> off|-2,2
-sorts:<price> of|-6,6
-sorts:<price> out_of|-4,4
-sorts:<price> out|7,-7
-sorts:<price> over|4,-4
-sorts:<price> paid|2,-2
-sorts:<price> per_le|4,-4
-sorts:<price> piu|4,-4
+sorts:<price> ma|-4,4
+sorts:<price> more|-7,7
+sorts:<price> nel|3,-3
+sorts:<price> not|-7,7
+sorts:<price> now|-4,4
+sorts:<price> of|-8,8
+sorts:<price> on|-2,2
+sorts:<price> out_of|-3,3
+sorts:<price> out|5,-5
+sorts:<price> paid|1,-1
+sorts:<price> per_le|2,-2
 sorts:<price> plus|5,-5
+sorts:<price> presa|-5,5
 sorts:<price> presi|3,-3
 sorts:<price> received|2,-2
 sorts:<price> rounds_of|-5,5
-sorts:<price> saved|4,-4
+sorts:<price> scade|3,-3
+sorts:<price> sent|3,-3
 sorts:<price> still|5,-5
-sorts:<price> sulla|3,-3
-sorts:<price> sul|4,-4
-sorts:<price> su|-2,2
-sorts:<price> then|-6,6
-sorts:<price> the|-5,5
-sorts:<price> this|4,-4
-sorts:<price> to|1,-1
-sorts:<price> troppo|5,-5
-sorts:<price> un|3,-3
-sorts:<price> was|3,-3
-sorts:<price> when|-5,5
-sorts:<price> with|2,-2
-sorts:<read> ,|2,-2
-sorts:<read> .|-3,3
-sorts:<read> <listed=word>|11,-11
-sorts:<read> <price>|-2,2
-sorts:<read> <read>|1,-1
-sorts:<read> <work>|4,-4
-sorts:<read> ^|-3,3
-sorts:<read> al|-4,4
-sorts:<read> a|6,-6
+sorts:<price> sul|2,-2
+sorts:<price> su|-3,3
+sorts:<price> the|-4,4
+sorts:<price> this|3,-3
+sorts:<price> to|3,-3
+sorts:<price> troppo|7,-7
+sorts:<price> twice|-6,6
+sorts:<price> una|-5,5
+sorts:<price> un|4,-4
+sorts:<price> wants|-7,7
+sorts:<price> w|-3,3
+sorts:<price> x|-1,1
+sorts:<read> ,|-3,3
+sorts:<read> .|-1,1
+sorts:<read> <expense>|5,-5
+sorts:<read> <listed=word>|13,-13
+sorts:<read> <price>|1,-1
+sorts:<read> <read>|3,-3
+sorts:<read> <shop>|3,-3
+sorts:<read> <work>|8,-8
+sorts:<read> al|-6,6
+sorts:<read> a|3,-3
+sorts:<read> di|-3,3
 sorts:<read> e|3,-3
-sorts:<read> ho|-5,5
-sorts:<read> in|-2,2
-sorts:<read> on|-4,4
-sorts:<read> sera|3,-3
-sorts:<read> to|-4,4
-sorts:<shop> #|1,-1
+sorts:<read> ho|-2,2
+sorts:<read> of|3,-3
+sorts:<read> scorso|4,-4
+sorts:<shop> #|-2,2
 sorts:<shop> ,|10,-10
-sorts:<shop> .|11,-11
-sorts:<shop> :|6,-6
-sorts:<shop> <bill>|2,-2
-sorts:<shop> <expense>|6,-6
-sorts:<shop> <income>|-2,2
-sorts:<shop> <label>|-6,6
-sorts:<shop> <listed=past>|3,-3
-sorts:<shop> <listed=word>|7,-7
-sorts:<shop> <price>|5,-5
-sorts:<shop> <read>|5,-5
-sorts:<shop> <shop>|-4,4
-sorts:<shop> <unlisted=participle>|3,-3
-sorts:<shop> <work>|1,-1
-sorts:<shop> ^|-2,2
+sorts:<shop> .|9,-9
+sorts:<shop> :|3,-3
+sorts:<shop> <expense>|5,-5
+sorts:<shop> <healthKind>|4,-4
+sorts:<shop> <listed=past>|-7,7
+sorts:<shop> <listed=word>|5,-5
+sorts:<shop> <price>|6,-6
+sorts:<shop> <read>|6,-6
+sorts:<shop> <shop>|-5,5
+sorts:<shop> <unlisted=participle>|4,-4
+sorts:<shop> <unlisted=word>|2,-2
+sorts:<shop> <work>|-4,4
+sorts:<shop> account|3,-3
+sorts:<shop> al|2,-2
 sorts:<shop> and|-3,3
-sorts:<shop> at|-3,3
-sorts:<shop> by|-6,6
-sorts:<shop> carta|-7,7
-sorts:<shop> con|3,-3
-sorts:<shop> cost|4,-4
-sorts:<shop> da|5,-5
-sorts:<shop> del|3,-3
-sorts:<shop> e|-7,7
+sorts:<shop> at|-4,4
+sorts:<shop> by|-7,7
+sorts:<shop> cost|2,-2
+sorts:<shop> del|6,-6
+sorts:<shop> di|2,-2
+sorts:<shop> e|-8,8
 sorts:<shop> for|-1,1
-sorts:<shop> got|-6,6
+sorts:<shop> got|-3,3
 sorts:<shop> has|-5,5
-sorts:<shop> ho|-2,2
-sorts:<shop> is|-7,7
-sorts:<shop> la|-4,4
-sorts:<shop> mi_ha|4,-4
-sorts:<shop> mi|-6,6
+sorts:<shop> ho|-3,3
+sorts:<shop> in|2,-2
+sorts:<shop> is|-4,4
+sorts:<shop> la|-5,5
+sorts:<shop> mi_ha|2,-2
+sorts:<shop> mi|-7,7
 sorts:<shop> of|-6,6
 sorts:<shop> per|4,-4
-sorts:<shop> s|3,-3
 sorts:<shop> took|4,-4
-sorts:<shop> to|9,-9
-sorts:<sport> <listed=word>|3,-3
-sorts:<sport> <price>|-12,12
-sorts:<sport> <read>|-10,10
-sorts:<sport> <shop>|5,-5
+sorts:<shop> to|7,-7
+sorts:<shop> wants|-5,5
+sorts:<sport> .|5,-5
+sorts:<sport> <listed=word>|2,-2
+sorts:<sport> <price>|-8,8
+sorts:<sport> <read>|-9,9
+sorts:<sport> <shop>|3,-3
 sorts:<sport> <unlisted=word>|8,-8
-sorts:<sport> <work>|3,-3
-sorts:<sport> ^|-5,5
-sorts:<task> #|-10,10
-sorts:<task> ,|-3,3
+sorts:<task> #|-9,9
 sorts:<task> <expense>|-3,3
-sorts:<task> <listed=word>|8,-8
+sorts:<task> <listed=word>|6,-6
 sorts:<task> <price>|3,-3
-sorts:<task> <shop>|7,-7
-sorts:<task> <unlisted=word>|8,-8
-sorts:<task> ^|3,-3
-sorts:<task> a|11,-11
+sorts:<task> <shop>|5,-5
+sorts:<task> <unlisted=word>|10,-10
+sorts:<task> a|6,-6
+sorts:<task> for|2,-2
 sorts:<task> il|-2,2
-sorts:<task> in|-5,5
-sorts:<task> it|3,-3
-sorts:<task> the|-10,10
-sorts:<task> up|-6,6
-sorts:<unlisted=future> <price>|7,-7
+sorts:<task> in|-6,6
+sorts:<task> la|4,-4
+sorts:<task> on|6,-6
+sorts:<task> the|-4,4
+sorts:<task> to|-3,3
+sorts:<task> up|-7,7
+sorts:<unlisted=future> <price>|6,-6
 sorts:<unlisted=infinitive> .|-3,3
-sorts:<unlisted=infinitive> <price>|8,-8
-sorts:<unlisted=infinitive> ^|-5,5
-sorts:<unlisted=infinitive> a|-4,4
-sorts:<unlisted=infinitive> l|-5,5
+sorts:<unlisted=infinitive> <price>|5,-5
+sorts:<unlisted=infinitive> a|-6,6
+sorts:<unlisted=infinitive> da|-5,5
+sorts:<unlisted=infinitive> il|-3,3
+sorts:<unlisted=infinitive> l|-4,4
 sorts:<unlisted=participle> #|3,-3
-sorts:<unlisted=participle> ,|9,-9
-sorts:<unlisted=participle> .|-5,5
-sorts:<unlisted=participle> :|-5,5
-sorts:<unlisted=participle> <price>|-4,4
-sorts:<unlisted=participle> <shop>|5,-5
-sorts:<unlisted=participle> ^|-9,9
-sorts:<unlisted=participle> a|-7,7
+sorts:<unlisted=participle> ,|10,-10
+sorts:<unlisted=participle> .|-4,4
+sorts:<unlisted=participle> <price>|2,-2
 sorts:<unlisted=participle> con|-9,9
 sorts:<unlisted=participle> del|-5,5
 sorts:<unlisted=participle> di|5,-5
-sorts:<unlisted=participle> la|6,-6
+sorts:<unlisted=participle> i|5,-5
+sorts:<unlisted=participle> la|11,-11
 sorts:<unlisted=participle> l|6,-6
+sorts:<unlisted=participle> sul|4,-4
 sorts:<unlisted=past> #|-5,5
-sorts:<unlisted=past> .|-4,4
-sorts:<unlisted=past> <expense>|-7,7
+sorts:<unlisted=past> <expense>|-3,3
 sorts:<unlisted=past> <price>|3,-3
-sorts:<unlisted=past> <unlisted=word>|3,-3
-sorts:<unlisted=past> a|3,-3
-sorts:<unlisted=past> my|4,-4
-sorts:<unlisted=past> to|-7,7
-sorts:<unlisted=word> .|-4,4
-sorts:<unlisted=word> :|-7,7
-sorts:<unlisted=word> <bill>|2,-2
-sorts:<unlisted=word> <expense>|9,-9
-sorts:<unlisted=word> <healthKind>|6,-6
-sorts:<unlisted=word> <income>|4,-4
-sorts:<unlisted=word> <label>|5,-5
-sorts:<unlisted=word> <listed=infinitive>|4,-4
-sorts:<unlisted=word> <listed=participle>|-2,2
-sorts:<unlisted=word> <listed=word>|-1,1
+sorts:<unlisted=word> #|1,-1
+sorts:<unlisted=word> .|-2,2
+sorts:<unlisted=word> :|-5,5
+sorts:<unlisted=word> <expense>|8,-8
+sorts:<unlisted=word> <healthKind>|4,-4
+sorts:<unlisted=word> <income>|5,-5
+sorts:<unlisted=word> <label>|7,-7
+sorts:<unlisted=word> <listed=infinitive>|6,-6
+sorts:<unlisted=word> <listed=past>|2,-2
+sorts:<unlisted=word> <listed=word>|-2,2
 sorts:<unlisted=word> <money>|4,-4
-sorts:<unlisted=word> <mood>|4,-4
-sorts:<unlisted=word> <person>|-3,3
+sorts:<unlisted=word> <mood>|2,-2
+sorts:<unlisted=word> <paperwork>|2,-2
 sorts:<unlisted=word> <price>|3,-3
-sorts:<unlisted=word> <read>|-5,5
-sorts:<unlisted=word> <shop>|6,-6
-sorts:<unlisted=word> <task>|6,-6
-sorts:<unlisted=word> <unlisted=past>|3,-3
-sorts:<unlisted=word> <unlisted=word>|5,-5
-sorts:<unlisted=word> <work>|2,-2
-sorts:<unlisted=word> ^|-3,3
-sorts:<unlisted=word> all|-8,8
-sorts:<unlisted=word> al|-4,4
-sorts:<unlisted=word> at|2,-2
-sorts:<unlisted=word> a|-3,3
-sorts:<unlisted=word> back|5,-5
-sorts:<unlisted=word> bought|7,-7
-sorts:<unlisted=word> by|6,-6
+sorts:<unlisted=word> <read>|-10,10
+sorts:<unlisted=word> <shop>|8,-8
+sorts:<unlisted=word> <task>|8,-8
+sorts:<unlisted=word> <unlisted=participle>|4,-4
+sorts:<unlisted=word> <unlisted=past>|5,-5
+sorts:<unlisted=word> <unlisted=word>|4,-4
+sorts:<unlisted=word> about|-4,4
+sorts:<unlisted=word> all|-6,6
+sorts:<unlisted=word> al|-6,6
+sorts:<unlisted=word> at|-1,1
+sorts:<unlisted=word> a|-1,1
+sorts:<unlisted=word> back|3,-3
+sorts:<unlisted=word> bought|8,-8
+sorts:<unlisted=word> by|9,-9
+sorts:<unlisted=word> card|-5,5
+sorts:<unlisted=word> che|3,-3
 sorts:<unlisted=word> ci|-5,5
-sorts:<unlisted=word> collected|-6,6
-sorts:<unlisted=word> dal|-4,4
+sorts:<unlisted=word> dal|-8,8
 sorts:<unlisted=word> da|-11,11
-sorts:<unlisted=word> del|-6,6
-sorts:<unlisted=word> di|2,-2
+sorts:<unlisted=word> dell|-3,3
+sorts:<unlisted=word> del|-7,7
+sorts:<unlisted=word> di|8,-8
+sorts:<unlisted=word> down|-4,4
 sorts:<unlisted=word> e|3,-3
-sorts:<unlisted=word> for|1,-1
-sorts:<unlisted=word> from|-8,8
-sorts:<unlisted=word> gave|-3,3
-sorts:<unlisted=word> has|5,-5
+sorts:<unlisted=word> for|-2,2
+sorts:<unlisted=word> from|-4,4
+sorts:<unlisted=word> fuori|-6,6
+sorts:<unlisted=word> gave|-5,5
+sorts:<unlisted=word> got|4,-4
+sorts:<unlisted=word> has|4,-4
+sorts:<unlisted=word> ha|2,-2
 sorts:<unlisted=word> ho|-2,2
 sorts:<unlisted=word> il|5,-5
 sorts:<unlisted=word> in_vetrina|-5,5
-sorts:<unlisted=word> in|-3,3
-sorts:<unlisted=word> is|-3,3
-sorts:<unlisted=word> it|-4,4
-sorts:<unlisted=word> i|6,-6
+sorts:<unlisted=word> in|2,-2
+sorts:<unlisted=word> is|-6,6
+sorts:<unlisted=word> i|3,-3
 sorts:<unlisted=word> la|5,-5
-sorts:<unlisted=word> lost|12,-12
-sorts:<unlisted=word> lot|-6,6
-sorts:<unlisted=word> mi_deve|2,-2
-sorts:<unlisted=word> mi_ha|3,-3
+sorts:<unlisted=word> lost|9,-9
+sorts:<unlisted=word> lot|-7,7
+sorts:<unlisted=word> me|2,-2
+sorts:<unlisted=word> mi_ha|-3,3
 sorts:<unlisted=word> mi|4,-4
-sorts:<unlisted=word> my|4,-4
-sorts:<unlisted=word> non|-2,2
-sorts:<unlisted=word> of|5,-5
-sorts:<unlisted=word> on|-7,7
-sorts:<unlisted=word> paid|2,-2
-sorts:<unlisted=word> piu|-5,5
-sorts:<unlisted=word> set|-5,5
-sorts:<unlisted=word> si|9,-9
-sorts:<unlisted=word> spent|4,-4
-sorts:<unlisted=word> su|4,-4
-sorts:<unlisted=word> s|2,-2
-sorts:<unlisted=word> the|-3,3
-sorts:<unlisted=word> to|-5,5
-sorts:<unlisted=word> una|-4,4
-sorts:<unlisted=word> un|4,-4
-sorts:<unlisted=word> wants|4,-4
-sorts:<unlisted=word> was|7,-7
-sorts:<unlisted=word> x|5,-5
-sorts:<work> #|3,-3
+sorts:<unlisted=word> my|5,-5
+sorts:<unlisted=word> of|7,-7
+sorts:<unlisted=word> on|-8,8
+sorts:<unlisted=word> owes_me|1,-1
+sorts:<unlisted=word> owes|4,-4
+sorts:<unlisted=word> paid|1,-1
+sorts:<unlisted=word> per|4,-4
+sorts:<unlisted=word> sent|2,-2
+sorts:<unlisted=word> set|-6,6
+sorts:<unlisted=word> si|6,-6
+sorts:<unlisted=word> sono|3,-3
+sorts:<unlisted=word> spent|7,-7
+sorts:<unlisted=word> su|6,-6
+sorts:<unlisted=word> s|8,-8
+sorts:<unlisted=word> wants|6,-6
+sorts:<unlisted=word> was|3,-3
+sorts:<unlisted=word> won|9,-9
+sorts:<unlisted=word> x|6,-6
+sorts:<work> #|-3,3
 sorts:<work> ,|-1,1
 sorts:<work> .|-3,3
-sorts:<work> :|-3,3
-sorts:<work> <expense>|-3,3
-sorts:<work> <income>|-5,5
-sorts:<work> <label>|3,-3
+sorts:<work> <income>|-4,4
 sorts:<work> <listed=word>|-4,4
+sorts:<work> <money>|3,-3
 sorts:<work> <paperwork>|-4,4
-sorts:<work> <read>|2,-2
-sorts:<work> <shop>|6,-6
-sorts:<work> <task>|-6,6
+sorts:<work> <price>|2,-2
+sorts:<work> <read>|5,-5
+sorts:<work> <task>|-4,4
 sorts:<work> <unlisted=participle>|-7,7
-sorts:<work> <unlisted=past>|4,-4
-sorts:<work> <unlisted=word>|14,-14
-sorts:<work> <work>|4,-4
-sorts:<work> ^|-3,3
-sorts:<work> and|-2,2
-sorts:<work> at|-5,5
-sorts:<work> by|-5,5
-sorts:<work> con|-4,4
-sorts:<work> da|10,-10
-sorts:<work> di|-1,1
-sorts:<work> done|-7,7
-sorts:<work> entro|-5,5
-sorts:<work> e|-3,3
-sorts:<work> for|-8,8
+sorts:<work> <unlisted=word>|12,-12
+sorts:<work> <work>|2,-2
+sorts:<work> at|-6,6
+sorts:<work> a|-3,3
+sorts:<work> by|-7,7
+sorts:<work> da|9,-9
+sorts:<work> dei|4,-4
+sorts:<work> e|-4,4
+sorts:<work> for|-10,10
 sorts:<work> ha|6,-6
-sorts:<work> il|-3,3
-sorts:<work> is|2,-2
-sorts:<work> i|-4,4
-sorts:<work> me|-3,3
-sorts:<work> my|-4,4
-sorts:<work> of|-7,7
+sorts:<work> il|2,-2
+sorts:<work> in|-2,2
+sorts:<work> is|6,-6
+sorts:<work> mi_deve|-3,3
+sorts:<work> of|-5,5
 sorts:<work> on|-6,6
-sorts:<work> owes_me|-5,5
-sorts:<work> paid|2,-2
-sorts:<work> s|-4,4
-sorts:<work> the|2,-2
-sorts:<work> up|-6,6
+sorts:<work> says|5,-5
+sorts:<work> s|-5,5
+sorts:<work> the|4,-4
+sorts:<work> up|-8,8
 sorts:<work> x|4,-4
-sorts:= <price>|-5,5
-sorts:^ #|5,-5
-sorts:^ -|5,-5
-sorts:^ <bill>|7,-7
-sorts:^ <exercise>|-11,11
-sorts:^ <expense>|2,-2
-sorts:^ <healthKind>|-5,5
-sorts:^ <income>|2,-2
-sorts:^ <label>|1,-1
-sorts:^ <listed=infinitive>|-9,9
-sorts:^ <listed=participle>|-4,4
-sorts:^ <listed=past>|-5,5
-sorts:^ <listed=word>|-1,1
-sorts:^ <money>|3,-3
-sorts:^ <mood>|4,-4
-sorts:^ <paperwork>|7,-7
-sorts:^ <person>|-3,3
-sorts:^ <price>|-1,1
-sorts:^ <shop>|2,-2
-sorts:^ <sport>|-7,7
-sorts:^ <unlisted=infinitive>|-10,10
-sorts:^ <unlisted=participle>|-1,1
-sorts:^ <unlisted=word>|2,-2
-sorts:^ <work>|-3,3
-sorts:^ abbiamo|4,-4
-sorts:^ alla|-2,2
-sorts:^ all|5,-5
-sorts:^ al|-5,5
-sorts:^ an|4,-4
-sorts:^ arrivato|-6,6
-sorts:^ aspetto|-7,7
-sorts:^ a|-2,2
-sorts:^ bought|-2,2
-sorts:^ budget|3,-3
-sorts:^ changed|5,-5
-sorts:^ con|3,-3
-sorts:^ dal|3,-3
-sorts:^ da|6,-6
-sorts:^ deposito|-5,5
-sorts:^ devo|4,-4
-sorts:^ didnt|3,-3
-sorts:^ did|-3,3
-sorts:^ dopo|3,-3
-sorts:^ dropped|4,-4
-sorts:^ earned|-3,3
-sorts:^ entrata|4,-4
-sorts:^ e|4,-4
-sorts:^ fatto|-3,3
-sorts:^ first|2,-2
-sorts:^ full|7,-7
-sorts:^ gave|5,-5
-sorts:^ girato|-5,5
-sorts:^ gli|-3,3
-sorts:^ got|1,-1
-sorts:^ had|2,-2
-sorts:^ her|-4,4
-sorts:^ his|-4,4
-sorts:^ ho|-3,3
-sorts:^ il|1,-1
-sorts:^ it|-3,3
-sorts:^ i|-5,5
-sorts:^ la|-1,1
-sorts:^ le|2,-2
-sorts:^ lost|3,-3
-sorts:^ lo|-6,6
-sorts:^ l|4,-4
-sorts:^ made|2,-2
-sorts:^ messi|-2,2
-sorts:^ meter|-5,5
-sorts:^ mi_restano|-4,4
-sorts:^ mio|-4,4
-sorts:^ mi|7,-7
-sorts:^ my|-4,4
-sorts:^ need_to|6,-6
-sorts:^ nella|7,-7
-sorts:^ not|4,-4
-sorts:^ obbiettivo|4,-4
-sorts:^ obiettivo|-6,6
-sorts:^ on|-6,6
-sorts:^ our|-3,3
-sorts:^ owe|2,-2
-sorts:^ paid|-3,3
-sorts:^ pay|-7,7
-sorts:^ prelevati|3,-3
-sorts:^ presa|-4,4
-sorts:^ presi|-7,7
-sorts:^ preso|-3,3
-sorts:^ prezzo|6,-6
-sorts:^ put|8,-8
-sorts:^ received|-3,3
-sorts:^ reso|-3,3
-sorts:^ ritirati|4,-4
-sorts:^ saved|-9,9
-sorts:^ saw|2,-2
-sorts:^ segna|4,-4
-sorts:^ sent|-2,2
-sorts:^ sold|5,-5
-sorts:^ spent|-5,5
-sorts:^ sto|5,-5
-sorts:^ sul|6,-6
-sorts:^ su|3,-3
-sorts:^ that|7,-7
-sorts:^ there|5,-5
-sorts:^ till|7,-7
-sorts:^ took|-3,3
-sorts:^ transfer|2,-2
-sorts:^ una|7,-7
-sorts:^ visto|-4,4
-sorts:^ voglio|-3,3
-sorts:^ vorrei|3,-3
-sorts:^ want|-3,3
-sorts:^ we|3,-3
-sorts:^ won|-2,2
-sorts:^ x|4,-4
-sorts:a #|-9,9
-sorts:a <expense>|7,-7
+sorts:a #|-8,8
+sorts:a <expense>|5,-5
 sorts:a <income>|-3,3
-sorts:a <listed=word>|-6,6
-sorts:a <money>|-7,7
-sorts:a <payer>|4,-4
-sorts:a <price>|1,-1
-sorts:a <read>|-3,3
-sorts:a <shop>|7,-7
-sorts:a <task>|5,-5
-sorts:a <unlisted=infinitive>|3,-3
-sorts:a <unlisted=word>|-7,7
-sorts:a me|4,-4
-sorts:a mia|-3,3
-sorts:a mio|2,-2
-sorts:a un|-2,2
-sorts:a week|5,-5
-sorts:about <price>|-4,4
-sorts:ad <unlisted=word>|3,-3
-sorts:after <expense>|-8,8
-sorts:after <price>|-6,6
-sorts:after all|8,-8
-sorts:after the|4,-4
-sorts:al <expense>|8,-8
-sorts:al <label>|-4,4
-sorts:al <listed=word>|6,-6
-sorts:al <person>|3,-3
-sorts:al <price>|-11,11
-sorts:al <shop>|-2,2
-sorts:al <unlisted=word>|-2,2
-sorts:al <work>|8,-8
-sorts:al mese|7,-7
-sorts:all <expense>|-2,2
-sorts:all <listed=word>|3,-3
-sorts:all <price>|-8,8
-sorts:all <shop>|4,-4
+sorts:a <label>|7,-7
+sorts:a <listed=word>|-5,5
+sorts:a <money>|-5,5
+sorts:a <payer>|3,-3
+sorts:a <person>|1,-1
+sorts:a <price>|2,-2
+sorts:a <task>|8,-8
+sorts:a <unlisted=word>|-3,3
+sorts:a <work>|1,-1
+sorts:a me|3,-3
+sorts:a set|6,-6
+sorts:a week|3,-3
+sorts:a year|3,-3
+sorts:about <price>|3,-3
+sorts:account <price>|3,-3
+sorts:ad <unlisted=infinitive>|-5,5
+sorts:ad <unlisted=word>|5,-5
+sorts:after <expense>|-9,9
+sorts:after <price>|-5,5
+sorts:after all|7,-7
+sorts:after the|6,-6
+sorts:al <expense>|2,-2
+sorts:al <listed=word>|3,-3
+sorts:al <payer>|3,-3
+sorts:al <person>|2,-2
+sorts:al <price>|-9,9
+sorts:al <shop>|-3,3
+sorts:al <work>|5,-5
+sorts:al mese|4,-4
+sorts:al mio|2,-2
+sorts:all <price>|-9,9
 sorts:all <work>|3,-3
-sorts:all night|-7,7
-sorts:all_in ^|5,-5
-sorts:alla <expense>|5,-5
-sorts:alla <shop>|2,-2
-sorts:alla <work>|-3,3
-sorts:alle <expense>|3,-3
-sorts:alle <read>|-5,5
-sorts:allo <expense>|-6,6
-sorts:an <unlisted=word>|2,-2
-sorts:an <work>|4,-4
-sorts:ancora <price>|2,-2
-sorts:and #|-2,2
+sorts:alla fine|4,-4
+sorts:alle <expense>|4,-4
+sorts:alle <read>|-6,6
+sorts:allo <expense>|-4,4
+sorts:altri <price>|3,-3
+sorts:an <expense>|3,-3
+sorts:an <listed=word>|-5,5
+sorts:an <work>|6,-6
+sorts:ancora <price>|3,-3
+sorts:and #|-3,3
 sorts:and <expense>|10,-10
+sorts:and <listed=past>|-6,6
 sorts:and <listed=word>|7,-7
-sorts:and <price>|-9,9
-sorts:and <unlisted=word>|14,-14
-sorts:and a|-5,5
-sorts:and gave|-3,3
-sorts:and it|-1,1
-sorts:and i|-1,1
-sorts:and my|-4,4
-sorts:and still|-6,6
-sorts:and the|-3,3
-sorts:and took|-3,3
-sorts:and we|-8,8
+sorts:and <price>|-8,8
+sorts:and <unlisted=word>|16,-16
+sorts:and a|-3,3
+sorts:and he|-3,3
+sorts:and i|-3,3
+sorts:and my|-3,3
+sorts:and still|-7,7
+sorts:and the|-5,5
+sorts:and we|-5,5
+sorts:anni <price>|-5,5
+sorts:another <price>|3,-3
 sorts:are a|-8,8
-sorts:around <price>|3,-3
-sorts:arrivati <price>|5,-5
+sorts:around <price>|6,-6
 sorts:arrivato <price>|3,-3
-sorts:arrivato il|-9,9
-sorts:arrived ^|-3,3
-sorts:at #|-6,6
-sorts:at <label>|-6,6
-sorts:at <listed=word>|-9,9
-sorts:at <price>|1,-1
-sorts:at <read>|-2,2
-sorts:at <shop>|10,-10
-sorts:at the|-1,1
-sorts:back <listed=word>|5,-5
-sorts:back <price>|4,-4
-sorts:back <shop>|-4,4
-sorts:back for|3,-3
-sorts:banca <price>|2,-2
+sorts:arrivato il|-7,7
+sorts:at #|-9,9
+sorts:at <expense>|-5,5
+sorts:at <label>|-8,8
+sorts:at <listed=word>|-3,3
+sorts:at <mood>|4,-4
+sorts:at <price>|6,-6
+sorts:at <read>|2,-2
+sorts:at <shop>|12,-12
+sorts:at <unlisted=word>|6,-6
+sorts:at a|-4,4
+sorts:at the|5,-5
+sorts:back .|-3,3
+sorts:back <price>|2,-2
+sorts:back for|5,-5
+sorts:back to|-4,4
 sorts:bank <listed=word>|9,-9
-sorts:bank <price>|3,-3
-sorts:bank ^|-2,2
-sorts:be <price>|4,-4
-sorts:be <unlisted=word>|-6,6
+sorts:bank <price>|4,-4
+sorts:be <unlisted=word>|-9,9
 sorts:before <price>|-5,5
-sorts:before_i_m <price>|-4,4
-sorts:bought a|6,-6
-sorts:by #|-2,2
-sorts:by <listed=word>|-4,4
-sorts:by <price>|-5,5
-sorts:by <read>|1,-1
-sorts:by the|-2,2
-sorts:came back|-3,3
-sorts:came_to <price>|4,-4
-sorts:card <price>|4,-4
-sorts:card ^|3,-3
-sorts:caricato <price>|-4,4
-sorts:cash <listed=word>|-7,7
-sorts:cash ^|4,-4
-sorts:cash into|3,-3
+sorts:before im|-6,6
+sorts:before the|-3,3
+sorts:before_i_m <price>|-6,6
+sorts:bought <price>|-5,5
+sorts:bought a|8,-8
+sorts:by <listed=word>|-3,3
+sorts:by <price>|-11,11
+sorts:by <read>|6,-6
+sorts:by a|4,-4
+sorts:by for|4,-4
+sorts:by next|-5,5
+sorts:by the|-3,3
+sorts:c era|3,-3
+sorts:cambiati <price>|-5,5
+sorts:came back|-2,2
+sorts:came_in <price>|5,-5
+sorts:can <listed=word>|4,-4
+sorts:card <price>|6,-6
+sorts:carta .|-3,3
 sorts:cassa <price>|-6,6
-sorts:charge <price>|3,-3
-sorts:che <unlisted=past>|2,-2
-sorts:che <unlisted=word>|4,-4
-sorts:chiede <price>|4,-4
-sorts:ci <unlisted=word>|5,-5
+sorts:changed to|-6,6
+sorts:charge <price>|5,-5
+sorts:charged <price>|2,-2
+sorts:che <unlisted=past>|3,-3
+sorts:che <unlisted=word>|7,-7
+sorts:chiede <price>|6,-6
+sorts:christmas <listed=word>|5,-5
 sorts:ci sono|6,-6
-sorts:cm <price>|3,-3
-sorts:collected <price>|-2,2
-sorts:con <price>|-6,6
+sorts:cm <price>|4,-4
+sorts:comprato una|3,-3
+sorts:comprato un|2,-2
+sorts:con <price>|-9,9
 sorts:con <shop>|3,-3
+sorts:con <unlisted=word>|2,-2
 sorts:con i|-3,3
-sorts:con le|4,-4
-sorts:con un|-2,2
-sorts:conto <price>|3,-3
-sorts:cost <price>|5,-5
-sorts:costa <price>|5,-5
-sorts:costato <price>|3,-3
-sorts:costs <price>|3,-3
-sorts:d <listed=word>|5,-5
-sorts:d <price>|-5,5
-sorts:d <unlisted=word>|5,-5
-sorts:da #|2,-2
-sorts:da <listed=infinitive>|-4,4
-sorts:da <listed=word>|-2,2
-sorts:da <read>|-3,3
+sorts:con la|-4,4
+sorts:con le|2,-2
+sorts:conto <price>|2,-2
+sorts:cost <price>|1,-1
+sorts:cost me|3,-3
+sorts:costa <price>|6,-6
+sorts:costato <price>|2,-2
+sorts:could be|5,-5
+sorts:d <listed=word>|6,-6
+sorts:da #|5,-5
+sorts:da <listed=word>|-9,9
+sorts:da <read>|-6,6
 sorts:da <shop>|8,-8
-sorts:da <unlisted=infinitive>|3,-3
-sorts:da <unlisted=word>|3,-3
-sorts:da <work>|-3,3
-sorts:dal <expense>|2,-2
-sorts:dal <listed=word>|-3,3
-sorts:dal <price>|-6,6
-sorts:dal <unlisted=word>|-2,2
-sorts:dal mio|4,-4
-sorts:dalla <person>|5,-5
-sorts:dati <price>|5,-5
-sorts:day #|-5,5
-sorts:day .|3,-3
-sorts:day <price>|-9,9
-sorts:day ^|-2,2
-sorts:days ^|3,-3
-sorts:dei #|3,-3
+sorts:da <unlisted=infinitive>|-3,3
+sorts:da <unlisted=word>|2,-2
+sorts:da <work>|-4,4
+sorts:dal <expense>|3,-3
+sorts:dal <listed=word>|-4,4
+sorts:dal <price>|-7,7
+sorts:dal mio|3,-3
+sorts:dalla <person>|3,-3
+sorts:dato <price>|-2,2
+sorts:day .|5,-5
+sorts:day <price>|-7,7
+sorts:debito di|4,-4
 sorts:dei <expense>|7,-7
-sorts:dei <price>|-8,8
-sorts:dei <unlisted=word>|-3,3
-sorts:del #|3,-3
-sorts:del <expense>|-3,3
-sorts:del <healthKind>|4,-4
-sorts:del <label>|5,-5
-sorts:del <listed=word>|-10,10
-sorts:del <person>|-9,9
-sorts:del <price>|-16,16
-sorts:del <read>|3,-3
-sorts:del <shop>|-2,2
-sorts:del <unlisted=word>|-4,4
-sorts:del <work>|5,-5
-sorts:del mio|6,-6
-sorts:della <expense>|8,-8
-sorts:della <person>|-3,3
-sorts:della <unlisted=word>|-4,4
-sorts:delle <listed=word>|-4,4
-sorts:devo <price>|6,-6
-sorts:devo <unlisted=infinitive>|-4,4
-sorts:di #|4,-4
-sorts:di <bill>|-5,5
-sorts:di <exercise>|-7,7
-sorts:di <expense>|-1,1
-sorts:di <healthKind>|-3,3
-sorts:di <income>|10,-10
-sorts:di <label>|-4,4
-sorts:di <listed=word>|5,-5
-sorts:di <paperwork>|3,-3
-sorts:di <person>|-2,2
-sorts:di <price>|6,-6
-sorts:di <read>|8,-8
-sorts:di <shop>|1,-1
-sorts:di <unlisted=word>|1,-1
-sorts:did not|5,-5
-sorts:didnt <listed=word>|-4,4
-sorts:done ,|-6,6
-sorts:down_from #|4,-4
-sorts:drew <price>|-5,5
-sorts:due on|-1,1
+sorts:dei <price>|-7,7
+sorts:dei <unlisted=word>|-6,6
+sorts:del <expense>|-1,1
+sorts:del <healthKind>|5,-5
+sorts:del <listed=word>|-4,4
+sorts:del <payer>|4,-4
+sorts:del <person>|-7,7
+sorts:del <price>|-20,20
+sorts:del <unlisted=word>|-2,2
+sorts:del <work>|6,-6
+sorts:del mese|4,-4
+sorts:del mio|5,-5
+sorts:dell <expense>|-4,4
+sorts:della <expense>|9,-9
+sorts:della <listed=word>|4,-4
+sorts:della <shop>|2,-2
+sorts:della <unlisted=word>|-5,5
+sorts:delle <expense>|2,-2
+sorts:delle <listed=word>|-3,3
+sorts:delle <read>|3,-3
+sorts:deve ancora|2,-2
+sorts:devo <price>|7,-7
+sorts:devo <unlisted=infinitive>|-5,5
+sorts:di #|2,-2
+sorts:di <bill>|-2,2
+sorts:di <exercise>|-8,8
+sorts:di <expense>|-4,4
+sorts:di <income>|9,-9
+sorts:di <label>|-5,5
+sorts:di <person>|-8,8
+sorts:di <price>|3,-3
+sorts:di <read>|6,-6
+sorts:di <shop>|-1,1
+sorts:di <unlisted=infinitive>|3,-3
+sorts:di <unlisted=word>|2,-2
+sorts:di <work>|3,-3
+sorts:did <price>|-6,6
+sorts:did not|3,-3
+sorts:done ,|-7,7
+sorts:down for|-7,7
+sorts:down to|3,-3
+sorts:due ,|-4,4
+sorts:due <read>|2,-2
 sorts:e #|-3,3
-sorts:e <expense>|12,-12
-sorts:e <healthKind>|8,-8
-sorts:e <listed=word>|-1,1
-sorts:e <price>|-3,3
-sorts:e <unlisted=word>|9,-9
-sorts:e <work>|3,-3
-sorts:e arrivato|2,-2
-sorts:e a|-7,7
-sorts:e costato|1,-1
-sorts:e ho|2,-2
+sorts:e <expense>|11,-11
+sorts:e <healthKind>|6,-6
+sorts:e <unlisted=participle>|-2,2
+sorts:e <unlisted=word>|10,-10
+sorts:e <work>|4,-4
+sorts:e al|-8,8
+sorts:e a|-6,6
+sorts:e ci|3,-3
+sorts:e costato|2,-2
 sorts:e il|-9,9
 sorts:e la|-6,6
-sorts:e l|3,-3
-sorts:e stato|3,-3
-sorts:e una|-5,5
-sorts:each ^|5,-5
-sorts:earned <price>|3,-3
-sorts:end of|3,-3
-sorts:entrati <price>|3,-3
-sorts:entro il|11,-11
-sorts:fatti <price>|-3,3
-sorts:fatto <price>|-10,10
-sorts:fatto un|3,-3
-sorts:fine <read>|-2,2
-sorts:fine ^|-3,3
-sorts:first <listed=word>|4,-4
-sorts:for #|2,-2
-sorts:for <expense>|6,-6
+sorts:e le|2,-2
+sorts:e sono|-3,3
+sorts:e una|-4,4
+sorts:e un|-5,5
+sorts:e_di <price>|2,-2
+sorts:earned <price>|-4,4
+sorts:entro <read>|-2,2
+sorts:entro fine|-4,4
+sorts:entro il|8,-8
+sorts:era <price>|-4,4
+sorts:fatte <price>|-5,5
+sorts:fatti <price>|-6,6
+sorts:fatto <price>|-7,7
+sorts:fatto il|4,-4
+sorts:fine <read>|-3,3
+sorts:first <listed=word>|6,-6
+sorts:for #|5,-5
+sorts:for <expense>|10,-10
 sorts:for <listed=word>|2,-2
-sorts:for <person>|7,-7
-sorts:for <price>|-1,1
-sorts:for <read>|-9,9
-sorts:for <shop>|7,-7
-sorts:for <unlisted=word>|4,-4
+sorts:for <person>|3,-3
+sorts:for <price>|-4,4
+sorts:for <read>|-11,11
+sorts:for <shop>|8,-8
+sorts:for <unlisted=word>|2,-2
 sorts:for <work>|3,-3
 sorts:for an|3,-3
-sorts:for a|2,-2
-sorts:for her|9,-9
-sorts:for his|3,-3
-sorts:for my|-3,3
-sorts:for our|-3,3
-sorts:for the|3,-3
-sorts:found a|-4,4
+sorts:for a|4,-4
+sorts:for her|10,-10
+sorts:for his|4,-4
+sorts:from #|6,-6
 sorts:from <label>|-5,5
-sorts:from <listed=word>|3,-3
-sorts:from <price>|-7,7
-sorts:from <read>|-4,4
-sorts:from <unlisted=word>|7,-7
-sorts:from the|2,-2
+sorts:from <price>|-8,8
+sorts:from <unlisted=word>|6,-6
+sorts:from a|-5,5
+sorts:from me|2,-2
+sorts:from my|2,-2
+sorts:from the|-1,1
 sorts:full day|10,-10
-sorts:fuori di|-6,6
-sorts:gave <unlisted=word>|-4,4
-sorts:gave her|5,-5
-sorts:gave him|-3,3
-sorts:gave me|-2,2
-sorts:gave my|3,-3
-sorts:get <price>|6,-6
-sorts:get my|-4,4
-sorts:giorni di|-4,4
-sorts:girato <price>|-6,6
-sorts:goes_up_to <price>|-9,9
-sorts:going_to <price>|10,-10
-sorts:got <listed=word>|-4,4
-sorts:got <price>|4,-4
-sorts:got <shop>|-5,5
-sorts:got a|6,-6
-sorts:got my|5,-5
-sorts:ha <listed=participle>|-4,4
-sorts:ha <listed=word>|11,-11
+sorts:fuori di|-8,8
+sorts:g <price>|4,-4
+sorts:gave <price>|2,-2
+sorts:gave <unlisted=word>|-3,3
+sorts:gave him|-4,4
+sorts:gave me|3,-3
+sorts:gave the|2,-2
+sorts:gave us|-5,5
+sorts:get <price>|8,-8
+sorts:get my|-3,3
+sorts:giorni di|-5,5
+sorts:giorno <price>|-4,4
+sorts:girato <price>|-3,3
+sorts:go <shop>|7,-7
+sorts:goes_up_to <price>|-6,6
+sorts:going_to <price>|12,-12
+sorts:got <price>|2,-2
+sorts:got <shop>|-6,6
+sorts:got a|3,-3
+sorts:got my|8,-8
+sorts:ha <listed=participle>|-5,5
+sorts:ha <listed=word>|12,-12
 sorts:ha <unlisted=participle>|2,-2
-sorts:ha comprato|3,-3
-sorts:ha dato|7,-7
-sorts:ha preso|-5,5
-sorts:ha speso|5,-5
-sorts:had my|3,-3
-sorts:had the|3,-3
-sorts:has <price>|4,-4
+sorts:ha comprato|4,-4
+sorts:ha dato|4,-4
+sorts:ha fatto|-3,3
+sorts:ha pagato|2,-2
+sorts:ha preso|-3,3
+sorts:ha speso|4,-4
+sorts:had <price>|-2,2
+sorts:half of|3,-3
+sorts:has <price>|8,-8
 sorts:has a|-6,6
-sorts:has been|-3,3
-sorts:has_to be|-5,5
-sorts:have <price>|2,-2
-sorts:have <unlisted=word>|5,-5
-sorts:he <listed=word>|4,-4
-sorts:her <person>|4,-4
+sorts:has_to be|-4,4
+sorts:have <price>|4,-4
+sorts:her <expense>|-6,6
+sorts:her <listed=word>|-4,4
+sorts:her <person>|9,-9
 sorts:her <price>|8,-8
-sorts:him <price>|4,-4
-sorts:his <expense>|6,-6
+sorts:him <price>|6,-6
+sorts:him a|-5,5
 sorts:his <listed=word>|-6,6
-sorts:his <price>|6,-6
-sorts:his <unlisted=word>|-3,3
-sorts:hit <price>|-5,5
-sorts:ho #|11,-11
-sorts:ho <listed=participle>|-7,7
-sorts:ho <price>|8,-8
-sorts:ho <unlisted=participle>|-3,3
-sorts:ho <work>|-9,9
-sorts:ho fatto|3,-3
-sorts:ho mandato|-3,3
-sorts:ho pagato|1,-1
-sorts:ho preso|-2,2
-sorts:ho speso|-2,2
-sorts:i <expense>|-3,3
-sorts:i <healthKind>|-4,4
-sorts:i <listed=past>|-7,7
-sorts:i <mood>|6,-6
-sorts:i <price>|3,-3
-sorts:i <shop>|-4,4
-sorts:i <unlisted=word>|-5,5
+sorts:his <price>|7,-7
+sorts:hit <price>|-9,9
+sorts:ho #|7,-7
+sorts:ho <listed=participle>|-2,2
+sorts:ho <listed=word>|3,-3
+sorts:ho <price>|4,-4
+sorts:ho <unlisted=word>|4,-4
+sorts:ho <work>|-5,5
+sorts:ho dato|2,-2
+sorts:ho fatto|1,-1
+sorts:ho messo|-2,2
+sorts:ho preso|-3,3
+sorts:ho ricevuto|2,-2
+sorts:ho saldato|-4,4
+sorts:ho speso|-3,3
+sorts:ho visto|3,-3
+sorts:i <expense>|3,-3
+sorts:i <healthKind>|-3,3
+sorts:i <listed=past>|-2,2
+sorts:i <listed=word>|2,-2
+sorts:i <person>|-3,3
+sorts:i <price>|2,-2
+sorts:i <unlisted=word>|-3,3
 sorts:i <work>|-3,3
-sorts:i am|-2,2
+sorts:i am|-4,4
 sorts:i bought|-2,2
-sorts:i d_like_to|-5,5
-sorts:i did|-3,3
-sorts:i gave|1,-1
-sorts:i got|-2,2
-sorts:i have|4,-4
-sorts:i ll|5,-5
-sorts:i made|-7,7
-sorts:i m|-8,8
-sorts:i owe|2,-2
+sorts:i d_like_to|-7,7
+sorts:i gave|2,-2
+sorts:i got|-9,9
+sorts:i have|5,-5
+sorts:i ll|6,-6
+sorts:i made|-4,4
+sorts:i m|-4,4
+sorts:i owe|4,-4
 sorts:i paid|-2,2
-sorts:i sent|-2,2
-sorts:i spent|2,-2
-sorts:i suoi|3,-3
-sorts:i ve|9,-9
-sorts:i want_to|-3,3
-sorts:il #|-3,3
-sorts:il <expense>|2,-2
-sorts:il <healthKind>|-10,10
+sorts:i saw|3,-3
+sorts:i shall|-5,5
+sorts:i suoi|6,-6
+sorts:i ve|6,-6
+sorts:if we|6,-6
+sorts:il #|-6,6
+sorts:il <expense>|1,-1
+sorts:il <healthKind>|-6,6
 sorts:il <income>|-5,5
-sorts:il <label>|-6,6
-sorts:il <listed=word>|6,-6
-sorts:il <paperwork>|3,-3
-sorts:il <payer>|4,-4
-sorts:il <price>|-17,17
+sorts:il <label>|-9,9
+sorts:il <listed=word>|4,-4
+sorts:il <payer>|2,-2
+sorts:il <person>|5,-5
+sorts:il <price>|-18,18
 sorts:il <read>|7,-7
-sorts:il <shop>|11,-11
-sorts:il <unlisted=word>|-3,3
+sorts:il <shop>|15,-15
+sorts:il <unlisted=word>|-1,1
 sorts:il <work>|1,-1
-sorts:il conto|-3,3
-sorts:il debito|3,-3
-sorts:in .|6,-6
-sorts:in <expense>|2,-2
-sorts:in <label>|-5,5
-sorts:in <listed=word>|-4,4
-sorts:in <money>|3,-3
-sorts:in <price>|-3,3
-sorts:in <read>|-5,5
-sorts:in <shop>|-5,5
-sorts:in <sport>|-6,6
-sorts:in <unlisted=word>|7,-7
-sorts:in <work>|-13,13
-sorts:in ^|2,-2
-sorts:in banca|2,-2
-sorts:in june|-5,5
-sorts:in my|-1,1
-sorts:in piu|5,-5
-sorts:in tasca|4,-4
-sorts:in_tutto ^|-3,3
-sorts:into a|-6,6
-sorts:into the|5,-5
-sorts:is #|-11,11
-sorts:is <label>|-4,4
-sorts:is <listed=word>|1,-1
-sorts:is <price>|2,-2
-sorts:is <unlisted=word>|-17,17
-sorts:is about|-7,7
-sorts:is at|-6,6
-sorts:is a|-16,16
-sorts:is still|5,-5
-sorts:is the|-7,7
-sorts:is_now <price>|-4,4
-sorts:it ^|4,-4
-sorts:it s|-3,3
-sorts:it was|-8,8
-sorts:kg <price>|6,-6
-sorts:l <bill>|-1,1
-sorts:l <expense>|8,-8
+sorts:il debito|4,-4
+sorts:in #|-1,1
+sorts:in <healthKind>|-4,4
+sorts:in <label>|-10,10
+sorts:in <listed=word>|1,-1
+sorts:in <money>|4,-4
+sorts:in <price>|-7,7
+sorts:in <read>|-3,3
+sorts:in <shop>|-4,4
+sorts:in <unlisted=word>|8,-8
+sorts:in <work>|-7,7
+sorts:in cassa|3,-3
+sorts:in my|-2,2
+sorts:in piu|4,-4
+sorts:in week|-8,8
+sorts:incassati <price>|1,-1
+sorts:into the|4,-4
+sorts:io <price>|5,-5
+sorts:is #|-13,13
+sorts:is <label>|-5,5
+sorts:is <listed=word>|-3,3
+sorts:is <unlisted=word>|-9,9
+sorts:is about|-8,8
+sorts:is at|-7,7
+sorts:is a|-17,17
+sorts:is due|3,-3
+sorts:is in|-7,7
+sorts:is still|7,-7
+sorts:is the|-8,8
+sorts:is_now <price>|-6,6
+sorts:it .|4,-4
+sorts:it <listed=word>|-5,5
+sorts:it s|-4,4
+sorts:it was|-10,10
+sorts:kg <price>|4,-4
+sorts:l <bill>|-2,2
+sorts:l <expense>|4,-4
 sorts:l <healthKind>|-3,3
-sorts:l <listed=word>|-3,3
-sorts:l <shop>|3,-3
+sorts:l <listed=word>|3,-3
+sorts:l <price>|-6,6
+sorts:l <shop>|4,-4
 sorts:l <work>|-4,4
-sorts:l anno|3,-3
-sorts:l ho|5,-5
-sorts:la <bill>|3,-3
-sorts:la <expense>|-6,6
-sorts:la <healthKind>|-9,9
-sorts:la <income>|7,-7
-sorts:la <label>|-3,3
-sorts:la <listed=participle>|3,-3
-sorts:la <listed=word>|-7,7
-sorts:la <person>|3,-3
-sorts:la <price>|-16,16
-sorts:la <shop>|8,-8
-sorts:la <unlisted=participle>|4,-4
-sorts:la <unlisted=word>|5,-5
-sorts:la banca|-4,4
-sorts:la mia|6,-6
-sorts:la sera|-10,10
+sorts:l anno|4,-4
+sorts:l ho|6,-6
+sorts:la <expense>|-3,3
+sorts:la <healthKind>|-7,7
+sorts:la <income>|6,-6
+sorts:la <listed=word>|-2,2
+sorts:la <price>|-15,15
+sorts:la <shop>|7,-7
+sorts:la <unlisted=participle>|6,-6
+sorts:la <unlisted=word>|3,-3
+sorts:la mia|4,-4
+sorts:la sera|-7,7
 sorts:la settimana|3,-3
-sorts:la sua|4,-4
-sorts:lasciato <price>|2,-2
-sorts:le <unlisted=word>|6,-6
-sorts:le <work>|4,-4
-sorts:left <price>|-4,4
-sorts:left ^|-3,3
-sorts:li <unlisted=word>|6,-6
-sorts:li ha|-5,5
-sorts:litri <price>|2,-2
-sorts:litri a|4,-4
-sorts:lo <expense>|-4,4
+sorts:la sua|5,-5
+sorts:lasciato <price>|1,-1
+sorts:le <expense>|2,-2
+sorts:le <price>|-6,6
+sorts:le <unlisted=word>|8,-8
+sorts:le <work>|3,-3
+sorts:left <price>|-2,2
+sorts:li <unlisted=word>|7,-7
+sorts:li ha|-4,4
+sorts:litri <price>|5,-5
+sorts:lo <expense>|-8,8
 sorts:lo <listed=word>|3,-3
 sorts:lo <unlisted=word>|12,-12
-sorts:lo <work>|-7,7
-sorts:lol ^|3,-3
-sorts:lost <price>|9,-9
-sorts:lot <price>|-5,5
+sorts:lost <price>|5,-5
+sorts:lot <price>|-6,6
 sorts:m #|6,-6
 sorts:m <listed=word>|-4,4
-sorts:m <price>|-3,3
-sorts:made <price>|2,-2
+sorts:m <price>|-4,4
+sorts:ma <listed=word>|-7,7
 sorts:made a|5,-5
-sorts:mandato <price>|-1,1
-sorts:maybe ^|4,-4
-sorts:me ,|-2,2
-sorts:me .|2,-2
-sorts:me <price>|4,-4
-sorts:me and|3,-3
-sorts:me a|-4,4
-sorts:me for|4,-4
-sorts:meno <price>|-6,6
-sorts:mese <price>|-7,7
-sorts:mi <listed=word>|6,-6
-sorts:mi <unlisted=word>|3,-3
+sorts:me .|5,-5
+sorts:me <listed=word>|5,-5
+sorts:me <price>|6,-6
+sorts:me a|-6,6
+sorts:meno <price>|-7,7
+sorts:mese <price>|-3,3
+sorts:mi <listed=word>|4,-4
+sorts:mi <mood>|-4,4
+sorts:mi <unlisted=word>|6,-6
 sorts:mi sono|4,-4
-sorts:mi_deve <price>|-4,4
-sorts:mi_deve ancora|2,-2
-sorts:mi_ha dato|-4,4
-sorts:mia <listed=word>|3,-3
-sorts:mia <person>|1,-1
-sorts:mio <listed=word>|4,-4
-sorts:mio <person>|-3,3
+sorts:mi_deve <price>|-1,1
+sorts:mi_deve ancora|3,-3
+sorts:mi_ha <listed=participle>|2,-2
+sorts:mi_ha <unlisted=participle>|4,-4
+sorts:mi_ha dato|-5,5
+sorts:mi_hanno dato|2,-2
+sorts:mia <listed=word>|6,-6
+sorts:mia <person>|-1,1
+sorts:mio <person>|1,-1
+sorts:month ,|3,-3
 sorts:month .|3,-3
-sorts:moved <price>|2,-2
-sorts:my #|5,-5
-sorts:my <expense>|-8,8
-sorts:my <healthKind>|-6,6
-sorts:my <income>|2,-2
-sorts:my <label>|-5,5
-sorts:my <paperwork>|5,-5
-sorts:my <person>|3,-3
-sorts:my <shop>|-5,5
-sorts:my <unlisted=word>|-3,3
-sorts:my <work>|-3,3
-sorts:my account|3,-3
+sorts:moved <price>|4,-4
+sorts:my #|3,-3
+sorts:my <expense>|-7,7
+sorts:my <healthKind>|-8,8
+sorts:my <income>|3,-3
+sorts:my <label>|-7,7
+sorts:my <listed=word>|-1,1
+sorts:my <person>|6,-6
+sorts:my <price>|4,-4
+sorts:my <shop>|-9,9
+sorts:my <unlisted=word>|-9,9
+sorts:my <work>|-4,4
+sorts:my account|2,-2
+sorts:my card|3,-3
 sorts:my own|-3,3
-sorts:n <expense>|4,-4
-sorts:n <unlisted=word>|3,-3
-sorts:ne <listed=word>|-6,6
-sorts:ne <unlisted=word>|-4,4
-sorts:need_to <listed=word>|4,-4
-sorts:need_to pay|2,-2
-sorts:needs_to be|-7,7
-sorts:nel <unlisted=word>|7,-7
-sorts:nella <listed=word>|7,-7
-sorts:next <shop>|4,-4
-sorts:next month|-3,3
+sorts:n <expense>|2,-2
+sorts:ne <listed=word>|-5,5
+sorts:ne <unlisted=word>|-7,7
+sorts:ne ho|-2,2
+sorts:nel <listed=word>|-4,4
+sorts:nella <listed=word>|8,-8
+sorts:never <listed=word>|5,-5
+sorts:next <listed=word>|4,-4
+sorts:next <shop>|6,-6
+sorts:niente .|-5,5
 sorts:night .|-5,5
-sorts:night <expense>|-4,4
 sorts:night <price>|5,-5
-sorts:no #|-5,5
-sorts:no <price>|-8,8
-sorts:no <unlisted=word>|-6,6
-sorts:no ^|6,-6
-sorts:non <listed=word>|-4,4
-sorts:non ho|2,-2
-sorts:non li|4,-4
-sorts:non l|5,-5
-sorts:non me|7,-7
-sorts:not <listed=word>|-5,5
-sorts:not <price>|-9,9
-sorts:not a|-6,6
-sorts:not paid|4,-4
-sorts:obiettivo <price>|-5,5
+sorts:nights .|-4,4
+sorts:no #|-9,9
+sorts:no ,|-4,4
+sorts:no <listed=word>|-4,4
+sorts:no <price>|-10,10
+sorts:no <unlisted=word>|-7,7
+sorts:non <unlisted=word>|3,-3
+sorts:non ho|4,-4
+sorts:non li|5,-5
+sorts:non l|4,-4
+sorts:not <price>|-7,7
+sorts:notte <price>|-4,4
+sorts:now <price>|3,-3
 sorts:of #|5,-5
-sorts:of <expense>|4,-4
-sorts:of <listed=word>|8,-8
-sorts:of <shop>|5,-5
-sorts:of <unlisted=word>|-2,2
-sorts:of my|7,-7
-sorts:of them|-5,5
-sorts:of the|-3,3
-sorts:off <price>|-6,6
-sorts:off ^|7,-7
-sorts:off the|-2,2
+sorts:of <listed=word>|7,-7
+sorts:of <price>|3,-3
+sorts:of <unlisted=word>|-4,4
+sorts:of <work>|-5,5
+sorts:of them|-6,6
+sorts:of us|4,-4
+sorts:off <price>|-5,5
+sorts:off i|-6,6
 sorts:offered <price>|6,-6
-sorts:on #|-10,10
+sorts:on #|-13,13
 sorts:on <expense>|13,-13
-sorts:on <label>|-7,7
-sorts:on <listed=word>|-6,6
-sorts:on <price>|-5,5
-sorts:on <unlisted=word>|-3,3
-sorts:on my|-8,8
-sorts:on the|-2,2
-sorts:ora <price>|-6,6
-sorts:our <expense>|-3,3
+sorts:on <price>|-3,3
+sorts:on <read>|-3,3
+sorts:on <unlisted=word>|5,-5
+sorts:on a|3,-3
+sorts:on my|-3,3
+sorts:on the|-1,1
+sorts:ora <price>|-8,8
+sorts:our #|4,-4
 sorts:our <shop>|-6,6
-sorts:our <unlisted=word>|-2,2
-sorts:out <read>|5,-5
-sorts:out ^|-9,9
-sorts:out at|-6,6
-sorts:out_of #|-5,5
-sorts:out_of my|-3,3
+sorts:our <work>|7,-7
+sorts:out <price>|-3,3
+sorts:out at|-7,7
+sorts:out for|4,-4
 sorts:out_of the|2,-2
 sorts:outside the|-7,7
+sorts:over to|4,-4
+sorts:owe <price>|3,-3
 sorts:owe <unlisted=word>|2,-2
-sorts:owes <price>|4,-4
+sorts:owes <price>|3,-3
 sorts:owes_me <price>|-2,2
-sorts:own <expense>|-3,3
-sorts:pagare <price>|3,-3
+sorts:own <expense>|-6,6
+sorts:pagare <price>|2,-2
 sorts:pagato <price>|2,-2
-sorts:paid ^|4,-4
-sorts:paid a|-2,2
-sorts:paid the|4,-4
-sorts:pay <listed=word>|-10,10
-sorts:pay <unlisted=word>|4,-4
+sorts:paid <price>|4,-4
+sorts:paid <unlisted=word>|-3,3
+sorts:paid the|5,-5
 sorts:paying <price>|4,-4
-sorts:per #|1,-1
-sorts:per <expense>|-4,4
-sorts:per <price>|3,-3
-sorts:per <read>|-5,5
-sorts:per <unlisted=infinitive>|2,-2
-sorts:per <unlisted=word>|-2,2
-sorts:per <work>|7,-7
-sorts:per gli|3,-3
-sorts:per il|2,-2
-sorts:per la|-4,4
-sorts:per lo|-2,2
-sorts:per una|9,-9
-sorts:per un|3,-3
+sorts:per <expense>|-6,6
+sorts:per <listed=infinitive>|-2,2
+sorts:per <read>|-3,3
+sorts:per <task>|3,-3
+sorts:per <unlisted=infinitive>|3,-3
+sorts:per <unlisted=word>|-5,5
+sorts:per <work>|5,-5
+sorts:per gli|2,-2
+sorts:per il|-2,2
+sorts:per la|3,-3
+sorts:per l|-4,4
+sorts:per me|-3,3
+sorts:per una|2,-2
+sorts:per un|6,-6
 sorts:piu <price>|-4,4
 sorts:plus <price>|-3,3
-sorts:prelevato <price>|2,-2
+sorts:prelevati <price>|3,-3
 sorts:presi <price>|5,-5
-sorts:preso #|2,-2
-sorts:preso <price>|-6,6
-sorts:prima dei|-7,7
+sorts:preso <price>|-7,7
+sorts:prima dei|-5,5
 sorts:primo <label>|5,-5
-sorts:put <price>|4,-4
-sorts:quest anno|-3,3
-sorts:quotato <price>|5,-5
-sorts:reached <price>|-6,6
+sorts:put <price>|5,-5
+sorts:quest anno|-4,4
+sorts:reached <price>|-7,7
 sorts:received <price>|-3,3
-sorts:reso <price>|-3,3
-sorts:ridati <price>|3,-3
-sorts:s #|-5,5
-sorts:s <income>|5,-5
-sorts:s <person>|5,-5
-sorts:s <price>|5,-5
-sorts:s <shop>|4,-4
-sorts:s <task>|-5,5
-sorts:s <unlisted=word>|-5,5
-sorts:saldato <price>|-3,3
-sorts:saranno <price>|8,-8
-sorts:saved <price>|-2,2
+sorts:reso <price>|-4,4
+sorts:ricevuti <price>|2,-2
+sorts:ridati <price>|4,-4
+sorts:ritirati <price>|3,-3
+sorts:s #|-4,4
+sorts:s <expense>|3,-3
+sorts:s <healthKind>|-5,5
+sorts:s <income>|4,-4
+sorts:s <label>|-6,6
+sorts:s <listed=word>|4,-4
+sorts:s <person>|7,-7
+sorts:s <price>|2,-2
+sorts:s <shop>|2,-2
+sorts:sacchi <price>|4,-4
+sorts:saldato <price>|-4,4
+sorts:saranno <price>|6,-6
 sorts:saved for|3,-3
-sorts:saw a|3,-3
-sorts:says <price>|4,-4
-sorts:says the|-4,4
+sorts:saw a|5,-5
+sorts:says the|-5,5
+sorts:scade <read>|4,-4
+sorts:second <listed=word>|5,-5
+sorts:seen a|3,-3
 sorts:segna <price>|-6,6
-sorts:sent <price>|-2,2
-sorts:sent <unlisted=word>|2,-2
-sorts:sent her|4,-4
+sorts:sent <price>|-5,5
 sorts:sent me|-5,5
-sorts:sent to|2,-2
-sorts:sera ^|-4,4
-sorts:set <price>|4,-4
-sorts:settimana <price>|-4,4
-sorts:she <listed=word>|-3,3
-sorts:si <listed=word>|-5,5
-sorts:si <unlisted=word>|-7,7
-sorts:si e|3,-3
-sorts:since <listed=word>|8,-8
-sorts:so <listed=word>|-4,4
-sorts:so i|-1,1
-sorts:so that|-4,4
-sorts:sold <price>|-3,3
-sorts:sold my|3,-3
+sorts:sent the|3,-3
+sorts:si <listed=word>|-7,7
+sorts:si <unlisted=word>|-5,5
+sorts:si e|6,-6
+sorts:so <price>|3,-3
+sorts:so i|4,-4
+sorts:so that|-5,5
+sorts:sold <price>|-4,4
 sorts:solo <price>|5,-5
-sorts:sono <listed=participle>|2,-2
-sorts:sono <price>|-2,2
-sorts:sono <unlisted=participle>|5,-5
-sorts:sono arrivati|4,-4
-sorts:sotto i|-6,6
-sorts:spent <price>|1,-1
-sorts:speso <price>|3,-3
-sorts:still <listed=word>|-3,3
-sorts:su #|-9,9
-sorts:su <label>|7,-7
-sorts:su <price>|-5,5
-sorts:su <shop>|10,-10
-sorts:sui <price>|4,-4
-sorts:sul <unlisted=word>|-5,5
-sorts:sul conto|7,-7
-sorts:sul mio|1,-1
-sorts:sulla <expense>|-5,5
+sorts:sono <listed=participle>|4,-4
+sorts:sono <listed=word>|-4,4
+sorts:sono <unlisted=participle>|7,-7
+sorts:sono arrivati|5,-5
+sorts:sotto i|-4,4
+sorts:speso <price>|2,-2
+sorts:sta <price>|6,-6
+sorts:still #|11,-11
+sorts:su #|-11,11
+sorts:su <label>|9,-9
+sorts:su <shop>|7,-7
+sorts:su <unlisted=word>|3,-3
+sorts:sul <expense>|2,-2
+sorts:sul <unlisted=word>|-3,3
+sorts:sul conto|3,-3
+sorts:sulla <expense>|-8,8
 sorts:sulla <unlisted=word>|-6,6
-sorts:suoi <price>|5,-5
+sorts:sulla mia|2,-2
+sorts:suoi <price>|6,-6
+sorts:test <listed=word>|-6,6
 sorts:that <expense>|3,-3
-sorts:that s|3,-3
-sorts:the #|7,-7
-sorts:the <expense>|9,-9
-sorts:the <healthKind>|-1,1
-sorts:the <label>|7,-7
-sorts:the <listed=word>|-3,3
+sorts:that <listed=word>|-3,3
+sorts:that s|5,-5
+sorts:the #|1,-1
+sorts:the <expense>|5,-5
+sorts:the <healthKind>|-4,4
+sorts:the <label>|9,-9
+sorts:the <listed=word>|-5,5
+sorts:the <mood>|-4,4
 sorts:the <payer>|-4,4
-sorts:the <price>|4,-4
-sorts:the <read>|5,-5
-sorts:the <shop>|1,-1
-sorts:the <task>|6,-6
-sorts:the <work>|-1,1
+sorts:the <person>|-4,4
+sorts:the <price>|5,-5
+sorts:the <read>|4,-4
+sorts:the <task>|5,-5
+sorts:the <unlisted=word>|-4,4
+sorts:the <work>|-2,2
+sorts:the atm|2,-2
+sorts:the back|-3,3
 sorts:the bank|-11,11
-sorts:the cash|-7,7
+sorts:the card|-3,3
+sorts:the christmas|4,-4
+sorts:the first|3,-3
+sorts:the last|-2,2
+sorts:the night|3,-3
+sorts:the other|4,-4
+sorts:the weekend|4,-4
 sorts:the week|4,-4
-sorts:the yard|-5,5
-sorts:the year|-3,3
-sorts:them <price>|4,-4
-sorts:they offered|6,-6
-sorts:thinking ^|7,-7
+sorts:the whole|-4,4
+sorts:the_end of|3,-3
+sorts:they <listed=word>|4,-4
 sorts:this month|-3,3
-sorts:this week|-3,3
+sorts:this week|4,-4
 sorts:through the|-4,4
-sorts:tipped <price>|-5,5
-sorts:to #|-10,10
-sorts:to <expense>|-2,2
-sorts:to <listed=word>|-3,3
-sorts:to <person>|4,-4
-sorts:to <price>|-5,5
-sorts:to <task>|3,-3
-sorts:to <unlisted=word>|9,-9
-sorts:to a|2,-2
-sorts:to come|3,-3
-sorts:to go|-2,2
-sorts:to last|8,-8
-sorts:to my|2,-2
-sorts:took <price>|4,-4
-sorts:took <read>|-6,6
-sorts:took the|3,-3
-sorts:total ^|5,-5
-sorts:transfer of|4,-4
-sorts:troppo ^|8,-8
-sorts:tutto <listed=word>|5,-5
-sorts:twice a|-7,7
-sorts:un <expense>|9,-9
-sorts:un <listed=word>|2,-2
-sorts:un <payer>|2,-2
-sorts:un <person>|2,-2
-sorts:un <price>|-9,9
-sorts:un <unlisted=word>|-2,2
-sorts:un mese|-5,5
-sorts:una <expense>|12,-12
-sorts:una <healthKind>|4,-4
-sorts:una <listed=participle>|-5,5
-sorts:una <listed=word>|-11,11
+sorts:tipped the|5,-5
+sorts:to #|-9,9
+sorts:to <listed=word>|1,-1
+sorts:to <price>|-6,6
+sorts:to <task>|6,-6
+sorts:to <unlisted=word>|6,-6
+sorts:to come|4,-4
+sorts:to get|5,-5
+sorts:to last|9,-9
+sorts:to me|3,-3
+sorts:to my|8,-8
+sorts:took the|4,-4
+sorts:transfer of|5,-5
+sorts:transferred <price>|2,-2
+sorts:twice a|-8,8
+sorts:un <expense>|5,-5
+sorts:un <income>|4,-4
+sorts:un <listed=word>|3,-3
+sorts:un <price>|-7,7
+sorts:un <work>|-4,4
+sorts:una <expense>|13,-13
+sorts:una <healthKind>|5,-5
+sorts:una <listed=word>|-9,9
 sorts:una <unlisted=word>|2,-2
-sorts:una volta|-6,6
-sorts:under #|4,-4
-sorts:up the|-4,4
-sorts:up to|4,-4
-sorts:us <price>|-3,3
-sorts:via <unlisted=word>|-5,5
-sorts:viene <price>|5,-5
-sorts:vinto <price>|-5,5
-sorts:vista a|7,-7
-sorts:visto <price>|-6,6
+sorts:una volta|-5,5
+sorts:up to|8,-8
+sorts:via <unlisted=word>|-4,4
+sorts:vicino <price>|-4,4
+sorts:viene <price>|3,-3
+sorts:vinto <price>|-2,2
+sorts:vista <price>|4,-4
+sorts:vista a|6,-6
+sorts:visto <price>|-5,5
+sorts:visto a|4,-4
 sorts:visto un|3,-3
-sorts:voglio <listed=infinitive>|-7,7
-sorts:voglio <work>|5,-5
-sorts:vuole <price>|5,-5
-sorts:vuole il|-6,6
-sorts:want_to <listed=word>|-9,9
-sorts:wants <price>|3,-3
-sorts:was #|2,-2
-sorts:was <price>|-3,3
-sorts:was <unlisted=word>|-4,4
+sorts:voglio <listed=infinitive>|-4,4
+sorts:voglio <price>|4,-4
+sorts:voglio <work>|6,-6
+sorts:vuole <price>|4,-4
+sorts:w <price>|-4,4
+sorts:w <unlisted=word>|-4,4
+sorts:want <price>|2,-2
+sorts:want_to <listed=word>|-7,7
+sorts:wants <price>|2,-2
+sorts:was <price>|1,-1
+sorts:was <unlisted=word>|-5,5
+sorts:we <listed=past>|3,-3
 sorts:we <listed=word>|2,-2
-sorts:we <mood>|5,-5
-sorts:we got|-4,4
-sorts:week ^|-2,2
-sorts:were <price>|4,-4
-sorts:which is|-3,3
-sorts:who is|-6,6
-sorts:will_be <price>|3,-3
-sorts:wishlist ^|-5,5
-sorts:with #|-3,3
-sorts:with <expense>|4,-4
-sorts:with <price>|1,-1
-sorts:with <unlisted=word>|-5,5
-sorts:with_a <listed=word>|-5,5
-sorts:with_a <price>|5,-5
-sorts:won <price>|4,-4
-sorts:would_be <price>|6,-6
-sorts:x #|1,-1
-sorts:x <price>|-5,5
-sorts:x <shop>|5,-5
-sorts:x <unlisted=word>|3,-3
+sorts:we had|-6,6
+sorts:we have|-3,3
+sorts:we re|4,-4
+sorts:week #|-5,5
+sorts:week <price>|-4,4
+sorts:who is|-7,7
+sorts:whole <price>|-5,5
+sorts:will_be <price>|6,-6
+sorts:with my|-6,6
+sorts:with the|4,-4
+sorts:with_a <price>|4,-4
+sorts:won <price>|11,-11
+sorts:would_be <price>|4,-4
+sorts:would_have been|-6,6
+sorts:wouldnt <listed=word>|8,-8
+sorts:x #|-4,4
+sorts:x <person>|3,-3
+sorts:x <price>|-3,3
+sorts:x <shop>|3,-3
+sorts:x <unlisted=word>|7,-7
 sorts:x il|4,-4
-sorts:x la|7,-7
-sorts:year .|-5,5
-sorts:yet ^|1,-1
-stem:a_he|5,-5
+sorts:x la|6,-6
+sorts:year .|-3,3
+stem:a_head|4,-4
+stem:a_he|4,-4
 stem:a_kilo|6,-6
-stem:a_nigh|8,-8
-stem:a_ni|10,-10
-stem:a_nott|5,-5
-stem:a_no|5,-5
-stem:a_test|-5,5
-stem:abbi|2,-2
-stem:abbona|-2,2
-stem:abbu|6,-6
-stem:abov|-7,7
-stem:accant|8,-8
-stem:acca|4,-4
-stem:accept|-8,8
-stem:access|3,-3
-stem:accont|5,-5
-stem:accoun|7,-7
-stem:acco|7,-7
-stem:accred|6,-6
-stem:accr|5,-5
-stem:acquar|3,-3
-stem:acquis|-3,3
-stem:acqu|5,-5
-stem:acre|6,-6
+stem:a_ki|7,-7
+stem:a_nigh|11,-11
+stem:a_ni|6,-6
+stem:a_nott|6,-6
+stem:a_no|6,-6
+stem:a_test|-2,2
+stem:a_te|-4,4
+stem:abbiam|1,-1
+stem:abbi|-3,3
+stem:abbona|2,-2
+stem:abou|-2,2
+stem:abov|-9,9
+stem:accant|6,-6
+stem:acca|6,-6
+stem:access|4,-4
+stem:acce|-4,4
+stem:accomp|3,-3
+stem:accont|2,-2
+stem:accord|-6,6
+stem:accoun|3,-3
+stem:acco|-1,1
+stem:accred|5,-5
+stem:accr|4,-4
+stem:acct|4,-4
+stem:acid|-8,8
+stem:acquar|4,-4
+stem:acquis|-4,4
+stem:acqu|-1,1
 stem:across|-5,5
 stem:acro|-5,5
-stem:addebi|5,-5
-stem:addest|7,-7
-stem:adde|7,-7
-stem:addo|-8,8
+stem:addebi|8,-8
+stem:adde|12,-12
+stem:addo|-9,9
 stem:adesiv|4,-4
-stem:adesso|5,-5
-stem:ades|7,-7
-stem:advert|9,-9
-stem:adve|8,-8
-stem:affitt|11,-11
-stem:affi|9,-9
-stem:afte|-1,1
-stem:agains|8,-8
-stem:agai|1,-1
-stem:agency|3,-3
+stem:ades|2,-2
+stem:adva|5,-5
+stem:advert|8,-8
+stem:adve|9,-9
+stem:affitt|10,-10
+stem:affi|10,-10
+stem:afte|-6,6
+stem:agains|5,-5
+stem:agency|5,-5
 stem:agenzi|8,-8
-stem:agen|7,-7
-stem:aggi|4,-4
-stem:agosto|3,-3
+stem:agen|4,-4
+stem:aggi|3,-3
+stem:agosto|4,-4
+stem:agos|4,-4
 stem:ahme|4,-4
-stem:aim_to|4,-4
-stem:aim_|8,-8
-stem:air_fr|4,-4
-stem:air_|4,-4
-stem:airles|-8,8
-stem:airl|-7,7
+stem:airl|-8,8
 stem:airpod|4,-4
-stem:airpor|-3,3
-stem:airwra|5,-5
-stem:aiut|-4,4
-stem:al_gio|-9,9
-stem:al_m|5,-5
-stem:alar|-11,11
-stem:alberg|4,-4
-stem:albero|-8,8
-stem:albe|-5,5
-stem:albu|-4,4
-stem:alco|-4,4
-stem:aldi|12,-12
-stem:aliexp|7,-7
-stem:alie|7,-7
-stem:alimen|5,-5
-stem:alim|4,-4
-stem:all_in|5,-5
+stem:airp|4,-4
+stem:al_ban|4,-4
+stem:al_b|4,-4
+stem:al_gio|4,-4
+stem:alar|-4,4
+stem:albero|-9,9
+stem:albe|-4,4
+stem:albu|-5,5
+stem:alcove|-6,6
+stem:aldi|14,-14
+stem:alim|3,-3
+stem:all_in|6,-6
 stem:all_|4,-4
-stem:allarm|-8,8
+stem:allarm|-7,7
 stem:alla|-5,5
-stem:alle|7,-7
-stem:alliev|3,-3
-stem:alli|3,-3
-stem:allora|-3,3
-stem:allowa|5,-5
-stem:allung|-6,6
-stem:allu|-6,6
-stem:almo|-8,8
-stem:alon|-4,4
-stem:altezz|-9,9
-stem:alte|-15,15
-stem:alti|-13,13
-stem:alto|-12,12
-stem:altr|5,-5
+stem:alle|5,-5
+stem:allowa|6,-6
+stem:allo|-2,2
+stem:allung|-5,5
+stem:allu|-3,3
+stem:alme|4,-4
+stem:alread|-3,3
+stem:alre|-3,3
+stem:alta|5,-5
+stem:altezz|-8,8
+stem:alte|-11,11
+stem:alti|-10,10
+stem:alto|-11,11
+stem:altr|6,-6
 stem:alzare|8,-8
-stem:alza|9,-9
-stem:amaz|4,-4
-stem:ambu|4,-4
-stem:amic|8,-8
-stem:amme|4,-4
-stem:ammi|2,-2
-stem:analis|3,-3
-stem:anat|-5,5
-stem:anch|-6,6
-stem:ancora|4,-4
-stem:anco|4,-4
-stem:andare|-7,7
-stem:andata|7,-7
-stem:andato|3,-3
-stem:anello|-7,7
+stem:alza|8,-8
+stem:amazon|3,-3
+stem:ambo|-5,5
+stem:ambula|3,-3
+stem:ambu|6,-6
+stem:amic|4,-4
+stem:ammini|3,-3
+stem:ammi|3,-3
+stem:anal|7,-7
+stem:anatom|-5,5
+stem:anat|-6,6
+stem:anch|-3,3
+stem:ancora|8,-8
+stem:anco|8,-8
+stem:andare|-8,8
+stem:andata|5,-5
+stem:anda|-3,3
 stem:anel|-9,9
-stem:anfibi|-9,9
-stem:anfi|-8,8
-stem:anna|-6,6
-stem:anneal|-9,9
+stem:anfibi|-7,7
+stem:anfi|-7,7
+stem:anna|-4,4
 stem:anne|-8,8
-stem:annive|3,-3
-stem:anni|-7,7
-stem:anno|7,-7
-stem:annual|4,-4
+stem:annive|2,-2
+stem:anni|-4,4
+stem:anno|6,-6
+stem:annual|3,-3
+stem:annull|-3,3
 stem:annu|5,-5
-stem:anothe|2,-2
-stem:antici|3,-3
-stem:antihi|7,-7
-stem:anti|13,-13
-stem:apar|-5,5
-stem:aperit|5,-5
-stem:aperti|-6,6
-stem:aperto|-4,4
-stem:apertu|-5,5
-stem:aper|-8,8
-stem:apne|-8,8
-stem:appa|3,-3
-stem:appeal|4,-4
-stem:appena|4,-4
+stem:anothe|3,-3
+stem:ante|-3,3
+stem:antici|6,-6
+stem:anti|8,-8
+stem:apar|-3,3
+stem:aperit|6,-6
+stem:aperto|-6,6
+stem:apertu|-7,7
+stem:aper|-5,5
+stem:appare|9,-9
+stem:appa|7,-7
 stem:appe|6,-6
-stem:appl|4,-4
-stem:appoin|-6,6
-stem:appren|4,-4
-stem:approv|5,-5
-stem:appr|5,-5
+stem:appl|7,-7
+stem:appo|-7,7
+stem:appren|7,-7
+stem:approv|2,-2
+stem:appr|7,-7
 stem:aprile|7,-7
-stem:apri|13,-13
-stem:aranci|-8,8
+stem:apri|16,-16
+stem:aranci|-9,9
 stem:aran|-10,10
-stem:arch|-4,4
-stem:argent|-4,4
-stem:argo|6,-6
-stem:aria|9,-9
-stem:arma|-3,3
-stem:army|9,-9
-stem:arni|-7,7
-stem:around|8,-8
-stem:arou|5,-5
-stem:arra|3,-3
-stem:arrear|4,-4
-stem:arretr|-4,4
-stem:arriva|1,-1
+stem:arca|-6,6
+stem:archiv|-8,8
+stem:arch|-5,5
+stem:argent|-5,5
+stem:arge|-5,5
+stem:argo|3,-3
+stem:aria|5,-5
+stem:arma|-5,5
+stem:arni|-5,5
+stem:around|7,-7
+stem:arou|8,-8
+stem:arretr|-6,6
+stem:arriva|-6,6
 stem:arri|-7,7
-stem:arth|-6,6
-stem:ascens|-8,8
-stem:asce|-6,6
-stem:asciug|-3,3
-stem:ascolt|-10,10
-stem:asco|-9,9
-stem:aske|3,-3
-stem:aspett|8,-8
-stem:aspe|9,-9
-stem:aspira|5,-5
-stem:aspi|6,-6
-stem:assegn|5,-5
-stem:asse|-2,2
-stem:assicu|2,-2
-stem:assi|-2,2
-stem:asso|3,-3
+stem:artico|-5,5
+stem:arti|-5,5
+stem:ascens|-6,6
+stem:asce|-5,5
+stem:asciug|-4,4
+stem:ascolt|-9,9
+stem:asco|-12,12
+stem:aske|-8,8
+stem:aspett|7,-7
+stem:aspe|7,-7
+stem:aspira|3,-3
+stem:aspi|3,-3
+stem:assegn|3,-3
+stem:assemb|4,-4
+stem:asse|6,-6
+stem:assist|-5,5
+stem:associ|3,-3
+stem:asso|7,-7
 stem:asta|9,-9
-stem:atec|-11,11
-stem:atta|-5,5
-stem:atte|-7,7
-stem:atti|-10,10
-stem:atto|-6,6
-stem:auctio|3,-3
+stem:atec|-10,10
+stem:atte|-8,8
+stem:atti|-5,5
 stem:auct|3,-3
-stem:auditi|-7,7
-stem:augu|-4,4
-stem:aula|-6,6
-stem:aument|5,-5
-stem:aume|5,-5
+stem:auditi|-8,8
+stem:aula|-10,10
+stem:aument|7,-7
+stem:aume|10,-10
 stem:aunt|3,-3
 stem:aurora|-5,5
-stem:autist|4,-4
-stem:autocl|-5,5
-stem:auto|9,-9
-stem:avam|8,-8
-stem:avanza|-3,3
-stem:avan|-2,2
-stem:aven|-4,4
-stem:averag|-9,9
-stem:aver|-2,2
+stem:autist|5,-5
+stem:auti|5,-5
+stem:autosc|6,-6
+stem:auto|5,-5
+stem:avanza|-4,4
+stem:avan|-4,4
+stem:aven|-7,7
+stem:averag|-8,8
+stem:aver|-7,7
 stem:avev|-6,6
-stem:avut|8,-8
-stem:away|7,-7
-stem:azzera|-10,10
+stem:avut|10,-10
+stem:away|9,-9
+stem:aziend|2,-2
+stem:azzera|-9,9
 stem:azze|-9,9
-stem:b_&_|4,-4
-stem:babysi|11,-11
-stem:baby|11,-11
-stem:bach|-4,4
-stem:back|1,-1
-stem:badg|-5,5
-stem:bagagl|6,-6
-stem:baga|6,-6
-stem:bagnet|-10,10
-stem:bagn|-6,6
-stem:bags|-8,8
-stem:bait|4,-4
-stem:bakery|5,-5
-stem:bake|-4,4
-stem:balanc|4,-4
-stem:bala|6,-6
-stem:balc|7,-7
-stem:bald|-7,7
-stem:balloo|-5,5
-stem:ball|-9,9
-stem:bambin|-6,6
-stem:bamb|-4,4
-stem:banana|-4,4
-stem:bana|-7,7
-stem:bancom|2,-2
+stem:b_&_|10,-10
+stem:b_12|-5,5
+stem:babysi|10,-10
+stem:baby|12,-12
+stem:bacc|3,-3
+stem:baci|5,-5
+stem:badg|-6,6
+stem:bagagl|7,-7
+stem:baga|4,-4
+stem:bagn|-5,5
+stem:bags|-2,2
+stem:bait|6,-6
+stem:bakery|3,-3
+stem:bake|-10,10
+stem:balanc|6,-6
+stem:balaya|4,-4
+stem:bala|7,-7
+stem:balc|5,-5
+stem:bald|-9,9
+stem:bale|5,-5
+stem:bali|4,-4
+stem:balloo|-6,6
+stem:ball|-6,6
+stem:bambin|-7,7
+stem:bamb|-3,3
+stem:banana|-8,8
 stem:banc|2,-2
-stem:band|3,-3
-stem:banked|4,-4
-stem:bank|3,-3
-stem:baratt|10,-10
-stem:bara|8,-8
-stem:barber|5,-5
-stem:barb|11,-11
-stem:barc|6,-6
+stem:bank|4,-4
+stem:baratt|5,-5
+stem:bara|7,-7
+stem:barber|4,-4
+stem:barbie|4,-4
+stem:barb|9,-9
+stem:barc|5,-5
 stem:bari|-5,5
-stem:barolo|-6,6
-stem:baro|-7,7
-stem:barrel|5,-5
-stem:base|4,-4
-stem:basket|-4,4
-stem:bass|4,-4
-stem:bast|-9,9
-stem:batc|-9,9
-stem:bath|7,-7
-stem:battel|-6,6
-stem:batter|-5,5
-stem:battes|-3,3
-stem:battut|-6,6
-stem:batt|-11,11
-stem:bean|-5,5
+stem:barn|-4,4
+stem:barolo|-7,7
+stem:baro|-5,5
+stem:barr|-5,5
+stem:baston|-7,7
+stem:bast|-11,11
+stem:batc|-11,11
+stem:bathro|3,-3
+stem:bath|6,-6
+stem:battel|-9,9
+stem:batter|-6,6
+stem:battut|-8,8
+stem:batt|-12,12
+stem:beat|-3,3
 stem:beau|4,-4
-stem:been|-4,4
-stem:before|-5,5
-stem:befo|-2,2
+stem:been|-8,8
+stem:beer|3,-3
+stem:before|-4,4
+stem:befo|-4,4
 stem:behind|5,-5
 stem:behi|5,-5
-stem:belt|-4,4
-stem:benzin|10,-10
-stem:benz|9,-9
-stem:berlin|-4,4
-stem:bert|6,-6
-stem:best|2,-2
-stem:beta|-5,5
-stem:better|8,-8
-stem:bett|8,-8
-stem:bevu|-6,6
-stem:bianco|-5,5
-stem:bian|4,-4
-stem:bigg|-5,5
-stem:biglie|6,-6
-stem:bigl|7,-7
-stem:bike_l|-9,9
-stem:bike|-6,6
-stem:billed|-6,6
-stem:bimb|2,-2
-stem:binari|-4,4
-stem:bina|-7,7
+stem:bell|-5,5
+stem:belt|-5,5
+stem:benefi|3,-3
+stem:benzin|9,-9
+stem:benz|7,-7
+stem:bere|-5,5
+stem:berlin|-5,5
+stem:berl|-5,5
+stem:bert|8,-8
+stem:best|3,-3
+stem:better|5,-5
+stem:bevu|-4,4
+stem:bianch|5,-5
+stem:bian|-4,4
+stem:biblio|-6,6
+stem:bibl|-3,3
+stem:bicicl|6,-6
+stem:bici|-2,2
+stem:bigg|-6,6
+stem:biglie|9,-9
+stem:bigl|6,-6
+stem:bike_l|-8,8
+stem:bike|-2,2
+stem:bila|3,-3
+stem:bimb|-5,5
+stem:binari|-7,7
 stem:bing|3,-3
-stem:birc|7,-7
-stem:birr|2,-2
-stem:birthd|1,-1
-stem:biscui|-4,4
-stem:bitr|-11,11
+stem:birmin|-10,10
+stem:birr|3,-3
+stem:birthd|5,-5
+stem:birt|2,-2
+stem:bitrat|-12,12
+stem:bitr|-13,13
+stem:bivi|-8,8
 stem:blac|3,-3
-stem:blad|-4,4
+stem:blades|4,-4
+stem:blad|-6,6
 stem:blanke|5,-5
-stem:blan|7,-7
-stem:bleach|5,-5
-stem:blee|-9,9
-stem:blin|-4,4
-stem:blocca|-4,4
-stem:blog|-7,7
-stem:blood_|7,-7
-stem:bloo|3,-3
-stem:blue|4,-4
-stem:boar|-10,10
-stem:boat|11,-11
-stem:bocc|-5,5
-stem:body|-4,4
-stem:bollet|3,-3
+stem:blan|10,-10
+stem:blee|-10,10
+stem:blen|-4,4
+stem:blocca|-7,7
+stem:bloc|-2,2
+stem:blow|4,-4
+stem:boardi|-8,8
+stem:boar|-8,8
+stem:boat|12,-12
+stem:boba|4,-4
+stem:bobi|5,-5
+stem:body|-6,6
+stem:boiler|-4,4
+stem:boil|-3,3
+stem:bollet|2,-2
 stem:bollin|-4,4
 stem:boll|2,-2
-stem:bombol|3,-3
-stem:bomb|8,-8
-stem:bond|6,-6
-stem:bonifi|4,-4
+stem:bombol|4,-4
+stem:bomb|-4,4
+stem:bond|5,-5
+stem:bonifi|7,-7
 stem:boni|7,-7
-stem:bonu|10,-10
-stem:booked|-2,2
-stem:book|5,-5
-stem:boos|5,-5
-stem:boot|-1,1
-stem:bore|-8,8
-stem:borrow|4,-4
-stem:borr|4,-4
-stem:bors|8,-8
+stem:bons|7,-7
+stem:bonu|12,-12
+stem:booked|-3,3
+stem:boos|3,-3
+stem:bootca|-4,4
+stem:boot|2,-2
+stem:bord|-4,4
+stem:bore|-11,11
+stem:borrow|5,-5
+stem:borr|5,-5
+stem:bors|12,-12
 stem:boss|-3,3
-stem:bottig|-4,4
-stem:bottle|-4,4
-stem:bottom|-7,7
-stem:bott|-2,2
-stem:bought|11,-11
+stem:both|-3,3
+stem:botteg|3,-3
+stem:bottle|-2,2
+stem:bott|-3,3
+stem:bought|8,-8
 stem:boug|8,-8
-stem:boulde|-7,7
-stem:boul|-5,5
-stem:bowled|-8,8
+stem:boul|-4,4
+stem:bowled|-9,9
 stem:bowlin|-6,6
-stem:bowl|-9,9
-stem:boxing|6,-6
-stem:brak|3,-3
-stem:brea|-4,4
-stem:bree|5,-5
-stem:bren|-4,4
-stem:brev|4,-4
-stem:brew|-4,4
-stem:bridge|-3,3
-stem:brin|-9,9
-stem:brioch|-6,6
-stem:brio|-4,4
-stem:briske|-5,5
-stem:bris|-3,3
-stem:brit|5,-5
-stem:broadb|-3,3
-stem:broa|-4,4
-stem:brok|3,-3
-stem:brothe|6,-6
-stem:brot|4,-4
-stem:brough|2,-2
-stem:brunch|5,-5
-stem:brun|2,-2
-stem:brus|3,-3
-stem:bubble|9,-9
-stem:bubb|7,-7
-stem:budget|9,-9
-stem:budg|12,-12
+stem:bowl|-10,10
+stem:boxi|5,-5
+stem:brai|4,-4
+stem:bran|-5,5
+stem:breakf|3,-3
+stem:breath|-6,6
+stem:brea|3,-3
+stem:bren|-5,5
+stem:bridge|-4,4
+stem:brid|-4,4
+stem:bris|-6,6
+stem:broa|-2,2
+stem:brok|-2,2
+stem:brothe|5,-5
+stem:brot|7,-7
+stem:brou|4,-4
+stem:brunch|-5,5
+stem:brun|-3,3
+stem:bubble|5,-5
+stem:bubb|8,-8
+stem:budget|7,-7
+stem:budg|8,-8
 stem:buffer|10,-10
-stem:buff|3,-3
-stem:bugg|5,-5
+stem:buff|5,-5
+stem:bugg|6,-6
 stem:builde|3,-3
-stem:buildi|6,-6
-stem:buil|3,-3
-stem:bulb|-7,7
-stem:bull|-5,5
-stem:bumped|6,-6
-stem:bump|6,-6
+stem:buildi|8,-8
+stem:bulb|-6,6
+stem:bullon|-7,7
+stem:bull|-6,6
+stem:bump|7,-7
+stem:bunc|-8,8
+stem:bundle|3,-3
 stem:bund|3,-3
-stem:bunk|-5,5
-stem:buon|7,-7
+stem:bunk|-4,4
+stem:bunnin|4,-4
+stem:buon|5,-5
 stem:burd|-7,7
-stem:burrit|5,-5
-stem:burr|5,-5
-stem:bus_fa|7,-7
-stem:bus_|3,-3
-stem:busine|4,-4
+stem:burr|10,-10
+stem:bus_pa|4,-4
+stem:bus_|7,-7
+stem:busine|3,-3
 stem:busi|3,-3
-stem:busker|-8,8
-stem:busk|-7,7
-stem:bustin|4,-4
-stem:bust|-3,3
-stem:butche|-4,4
-stem:butc|-12,12
-stem:butt|-4,4
-stem:buye|5,-5
+stem:busker|-10,10
+stem:busk|-6,6
+stem:bustin|6,-6
+stem:bust|1,-1
+stem:butche|-9,9
+stem:butc|-11,11
+stem:butl|7,-7
+stem:butt|-3,3
+stem:buye|7,-7
 stem:buzz|-7,7
 stem:by_the|-7,7
-stem:by_t|-7,7
-stem:cacc|7,-7
-stem:caff|-2,2
-stem:cake|7,-7
-stem:cala|4,-4
-stem:calcet|-8,8
-stem:calcul|-10,10
-stem:calc|-8,8
-stem:calibr|-5,5
-stem:call|2,-2
-stem:calz|8,-8
-stem:cambia|-2,2
+stem:cabl|4,-4
+stem:caccia|5,-5
+stem:cacc|11,-11
+stem:cadu|-5,5
+stem:cafe|-6,6
+stem:cala|-5,5
+stem:calcul|-5,5
+stem:calc|-2,2
+stem:caldai|-3,3
+stem:call_c|8,-8
+stem:call|8,-8
+stem:cambia|-6,6
 stem:cambio|4,-4
-stem:camb|2,-2
-stem:came_i|7,-7
-stem:came_o|-10,10
-stem:came_t|7,-7
-stem:camera|-4,4
-stem:camici|3,-3
-stem:cami|-4,4
-stem:cammin|-5,5
-stem:camm|-4,4
-stem:campeg|-3,3
-stem:camper|11,-11
-stem:camp|10,-10
-stem:camr|-11,11
-stem:canale|-5,5
-stem:cana|-3,3
-stem:cancel|1,-1
-stem:canc|2,-2
-stem:candel|-4,4
-stem:candle|4,-4
+stem:came_i|9,-9
+stem:came_o|-11,11
+stem:came_t|4,-4
+stem:camera|-2,2
+stem:came|-3,3
+stem:camici|-4,4
+stem:cammin|-4,4
+stem:camm|-5,5
+stem:campan|5,-5
+stem:camper|5,-5
+stem:campus|5,-5
+stem:camp|9,-9
+stem:canale|-6,6
+stem:cancel|5,-5
+stem:canc|5,-5
+stem:candid|5,-5
+stem:candle|5,-5
 stem:cand|7,-7
-stem:cane|3,-3
-stem:canile|-6,6
-stem:cani|-7,7
-stem:canned|-10,10
-stem:canoni|-6,6
-stem:cano|-6,6
-stem:cant|5,-5
+stem:cane|4,-4
+stem:cani|-8,8
+stem:canned|-9,9
+stem:cann|5,-5
+stem:canoni|-7,7
+stem:cano|3,-3
+stem:cantie|8,-8
+stem:cantin|-4,4
+stem:capann|-4,4
 stem:caparr|3,-3
-stem:capa|3,-3
-stem:capell|-3,3
+stem:capa|-2,2
+stem:cape|2,-2
 stem:capi|-5,5
-stem:capo|5,-5
-stem:cappel|7,-7
-stem:cappot|4,-4
-stem:capp|9,-9
-stem:caps|8,-8
-stem:captio|-8,8
-stem:car_pa|5,-5
-stem:car_se|-9,9
-stem:car_ta|-8,8
+stem:capo|4,-4
+stem:cappel|4,-4
+stem:cappot|8,-8
+stem:capp|13,-13
+stem:caps|5,-5
+stem:captio|-7,7
+stem:capt|-9,9
+stem:car_pa|9,-9
+stem:car_se|-11,11
 stem:car_wa|4,-4
-stem:car_|-6,6
+stem:car_|-5,5
 stem:carame|-6,6
-stem:cara|-3,3
-stem:carbon|9,-9
-stem:carb|4,-4
-stem:carc|-4,4
+stem:carava|6,-6
+stem:cara|3,-3
+stem:carbon|7,-7
+stem:carb|3,-3
+stem:cardig|5,-5
+stem:cardio|-4,4
 stem:card|5,-5
-stem:care_h|-5,5
-stem:care|-4,4
-stem:carg|6,-6
 stem:carica|-6,6
-stem:cari|-2,2
+stem:cari|-8,8
 stem:carl|8,-8
-stem:carnev|5,-5
-stem:carn|5,-5
-stem:caro|-3,3
-stem:carr|8,-8
-stem:cartuc|4,-4
-stem:cart|-4,4
-stem:casale|-7,7
-stem:casc|4,-4
-stem:casell|-8,8
-stem:casett|6,-6
+stem:carn|3,-3
+stem:carp|6,-6
+stem:carrel|7,-7
+stem:carr|6,-6
+stem:cart|-1,1
+stem:casale|-8,8
+stem:casa|-1,1
+stem:casc|7,-7
+stem:casell|-7,7
 stem:case|-3,3
-stem:cash_a|-5,5
-stem:cashba|3,-3
-stem:cash|5,-5
-stem:casi|-6,6
-stem:casset|6,-6
-stem:castel|5,-5
-stem:cast|2,-2
-stem:catc|-12,12
-stem:caught|-8,8
+stem:cash|1,-1
+stem:casi|-7,7
+stem:casset|-4,4
+stem:cass|-3,3
+stem:castel|9,-9
+stem:cat_|3,-3
+stem:catalo|3,-3
+stem:catani|-5,5
+stem:catc|-8,8
+stem:catena|-3,3
+stem:catene|-5,5
+stem:cateri|4,-4
+stem:cate|-3,3
+stem:caught|-11,11
 stem:caug|-10,10
-stem:caus|7,-7
-stem:cauzio|5,-5
+stem:caus|8,-8
+stem:cauzio|3,-3
 stem:cauz|2,-2
-stem:cavall|8,-8
-stem:cava|9,-9
-stem:cavo|6,-6
-stem:cctv|-7,7
+stem:cavall|6,-6
+stem:cava|8,-8
+stem:cavo|8,-8
+stem:cctv|-6,6
+stem:cedo|2,-2
+stem:cedu|4,-4
 stem:cell|-4,4
-stem:cena|-4,4
-stem:centra|-5,5
-stem:centre|-6,6
-stem:centri|-4,4
-stem:cent|-7,7
-stem:cerami|-5,5
-stem:certif|-2,2
-stem:cert|3,-3
-stem:cestin|6,-6
+stem:cena|-2,2
+stem:centra|-8,8
+stem:centre|-5,5
+stem:cent|-6,6
+stem:cerami|-7,7
+stem:cerc|-3,3
+stem:cere|3,-3
+stem:cernie|-4,4
+stem:cern|-6,6
+stem:cert|2,-2
+stem:cestin|8,-8
 stem:cest|6,-6
-stem:chai|-4,4
 stem:challa|-7,7
-stem:chal|-4,4
-stem:channe|-5,5
-stem:chapel|-8,8
-stem:chap|-7,7
-stem:charge|8,-8
-stem:charit|5,-5
-stem:char|12,-12
-stem:che_|-10,10
-stem:cheape|11,-11
-stem:chea|16,-16
-stem:check_|7,-7
-stem:checki|4,-4
-stem:chec|8,-8
+stem:channe|-7,7
+stem:chan|-3,3
+stem:chapel|-7,7
+stem:chap|-6,6
+stem:charge|6,-6
+stem:charit|4,-4
+stem:char|8,-8
+stem:che_mi|-8,8
+stem:che_|-9,9
+stem:cheape|10,-10
+stem:chea|12,-12
+stem:check_|6,-6
+stem:checki|5,-5
+stem:chec|6,-6
 stem:cheese|3,-3
-stem:chee|-2,2
-stem:chen|4,-4
-stem:cheque|4,-4
-stem:cheq|4,-4
-stem:cher|7,-7
-stem:ches|-6,6
-stem:chew|8,-8
-stem:chiama|-7,7
+stem:cheque|3,-3
+stem:cheq|3,-3
+stem:ches|-7,7
+stem:chew|7,-7
+stem:chiama|-5,5
 stem:chiara|-5,5
-stem:chiavi|7,-7
-stem:chia|3,-3
-stem:chicke|5,-5
+stem:chiavi|8,-8
+stem:chia|4,-4
+stem:chicke|4,-4
+stem:chic|4,-4
 stem:chiede|9,-9
 stem:chiedo|11,-11
-stem:chiesa|-6,6
-stem:chiest|5,-5
-stem:chie|22,-22
+stem:chiest|9,-9
+stem:chie|21,-21
+stem:child_|3,-3
 stem:chil|-5,5
 stem:chim|6,-6
-stem:chin|3,-3
-stem:chiosc|4,-4
-stem:chio|5,-5
-stem:chip|10,-10
+stem:chio|3,-3
+stem:chip|9,-9
 stem:chirop|8,-8
-stem:chir|7,-7
-stem:chiusa|-7,7
-stem:chiusi|-6,6
-stem:chiuso|-2,2
-stem:chiu|-10,10
-stem:choi|3,-3
-stem:choles|-5,5
-stem:choo|9,-9
+stem:chir|5,-5
+stem:chiusa|-8,8
+stem:chiuso|-5,5
+stem:chiu|-8,8
+stem:chlo|-5,5
+stem:chol|-5,5
+stem:choo|10,-10
 stem:choppe|-6,6
-stem:chop|-5,5
-stem:christ|10,-10
+stem:chop|-6,6
+stem:christ|6,-6
 stem:chri|6,-6
-stem:church|3,-3
-stem:chur|5,-5
-stem:ci_han|-3,3
-stem:ci_h|-3,3
-stem:ci_v|-6,6
-stem:cial|-6,6
-stem:ciccio|6,-6
-stem:ciglia|-6,6
-stem:cimi|-4,4
-stem:cinema|4,-4
-stem:cine|5,-5
-stem:cinghi|4,-4
-stem:cing|-7,7
-stem:cintiq|10,-10
-stem:cintur|-6,6
-stem:ciocch|-7,7
-stem:cioc|-7,7
-stem:circui|-6,6
-stem:cister|-6,6
-stem:citofo|-8,8
-stem:cito|-7,7
-stem:city|4,-4
-stem:civi|6,-6
-stem:clai|6,-6
-stem:classe|2,-2
-stem:clas|-3,3
-stem:claw|5,-5
-stem:cleane|4,-4
-stem:cleani|2,-2
-stem:cleare|-2,2
+stem:chucke|4,-4
+stem:chuc|4,-4
+stem:chur|2,-2
+stem:ci_h|-2,2
+stem:ci_v|-5,5
+stem:cicl|4,-4
+stem:cili|-5,5
+stem:cinema|2,-2
+stem:cine|11,-11
+stem:cinghi|6,-6
+stem:cing|-4,4
+stem:cintiq|12,-12
+stem:cintur|-7,7
+stem:cint|6,-6
+stem:ciocch|-8,8
+stem:cioc|-9,9
+stem:circui|-8,8
+stem:circ|-2,2
+stem:cister|-7,7
+stem:cist|-7,7
+stem:citofo|-6,6
+stem:cito|-4,4
+stem:clai|5,-5
+stem:clas|-4,4
+stem:clav|-9,9
+stem:cleane|2,-2
+stem:cleare|-6,6
 stem:clea|8,-8
+stem:clem|-7,7
 stem:client|-2,2
-stem:clie|-4,4
+stem:clie|5,-5
 stem:clinic|-4,4
-stem:clin|2,-2
-stem:clip|9,-9
-stem:cloakr|5,-5
-stem:cloc|-7,7
-stem:closed|-4,4
-stem:clos|-6,6
-stem:clothe|-4,4
-stem:club|-2,2
+stem:cloa|5,-5
+stem:cloc|-5,5
+stem:clos|-7,7
+stem:clot|-4,4
+stem:club|2,-2
 stem:clutch|5,-5
-stem:clut|4,-4
-stem:co_o|2,-2
+stem:clut|5,-5
 stem:coachi|8,-8
-stem:coac|-6,6
-stem:coat_c|-12,12
-stem:coat|8,-8
-stem:cocc|-6,6
+stem:coac|5,-5
+stem:coat_c|-13,13
+stem:coda|-6,6
 stem:code|-7,7
 stem:codice|-6,6
-stem:codi|-5,5
-stem:coffee|6,-6
-stem:coff|3,-3
+stem:codi|-7,7
+stem:coffee|3,-3
+stem:coff|2,-2
 stem:cogn|-3,3
-stem:coin|3,-3
-stem:cola|-6,6
+stem:coin|9,-9
+stem:colazi|-6,6
+stem:cola|-4,4
 stem:cold|3,-3
-stem:colest|-3,3
+stem:colest|-5,5
 stem:cole|-4,4
-stem:collan|8,-8
-stem:collec|6,-6
-stem:colleg|-2,2
-stem:colloc|-11,11
-stem:coll|-4,4
-stem:colore|-7,7
-stem:colour|6,-6
+stem:coli|-5,5
+stem:collau|-5,5
+stem:collea|-5,5
+stem:collec|2,-2
+stem:colleg|-5,5
+stem:colloc|-9,9
+stem:coll|-5,5
+stem:colomb|4,-4
+stem:colore|-6,6
+stem:colori|3,-3
+stem:colour|5,-5
+stem:colo|-4,4
 stem:coltel|5,-5
-stem:colt|9,-9
-stem:comand|-9,9
+stem:colt|5,-5
+stem:comand|-7,7
 stem:coma|-6,6
-stem:comb|3,-3
-stem:come|-1,1
+stem:come|-2,2
 stem:coming|4,-4
+stem:commen|4,-4
+stem:commer|-3,3
 stem:commis|8,-8
 stem:comm|9,-9
-stem:como|-4,4
-stem:compan|4,-4
-stem:compar|-3,3
-stem:compen|2,-2
-stem:compet|5,-5
-stem:compla|-5,5
-stem:comple|-4,4
-stem:compos|5,-5
-stem:compra|12,-12
-stem:compre|-3,3
-stem:compro|7,-7
-stem:comput|6,-6
-stem:comp|11,-11
+stem:compan|5,-5
+stem:compet|9,-9
+stem:compla|-7,7
+stem:comple|-8,8
+stem:compos|4,-4
+stem:compra|8,-8
+stem:compre|3,-3
+stem:compro|6,-6
+stem:comput|8,-8
+stem:comp|9,-9
 stem:comu|2,-2
-stem:concer|2,-2
 stem:concim|-8,8
-stem:concor|4,-4
-stem:conc|2,-2
-stem:condom|-4,4
-stem:cond|2,-2
-stem:confer|8,-8
-stem:confir|-5,5
+stem:concor|11,-11
+stem:condiv|-7,7
+stem:confer|5,-5
+stem:confir|-9,9
 stem:conf|3,-3
 stem:conged|-6,6
-stem:conges|4,-4
-stem:cong|-3,3
+stem:cong|-2,2
 stem:coni|3,-3
-stem:conn|7,-7
-stem:conseg|-6,6
-stem:consol|-7,7
-stem:consul|4,-4
-stem:contai|-7,7
-stem:contan|1,-1
-stem:contat|-12,12
-stem:contin|6,-6
-stem:contro|-3,3
-stem:cont|1,-1
-stem:conven|7,-7
-stem:conver|12,-12
-stem:convey|-8,8
-stem:conv|2,-2
-stem:coop|2,-2
-stem:copa|3,-3
-stem:copert|-3,3
-stem:cope|-6,6
-stem:coppet|8,-8
-stem:copp|-2,2
-stem:copr|4,-4
-stem:cora|5,-5
-stem:cord|5,-5
-stem:corean|-6,6
-stem:core|-4,4
-stem:cornet|3,-3
-stem:cornic|-10,10
-stem:corona|4,-4
-stem:coro|10,-10
-stem:corpus|12,-12
-stem:corp|11,-11
-stem:correg|-7,7
-stem:corren|4,-4
-stem:corris|3,-3
-stem:corr|2,-2
-stem:cors|-11,11
-stem:cosc|-7,7
-stem:costan|6,-6
-stem:costar|6,-6
-stem:costat|6,-6
-stem:costco|-3,3
-stem:costum|-5,5
-stem:cost|13,-13
-stem:cott|-5,5
-stem:coul|3,-3
-stem:coumad|-7,7
+stem:conn|6,-6
+stem:conseg|-1,1
+stem:conser|4,-4
+stem:consol|-8,8
+stem:consul|8,-8
+stem:consum|-4,4
+stem:cons|3,-3
+stem:contai|-8,8
+stem:contan|6,-6
+stem:contat|-15,15
+stem:conten|-4,4
+stem:contes|5,-5
+stem:contin|7,-7
+stem:contri|2,-2
+stem:contro|3,-3
+stem:cont|2,-2
+stem:conven|6,-6
+stem:conver|11,-11
+stem:conv|9,-9
+stem:cook|3,-3
+stem:cooper|3,-3
+stem:coop|4,-4
+stem:copa|4,-4
+stem:copert|-4,4
+stem:cope|-9,9
+stem:coppet|10,-10
+stem:coppia|-5,5
+stem:copp|2,-2
+stem:cora|7,-7
+stem:corean|-7,7
+stem:cornic|-8,8
+stem:coro|4,-4
+stem:corpus|9,-9
+stem:corp|10,-10
+stem:corrad|7,-7
+stem:correg|-9,9
+stem:corren|5,-5
+stem:corr|-2,2
+stem:cors|-9,9
+stem:cosc|-8,8
+stem:costat|5,-5
+stem:costum|-3,3
+stem:cost|19,-19
+stem:couc|4,-4
+stem:coul|4,-4
 stem:counci|3,-3
-stem:coun|-10,10
-stem:coup|2,-2
-stem:course|2,-2
-stem:cour|4,-4
-stem:cousin|8,-8
-stem:cous|10,-10
-stem:covere|3,-3
-stem:cove|-2,2
+stem:counse|5,-5
+stem:coun|-8,8
+stem:course|3,-3
+stem:cousin|7,-7
+stem:cous|9,-9
+stem:cove|1,-1
+stem:cracke|4,-4
 stem:crac|-7,7
-stem:cram|-9,9
-stem:cranic|-7,7
-stem:cran|-5,5
-stem:crea|5,-5
+stem:cram|-7,7
+stem:cran|-7,7
+stem:crat|7,-7
 stem:creden|-7,7
 stem:credit|3,-3
 stem:crem|4,-4
 stem:cresim|-5,5
-stem:cres|-3,3
-stem:cric|-3,3
-stem:cristi|9,-9
-stem:cris|6,-6
-stem:crocie|5,-5
-stem:crowdf|5,-5
-stem:crow|-3,3
-stem:cruise|-6,6
-stem:cryi|8,-8
-stem:crypto|9,-9
-stem:cryp|8,-8
-stem:cubi|-5,5
-stem:cuccet|-11,11
-stem:cucc|-13,13
-stem:cuci|-3,3
-stem:cugi|-5,5
+stem:cric|-7,7
+stem:cristi|6,-6
+stem:cris|9,-9
+stem:critic|-5,5
+stem:crocch|-3,3
+stem:crocie|6,-6
+stem:cros|6,-6
+stem:cruise|-4,4
+stem:crui|-4,4
+stem:crying|6,-6
+stem:crypto|6,-6
+stem:cryp|6,-6
+stem:cubi|-7,7
+stem:cuccet|-12,12
+stem:cucc|-3,3
+stem:cucina|-8,8
+stem:cuci|-7,7
+stem:cuffie|6,-6
+stem:cuff|5,-5
+stem:cugina|-4,4
+stem:cull|-8,8
 stem:cups|-4,4
-stem:cura|8,-8
+stem:cura|9,-9
 stem:cure|5,-5
-stem:curl|-9,9
-stem:curr|2,-2
-stem:curv|-5,5
-stem:cuscin|6,-6
-stem:cusc|5,-5
-stem:cushio|8,-8
-stem:cush|7,-7
-stem:custom|-4,4
-stem:cust|-2,2
-stem:cutt|6,-6
-stem:d_like|-5,5
-stem:d_li|-9,9
-stem:da_c|-5,5
-stem:da_dar|3,-3
-stem:da_d|3,-3
-stem:da_pag|3,-3
-stem:da_p|-1,1
-stem:da_ris|6,-6
-stem:da_r|6,-6
-stem:dall|8,-8
-stem:danc|-3,3
-stem:dann|9,-9
-stem:date|-3,3
-stem:dati|12,-12
-stem:dato|6,-6
-stem:daught|3,-3
-stem:daug|-9,9
-stem:day_ra|6,-6
-stem:daycar|5,-5
-stem:dayc|5,-5
+stem:curl|-6,6
+stem:curr|5,-5
+stem:curv|-8,8
+stem:cuscin|8,-8
+stem:cusc|9,-9
+stem:cushio|9,-9
+stem:cush|11,-11
+stem:custom|-1,1
+stem:cust|-4,4
+stem:cutter|6,-6
+stem:cutt|4,-4
+stem:cycl|-6,6
+stem:d_like|-8,8
+stem:d_li|-7,7
+stem:da_c|-7,7
+stem:da_pag|2,-2
+stem:da_pre|-6,6
+stem:da_p|-2,2
+stem:da_sal|2,-2
+stem:da_s|2,-2
+stem:dair|6,-6
+stem:dall|7,-7
+stem:dann|6,-6
+stem:darg|6,-6
+stem:dart|-5,5
+stem:data|6,-6
+stem:dati|4,-4
+stem:dato|7,-7
+stem:daught|-4,4
+stem:daug|4,-4
+stem:day_ra|8,-8
+stem:day_|5,-5
+stem:daycar|3,-3
+stem:dayc|3,-3
 stem:days|4,-4
-stem:deadli|-7,7
-stem:dead|-5,5
-stem:deal|7,-7
-stem:dean|5,-5
-stem:debb|-7,7
-stem:debito|4,-4
-stem:debi|6,-6
-stem:debt|4,-4
-stem:decide|11,-11
-stem:deci|13,-13
-stem:declin|17,-17
-stem:decl|15,-15
-stem:decora|6,-6
-stem:deco|-11,11
-stem:deduct|9,-9
-stem:dedu|8,-8
-stem:degl|5,-5
-stem:degree|-4,4
+stem:deadli|-6,6
+stem:dead|-10,10
+stem:deal|8,-8
+stem:debb|-8,8
+stem:debite|3,-3
+stem:debito|6,-6
+stem:debi|5,-5
+stem:debt|7,-7
+stem:dece|-3,3
+stem:decide|7,-7
+stem:deci|9,-9
+stem:declin|15,-15
+stem:decl|10,-10
+stem:decora|4,-4
+stem:deco|-4,4
+stem:deduct|6,-6
+stem:dedu|9,-9
+stem:deep|5,-5
+stem:degl|7,-7
+stem:degree|-7,7
 stem:degr|-4,4
-stem:delive|-3,3
-stem:deli|-1,1
-stem:dell|2,-2
-stem:demand|3,-3
-stem:dema|4,-4
-stem:dentis|7,-7
-stem:dent|5,-5
+stem:dell|7,-7
+stem:dentis|2,-2
+stem:dentro|5,-5
+stem:dent|4,-4
 stem:deposi|3,-3
-stem:depo|2,-2
+stem:depo|5,-5
 stem:derb|-5,5
-stem:dermot|10,-10
+stem:dermot|8,-8
 stem:derm|10,-10
-stem:design|4,-4
-stem:desi|7,-7
-stem:detent|6,-6
-stem:dete|-3,3
-stem:detraz|7,-7
-stem:dett|17,-17
-stem:develo|5,-5
-stem:deve|5,-5
-stem:devo|7,-7
+stem:desk|-5,5
+stem:deta|5,-5
+stem:detect|-7,7
+stem:dete|-4,4
+stem:detraz|4,-4
+stem:detr|6,-6
+stem:dett|14,-14
+stem:deve|2,-2
+stem:devo|14,-14
 stem:dice|-3,3
-stem:dich|-4,4
-stem:dick|-11,11
-stem:didnt_|8,-8
-stem:didn|10,-10
-stem:died|-4,4
-stem:diesel|8,-8
-stem:dies|8,-8
-stem:diet|-5,5
-stem:differ|6,-6
-stem:diff|3,-3
+stem:dick|-10,10
+stem:didnt_|6,-6
+stem:didn|8,-8
+stem:died|-7,7
+stem:diesel|3,-3
+stem:dies|5,-5
+stem:digi|-3,3
 stem:dilu|-10,10
-stem:diment|-9,9
-stem:dime|-8,8
-stem:dina|4,-4
-stem:dini|8,-8
-stem:dinner|-5,5
-stem:dinn|-4,4
-stem:dire|4,-4
-stem:diri|4,-4
-stem:discou|4,-4
-stem:disc|2,-2
-stem:disdet|4,-4
-stem:disney|4,-4
-stem:disn|4,-4
-stem:displa|5,-5
-stem:disp|7,-7
-stem:distri|-5,5
-stem:dist|-2,2
-stem:dita|13,-13
+stem:diment|-5,5
+stem:dining|5,-5
+stem:dini|4,-4
+stem:dinner|-2,2
+stem:dinn|-2,2
+stem:diplom|-4,4
+stem:dipl|-4,4
+stem:dire|5,-5
+stem:diritt|7,-7
+stem:diri|8,-8
+stem:discou|3,-3
+stem:disc|3,-3
+stem:displa|7,-7
+stem:disp|8,-8
+stem:distin|-7,7
+stem:dist|-8,8
+stem:dita|12,-12
+stem:ditt|2,-2
+stem:diva|-2,2
 stem:divide|3,-3
-stem:divi|-2,2
-stem:doccia|-4,4
-stem:doctor|-3,3
-stem:doct|-2,2
-stem:dog_|6,-6
-stem:dogs|4,-4
-stem:dolc|4,-4
-stem:dollar|7,-7
-stem:doll|9,-9
-stem:doma|-4,4
+stem:divisa|-3,3
+stem:diviso|4,-4
+stem:divi|-1,1
+stem:dog_|5,-5
+stem:dollar|9,-9
+stem:doll|7,-7
 stem:dome|3,-3
-stem:domino|4,-4
-stem:domi|5,-5
-stem:donazi|4,-4
-stem:dona|-3,3
-stem:done|-4,4
-stem:dont|3,-3
+stem:domino|5,-5
+stem:domi|4,-4
+stem:donati|3,-3
+stem:donazi|3,-3
+stem:dona|-2,2
+stem:done|-7,7
 stem:doodle|7,-7
-stem:dood|5,-5
-stem:doorma|5,-5
-stem:door|-10,10
-stem:dopo|-11,11
-stem:doppia|11,-11
+stem:dood|8,-8
+stem:door|-9,9
+stem:dopo|-10,10
+stem:doppia|8,-8
+stem:doppio|5,-5
+stem:dopp|9,-9
 stem:dorm|-6,6
 stem:dose|-5,5
-stem:dottor|-11,11
-stem:dott|-7,7
-stem:double|3,-3
-stem:doug|-8,8
-stem:dove|2,-2
-stem:dovreb|8,-8
-stem:dovr|11,-11
-stem:dovuta|5,-5
-stem:dovu|3,-3
-stem:down|-8,8
-stem:draf|-7,7
-stem:drag|-6,6
-stem:dran|-5,5
-stem:drawer|-7,7
-stem:draw|-6,6
-stem:drea|3,-3
-stem:dres|9,-9
-stem:drew|-5,5
-stem:dril|-6,6
-stem:drivin|5,-5
-stem:driv|-2,2
+stem:dottor|-6,6
+stem:dott|-5,5
+stem:double|-5,5
+stem:dove|-2,2
+stem:dovreb|9,-9
+stem:dovrei|5,-5
+stem:dovr|9,-9
+stem:down|2,-2
+stem:doze|3,-3
+stem:dran|-4,4
+stem:draw|-5,5
+stem:dres|11,-11
+stem:drew|-2,2
+stem:dril|-7,7
+stem:driver|3,-3
+stem:driv|3,-3
 stem:droppe|5,-5
-stem:droppi|6,-6
-stem:drop|-2,2
-stem:drov|-6,6
-stem:dual|10,-10
-stem:dublin|-4,4
-stem:ducati|-8,8
-stem:duca|-6,6
-stem:dues|2,-2
-stem:dyso|5,-5
+stem:drop|-4,4
+stem:drov|-8,8
+stem:drug|5,-5
+stem:dual|6,-6
+stem:ducati|-11,11
+stem:duca|-8,8
+stem:dues|5,-5
+stem:duncan|7,-7
+stem:dunc|6,-6
+stem:dunn|5,-5
+stem:duol|-5,5
+stem:dyla|-7,7
+stem:dyso|6,-6
 stem:e_di|4,-4
-stem:each|-1,1
-stem:early_|5,-5
-stem:earl|-3,3
-stem:earned|-4,4
+stem:earned|-5,5
 stem:earn|11,-11
-stem:ebay|5,-5
-stem:ebik|6,-6
-stem:ecogra|4,-4
-stem:econom|-5,5
-stem:econ|-6,6
-stem:editio|4,-4
-stem:edit|4,-4
-stem:ediz|5,-5
+stem:ebay|4,-4
+stem:ebik|10,-10
+stem:editio|5,-5
+stem:editor|-4,4
 stem:eggs|7,-7
-stem:electr|9,-9
-stem:elec|8,-8
-stem:elettr|10,-10
+stem:elde|-6,6
+stem:electr|8,-8
+stem:elec|11,-11
+stem:eletto|-9,9
+stem:elettr|7,-7
 stem:elet|-2,2
-stem:elli|-8,8
-stem:emdr|11,-11
-stem:emerge|10,-10
-stem:emer|8,-8
-stem:emma|-4,4
-stem:emptie|-5,5
-stem:empt|-8,8
-stem:ends|-16,16
-stem:ener|5,-5
-stem:engine|6,-6
-stem:engi|4,-4
-stem:engrav|6,-6
-stem:engr|6,-6
-stem:ente|3,-3
-stem:entrat|3,-3
-stem:entr|-3,3
-stem:epigra|-10,10
-stem:eravam|-7,7
+stem:elli|-9,9
+stem:emdr|9,-9
+stem:emerge|7,-7
+stem:emer|9,-9
+stem:empt|-6,6
+stem:ends|-15,15
+stem:engi|3,-3
+stem:entrar|-7,7
+stem:entr|-1,1
+stem:envelo|-5,5
+stem:enve|-2,2
+stem:epig|-9,9
+stem:eravam|-8,8
 stem:erav|-8,8
-stem:ergo|7,-7
-stem:errore|-5,5
-stem:erro|-8,8
-stem:esclus|6,-6
-stem:escl|7,-7
-stem:escurs|9,-9
+stem:ergo|4,-4
+stem:errore|-8,8
+stem:erro|-12,12
+stem:esca|-7,7
+stem:escurs|6,-6
 stem:escu|8,-8
-stem:espo|-7,7
-stem:estate|5,-5
-stem:esta|5,-5
-stem:este|3,-3
-stem:estima|11,-11
+stem:essa|-7,7
+stem:esselu|4,-4
+stem:essere|-4,4
+stem:estate|3,-3
+stem:esta|6,-6
+stem:estima|12,-12
 stem:esting|-7,7
-stem:esti|7,-7
-stem:estrat|6,-6
-stem:etic|4,-4
-stem:etsy|-8,8
-stem:etto|3,-3
-stem:eutiro|-6,6
-stem:euti|-4,4
-stem:evenin|-9,9
+stem:esti|4,-4
+stem:etto|4,-4
+stem:europe|-7,7
+stem:eutiro|-4,4
+stem:evenin|-4,4
+stem:even|-3,3
 stem:everyw|13,-13
-stem:ever|3,-3
-stem:evitat|8,-8
-stem:evit|7,-7
-stem:exam|-8,8
-stem:exit|-4,4
-stem:expens|11,-11
-stem:expe|4,-4
-stem:extens|-4,4
-stem:exte|-6,6
-stem:extrac|4,-4
-stem:extr|14,-14
+stem:ever|6,-6
+stem:evitat|12,-12
+stem:evit|10,-10
+stem:exam|-7,7
+stem:exch|-4,4
+stem:exit|-5,5
+stem:expa|-7,7
+stem:expect|-4,4
+stem:expens|8,-8
+stem:expe|6,-6
+stem:expl|-5,5
+stem:extr|6,-6
 stem:eye_dr|6,-6
-stem:eye_|9,-9
+stem:eye_|7,-7
+stem:f_24|-3,3
 stem:fabbro|3,-3
 stem:fabb|3,-3
-stem:faccia|7,-7
-stem:faccio|8,-8
-stem:facc|9,-9
-stem:factor|8,-8
-stem:fact|9,-9
-stem:fagg|6,-6
-stem:fahren|-8,8
-stem:fahr|-9,9
-stem:fail|8,-8
+stem:faccia|4,-4
+stem:faccio|7,-7
+stem:facc|13,-13
+stem:face|-5,5
+stem:factor|7,-7
+stem:fact|8,-8
+stem:fahren|-9,9
+stem:fahr|-8,8
+stem:fail|11,-11
 stem:fair|3,-3
-stem:fake|4,-4
-stem:fall|3,-3
-stem:fals|-6,6
-stem:famigl|5,-5
-stem:family|-6,6
-stem:fantac|-7,7
-stem:fant|-8,8
-stem:fare|-2,2
-stem:farina|-5,5
-stem:fari|-5,5
-stem:farmac|2,-2
-stem:farm|2,-2
-stem:fasc|-4,4
-stem:fast|-11,11
-stem:fattur|13,-13
-stem:fatt|1,-1
+stem:fall|8,-8
+stem:family|-2,2
+stem:fami|5,-5
+stem:fantas|-6,6
+stem:fant|-6,6
+stem:fare|5,-5
+stem:farina|-9,9
+stem:fari|-6,6
+stem:farmac|4,-4
+stem:farm|7,-7
+stem:fast|-10,10
+stem:fattur|12,-12
+stem:fatt|2,-2
 stem:faul|-6,6
-stem:favour|-9,9
+stem:favori|-8,8
 stem:favo|-13,13
-stem:feel|5,-5
+stem:feed|-3,3
+stem:feel|7,-7
 stem:fees|2,-2
-stem:felt|5,-5
-stem:fenc|6,-6
-stem:fermat|-4,4
-stem:ferm|-10,10
-stem:ferrit|-6,6
-stem:ferr|2,-2
-stem:festiv|5,-5
-stem:fest|10,-10
-stem:fida|5,-5
-stem:fiel|-4,4
-stem:fier|5,-5
+stem:feli|-5,5
+stem:fell|5,-5
+stem:felp|5,-5
+stem:felt|11,-11
+stem:fenc|5,-5
+stem:feri|-3,3
+stem:fermen|-8,8
+stem:ferm|-4,4
+stem:ferrag|8,-8
+stem:ferram|5,-5
+stem:ferret|-9,9
+stem:festiv|10,-10
+stem:fest|4,-4
+stem:fetc|-4,4
+stem:fido|4,-4
+stem:fiel|-5,5
+stem:fien|-3,3
+stem:fier|2,-2
 stem:figlia|-3,3
-stem:figl|-4,4
-stem:figure|6,-6
-stem:figu|3,-3
-stem:file|-6,6
+stem:figlio|-2,2
+stem:figl|-3,3
+stem:figure|7,-7
+stem:file|-4,4
 stem:fili|5,-5
-stem:fill|-4,4
-stem:film|-5,5
-stem:filo|3,-3
-stem:filter|4,-4
-stem:filtro|-6,6
-stem:filt|-9,9
-stem:finalm|3,-3
+stem:filtro|-9,9
+stem:filt|-7,7
 stem:financ|10,-10
-stem:findom|6,-6
+stem:fina|3,-3
 stem:find|9,-9
-stem:fine|10,-10
-stem:fing|-5,5
+stem:fine|6,-6
+stem:finger|-6,6
+stem:fing|-6,6
 stem:finisc|-9,9
-stem:finish|-9,9
-stem:finita|-4,4
-stem:finite|-7,7
 stem:finiti|-4,4
-stem:finito|-5,5
+stem:finito|-8,8
 stem:fini|-12,12
-stem:fino_a|6,-6
-stem:fior|5,-5
-stem:fire|10,-10
+stem:fino_a|-2,2
+stem:fino|-5,5
+stem:firewo|4,-4
+stem:fire|13,-13
 stem:firm|3,-3
-stem:first_|-7,7
+stem:first_|-3,3
 stem:firs|-3,3
-stem:fitted|8,-8
-stem:fittin|6,-6
-stem:fitt|14,-14
-stem:five|5,-5
-stem:fixe|7,-7
-stem:fixi|-4,4
-stem:flas|6,-6
-stem:flat|3,-3
-stem:flig|-6,6
-stem:flir|8,-8
+stem:fisc|3,-3
+stem:fishin|-8,8
+stem:fisica|-6,6
+stem:fisi|-5,5
+stem:fitted|11,-11
+stem:fittin|4,-4
+stem:fitt|13,-13
+stem:fixing|5,-5
+stem:flatma|4,-4
+stem:flat|5,-5
+stem:flea|4,-4
+stem:flig|-2,2
 stem:floate|6,-6
-stem:floa|13,-13
-stem:flou|-7,7
-stem:flower|7,-7
-stem:flow|9,-9
-stem:flui|-7,7
+stem:floa|14,-14
+stem:floo|5,-5
+stem:flou|-4,4
+stem:flower|5,-5
+stem:flow|4,-4
+stem:flui|-8,8
 stem:flye|-8,8
-stem:focacc|-7,7
-stem:foca|-7,7
-stem:fold|4,-4
-stem:follow|-9,9
-stem:foll|5,-5
-stem:fondo_|7,-7
+stem:focacc|-3,3
+stem:foil|-3,3
+stem:follia|12,-12
+stem:follow|-5,5
+stem:fondo_|5,-5
 stem:fondot|-9,9
 stem:fond|4,-4
-stem:food|3,-3
-stem:footba|4,-4
-stem:forbic|4,-4
-stem:forb|4,-4
-stem:foreig|-5,5
-stem:forf|7,-7
-stem:formag|4,-4
-stem:form|4,-4
+stem:food|8,-8
+stem:footba|6,-6
+stem:foot|2,-2
+stem:forbic|5,-5
+stem:foreca|7,-7
+stem:foreig|-6,6
+stem:forgot|3,-3
+stem:formag|5,-5
+stem:form|-3,3
+stem:fornit|2,-2
+stem:forn|-1,1
 stem:fors|11,-11
-stem:fotogr|3,-3
-stem:foto|2,-2
-stem:foun|-5,5
-stem:frames|-7,7
-stem:fram|-6,6
-stem:franto|4,-4
-stem:fran|1,-1
-stem:frec|-4,4
-stem:freddi|-9,9
-stem:freeze|-4,4
+stem:fotogr|-3,3
+stem:frames|-13,13
+stem:fram|-8,8
+stem:franch|4,-4
+stem:fran|4,-4
+stem:fratel|-4,4
+stem:frat|-2,2
+stem:frecce|-7,7
+stem:frec|-7,7
+stem:fred|-8,8
+stem:free|-2,2
 stem:french|-5,5
-stem:fren|-5,5
-stem:freque|-7,7
-stem:freq|-7,7
-stem:fres|3,-3
-stem:fridge|-3,3
-stem:friend|-4,4
-stem:friggi|7,-7
-stem:from|-4,4
+stem:fren|-4,4
+stem:freq|-10,10
+stem:frie|5,-5
+stem:friggi|10,-10
+stem:frit|-4,4
+stem:from|7,-7
 stem:fron|-3,3
-stem:frulla|5,-5
-stem:frut|2,-2
-stem:fuel|2,-2
-stem:full|2,-2
-stem:fund|9,-9
-stem:fune|-10,10
-stem:funico|5,-5
-stem:funi|5,-5
-stem:fuoc|4,-4
-stem:fuorib|9,-9
-stem:fuor|-3,3
-stem:furgon|3,-3
-stem:furg|-3,3
-stem:furt|4,-4
-stem:fust|6,-6
-stem:gabbia|-11,11
-stem:gabb|-9,9
-stem:gain|-6,6
-stem:gall|7,-7
-stem:game|-2,2
-stem:gamm|-6,6
-stem:garage|-4,4
-stem:garanz|6,-6
-stem:garden|3,-3
-stem:gas_|-8,8
+stem:fros|-4,4
+stem:frulla|6,-6
+stem:frut|3,-3
+stem:fuel|3,-3
+stem:full|6,-6
+stem:fund|12,-12
+stem:fune|-2,2
+stem:furn|3,-3
+stem:gabbia|-13,13
+stem:gabb|-11,11
+stem:gall|9,-9
+stem:gamb|6,-6
+stem:garage|-8,8
+stem:garanz|7,-7
+stem:gara|-4,4
+stem:garden|9,-9
+stem:gas_|-6,6
 stem:gate_c|-6,6
 stem:gatewa|-11,11
-stem:gate|-10,10
-stem:gatt|2,-2
-stem:gaug|-6,6
-stem:gave|-1,1
-stem:gavi|7,-7
-stem:gela|5,-5
+stem:gate|-13,13
+stem:gaug|-9,9
+stem:gave|1,-1
+stem:gelato|3,-3
+stem:gela|4,-4
+stem:geme|3,-3
 stem:gemm|9,-9
-stem:genera|3,-3
-stem:gennai|7,-7
+stem:genera|4,-4
+stem:gene|4,-4
+stem:gennai|9,-9
 stem:genn|7,-7
-stem:genova|-8,8
 stem:geno|-7,7
-stem:geom|4,-4
-stem:gess|4,-4
-stem:gest|-2,2
-stem:get_|-7,7
-stem:gets|5,-5
-stem:gettin|-7,7
-stem:getton|4,-4
-stem:gett|-3,3
-stem:ghiacc|3,-3
-stem:giac|-6,6
-stem:gian|-4,4
+stem:gent|-7,7
+stem:geomet|4,-4
+stem:gess|7,-7
+stem:gest|-3,3
+stem:getton|3,-3
+stem:gett|-5,5
+stem:ghiacc|4,-4
+stem:ghia|-4,4
+stem:giac|-4,4
+stem:gian|-8,8
 stem:giappo|4,-4
-stem:giap|4,-4
+stem:giap|5,-5
 stem:giardi|5,-5
 stem:giar|7,-7
-stem:gift|6,-6
-stem:giga|-4,4
-stem:gimm|-9,9
-stem:gino|-10,10
-stem:giocat|3,-3
-stem:gioc|5,-5
-stem:giorna|18,-18
-stem:giorni|-4,4
-stem:giorno|-7,7
-stem:gior|6,-6
+stem:gift|7,-7
+stem:ginocc|-6,6
+stem:gino|-8,8
+stem:gioc|13,-13
+stem:giorna|14,-14
+stem:giorni|-5,5
+stem:giorno|-5,5
+stem:gior|14,-14
+stem:giradi|7,-7
 stem:girato|-4,4
-stem:gira|-2,2
-stem:giro|-4,4
-stem:gita|2,-2
-stem:giubbo|-11,11
-stem:giub|-7,7
-stem:giulio|-6,6
-stem:giur|-6,6
-stem:give|9,-9
-stem:glacie|-7,7
-stem:glasse|-4,4
-stem:glasto|7,-7
-stem:glaz|-8,8
-stem:glov|2,-2
-stem:gmat|-5,5
-stem:goal|-6,6
-stem:goes_u|-7,7
-stem:going_|4,-4
-stem:goin|5,-5
-stem:gommis|5,-5
-stem:gommon|-7,7
-stem:gomm|-6,6
+stem:giro|-3,3
+stem:gita|7,-7
+stem:giubbo|-10,10
+stem:giub|-9,9
+stem:giul|-4,4
+stem:giuria|-9,9
+stem:giur|-8,8
+stem:give|5,-5
+stem:glacie|-8,8
+stem:glac|-7,7
+stem:glasse|-7,7
+stem:glasto|8,-8
+stem:glas|7,-7
+stem:glaz|-6,6
+stem:glie|4,-4
+stem:glor|-9,9
+stem:gloves|-5,5
+stem:glov|-6,6
+stem:goal|3,-3
+stem:goes_u|-9,9
+stem:goes|-5,5
+stem:going_|11,-11
+stem:goin|9,-9
+stem:golfin|6,-6
+stem:golf|4,-4
+stem:gommis|3,-3
+stem:gommon|-8,8
 stem:gone|2,-2
-stem:gonna_|6,-6
-stem:gonn|6,-6
-stem:good|-5,5
-stem:got_ou|-8,8
-stem:got_|-7,7
-stem:grab|4,-4
-stem:grac|8,-8
-stem:graded|-8,8
-stem:grad|-3,3
-stem:graf|-10,10
-stem:gram|9,-9
-stem:granda|-3,3
-stem:grandd|3,-3
+stem:gonn|3,-3
+stem:good|-8,8
+stem:got_|-10,10
+stem:grac|6,-6
+stem:graded|-9,9
+stem:gradin|-6,6
+stem:gradua|-6,6
+stem:grad|-6,6
+stem:graf|-8,8
+stem:grammi|-5,5
+stem:gram|10,-10
+stem:granda|3,-3
 stem:grande|4,-4
 stem:grandm|3,-3
-stem:grands|4,-4
-stem:gran|3,-3
-stem:gras|6,-6
-stem:gratis|-5,5
-stem:gratta|7,-7
-stem:grat|3,-3
-stem:grazie|5,-5
-stem:graz|11,-11
-stem:gree|-6,6
-stem:greg|3,-3
-stem:grembi|-3,3
+stem:grandp|-4,4
+stem:gran|5,-5
+stem:grap|5,-5
+stem:gras|5,-5
+stem:gratta|4,-4
+stem:grav|-6,6
+stem:grazie|7,-7
+stem:graz|6,-6
+stem:greg|5,-5
+stem:grembi|-7,7
 stem:grem|-5,5
-stem:grip|6,-6
-stem:grocer|5,-5
-stem:groc|12,-12
-stem:groo|-3,3
-stem:grossi|3,-3
-stem:gros|7,-7
-stem:ground|4,-4
-stem:grou|-4,4
+stem:grig|-9,9
+stem:grip|11,-11
+stem:grocer|9,-9
+stem:groc|7,-7
+stem:groo|3,-3
+stem:ground|10,-10
 stem:grow|-7,7
-stem:grup|5,-5
-stem:guadag|3,-3
-stem:guad|6,-6
-stem:guan|-4,4
-stem:guardi|-9,9
-stem:guar|-5,5
-stem:gues|-7,7
-stem:guil|-6,6
-stem:guin|4,-4
-stem:guitar|8,-8
-stem:guit|9,-9
-stem:gustin|-9,9
-stem:gust|-12,12
-stem:hail|6,-6
-stem:haircu|4,-4
-stem:hair|7,-7
-stem:halfor|6,-6
-stem:half|2,-2
-stem:hallwa|-8,8
-stem:hall|-6,6
-stem:hand|9,-9
-stem:hann|7,-7
-stem:harnes|-5,5
-stem:harn|-5,5
-stem:has_to|-2,2
-stem:has_|-10,10
+stem:guadag|8,-8
+stem:guad|4,-4
+stem:guanti|-6,6
+stem:guardi|-8,8
+stem:guests|4,-4
+stem:gues|-10,10
+stem:guid|-3,3
+stem:guil|-7,7
+stem:guitar|7,-7
+stem:guit|6,-6
+stem:gustin|-10,10
+stem:gust|-13,13
+stem:gutter|4,-4
+stem:gutt|4,-4
+stem:haircu|6,-6
+stem:hair|9,-9
+stem:halfor|10,-10
+stem:half|8,-8
+stem:hallwa|-6,6
+stem:hall|-3,3
+stem:hambur|5,-5
+stem:hamb|7,-7
+stem:hamm|-5,5
+stem:hamper|5,-5
+stem:hand|13,-13
+stem:hann|5,-5
+stem:harold|-8,8
+stem:haro|-6,6
+stem:has_to|-7,7
+stem:has_|-8,8
 stem:haul|3,-3
-stem:have_t|6,-6
-stem:havent|8,-8
-stem:have|4,-4
-stem:hba_1_|-5,5
-stem:hba_|-5,5
-stem:headsh|4,-4
-stem:hear|-7,7
-stem:heat_p|6,-6
+stem:have_t|5,-5
+stem:have|5,-5
+stem:headph|3,-3
+stem:head|-2,2
+stem:health|-4,4
+stem:heal|-6,6
+stem:hearin|-3,3
+stem:hear|-6,6
+stem:heat_p|4,-4
 stem:heatin|-3,3
-stem:heat|-8,8
-stem:hedg|7,-7
-stem:height|-6,6
-stem:held|4,-4
+stem:heat|-3,3
+stem:hedg|6,-6
+stem:held|8,-8
 stem:helmet|-9,9
-stem:helm|-11,11
-stem:helpli|-11,11
-stem:help|-10,10
-stem:hend|-4,4
-stem:here|-7,7
-stem:high|-4,4
-stem:hire|5,-5
-stem:hist|-7,7
-stem:ho_chi|5,-5
-stem:ho_c|5,-5
-stem:hold|3,-3
-stem:holida|6,-6
-stem:holi|3,-3
-stem:home|10,-10
-stem:hoodie|9,-9
-stem:hood|7,-7
-stem:hors|5,-5
+stem:helm|-14,14
+stem:helpli|-12,12
+stem:help|-2,2
+stem:henn|5,-5
+stem:here|-9,9
+stem:hire|6,-6
+stem:his_bi|5,-5
+stem:his_|6,-6
+stem:histor|-6,6
+stem:hist|-8,8
+stem:ho_chi|4,-4
+stem:ho_c|3,-3
+stem:hockey|4,-4
+stem:hock|4,-4
+stem:hold|-5,5
+stem:holida|4,-4
+stem:holi|2,-2
+stem:home|7,-7
+stem:hono|-4,4
+stem:hoodie|7,-7
+stem:hood|5,-5
+stem:hook|-5,5
+stem:hope|-5,5
+stem:hopi|3,-3
+stem:hors|7,-7
+stem:hose|4,-4
 stem:hospit|6,-6
-stem:hosp|-3,3
-stem:hostel|3,-3
-stem:host|-4,4
+stem:hostel|2,-2
+stem:host|-3,3
 stem:hote|-2,2
 stem:hour|4,-4
-stem:house_|6,-6
-stem:humidi|-8,8
-stem:humi|-8,8
-stem:hydrau|9,-9
-stem:hymn|-10,10
-stem:i_miei|-4,4
-stem:i_mi|-2,2
-stem:i_wa|5,-5
-stem:ibup|-5,5
-stem:ice_cr|-3,3
-stem:icloud|5,-5
-stem:iclo|5,-5
-stem:idea|12,-12
-stem:idraul|6,-6
-stem:ielt|-4,4
-stem:if_i|5,-5
-stem:igie|5,-5
-stem:ikea|2,-2
-stem:ilar|5,-5
-stem:imba|-5,5
-stem:imbi|3,-3
+stem:house_|8,-8
+stem:humidi|-10,10
+stem:humi|-7,7
+stem:husb|7,-7
+stem:hydrau|10,-10
+stem:hymn|-12,12
+stem:i_miei|2,-2
+stem:i_mi|3,-3
+stem:ibup|-8,8
+stem:icloud|4,-4
+stem:idea|7,-7
+stem:idraul|5,-5
+stem:idra|5,-5
+stem:ielt|-10,10
+stem:if_i|4,-4
+stem:ikea|4,-4
+stem:ilaria|7,-7
+stem:ilar|7,-7
 stem:imbott|-7,7
-stem:imbo|-12,12
-stem:impact|6,-6
-stem:impara|-4,4
-stem:impa|3,-3
-stem:impe|5,-5
-stem:impian|3,-3
-stem:impi|4,-4
+stem:imbo|-13,13
+stem:impast|4,-4
+stem:impa|9,-9
+stem:impe|6,-6
+stem:impi|5,-5
+stem:implan|6,-6
 stem:impl|6,-6
 stem:impost|-5,5
-stem:impo|3,-3
-stem:in_att|4,-4
-stem:in_a|6,-6
-stem:in_c|4,-4
+stem:in_a|7,-7
+stem:in_c|5,-5
 stem:in_m|4,-4
-stem:in_off|7,-7
-stem:in_o|5,-5
-stem:in_pre|4,-4
-stem:in_p|6,-6
-stem:in_s|3,-3
-stem:in_tut|-3,3
-stem:in_t|-6,6
-stem:in_vet|-7,7
-stem:in_v|-3,3
-stem:incass|1,-1
-stem:inca|-3,3
+stem:in_off|5,-5
+stem:in_o|6,-6
+stem:in_p|5,-5
+stem:in_tut|-2,2
+stem:in_t|-3,3
+stem:in_vet|-6,6
+stem:in_v|-4,4
+stem:incass|3,-3
+stem:inca|-5,5
+stem:incent|7,-7
 stem:ince|6,-6
-stem:inchio|6,-6
-stem:incide|-5,5
-stem:inci|-5,5
-stem:indenn|3,-3
-stem:inde|5,-5
-stem:indiet|6,-6
-stem:indi|-2,2
-stem:indu|4,-4
+stem:inchio|7,-7
+stem:inch|4,-4
+stem:inci|-6,6
+stem:incl|3,-3
+stem:inco|-3,3
+stem:increa|-6,6
+stem:incr|-5,5
+stem:inde|6,-6
+stem:indiet|4,-4
+stem:indi|-5,5
 stem:inferm|5,-5
-stem:infe|5,-5
-stem:infi|8,-8
-stem:ingles|-6,6
-stem:ingl|-4,4
+stem:infe|6,-6
+stem:infi|10,-10
+stem:ingles|-3,3
+stem:ingl|-5,5
 stem:ingran|8,-8
-stem:ingres|-7,7
-stem:ingr|9,-9
-stem:insegn|-4,4
-stem:inso|4,-4
-stem:inspec|-6,6
-stem:insp|-9,9
-stem:instea|-4,4
-stem:inst|-1,1
-stem:insuli|-5,5
-stem:insura|3,-3
-stem:insu|10,-10
-stem:integr|4,-4
-stem:intere|4,-4
-stem:interf|-7,7
-stem:inte|-6,6
+stem:ingres|2,-2
+stem:ingrid|6,-6
+stem:ingr|7,-7
+stem:insa|5,-5
+stem:insegn|-3,3
+stem:insolu|5,-5
+stem:inso|7,-7
+stem:inspec|-5,5
+stem:insp|-5,5
+stem:instal|3,-3
+stem:inst|8,-8
+stem:insu|4,-4
+stem:integr|5,-5
+stem:intera|-5,5
+stem:intere|3,-3
+stem:interf|-9,9
+stem:intern|5,-5
+stem:interv|-3,3
+stem:inte|-2,2
 stem:into|-1,1
-stem:invert|-4,4
-stem:invest|8,-8
-stem:inve|-3,3
-stem:inviat|-4,4
-stem:invoic|2,-2
+stem:inva|-7,7
+stem:invert|-5,5
+stem:invest|9,-9
+stem:inve|3,-3
+stem:invi|-3,3
+stem:invoic|9,-9
 stem:invo|2,-2
-stem:iphone|4,-4
-stem:ipho|3,-3
-stem:iren|3,-3
 stem:iris|4,-4
-stem:iron|5,-5
-stem:is_now|-4,4
+stem:ironma|9,-9
+stem:iron|3,-3
+stem:is_now|-6,6
 stem:is_n|-3,3
 stem:iscrit|-9,9
-stem:iscriz|8,-8
-stem:iscr|-5,5
-stem:italia|-6,6
-stem:ital|-14,14
+stem:iscriz|7,-7
+stem:iscr|-7,7
+stem:ista|6,-6
+stem:italia|-7,7
+stem:ital|-11,11
 stem:item|-6,6
-stem:jacket|4,-4
-stem:jack|6,-6
-stem:japa|6,-6
-stem:jars|-5,5
-stem:jean|4,-4
-stem:jell|-5,5
-stem:jess|6,-6
-stem:join|7,-7
-stem:jordan|8,-8
-stem:jord|9,-9
-stem:jude|6,-6
-stem:judg|-8,8
-stem:judo|-9,9
-stem:jumped|7,-7
-stem:june|-6,6
-stem:karaok|-5,5
-stem:kara|-3,3
-stem:kate|5,-5
-stem:kaya|4,-4
-stem:keba|4,-4
-stem:keep|6,-6
-stem:kett|-2,2
-stem:key_|5,-5
-stem:keyc|8,-8
-stem:kick|4,-4
-stem:kirsty|7,-7
-stem:kirs|5,-5
-stem:kitche|-3,3
-stem:klarna|5,-5
+stem:jacket|3,-3
+stem:jack|5,-5
+stem:jean|5,-5
+stem:jess|5,-5
+stem:jogg|-7,7
+stem:joiner|6,-6
+stem:join|6,-6
+stem:jordan|9,-9
+stem:jord|10,-10
+stem:jude|7,-7
+stem:judg|-6,6
+stem:july|5,-5
+stem:jumped|6,-6
+stem:jump|5,-5
+stem:june|-4,4
+stem:juni|-4,4
+stem:just|2,-2
+stem:kara|-5,5
+stem:kate|4,-4
+stem:kati|8,-8
+stem:keba|3,-3
+stem:keep|-2,2
+stem:kept|-3,3
+stem:kett|5,-5
+stem:key_|-4,4
+stem:keyc|9,-9
+stem:keys|6,-6
+stem:kicked|-4,4
+stem:kick|5,-5
+stem:kids|2,-2
+stem:kindle|3,-3
+stem:kirs|6,-6
+stem:kitc|3,-3
+stem:klarna|3,-3
 stem:klar|4,-4
+stem:knee|5,-5
+stem:knit|6,-6
+stem:knoc|4,-4
+stem:l_or|3,-3
 stem:l_un|5,-5
-stem:labels|5,-5
 stem:labe|7,-7
-stem:labora|-2,2
-stem:labour|10,-10
-stem:labo|6,-6
+stem:labour|7,-7
+stem:labo|3,-3
 stem:ladder|-7,7
-stem:ladd|-6,6
-stem:lads|6,-6
-stem:laid|-5,5
+stem:ladd|-8,8
+stem:laid|-7,7
 stem:lamb|4,-4
-stem:lampad|-6,6
-stem:lamp|-3,3
-stem:lana|-4,4
-stem:landed|-5,5
-stem:landlo|2,-2
-stem:land|3,-3
-stem:lant|-5,5
-stem:laptop|4,-4
-stem:lapt|4,-4
-stem:larg|-14,14
-stem:lascia|8,-8
-stem:lasc|6,-6
+stem:lampad|-2,2
+stem:lamp|-1,1
+stem:lana|-5,5
+stem:landed|-2,2
+stem:landin|5,-5
+stem:landlo|-2,2
+stem:land|2,-2
+stem:larg|-13,13
+stem:lascia|9,-9
+stem:lasc|7,-7
 stem:lase|5,-5
-stem:lashes|4,-4
-stem:lash|5,-5
-stem:late|-4,4
-stem:latino|-4,4
-stem:latt|4,-4
-stem:laundr|-5,5
-stem:laun|3,-3
-stem:laurea|-10,10
-stem:laur|-8,8
-stem:lavagg|10,-10
-stem:lavare|-10,10
-stem:lava|2,-2
-stem:lavora|-3,3
-stem:lavore|4,-4
-stem:lavoro|2,-2
-stem:lavo|2,-2
-stem:league|3,-3
-stem:leag|5,-5
-stem:lear|-3,3
-stem:leas|3,-3
-stem:lect|-6,6
-stem:leed|-7,7
-stem:left|-5,5
-stem:lega|4,-4
-stem:legger|-5,5
-stem:legg|-4,4
-stem:legn|7,-7
-stem:lego_s|-14,14
-stem:lego|-5,5
-stem:lent|-9,9
-stem:lenzuo|-5,5
-stem:lesson|12,-12
-stem:less|7,-7
-stem:letter|-3,3
-stem:lettin|4,-4
-stem:lettur|-8,8
-stem:lett|-9,9
-stem:lezi|-4,4
-stem:libera|-6,6
-stem:libe|-9,9
-stem:libr|8,-8
-stem:licenc|2,-2
-stem:lice|2,-2
-stem:life|3,-3
-stem:lifted|6,-6
-stem:lights|8,-8
-stem:ligh|6,-6
-stem:like|5,-5
-stem:limite|7,-7
-stem:line|7,-7
-stem:lining|-5,5
-stem:link|-4,4
-stem:lion|-7,7
-stem:liquid|2,-2
-stem:liqu|5,-5
-stem:lire|7,-7
-stem:lisa|12,-12
-stem:listin|5,-5
-stem:list|5,-5
-stem:little|-5,5
-stem:littma|7,-7
-stem:livell|5,-5
+stem:last|1,-1
+stem:late|-6,6
+stem:latt|2,-2
+stem:laundr|-2,2
+stem:laun|2,-2
+stem:laurea|-7,7
+stem:laur|-9,9
+stem:lavagg|6,-6
+stem:lavand|-3,3
+stem:lavare|-9,9
+stem:lavora|3,-3
+stem:lavo|3,-3
+stem:layers|-8,8
+stem:laye|-9,9
+stem:lead|-6,6
+stem:leaf|3,-3
+stem:league|5,-5
+stem:leag|6,-6
+stem:lear|-6,6
+stem:leas|4,-4
+stem:leav|-6,6
+stem:lectur|-3,3
+stem:lect|-3,3
+stem:leed|-9,9
+stem:left|-2,2
+stem:legger|-4,4
+stem:lego_s|-11,11
+stem:lego|-3,3
+stem:leic|6,-6
+stem:lent|-7,7
+stem:lesson|10,-10
+stem:less|11,-11
+stem:lettie|4,-4
+stem:lettin|-3,3
+stem:lettur|-5,5
+stem:lett|-4,4
+stem:lezion|-1,1
+stem:libera|-12,12
+stem:libe|-13,13
+stem:licenz|3,-3
+stem:lice|4,-4
+stem:lift|-2,2
+stem:lights|9,-9
+stem:like|7,-7
+stem:lime|3,-3
+stem:line|9,-9
+stem:lion|-4,4
+stem:liquid|3,-3
+stem:liqu|7,-7
+stem:lire|8,-8
+stem:lisa|7,-7
+stem:listed|-5,5
+stem:listin|8,-8
+stem:list|3,-3
+stem:litr|-3,3
+stem:littma|4,-4
+stem:liut|5,-5
+stem:livell|7,-7
 stem:live|2,-2
-stem:livi|-9,9
-stem:load|4,-4
-stem:loan|2,-2
-stem:lobste|5,-5
-stem:locale|3,-3
-stem:loca|4,-4
-stem:lock|-5,5
-stem:loco|6,-6
-stem:lodg|5,-5
-stem:loft|-4,4
-stem:long|-5,5
-stem:lookin|4,-4
-stem:look|10,-10
+stem:livi|-10,10
+stem:load|-4,4
+stem:loan|8,-8
+stem:lock|-2,2
+stem:loft|-7,7
+stem:londra|3,-3
+stem:lond|4,-4
+stem:long|-4,4
+stem:looked|4,-4
+stem:lookin|5,-5
+stem:look|7,-7
 stem:lord|9,-9
-stem:lost|5,-5
-stem:lotter|5,-5
-stem:lovely|5,-5
-stem:love|5,-5
-stem:lucche|-10,10
-stem:lucc|-6,6
-stem:luci|3,-3
-stem:lucy|4,-4
-stem:lugano|-4,4
-stem:luga|-4,4
-stem:lugg|-6,6
-stem:lunc|6,-6
-stem:lung|-11,11
-stem:macboo|5,-5
-stem:macc|2,-2
-stem:macell|4,-4
-stem:mace|11,-11
-stem:machin|15,-15
-stem:mach|11,-11
-stem:mada|4,-4
+stem:lost|1,-1
+stem:lotter|7,-7
+stem:lott|5,-5
+stem:lowe|-8,8
+stem:luca|6,-6
+stem:lucche|-8,8
+stem:lucc|-5,5
+stem:luce|-2,2
+stem:luggag|-7,7
+stem:lugg|-7,7
+stem:lumi|4,-4
+stem:luna|5,-5
+stem:lunc|2,-2
+stem:lung|-7,7
+stem:macboo|6,-6
+stem:macchi|7,-7
+stem:macc|-1,1
+stem:macell|6,-6
+stem:mace|8,-8
+stem:machin|14,-14
+stem:mach|15,-15
+stem:madame|10,-10
+stem:mada|5,-5
+stem:made|2,-2
 stem:madr|-2,2
-stem:maes|4,-4
-stem:maglia|-6,6
-stem:mailed|4,-4
-stem:main|-8,8
-stem:makeup|-4,4
+stem:maes|3,-3
+stem:maga|-2,2
+stem:magg|2,-2
+stem:magi|5,-5
+stem:magl|-8,8
+stem:magnes|5,-5
+stem:magnet|4,-4
+stem:magn|7,-7
+stem:main|-10,10
+stem:make|-2,2
 stem:mal_di|-6,6
-stem:male|5,-5
-stem:mali|5,-5
-stem:mall|5,-5
-stem:malt|-3,3
-stem:mama|4,-4
-stem:mamm|-3,3
-stem:mancan|-2,2
-stem:mancia|6,-6
-stem:manc|3,-3
-stem:mandat|-4,4
-stem:mand|2,-2
-stem:mangia|-4,4
-stem:mang|-6,6
-stem:mani|14,-14
-stem:mano|10,-10
-stem:mansar|-6,6
-stem:mans|-7,7
-stem:mant|-4,4
-stem:manu|2,-2
-stem:marc|3,-3
-stem:mare|-9,9
-stem:marghe|11,-11
-stem:marg|4,-4
-stem:marito|2,-2
-stem:mari|-4,4
+stem:mal_|-6,6
+stem:mala|4,-4
+stem:male|7,-7
+stem:mall|6,-6
+stem:mancia|5,-5
+stem:manc|-1,1
+stem:mangia|-7,7
+stem:mangim|4,-4
+stem:manife|7,-7
+stem:mani|15,-15
+stem:mano|8,-8
+stem:mansar|-5,5
+stem:marc|2,-2
+stem:mare|-5,5
+stem:marghe|10,-10
+stem:marg|12,-12
+stem:marito|4,-4
+stem:mari|-3,3
+stem:marked|-6,6
 stem:market|3,-3
-stem:mark|-4,4
-stem:mars|5,-5
-stem:martin|-12,12
-stem:mart|-7,7
+stem:marm|3,-3
+stem:marr|4,-4
+stem:martin|-10,10
+stem:mart|-5,5
 stem:masc|3,-3
-stem:mash|-7,7
-stem:massag|3,-3
-stem:massim|-3,3
-stem:mass|-6,6
-stem:master|-2,2
-stem:mast|2,-2
-stem:matc|6,-6
-stem:matema|-5,5
-stem:matera|4,-4
+stem:mash|-9,9
+stem:maso|-7,7
+stem:mass|3,-3
+stem:matc|-3,3
+stem:matera|8,-8
 stem:matern|-5,5
-stem:mate|2,-2
-stem:math|-13,13
-stem:matine|-8,8
-stem:mati|-6,6
-stem:matric|-4,4
-stem:matr|-5,5
-stem:matter|-6,6
-stem:mattia|-6,6
+stem:math|-9,9
+stem:matine|-7,7
+stem:mati|-4,4
+stem:matric|-8,8
+stem:matr|-10,10
+stem:matter|-5,5
+stem:matt|-5,5
 stem:matura|8,-8
-stem:maturi|-7,7
-stem:maur|7,-7
-stem:meal_d|4,-4
-stem:meal|3,-3
-stem:mean|7,-7
-stem:measur|-8,8
-stem:meas|-8,8
-stem:mechan|3,-3
-stem:meda|-5,5
-stem:medica|-2,2
-stem:medici|5,-5
-stem:medi|-1,1
-stem:meetin|-5,5
-stem:meet|-9,9
-stem:melato|6,-6
-stem:memori|-10,10
+stem:maturi|-9,9
+stem:matu|3,-3
+stem:maur|6,-6
+stem:mayb|3,-3
+stem:meal|2,-2
+stem:mean|4,-4
+stem:measur|-5,5
+stem:meas|-7,7
+stem:meat|4,-4
+stem:mecc|2,-2
+stem:medici|6,-6
+stem:medico|-4,4
+stem:medi|-7,7
+stem:meetin|-8,8
+stem:meet|-8,8
+stem:melato|4,-4
+stem:mela|6,-6
+stem:member|-2,2
+stem:memori|-9,9
 stem:memo|-10,10
-stem:mensil|10,-10
-stem:mens|3,-3
+stem:meno|-3,3
+stem:mensil|7,-7
+stem:mens|1,-1
 stem:menu|8,-8
-stem:mercat|-2,2
-stem:mese|3,-3
-stem:mesi|3,-3
+stem:mercat|-6,6
+stem:mese|6,-6
 stem:meta|4,-4
+stem:mete|5,-5
 stem:metfor|-7,7
-stem:metf|-5,5
-stem:metron|-12,12
-stem:metr|-3,3
-stem:metter|8,-8
-stem:mett|19,-19
-stem:mezz|-3,3
+stem:metf|-8,8
+stem:metron|-11,11
+stem:metr|-10,10
+stem:metter|11,-11
+stem:mett|22,-22
+stem:mi_dev|3,-3
 stem:mi_d|1,-1
-stem:mi_ha_|5,-5
+stem:mi_ha_|2,-2
+stem:mi_han|5,-5
 stem:mi_h|-3,3
-stem:mi_res|-4,4
-stem:mi_r|-7,7
-stem:mich|4,-4
+stem:mi_res|-5,5
+stem:mi_r|-9,9
 stem:microc|6,-6
-stem:micros|6,-6
-stem:micr|8,-8
+stem:micros|7,-7
+stem:micr|7,-7
 stem:midd|6,-6
-stem:midnig|5,-5
-stem:midwif|-8,8
 stem:midw|-7,7
-stem:migh|7,-7
-stem:milano|-5,5
+stem:miei|2,-2
+stem:migh|14,-14
 stem:mila|-3,3
 stem:mileag|4,-4
-stem:mile|4,-4
-stem:milk|-2,2
-stem:mill|-2,2
+stem:mile|7,-7
+stem:mili|-7,7
+stem:milk|5,-5
+stem:mill|2,-2
+stem:milo|4,-4
 stem:mind|6,-6
-stem:mine|3,-3
-stem:minimo|12,-12
-stem:minimu|9,-9
-stem:mini|14,-14
+stem:mine|4,-4
+stem:minimo|14,-14
+stem:minimu|6,-6
+stem:mini|15,-15
 stem:minu|-4,4
-stem:misc|3,-3
+stem:missin|-4,4
+stem:missio|5,-5
 stem:misure|-7,7
-stem:misu|-4,4
-stem:mobi|3,-3
-stem:mocass|-10,10
-stem:moca|-9,9
-stem:mock|-5,5
-stem:modell|-4,4
-stem:mode|-9,9
-stem:moglie|3,-3
-stem:mogl|3,-3
+stem:misu|-8,8
+stem:mixe|3,-3
+stem:mocass|-9,9
+stem:mock|-8,8
+stem:mode|-12,12
+stem:moglie|5,-5
+stem:mogl|4,-4
+stem:moistu|-5,5
 stem:mois|-5,5
-stem:moll|-6,6
-stem:monete|4,-4
-stem:mone|3,-3
-stem:monopa|3,-3
+stem:moll|-4,4
+stem:mone|6,-6
+stem:monito|-4,4
+stem:moni|-6,6
+stem:monopa|5,-5
 stem:monste|3,-3
-stem:montat|7,-7
-stem:monthl|6,-6
-stem:months|3,-3
+stem:mons|3,-3
+stem:montat|3,-3
+stem:monthl|5,-5
 stem:mont|11,-11
-stem:monz|7,-7
-stem:moorin|-9,9
-stem:more|-4,4
-stem:mornin|-11,11
-stem:morn|-13,13
-stem:morosi|7,-7
-stem:moro|12,-12
-stem:mosche|-8,8
-stem:mosc|-6,6
-stem:mother|2,-2
-stem:motori|5,-5
-stem:moto|3,-3
-stem:moulde|8,-8
-stem:moul|-5,5
-stem:moun|3,-3
-stem:move|-12,12
-stem:much|4,-4
-stem:mugs|-9,9
-stem:mull|6,-6
-stem:mult|7,-7
-stem:munr|-6,6
-stem:mura|5,-5
-stem:museum|8,-8
-stem:muse|9,-9
-stem:musi|3,-3
-stem:must_b|-7,7
-stem:must_p|3,-3
-stem:mutu|-4,4
-stem:my_sha|4,-4
-stem:my_s|3,-3
-stem:nail|8,-8
-stem:name|3,-3
-stem:nappie|-5,5
-stem:nasc|-3,3
-stem:natale|6,-6
+stem:moorcr|9,-9
+stem:moorin|-12,12
+stem:more_t|4,-4
+stem:more|-7,7
+stem:mornin|-8,8
+stem:morn|-9,9
+stem:moro|8,-8
+stem:mortga|3,-3
+stem:mort|2,-2
+stem:mosche|-6,6
+stem:most|-4,4
+stem:moth|-6,6
+stem:motore|5,-5
+stem:motori|6,-6
+stem:moto|-2,2
+stem:moul|-7,7
+stem:move|-5,5
+stem:moving|5,-5
+stem:movi|5,-5
+stem:much|5,-5
+stem:mull|5,-5
+stem:mult|8,-8
+stem:munr|-5,5
+stem:mura|3,-3
+stem:museum|9,-9
+stem:muse|5,-5
+stem:musi|6,-6
+stem:must_b|-9,9
+stem:must|6,-6
+stem:mutu|-7,7
+stem:my_p|3,-3
+stem:my_sha|2,-2
+stem:my_s|2,-2
+stem:nail|5,-5
+stem:napo|-4,4
+stem:nastro|-3,3
 stem:nata|5,-5
-stem:nation|-6,6
-stem:nati|-4,4
-stem:navett|-8,8
+stem:nation|-4,4
+stem:navett|-9,9
 stem:nave|-8,8
 stem:navi|5,-5
-stem:near|-9,9
+stem:nearly|6,-6
+stem:near|-3,3
 stem:neck|9,-9
-stem:need_t|8,-8
-stem:needle|-7,7
-stem:needs_|-9,9
-stem:need|-5,5
-stem:negozi|-3,3
-stem:nego|3,-3
-stem:negron|-9,9
-stem:negr|-7,7
-stem:neighb|8,-8
-stem:neig|11,-11
-stem:nel_ca|3,-3
-stem:nell|-2,2
-stem:neri|4,-4
-stem:nerv|-10,10
-stem:nett|5,-5
-stem:neve|-6,6
-stem:new_ye|11,-11
-stem:new_|10,-10
-stem:news|-4,4
-stem:next|4,-4
-stem:nicc|-12,12
-stem:nich|9,-9
-stem:nido|-3,3
-stem:niec|3,-3
-stem:niente|7,-7
-stem:nien|3,-3
-stem:night_|-2,2
-stem:nights|-7,7
-stem:nigh|-10,10
-stem:nina|-3,3
-stem:nipote|-2,2
-stem:nipoti|3,-3
+stem:need_t|3,-3
+stem:needle|-5,5
+stem:needs_|-7,7
+stem:need|-3,3
+stem:nego|6,-6
+stem:negr|-6,6
+stem:neighb|11,-11
+stem:neig|5,-5
+stem:neri|7,-7
+stem:nerv|-8,8
+stem:nessun|-4,4
+stem:ness|-4,4
+stem:nett|4,-4
+stem:neve|2,-2
+stem:new_ye|9,-9
+stem:new_|6,-6
+stem:newsle|-5,5
+stem:news|-5,5
+stem:next|6,-6
+stem:nicchi|-8,8
+stem:nicc|-11,11
+stem:nido|-4,4
+stem:niec|-5,5
+stem:niente|3,-3
+stem:nien|4,-4
+stem:night_|-7,7
+stem:nights|-6,6
+stem:nigh|-5,5
+stem:nipote|-5,5
 stem:nipo|-5,5
-stem:nite|7,-7
+stem:no_.|5,-5
 stem:no_mor|5,-5
-stem:no_m|6,-6
-stem:nobody|-3,3
-stem:nobo|-2,2
+stem:noccio|-5,5
 stem:nois|-6,6
-stem:nolegg|9,-9
-stem:nole|7,-7
-stem:nolo|4,-4
-stem:nomi|-6,6
-stem:nonn|-2,2
-stem:normal|-5,5
-stem:norm|-4,4
-stem:notaio|-4,4
-stem:nothin|-5,5
-stem:nottur|-4,4
-stem:nott|-8,8
-stem:novemb|4,-4
+stem:nolegg|7,-7
+stem:nole|3,-3
+stem:nolo|6,-6
+stem:nomi|-5,5
+stem:nonn|-1,1
+stem:noon|-4,4
+stem:nose|6,-6
+stem:notaio|-5,5
+stem:nota|-5,5
+stem:nothin|-2,2
+stem:noth|-3,3
+stem:nottur|-5,5
+stem:nott|-12,12
+stem:nova|4,-4
 stem:number|-8,8
-stem:numb|-7,7
-stem:numero|-8,8
+stem:numb|-8,8
+stem:numero|-5,5
 stem:nume|-11,11
-stem:nuot|-6,6
-stem:nuov|1,-1
+stem:nuov|4,-4
 stem:nurs|-3,3
+stem:nuts|-4,4
+stem:obiett|-3,3
 stem:obie|2,-2
-stem:occhia|4,-4
-stem:occhio|5,-5
-stem:occh|5,-5
-stem:occupa|-8,8
-stem:occu|-7,7
-stem:offere|12,-12
+stem:occhia|3,-3
+stem:occh|9,-9
+stem:occupa|-6,6
+stem:occu|-5,5
+stem:offere|10,-10
+stem:offeri|2,-2
 stem:offert|4,-4
-stem:offe|13,-13
+stem:offe|12,-12
 stem:office|5,-5
-stem:offi|4,-4
 stem:offron|6,-6
 stem:offr|13,-13
-stem:ogni|-3,3
 stem:oil_|4,-4
-stem:olio|-7,7
-stem:on_sal|9,-9
-stem:on_s|6,-6
-stem:online|3,-3
-stem:onli|10,-10
-stem:only|-8,8
-stem:oops|4,-4
-stem:opac|-10,10
-stem:opened|-4,4
-stem:optici|4,-4
-stem:option|-6,6
-stem:oral|-11,11
+stem:oliv|-4,4
+stem:ombrel|-2,2
+stem:ombr|-4,4
+stem:on_sal|8,-8
+stem:on_s|7,-7
+stem:once|-3,3
+stem:online|6,-6
+stem:onli|5,-5
+stem:opac|-9,9
+stem:opened|-6,6
+stem:open|4,-4
+stem:optici|5,-5
+stem:option|-9,9
+stem:oral|-8,8
+stem:orat|7,-7
 stem:orches|-8,8
-stem:orch|-4,4
-stem:order_|-7,7
-stem:orde|-3,3
-stem:ordini|-4,4
-stem:orlo|6,-6
+stem:orch|-8,8
+stem:ordere|-5,5
+stem:orders|-4,4
+stem:orde|-5,5
+stem:ordina|3,-3
+stem:ordine|-4,4
+stem:ordi|3,-3
+stem:orga|-4,4
+stem:orlo|5,-5
 stem:orma|-6,6
-stem:orme|-5,5
-stem:orto|-9,9
-stem:ospeda|-7,7
-stem:ospe|-5,5
+stem:orme|-8,8
+stem:orto|-5,5
 stem:oste|5,-5
-stem:ouch|5,-5
-stem:ours|-7,7
-stem:out_of|4,-4
+stem:othe|6,-6
+stem:otto|3,-3
+stem:ouch|7,-7
+stem:out_of|1,-1
 stem:out_|-2,2
-stem:outsid|-5,5
-stem:outsta|-4,4
-stem:outs|-3,3
-stem:oven|-5,5
+stem:outsid|-7,7
+stem:outs|-2,2
+stem:oven|-10,10
+stem:overch|4,-4
 stem:overdr|10,-10
 stem:overdu|3,-3
-stem:overni|-4,4
 stem:overpa|3,-3
-stem:over|1,-1
-stem:owed|7,-7
-stem:owes_m|-3,3
-stem:owes|3,-3
-stem:owin|-2,2
-stem:pacche|5,-5
+stem:overti|3,-3
+stem:over|5,-5
+stem:owed|4,-4
+stem:owes_m|-1,1
+stem:pacche|4,-4
 stem:pacchi|-9,9
 stem:pacc|-3,3
-stem:packed|-8,8
-stem:packer|10,-10
-stem:pack|6,-6
-stem:pade|3,-3
-stem:padigl|-5,5
-stem:padi|-6,6
-stem:padr|-2,2
-stem:pagano|6,-6
-stem:pagare|4,-4
+stem:packag|3,-3
+stem:packed|-7,7
+stem:pack|4,-4
+stem:paddle|-5,5
+stem:padd|-5,5
+stem:pade|5,-5
+stem:padi|-7,7
+stem:padloc|-12,12
+stem:padr|2,-2
+stem:paes|3,-3
+stem:pagame|2,-2
+stem:pagare|5,-5
 stem:pagata|3,-3
-stem:pagati|3,-3
-stem:pagato|8,-8
-stem:paga|18,-18
+stem:pagati|4,-4
+stem:pagato|9,-9
+stem:paga|17,-17
+stem:page|-4,4
 stem:pagher|5,-5
-stem:paghet|5,-5
-stem:pagh|7,-7
-stem:pagi|-6,6
-stem:paia|-8,8
+stem:paghet|3,-3
+stem:pagh|10,-10
+stem:pagina|-7,7
+stem:pagi|-5,5
+stem:pago|3,-3
+stem:pagt|7,-7
+stem:paia|-6,6
 stem:paid|10,-10
-stem:painti|-5,5
-stem:pain|-4,4
-stem:pair|6,-6
+stem:painti|-8,8
+stem:pain|-5,5
+stem:pair|2,-2
 stem:palest|7,-7
-stem:pale|11,-11
-stem:pali|5,-5
-stem:pallet|-10,10
-stem:pall|-7,7
+stem:pale|6,-6
+stem:pali|8,-8
+stem:pallet|-4,4
+stem:pall|-3,3
 stem:panc|-6,6
-stem:panett|-5,5
-stem:pane|-2,2
-stem:panini|-3,3
-stem:pani|7,-7
-stem:pannel|6,-6
-stem:pantal|-6,6
-stem:pant|-2,2
-stem:paol|3,-3
+stem:pane|-3,3
+stem:pani|4,-4
+stem:pannel|-4,4
+stem:pant|-4,4
 stem:papa|-3,3
-stem:pape|6,-6
-stem:parati|6,-6
-stem:para|5,-5
-stem:parcel|-6,6
-stem:parche|5,-5
-stem:parc|-3,3
-stem:pare|-6,6
-stem:parish|-7,7
-stem:pari|-4,4
-stem:parkin|-3,3
+stem:papers|-4,4
+stem:pape|-3,3
+stem:parati|7,-7
+stem:para|9,-9
+stem:parcel|-10,10
+stem:parche|4,-4
+stem:parc|-2,2
+stem:parent|5,-5
+stem:pare|-3,3
+stem:parish|-6,6
+stem:pari|-3,3
+stem:parkin|3,-3
 stem:park|-2,2
-stem:parl|-3,3
-stem:partic|-8,8
-stem:partit|-4,4
+stem:parl|3,-3
+stem:parm|4,-4
+stem:partic|-6,6
+stem:partit|2,-2
 stem:part|1,-1
-stem:pasqua|4,-4
-stem:passar|-6,6
-stem:passat|-3,3
-stem:passpo|-8,8
-stem:pass|-6,6
-stem:pastic|3,-3
-stem:pastie|-7,7
-stem:pastig|4,-4
-stem:past|-1,1
-stem:patati|5,-5
-stem:pata|4,-4
-stem:patche|4,-4
-stem:patc|5,-5
-stem:path|-5,5
-stem:patien|-4,4
-stem:pati|-5,5
-stem:patr|4,-4
-stem:patter|-5,5
-stem:patt|-6,6
-stem:paul|3,-3
-stem:pay_ri|14,-14
-stem:pay_|16,-16
+stem:pasqua|5,-5
+stem:passat|-4,4
+stem:passed|7,-7
+stem:passpo|-6,6
+stem:pass|-7,7
+stem:pastic|4,-4
+stem:pastie|-8,8
+stem:pastig|9,-9
+stem:pata|5,-5
+stem:patche|5,-5
+stem:patent|-7,7
+stem:pate|-3,3
+stem:path|-9,9
+stem:patien|-6,6
+stem:patr|5,-5
+stem:paul|5,-5
+stem:pay_ri|11,-11
+stem:pay_|12,-12
+stem:payd|3,-3
 stem:paying|5,-5
-stem:payi|8,-8
-stem:paym|7,-7
-stem:paypal|11,-11
-stem:payp|11,-11
-stem:payrol|-6,6
-stem:payr|-4,4
-stem:pays|12,-12
-stem:pazien|-3,3
-stem:pedagg|7,-7
-stem:peda|-2,2
-stem:pediat|-5,5
+stem:payi|5,-5
+stem:paymen|-4,4
+stem:paym|4,-4
+stem:paypal|7,-7
+stem:payp|8,-8
+stem:payrol|-3,3
+stem:payr|-6,6
+stem:pays|10,-10
+stem:pazien|-2,2
+stem:peak|-5,5
+stem:pedagg|5,-5
+stem:pediat|-6,6
+stem:pedi|-4,4
+stem:pegasu|-5,5
 stem:peggio|-7,7
-stem:pegg|-7,7
+stem:pegg|-8,8
 stem:pelleg|4,-4
-stem:pellet|8,-8
-stem:pellic|-5,5
-stem:pell|3,-3
-stem:pelo|5,-5
-stem:pena|6,-6
-stem:pendin|-2,2
-stem:pensio|-3,3
-stem:pent|-6,6
-stem:peonie|5,-5
-stem:peon|8,-8
-stem:people|10,-10
-stem:peop|9,-9
-stem:per_le|3,-3
-stem:per_|3,-3
+stem:pellet|3,-3
+stem:pendin|-3,3
+stem:pend|-5,5
+stem:penn|-4,4
+stem:pensie|4,-4
+stem:pensio|-10,10
+stem:pens|3,-3
+stem:people|6,-6
+stem:per_le|-1,1
+stem:per_|11,-11
 stem:perc|-3,3
-stem:perd|-6,6
-stem:perf|-4,4
-stem:permit|3,-3
-stem:perm|3,-3
-stem:pero|5,-5
-stem:person|7,-7
-stem:pers|-3,3
+stem:perd|-9,9
+stem:pergol|5,-5
+stem:perg|4,-4
+stem:perm|4,-4
+stem:person|4,-4
+stem:pers|-8,8
 stem:pesa|-13,13
-stem:pesc|10,-10
-stem:pest|5,-5
-stem:pete|5,-5
-stem:petrol|5,-5
-stem:petr|5,-5
-stem:pettor|-4,4
-stem:pett|-4,4
-stem:peug|-9,9
-stem:pezz|4,-4
-stem:pharma|-3,3
-stem:phone_|5,-5
-stem:phon|-5,5
-stem:photos|-3,3
-stem:phot|-13,13
-stem:physio|-3,3
-stem:phys|-6,6
-stem:pianti|-4,4
-stem:pian|-9,9
-stem:pias|-7,7
-stem:piatte|-12,12
-stem:piatto|-7,7
-stem:piat|-13,13
-stem:piazzo|-8,8
-stem:piaz|-8,8
+stem:pescar|5,-5
+stem:pesc|7,-7
+stem:pete|7,-7
+stem:petrol|9,-9
+stem:petr|9,-9
+stem:peugeo|-9,9
+stem:pezz|3,-3
+stem:pharma|-5,5
+stem:phar|-5,5
+stem:phone_|2,-2
+stem:photos|3,-3
+stem:phot|-6,6
+stem:physio|-4,4
+stem:pianta|-4,4
+stem:pianti|-3,3
+stem:pian|-6,6
+stem:piastr|-3,3
+stem:piatto|-6,6
+stem:piat|-12,12
+stem:piazza|-4,4
+stem:piaz|-6,6
 stem:piccol|3,-3
-stem:picc|4,-4
-stem:picked|-2,2
-stem:pickup|-6,6
-stem:pict|-5,5
-stem:pied|3,-3
-stem:pieghe|5,-5
-stem:pieg|5,-5
-stem:pien|-5,5
-stem:pile|-9,9
-stem:pill|-3,3
-stem:pilo|8,-8
+stem:picc|3,-3
+stem:picked|-3,3
+stem:pickup|-5,5
+stem:pick|-4,4
+stem:pieghe|9,-9
+stem:pieg|6,-6
+stem:pier|-8,8
+stem:pigeon|4,-4
+stem:pile|-4,4
+stem:pill|-2,2
+stem:pilo|5,-5
 stem:pint|4,-4
-stem:pipe|4,-4
-stem:pira|4,-4
-stem:pisc|3,-3
-stem:pitc|6,-6
-stem:piu_|-6,6
-stem:piumin|8,-8
-stem:pium|6,-6
-stem:pizz|8,-8
-stem:plac|-6,6
-stem:plan_t|6,-6
-stem:plante|-8,8
-stem:plan|3,-3
+stem:pipe|5,-5
+stem:pist|7,-7
+stem:pitc|-3,3
+stem:piu_di|-6,6
+stem:piu_|-7,7
+stem:piumin|10,-10
+stem:pizz|6,-6
+stem:plan_t|5,-5
+stem:plante|-7,7
+stem:plan|11,-11
 stem:plaste|-6,6
-stem:plas|-3,3
-stem:plates|-3,3
-stem:plat|-10,10
-stem:play|5,-5
-stem:plot|-3,3
-stem:plumbe|4,-4
-stem:plum|2,-2
-stem:plus|2,-2
-stem:pocket|8,-8
-stem:pock|9,-9
-stem:points|5,-5
-stem:poin|-4,4
-stem:poke|8,-8
-stem:pole|7,-7
-stem:policy|5,-5
-stem:polizz|-5,5
-stem:poli|1,-1
-stem:poll|-3,3
-stem:poltro|3,-3
-stem:polytu|13,-13
+stem:plat|-5,5
+stem:played|-3,3
+stem:play|-2,2
+stem:plot|3,-3
+stem:plum|4,-4
+stem:plus|4,-4
+stem:pock|4,-4
+stem:podolo|5,-5
+stem:podo|5,-5
+stem:poke|3,-3
+stem:pola|7,-7
+stem:polizz|-3,3
+stem:poli|-2,2
+stem:pollic|3,-3
+stem:poll|-5,5
+stem:polt|3,-3
+stem:polytu|11,-11
 stem:poly|11,-11
-stem:pomeri|-6,6
-stem:pome|-4,4
-stem:pomodo|-7,7
-stem:pomo|-7,7
-stem:pool|3,-3
-stem:popcor|4,-4
-stem:popc|5,-5
-stem:popp|-5,5
-stem:porc|2,-2
-stem:pork|-4,4
-stem:portaf|3,-3
-stem:portar|8,-8
-stem:portat|-2,2
-stem:portfo|7,-7
-stem:portin|-7,7
-stem:porton|-7,7
-stem:portra|4,-4
-stem:port|-2,2
-stem:posa|9,-9
-stem:positi|-5,5
-stem:posizi|-7,7
-stem:posi|-11,11
-stem:postag|3,-3
-stem:postal|-5,5
-stem:poster|-4,4
-stem:posto_|-10,10
+stem:pomodo|-5,5
+stem:pomp|3,-3
+stem:pont|4,-4
+stem:pool|2,-2
+stem:popcor|8,-8
+stem:popc|6,-6
+stem:portar|11,-11
+stem:portat|-8,8
+stem:portfo|8,-8
+stem:port|-1,1
+stem:posa|6,-6
+stem:posi|-12,12
+stem:poss|5,-5
+stem:post_o|3,-3
+stem:postal|-6,6
+stem:posted|3,-3
+stem:poster|-7,7
+stem:posto_|-11,11
 stem:post|-1,1
-stem:potass|-7,7
 stem:pota|-4,4
-stem:potr|6,-6
-stem:powder|9,-9
-stem:powd|7,-7
-stem:powe|5,-5
-stem:practi|4,-4
-stem:pram|6,-6
-stem:pranzo|5,-5
+stem:potr|8,-8
+stem:pouc|4,-4
+stem:powd|6,-6
+stem:powe|3,-3
+stem:pranzo|-4,4
 stem:pran|5,-5
-stem:pratic|-4,4
-stem:prelev|6,-6
-stem:prel|10,-10
-stem:premio|8,-8
-stem:premiu|4,-4
-stem:prem|16,-16
-stem:prende|10,-10
-stem:prenot|-2,2
-stem:pren|6,-6
-stem:preord|7,-7
-stem:preo|4,-4
-stem:prepar|-3,3
-stem:prep|-5,5
+stem:pratic|-3,3
+stem:prat|-5,5
+stem:prelev|8,-8
+stem:prel|12,-12
+stem:premio|11,-11
+stem:prem|13,-13
+stem:prende|3,-3
+stem:prendo|4,-4
+stem:pren|7,-7
+stem:preord|5,-5
+stem:prep|-6,6
 stem:presen|3,-3
-stem:pressi|4,-4
+stem:pressi|5,-5
 stem:pressu|-5,5
 stem:presta|-9,9
-stem:presti|-9,9
+stem:presti|-5,5
 stem:pres|-3,3
-stem:preven|6,-6
-stem:previs|6,-6
-stem:prev|14,-14
-stem:prezzo|15,-15
-stem:prez|14,-14
-stem:priced|6,-6
-stem:pric|14,-14
-stem:primav|4,-4
-stem:printe|5,-5
+stem:preven|3,-3
+stem:previs|5,-5
+stem:prev|9,-9
+stem:prezzo|11,-11
+stem:prez|11,-11
+stem:priced|8,-8
+stem:pric|11,-11
+stem:prima_|7,-7
+stem:printe|2,-2
 stem:printi|5,-5
-stem:prints|-4,4
-stem:prin|2,-2
+stem:prin|4,-4
 stem:privat|11,-11
-stem:priv|12,-12
-stem:priy|-4,4
-stem:priz|-2,2
-stem:proces|5,-5
-stem:prod|-6,6
-stem:prof|-2,2
-stem:prog|-9,9
-stem:projec|-6,6
-stem:proj|-5,5
-stem:promes|6,-6
-stem:promis|3,-3
-stem:promoz|9,-9
-stem:prom|14,-14
-stem:propon|11,-11
-stem:propos|-2,2
+stem:priv|8,-8
+stem:priy|-6,6
+stem:probab|6,-6
+stem:prob|4,-4
+stem:prod|-8,8
+stem:prof|-4,4
+stem:proget|-5,5
+stem:prog|-4,4
+stem:projec|-4,4
+stem:proj|-4,4
+stem:promes|3,-3
+stem:promet|8,-8
+stem:promoz|5,-5
+stem:prom|18,-18
+stem:pron|-7,7
+stem:proper|-3,3
+stem:propon|7,-7
 stem:propri|8,-8
-stem:prop|5,-5
-stem:prossi|5,-5
-stem:pros|4,-4
-stem:protoc|-4,4
-stem:prot|-5,5
-stem:provat|6,-6
-stem:prov|4,-4
-stem:pulizi|3,-3
-stem:puli|5,-5
-stem:pulled|-8,8
-stem:pullma|-4,4
-stem:pull|-8,8
-stem:punteg|-12,12
-stem:puntia|5,-5
-stem:punto_|6,-6
-stem:puntur|5,-5
-stem:punt|-8,8
-stem:pupi|-4,4
-stem:purcha|5,-5
-stem:purc|4,-4
-stem:put_aw|4,-4
-stem:put_|6,-6
-stem:puttin|15,-15
-stem:putt|15,-15
-stem:quader|4,-4
-stem:qual|-6,6
-stem:quar|-2,2
-stem:quella|-7,7
-stem:quelle|-6,6
-stem:quello|-4,4
-stem:questi|-18,18
-stem:questo|-3,3
-stem:ques|-8,8
-stem:queu|-9,9
-stem:quin|3,-3
-stem:quiz|-5,5
-stem:quotat|13,-13
-stem:quoted|10,-10
+stem:prop|9,-9
+stem:pros|6,-6
+stem:prot|-12,12
+stem:prov|2,-2
+stem:pubbli|5,-5
+stem:publ|3,-3
+stem:puff|-6,6
+stem:pulizi|-2,2
+stem:puli|3,-3
+stem:pulled|-4,4
+stem:pull|-5,5
+stem:pump|-6,6
+stem:punteg|-10,10
+stem:punt|-6,6
+stem:pupi|-5,5
+stem:purcha|6,-6
+stem:purc|5,-5
+stem:puttin|11,-11
+stem:putt|12,-12
+stem:puzzle|-4,4
+stem:puzz|-6,6
+stem:quad|3,-3
+stem:qual|-13,13
+stem:quar|-10,10
+stem:quella|-3,3
+stem:quello|2,-2
+stem:quel|-4,4
+stem:quer|-5,5
+stem:questi|-11,11
+stem:questo|3,-3
+stem:ques|-11,11
+stem:queu|-10,10
+stem:quin|5,-5
+stem:quit|-5,5
+stem:quiz|-7,7
+stem:quotat|12,-12
+stem:quoted|9,-9
 stem:quotid|-7,7
-stem:quot|13,-13
-stem:racc|-3,3
-stem:rack|3,-3
-stem:radi|-10,10
-stem:raffle|-4,4
-stem:ragazz|-2,2
-stem:rail|9,-9
-stem:rain|3,-3
-stem:raised|6,-6
-stem:rais|16,-16
-stem:rame|3,-3
-stem:rami|-5,5
-stem:rank|-6,6
-stem:rata|6,-6
-stem:rate|-7,7
+stem:quot|11,-11
+stem:raccol|2,-2
+stem:radi|-6,6
+stem:raff|4,-4
+stem:raga|-2,2
+stem:railca|5,-5
+stem:railwa|8,-8
+stem:rail|11,-11
+stem:rain|-3,3
+stem:raised|8,-8
+stem:rais|12,-12
+stem:rame|5,-5
+stem:rank|-15,15
+stem:ranunc|6,-6
+stem:rata|7,-7
+stem:rate|3,-3
 stem:rathmi|9,-9
-stem:rath|4,-4
-stem:rating|-12,12
-stem:rati|-13,13
+stem:rath|7,-7
+stem:rating|-13,13
+stem:rati|-14,14
+stem:rc_a|4,-4
 stem:reache|-8,8
-stem:reac|-8,8
-stem:readin|-5,5
-stem:read|-2,2
-stem:receiv|8,-8
+stem:reac|-10,10
+stem:read|-7,7
+stem:receip|3,-3
+stem:receiv|-3,3
 stem:rece|3,-3
-stem:recita|-7,7
-stem:reci|-5,5
-stem:reckon|7,-7
-stem:reck|7,-7
-stem:recl|3,-3
-stem:record|3,-3
-stem:reco|4,-4
-stem:recrui|8,-8
-stem:recr|10,-10
-stem:redu|3,-3
-stem:reel|-14,14
+stem:recita|-5,5
+stem:reci|-6,6
+stem:reckon|8,-8
+stem:reck|11,-11
+stem:recl|4,-4
+stem:reco|3,-3
+stem:recrui|11,-11
+stem:recr|12,-12
+stem:recupe|3,-3
+stem:reel|-11,11
 stem:refere|-11,11
 stem:refe|-8,8
-stem:refill|5,-5
-stem:refi|6,-6
-stem:refl|5,-5
-stem:refr|5,-5
+stem:refill|7,-7
+stem:refi|9,-9
+stem:refund|3,-3
 stem:refurb|8,-8
-stem:refuse|11,-11
-stem:refu|19,-19
-stem:regala|9,-9
-stem:regalo|5,-5
-stem:rega|6,-6
-stem:regg|-13,13
-stem:region|-4,4
-stem:regist|-4,4
-stem:regi|-1,1
-stem:rego|-3,3
-stem:regula|-10,10
-stem:reimbu|3,-3
-stem:reim|5,-5
-stem:reject|8,-8
-stem:reje|10,-10
-stem:rela|-4,4
-stem:rele|-4,4
-stem:rema|6,-6
-stem:rememb|-4,4
-stem:remi|4,-4
-stem:remova|6,-6
-stem:remo|5,-5
-stem:render|5,-5
-stem:renewa|7,-7
-stem:renewe|3,-3
+stem:refuse|10,-10
+stem:refu|12,-12
+stem:regala|8,-8
+stem:regalo|8,-8
+stem:rega|10,-10
+stem:regg|-12,12
+stem:region|-5,5
+stem:regist|-6,6
+stem:regi|-6,6
+stem:rego|-7,7
+stem:regula|-9,9
+stem:regu|-5,5
+stem:rehe|5,-5
+stem:reimbu|2,-2
+stem:reim|3,-3
+stem:reje|9,-9
+stem:rela|-5,5
+stem:releas|-5,5
+stem:rele|-5,5
+stem:reli|3,-3
+stem:rema|5,-5
+stem:rememb|-3,3
+stem:remova|4,-4
+stem:rend|4,-4
+stem:renewa|13,-13
 stem:rene|16,-16
-stem:rental|5,-5
-stem:rent|14,-14
+stem:rental|3,-3
+stem:rent|12,-12
 stem:repaid|2,-2
-stem:repair|9,-9
+stem:repair|6,-6
 stem:repart|-5,5
-stem:repeat|-12,12
-stem:reperi|7,-7
-stem:replac|6,-6
-stem:repl|11,-11
-stem:reserv|9,-9
-stem:rese|11,-11
-stem:resist|8,-8
-stem:resi|2,-2
-stem:reso|-6,6
-stem:restan|3,-3
-stem:restin|-5,5
-stem:restit|6,-6
+stem:repa|4,-4
+stem:repeat|-11,11
+stem:reperi|9,-9
+stem:replac|8,-8
+stem:repl|2,-2
+stem:requ|4,-4
+stem:resa|-7,7
+stem:reserv|3,-3
+stem:rese|6,-6
+stem:residu|4,-4
+stem:resist|10,-10
+stem:resi|11,-11
+stem:reso|-4,4
+stem:restin|-6,6
+stem:restit|5,-5
 stem:rest|5,-5
-stem:result|-5,5
-stem:resu|-4,4
-stem:reta|5,-5
-stem:retent|-6,6
-stem:rete|-3,3
-stem:retire|-4,4
-stem:reti|-7,7
-stem:return|7,-7
-stem:retu|4,-4
+stem:result|-6,6
+stem:retain|-4,4
+stem:reta|-4,4
+stem:retire|-5,5
+stem:reti|-5,5
+stem:retrea|5,-5
+stem:retr|5,-5
+stem:return|3,-3
 stem:revers|5,-5
-stem:review|-10,10
-stem:revisi|4,-4
+stem:reve|4,-4
+stem:review|-7,7
+stem:revi|-8,8
 stem:revolu|2,-2
-stem:revo|3,-3
-stem:rewire|6,-6
-stem:rewi|8,-8
-stem:riav|3,-3
-stem:riba|6,-6
-stem:ricamo|6,-6
-stem:ricari|4,-4
-stem:rica|11,-11
+stem:revo|2,-2
+stem:rewi|5,-5
+stem:ribass|10,-10
+stem:riba|9,-9
+stem:ricari|5,-5
+stem:rica|10,-10
 stem:ricc|-4,4
-stem:ricevu|1,-1
-stem:rice|1,-1
-stem:richie|8,-8
-stem:rich|4,-4
+stem:ricevu|3,-3
+stem:richie|5,-5
+stem:rich|5,-5
+stem:rick|7,-7
 stem:ricord|-5,5
-stem:ricost|-8,8
-stem:rico|-7,7
+stem:ricost|-5,5
+stem:rico|-8,8
 stem:ridati|4,-4
-stem:rida|11,-11
-stem:ride|4,-4
-stem:rientr|-4,4
-stem:rien|-4,4
-stem:rifatt|3,-3
-stem:rifiut|7,-7
-stem:rifi|10,-10
-stem:riga|-6,6
+stem:ridato|3,-3
+stem:rida|8,-8
+stem:ride|-2,2
+stem:rifare|-9,9
+stem:rifiut|8,-8
+stem:rifi|7,-7
+stem:rifl|5,-5
 stem:righ|-12,12
-stem:rilanc|12,-12
-stem:rila|12,-12
-stem:rile|-7,7
+stem:rigi|8,-8
+stem:rile|-8,8
 stem:rimast|9,-9
-stem:rima|15,-15
-stem:rimbor|5,-5
-stem:rimess|4,-4
-stem:rime|3,-3
-stem:rimo|-4,4
-stem:ring|-7,7
-stem:rinnov|8,-8
-stem:rinn|11,-11
+stem:rima|14,-14
+stem:rimbor|3,-3
+stem:rimb|2,-2
+stem:rimess|3,-3
+stem:rinc|6,-6
+stem:ring_l|4,-4
+stem:ring|-12,12
+stem:rinnov|4,-4
+stem:rinn|10,-10
 stem:rinu|4,-4
-stem:ripaga|-6,6
-stem:ripara|6,-6
-stem:ripass|-8,8
-stem:ripa|-4,4
+stem:ripaga|-10,10
+stem:ripa|-3,3
 stem:ripeti|3,-3
-stem:riposo|-7,7
-stem:ripo|-9,9
-stem:risa|-3,3
-stem:riscos|3,-3
-stem:risc|8,-8
-stem:riserv|-6,6
-stem:rispar|11,-11
-stem:ristor|-8,8
-stem:rist|-5,5
-stem:risuol|-4,4
-stem:risu|-4,4
-stem:ritira|4,-4
-stem:ritiro|5,-5
-stem:riti|3,-3
-stem:ritorn|-5,5
-stem:ritr|5,-5
+stem:ripe|6,-6
+stem:riposo|-6,6
+stem:ripo|-4,4
+stem:ripres|5,-5
+stem:ripr|4,-4
+stem:risa|3,-3
+stem:risc|2,-2
+stem:rise|-8,8
+stem:rispar|13,-13
+stem:risp|5,-5
+stem:ristor|-6,6
+stem:rist|-6,6
+stem:ritiro|4,-4
+stem:riti|4,-4
+stem:ritorn|-7,7
+stem:rito|-4,4
+stem:riusci|4,-4
 stem:riva|4,-4
-stem:rivend|5,-5
-stem:roas|-9,9
-stem:robb|-6,6
-stem:rode|-9,9
-stem:roller|5,-5
+stem:rivede|-8,8
+stem:roas|-8,8
+stem:rode|-8,8
+stem:rolled|-5,5
+stem:roll|-3,3
 stem:romani|5,-5
-stem:roma|2,-2
-stem:rome|6,-6
-stem:roof|7,-7
-stem:roomma|-4,4
-stem:rosa|-2,2
-stem:rose|-4,4
-stem:ross|-4,4
-stem:rota|-8,8
-stem:roti|-7,7
-stem:rotoba|-7,7
-stem:rotolo|-7,7
-stem:roto|-5,5
-stem:rott|-9,9
-stem:rounds|-6,6
-stem:roun|-4,4
-stem:rout|3,-3
-stem:rove|-3,3
-stem:rugb|5,-5
+stem:rome|8,-8
+stem:roof|3,-3
+stem:room|-1,1
+stem:rose|-6,6
+stem:rosi|7,-7
+stem:rota|-9,9
+stem:rotoba|-8,8
+stem:rotolo|-5,5
+stem:roto|-4,4
+stem:rott|-6,6
+stem:rounds|-5,5
+stem:roun|-8,8
+stem:rowe|-6,6
+stem:rull|4,-4
+stem:runnin|-5,5
+stem:runn|-5,5
 stem:russ|-4,4
-stem:sacche|3,-3
-stem:sacchi|5,-5
-stem:sacc|3,-3
-stem:sagg|-4,4
-stem:sagr|4,-4
-stem:said|3,-3
-stem:sain|4,-4
-stem:salary|8,-8
-stem:sala|9,-9
+stem:sacche|4,-4
+stem:sacchi|7,-7
+stem:sacc|9,-9
+stem:safety|6,-6
+stem:sagg|-5,5
+stem:sagr|6,-6
+stem:said|12,-12
+stem:salari|7,-7
+stem:salary|6,-6
+stem:sala|7,-7
 stem:saldat|-11,11
 stem:sald|-4,4
-stem:sale|2,-2
+stem:sale|5,-5
+stem:salire|-10,10
 stem:salito|4,-4
-stem:sali|-7,7
-stem:salo|3,-3
-stem:salt|-11,11
-stem:salv|1,-1
-stem:same|3,-3
+stem:sali|-3,3
+stem:salm|-5,5
+stem:salone|3,-3
+stem:salo|4,-4
+stem:sals|4,-4
+stem:salt|-9,9
+stem:salv|4,-4
+stem:sample|-5,5
 stem:sander|7,-7
-stem:sandwi|7,-7
-stem:sand|10,-10
-stem:sann|11,-11
-stem:sapone|7,-7
+stem:sandwi|6,-6
+stem:sand|12,-12
+stem:sann|10,-10
+stem:sant|3,-3
+stem:sanzio|6,-6
+stem:sanz|4,-4
 stem:sapo|-4,4
-stem:sara|7,-7
-stem:sarebb|9,-9
+stem:sara|-3,3
+stem:sarebb|13,-13
+stem:saremo|-7,7
 stem:sare|7,-7
-stem:satu|-4,4
+stem:satu|-7,7
 stem:saun|-7,7
-stem:save|1,-1
+stem:save|2,-2
 stem:saving|12,-12
 stem:savi|15,-15
-stem:says|-2,2
+stem:says|4,-4
 stem:sbag|-4,4
-stem:scadut|-10,10
+stem:scadut|-12,12
 stem:scad|-3,3
-stem:scaffa|-5,5
-stem:scaf|-4,4
-stem:scal|4,-4
-stem:scam|5,-5
-stem:scarpe|2,-2
-stem:scar|-2,2
-stem:scatol|-4,4
-stem:scat|-8,8
-stem:scav|-7,7
+stem:scaffa|-6,6
+stem:scaffo|5,-5
+stem:scal|6,-6
+stem:scanne|-6,6
+stem:scan|-3,3
+stem:scarpe|3,-3
+stem:scarpo|-4,4
+stem:scar|-3,3
+stem:scatol|2,-2
+stem:scatti|-5,5
+stem:scat|-3,3
+stem:scav|-5,5
 stem:scel|4,-4
-stem:sces|-6,6
-stem:scheda|-8,8
+stem:scen|-4,4
+stem:sces|-5,5
+stem:scheda|-10,10
 stem:schedi|5,-5
-stem:scheme|6,-6
-stem:schi|6,-6
-stem:school|4,-4
-stem:sciarp|6,-6
-stem:sconta|6,-6
-stem:scontr|-6,6
-stem:scon|7,-7
-stem:scoote|6,-6
-stem:scoper|7,-7
-stem:scorso|3,-3
-stem:scor|-6,6
-stem:scot|4,-4
-stem:scratc|6,-6
-stem:scra|2,-2
-stem:screen|-5,5
-stem:scre|2,-2
-stem:script|-7,7
-stem:scrive|-5,5
-stem:scri|-8,8
-stem:scuo|-4,4
-stem:sd_car|-8,8
-stem:season|10,-10
-stem:seas|10,-10
-stem:seat|-7,7
-stem:second|2,-2
-stem:seco|3,-3
-stem:secure|7,-7
-stem:secu|8,-8
-stem:seduta|4,-4
-stem:sedu|2,-2
-stem:seed|-4,4
-stem:seen|12,-12
-stem:segnal|-5,5
-stem:segn|-13,13
+stem:schien|-3,3
+stem:schium|6,-6
+stem:schi|4,-4
+stem:scho|1,-1
+stem:sciarp|4,-4
+stem:scia|3,-3
+stem:sconta|5,-5
+stem:sconto|3,-3
+stem:scon|2,-2
+stem:scoote|7,-7
+stem:scoo|5,-5
+stem:scoper|8,-8
+stem:scop|4,-4
+stem:scored|-3,3
+stem:scorso|5,-5
+stem:scor|-8,8
+stem:scratc|9,-9
+stem:scra|5,-5
+stem:scre|-2,2
+stem:script|-11,11
+stem:scrive|-4,4
+stem:scri|-9,9
+stem:scuo|4,-4
+stem:sd_car|-5,5
+stem:sd_c|-7,7
+stem:season|8,-8
+stem:seas|3,-3
+stem:secc|-4,4
+stem:second|5,-5
+stem:seco|7,-7
+stem:secu|6,-6
+stem:sedi|-4,4
+stem:sedute|4,-4
+stem:sedu|5,-5
+stem:seedli|-7,7
+stem:seed|-2,2
+stem:seen|10,-10
+stem:seggio|3,-3
+stem:segnat|-4,4
+stem:segn|-8,8
 stem:seller|4,-4
-stem:sellin|6,-6
-stem:sell|7,-7
-stem:sembra|-5,5
-stem:semb|-4,4
-stem:semi|4,-4
-stem:semp|5,-5
-stem:send|6,-6
-stem:sensor|4,-4
+stem:sellin|5,-5
+stem:sell|5,-5
+stem:semb|-5,5
+stem:semi|2,-2
+stem:send|7,-7
+stem:sensor|7,-7
 stem:sens|4,-4
-stem:senz|-2,2
-stem:sept|-8,8
-stem:serata|4,-4
-stem:sera|-1,1
-stem:seri|-5,5
-stem:serr|-6,6
-stem:server|-5,5
-stem:servic|-7,7
+stem:sentie|-9,9
+stem:sent|10,-10
+stem:senz|-3,3
+stem:sept|-10,10
+stem:serata|3,-3
+stem:sera|-5,5
+stem:seri|-3,3
+stem:serran|-4,4
+stem:serrat|5,-5
+stem:serr|-10,10
+stem:sert|-5,5
+stem:servit|-4,4
+stem:serviz|2,-2
 stem:serv|-3,3
-stem:sessio|4,-4
-stem:sess|2,-2
-stem:set_me|4,-4
-stem:set_|4,-4
-stem:settem|5,-5
-stem:settim|5,-5
-stem:settle|8,-8
-stem:sett|3,-3
-stem:sezion|-9,9
-stem:sezi|-10,10
-stem:sfid|9,-9
-stem:sfor|-10,10
+stem:sess|-3,3
+stem:set_as|5,-5
+stem:set_me|6,-6
+stem:set_|8,-8
+stem:seta|-6,6
+stem:settem|6,-6
+stem:settin|-7,7
+stem:settle|9,-9
+stem:sett|6,-6
+stem:sewing|4,-4
+stem:sewi|4,-4
 stem:shad|-9,9
-stem:sham|-3,3
-stem:shares|6,-6
-stem:sharpe|7,-7
-stem:shar|7,-7
-stem:shav|4,-4
-stem:sheets|4,-4
-stem:shee|-3,3
-stem:shei|4,-4
+stem:shal|-5,5
+stem:sham|2,-2
+stem:shares|7,-7
+stem:shar|9,-9
+stem:sheare|-5,5
+stem:shea|-3,3
+stem:shee|4,-4
+stem:shei|6,-6
 stem:shelfm|-10,10
 stem:shel|3,-3
-stem:shif|-2,2
-stem:shim|6,-6
-stem:shippi|5,-5
-stem:ship|-4,4
-stem:shoe|-9,9
-stem:shop|1,-1
-stem:shor|6,-6
-stem:shot|-3,3
-stem:should|-2,2
-stem:showed|-5,5
+stem:shifte|-4,4
+stem:shir|2,-2
+stem:shoe|-8,8
+stem:shop|4,-4
+stem:shor|4,-4
+stem:should|-5,5
+stem:shou|-7,7
+stem:showed|-3,3
 stem:shower|4,-4
-stem:showin|11,-11
-stem:show|2,-2
-stem:shre|-7,7
-stem:shri|6,-6
-stem:shutte|-5,5
-stem:si_e_p|4,-4
-stem:si_e|4,-4
-stem:siam|-5,5
-stem:sick|4,-4
+stem:showin|7,-7
+stem:show|6,-6
+stem:shut|-6,6
+stem:si_e_p|6,-6
+stem:si_e|3,-3
+stem:siam|-4,4
+stem:sick|3,-3
 stem:side|-4,4
 stem:sigm|6,-6
-stem:signor|-4,4
-stem:sign|7,-7
-stem:silo|-8,8
-stem:silver|-6,6
-stem:silv|-9,9
-stem:simo|4,-4
-stem:sinc|-3,3
-stem:sind|-4,4
-stem:singin|-8,8
-stem:sing|-4,4
-stem:sist|8,-8
-stem:site|-3,3
-stem:sittin|6,-6
+stem:signor|1,-1
+stem:sign|5,-5
+stem:silver|-5,5
+stem:silv|-6,6
+stem:simo|5,-5
+stem:single|-5,5
+stem:sister|3,-3
+stem:sist|4,-4
+stem:sittin|9,-9
 stem:sitt|12,-12
-stem:skates|-5,5
-stem:skat|-2,2
-stem:ski_pa|8,-8
-stem:ski_|4,-4
-stem:skin|6,-6
-stem:skip|5,-5
-stem:skis|-4,4
+stem:size|3,-3
+stem:ski_pa|4,-4
+stem:skil|6,-6
+stem:skin|5,-5
+stem:skippe|4,-4
+stem:skippi|7,-7
+stem:skip|3,-3
+stem:skis|-7,7
+stem:sleepe|8,-8
 stem:sleeve|-5,5
-stem:slee|-2,2
-stem:slic|4,-4
-stem:slid|-7,7
+stem:slee|-5,5
+stem:slid|-8,8
 stem:slippe|5,-5
-stem:slip|3,-3
-stem:slot|-13,13
-stem:smalti|-5,5
-stem:smal|-8,8
-stem:smar|3,-3
-stem:smooth|9,-9
+stem:slip|5,-5
+stem:slot|-11,11
+stem:smalto|-5,5
+stem:smal|-7,7
+stem:smar|6,-6
+stem:smonta|6,-6
+stem:smon|4,-4
+stem:smooth|8,-8
 stem:smoo|5,-5
-stem:sneake|7,-7
-stem:snea|5,-5
-stem:snic|10,-10
-stem:societ|5,-5
-stem:soci|1,-1
-stem:sock|-4,4
-stem:sofi|6,-6
-stem:solare|9,-9
+stem:snap|3,-3
+stem:sneake|5,-5
+stem:snea|7,-7
+stem:snicke|8,-8
+stem:snic|7,-7
+stem:social|-3,3
+stem:soci|2,-2
+stem:soda|-10,10
+stem:sofi|7,-7
+stem:soft|-2,2
+stem:sogn|8,-8
+stem:solare|6,-6
 stem:sola|6,-6
-stem:sold|-1,1
-stem:soli|9,-9
-stem:solo|-4,4
-stem:some|6,-6
-stem:sommel|9,-9
-stem:somm|6,-6
-stem:sonn|-8,8
-stem:sono|1,-1
-stem:sopp|6,-6
-stem:sorell|4,-4
-stem:sore|5,-5
-stem:sort|-5,5
+stem:sold|2,-2
+stem:solito|5,-5
+stem:soli|6,-6
+stem:solo|4,-4
+stem:someon|-2,2
+stem:some|4,-4
+stem:sommel|5,-5
+stem:somm|7,-7
+stem:sonn|-5,5
+stem:sono|2,-2
+stem:sopp|7,-7
+stem:sopral|5,-5
+stem:sopr|-5,5
+stem:sorell|3,-3
+stem:sore|4,-4
+stem:sostit|4,-4
 stem:sost|8,-8
-stem:sott|-6,6
-stem:soun|-6,6
-stem:spac|-5,5
-stem:span|-9,9
-stem:spar|5,-5
-stem:spaz|6,-6
-stem:specia|6,-6
+stem:sott|3,-3
+stem:soundc|-9,9
+stem:soun|-4,4
+stem:soup|4,-4
+stem:spag|4,-4
+stem:spanie|-6,6
+stem:span|-8,8
+stem:spar|6,-6
+stem:spazzo|5,-5
+stem:spaz|7,-7
+stem:specia|4,-4
 stem:specie|-6,6
-stem:spec|-3,3
-stem:spedit|-8,8
+stem:spec|2,-2
+stem:spedit|-6,6
 stem:spediz|4,-4
-stem:sped|-6,6
-stem:speedi|3,-3
-stem:spel|-4,4
-stem:spende|16,-16
+stem:sped|-2,2
+stem:spee|2,-2
+stem:spel|-5,5
+stem:spende|17,-17
 stem:spen|21,-21
 stem:spese_|4,-4
-stem:spes|9,-9
-stem:spetta|-6,6
-stem:spez|7,-7
-stem:spiagg|-5,5
-stem:spia|-4,4
-stem:spic|4,-4
-stem:spit|-7,7
-stem:spla|6,-6
-stem:spli|4,-4
-stem:sponso|9,-9
-stem:spon|8,-8
+stem:spes|14,-14
+stem:spetta|-5,5
+stem:spezza|9,-9
+stem:spez|8,-8
+stem:spiral|5,-5
+stem:spir|6,-6
+stem:splash|6,-6
+stem:spli|3,-3
+stem:sponso|8,-8
+stem:spon|12,-12
 stem:sporte|-5,5
 stem:sporti|7,-7
-stem:sports|5,-5
-stem:spor|6,-6
-stem:sposta|-7,7
-stem:spotif|-2,2
+stem:spor|2,-2
+stem:sposta|-2,2
+stem:spos|3,-3
 stem:spotte|8,-8
-stem:spraye|-9,9
-stem:spra|-7,7
-stem:spre|-7,7
-stem:spri|-3,3
-stem:spru|10,-10
+stem:spot|5,-5
+stem:spraye|-12,12
+stem:spra|-2,2
+stem:spread|-9,9
+stem:sprint|-6,6
+stem:spri|-5,5
 stem:squa|-7,7
-stem:stabil|-3,3
-stem:stacco|-7,7
-stem:stac|-7,7
-stem:stag|3,-3
-stem:stai|-6,6
-stem:stampa|-2,2
-stem:stam|1,-1
-stem:standi|9,-9
-stem:stands|-8,8
-stem:stan|-4,4
-stem:starte|-5,5
-stem:starti|-6,6
-stem:starts|-10,10
-stem:star|3,-3
-stem:statio|2,-2
-stem:stat|-8,8
+stem:stacco|-9,9
+stem:stac|-12,12
+stem:stagin|-6,6
+stem:stagio|4,-4
+stem:stag|4,-4
+stem:stai|-9,9
+stem:stal|-3,3
+stem:stampa|2,-2
+stem:stam|4,-4
+stem:standi|8,-8
+stem:stands|-4,4
+stem:stan|-2,2
+stem:starli|-5,5
+stem:starte|-4,4
+stem:starts|-7,7
+stem:star|2,-2
+stem:statio|3,-3
 stem:stav|9,-9
-stem:stazio|3,-3
-stem:staz|6,-6
-stem:stea|-7,7
-stem:stee|5,-5
-stem:stel|6,-6
-stem:step|-4,4
-stem:stesso|-3,3
-stem:stes|-3,3
-stem:stic|7,-7
-stem:still_|4,-4
-stem:stilts|8,-8
-stem:stil|-2,2
-stem:stimat|5,-5
-stem:stim|6,-6
-stem:stipen|6,-6
-stem:stip|6,-6
-stem:stir|-4,4
+stem:stay|4,-4
+stem:stazio|5,-5
+stem:steady|-8,8
+stem:stea|-2,2
+stem:ster|5,-5
+stem:stic|2,-2
+stem:stil|3,-3
+stem:stim|7,-7
+stem:stipen|4,-4
+stem:stip|4,-4
 stem:stival|-5,5
-stem:stiv|3,-3
+stem:stiv|2,-2
 stem:stoc|9,-9
-stem:stoo|3,-3
-stem:stop|-6,6
-stem:storag|-3,3
-stem:storia|-4,4
-stem:storic|8,-8
+stem:stoppe|6,-6
+stem:storag|-8,8
+stem:storic|6,-6
 stem:stor|-2,2
-stem:strada|-6,6
-stem:stra|-8,8
-stem:streak|-10,10
-stem:street|-6,6
-stem:stre|-10,10
+stem:strada|-4,4
+stem:straor|4,-4
+stem:stra|-5,5
+stem:streak|-9,9
+stem:stre|-7,7
+stem:string|-7,7
 stem:strips|3,-3
-stem:strisc|3,-3
-stem:stri|2,-2
+stem:stri|3,-3
 stem:stro|-3,3
-stem:stuc|-5,5
-stem:studen|4,-4
-stem:studio|-2,2
-stem:stud|3,-3
-stem:stuf|3,-3
-stem:subito|5,-5
-stem:subi|5,-5
-stem:submit|4,-4
-stem:subm|4,-4
-stem:subscr|3,-3
-stem:subs|-9,9
-stem:suga|-5,5
-stem:suitca|-6,6
-stem:suit|-8,8
-stem:sull|3,-3
-stem:summ|-4,4
-stem:sungla|9,-9
-stem:sung|9,-9
-stem:suocer|3,-3
-stem:suoc|3,-3
-stem:suoi|8,-8
-stem:supera|-7,7
+stem:stru|-6,6
+stem:stuc|-6,6
+stem:studen|3,-3
+stem:studio|-3,3
+stem:stud|5,-5
+stem:stum|-5,5
+stem:subito|2,-2
+stem:subi|3,-3
+stem:subl|6,-6
+stem:subm|8,-8
+stem:subs|-6,6
+stem:succ|2,-2
+stem:suga|-7,7
+stem:suitca|-5,5
+stem:suit|-5,5
+stem:sull|8,-8
+stem:summer|2,-2
+stem:sumu|3,-3
+stem:sungla|6,-6
+stem:sung|10,-10
+stem:sunr|-5,5
+stem:suoi|7,-7
 stem:superm|4,-4
-stem:superv|5,-5
-stem:supper|-6,6
-stem:suppli|-5,5
+stem:superv|4,-4
+stem:supper|-4,4
+stem:suppli|-7,7
 stem:supply|6,-6
-stem:supp|-4,4
-stem:surv|2,-2
-stem:svegli|-7,7
-stem:sveg|-9,9
-stem:svuota|7,-7
-stem:svuo|6,-6
-stem:swap|-4,4
-stem:swar|6,-6
-stem:sweets|4,-4
-stem:swee|8,-8
-stem:swel|-5,5
-stem:swim|4,-4
-stem:tabacc|4,-4
-stem:tacchi|7,-7
-stem:taglia|-6,6
-stem:taglie|4,-4
-stem:taglio|6,-6
-stem:tagl|-4,4
+stem:supp|5,-5
+stem:survey|3,-3
+stem:svegli|-5,5
+stem:sveg|-5,5
+stem:svuo|3,-3
+stem:swag|9,-9
+stem:swap|4,-4
+stem:swar|5,-5
+stem:sweets|6,-6
+stem:swee|10,-10
+stem:swim|5,-5
+stem:tables|-7,7
+stem:tabl|-1,1
+stem:tacchi|11,-11
+stem:tachip|-3,3
+stem:tach|-2,2
+stem:taglia|-7,7
+stem:taglio|3,-3
 stem:tail|-4,4
-stem:take|-6,6
+stem:take|-5,5
 stem:taking|7,-7
-stem:taki|9,-9
-stem:talked|8,-8
-stem:talk|10,-10
-stem:tall|-6,6
-stem:tank|-7,7
-stem:tant|6,-6
-stem:tape|4,-4
-stem:tappet|2,-2
-stem:tapp|9,-9
+stem:taki|8,-8
+stem:talked|6,-6
+stem:talk|9,-9
+stem:tall|-12,12
+stem:tank|-3,3
+stem:tantum|9,-9
+stem:tant|9,-9
+stem:tape|6,-6
+stem:tappet|4,-4
+stem:tapp|8,-8
+stem:tard|-4,4
+stem:target|-1,1
 stem:targ|-4,4
-stem:tari|2,-2
-stem:tartuf|-5,5
-stem:tasc|-7,7
-stem:tass|-3,3
-stem:tatami|-11,11
-stem:tata|-5,5
-stem:tatt|4,-4
-stem:taug|-5,5
-stem:tavola|-6,6
-stem:tavo|-4,4
+stem:tari|3,-3
+stem:taro|5,-5
+stem:tartuf|-6,6
+stem:tassel|-5,5
+stem:tass|-9,9
+stem:tatami|-9,9
+stem:tata|-6,6
+stem:tattoo|3,-3
+stem:tatt|3,-3
+stem:taught|-4,4
+stem:taug|-3,3
+stem:tavolo|7,-7
+stem:tax_po|5,-5
 stem:tax_|5,-5
-stem:taxi|4,-4
-stem:team|-10,10
-stem:teatro|4,-4
-stem:tecn|2,-2
-stem:tela|3,-3
+stem:team|-9,9
+stem:teatro|6,-6
+stem:teat|6,-6
+stem:tecnic|-3,3
+stem:tela|9,-9
 stem:teleca|8,-8
-stem:teleco|-7,7
-stem:telefo|-7,7
-stem:tele|5,-5
-stem:tell|7,-7
-stem:temp|-2,2
+stem:teleco|-6,6
+stem:telefo|-4,4
+stem:telesc|6,-6
+stem:tell|3,-3
+stem:telo|5,-5
+stem:tema|-11,11
+stem:temp|-5,5
 stem:tena|4,-4
-stem:tend|3,-3
-stem:tenere|5,-5
-stem:tene|3,-3
-stem:tenn|3,-3
-stem:tent|8,-8
-stem:termin|-8,8
-stem:tesc|3,-3
-stem:tesi|-3,3
+stem:tend|-2,2
+stem:teneri|5,-5
+stem:tene|6,-6
+stem:tenn|5,-5
+stem:tentat|-5,5
+stem:tent|4,-4
+stem:termin|-3,3
+stem:terz|4,-4
 stem:tesser|-5,5
 stem:tess|-3,3
 stem:tested|-7,7
-stem:test|-9,9
-stem:tett|-4,4
-stem:than|-4,4
-stem:that|12,-12
-stem:the_en|-2,2
-stem:the_|-2,2
-stem:thea|4,-4
+stem:testin|9,-9
+stem:test|-7,7
+stem:thanks|-7,7
+stem:than|-5,5
+stem:that|10,-10
+stem:the_en|-4,4
+stem:theatr|6,-6
+stem:thea|5,-5
 stem:thei|7,-7
-stem:then|-10,10
-stem:theo|4,-4
-stem:thermo|4,-4
-stem:ther|7,-7
-stem:they|7,-7
-stem:thinkp|-14,14
-stem:thin|-7,7
-stem:this|-7,7
-stem:thor|-7,7
-stem:though|7,-7
-stem:thou|3,-3
-stem:thread|-3,3
-stem:thre|-4,4
-stem:ticket|2,-2
-stem:tigh|7,-7
+stem:them|-7,7
+stem:then|-2,2
+stem:theory|-5,5
+stem:therma|5,-5
+stem:thermo|5,-5
+stem:ther|8,-8
+stem:they_w|4,-4
+stem:they|3,-3
+stem:thinkp|-12,12
+stem:thin|-4,4
+stem:thir|-5,5
+stem:this|-6,6
+stem:thor|-5,5
+stem:though|8,-8
+stem:thou|8,-8
+stem:thread|-4,4
+stem:thre|-3,3
+stem:thri|5,-5
+stem:throug|-8,8
+stem:thum|5,-5
 stem:tiktok|-8,8
 stem:tikt|-8,8
-stem:tile|-7,7
-stem:till|9,-9
-stem:timb|-7,7
-stem:time|-4,4
+stem:till|11,-11
+stem:timb|-8,8
+stem:time|-6,6
 stem:tins|5,-5
-stem:tint|-3,3
-stem:tipo|-3,3
-stem:tipped|4,-4
-stem:tips|-2,2
+stem:tipped|2,-2
+stem:tipp|4,-4
+stem:tips|5,-5
+stem:tiragr|5,-5
 stem:tirato|3,-3
-stem:tira|-3,3
-stem:tire|-4,4
-stem:tiro|-8,8
-stem:to_pay|1,-1
+stem:tiratu|-13,13
+stem:tire|-5,5
+stem:tiro|-4,4
+stem:to_b|-4,4
+stem:to_pay|6,-6
 stem:to_p|3,-3
-stem:toas|3,-3
 stem:toef|-10,10
-stem:toelet|3,-3
-stem:toge|4,-4
-stem:toke|-4,4
-stem:told|14,-14
-stem:toll|-4,4
-stem:tolt|-3,3
-stem:toma|-4,4
-stem:tombol|5,-5
-stem:tomb|4,-4
+stem:told|13,-13
+stem:toll|-7,7
+stem:tolt|-7,7
+stem:tomato|-5,5
+stem:tombol|3,-3
+stem:tomm|-4,4
 stem:tonali|-8,8
-stem:tona|-7,7
-stem:tond|-11,11
-stem:tone|-8,8
-stem:toni|4,-4
-stem:tonn|5,-5
-stem:too_|4,-4
-stem:took|1,-1
-stem:tooth_|8,-8
-stem:toot|8,-8
-stem:topped|4,-4
-stem:topp|7,-7
-stem:torc|3,-3
-stem:torino|5,-5
-stem:tori|5,-5
-stem:tornat|-4,4
+stem:tona|-9,9
+stem:tond|-12,12
+stem:tone|-7,7
+stem:tonn|9,-9
+stem:too_mu|-4,4
+stem:tooth_|7,-7
+stem:toot|5,-5
+stem:top_|-2,2
+stem:topped|3,-3
+stem:topp|2,-2
+stem:torc|6,-6
+stem:tornat|-7,7
 stem:torneo|7,-7
+stem:tornio|6,-6
+stem:torn|-2,2
 stem:tort|-4,4
-stem:tost|-9,9
-stem:touc|-4,4
-stem:touris|5,-5
-stem:tourna|-7,7
-stem:tour|-2,2
-stem:tovagl|-9,9
-stem:tova|-7,7
-stem:toward|5,-5
-stem:towa|6,-6
-stem:town|-3,3
+stem:tost|-6,6
+stem:touc|-5,5
+stem:touris|7,-7
+stem:tovagl|-8,8
+stem:tova|-10,10
+stem:toward|2,-2
+stem:towa|3,-3
+stem:towe|3,-3
+stem:trac|-8,8
 stem:traduz|3,-3
-stem:trad|10,-10
-stem:trag|-3,3
+stem:trad|8,-8
+stem:traghe|-5,5
+stem:trag|-4,4
 stem:train_|6,-6
-stem:traini|-5,5
-stem:trai|-3,3
-stem:tram|-2,2
-stem:transa|7,-7
-stem:transf|9,-9
-stem:tran|14,-14
+stem:traine|5,-5
+stem:trai|-2,2
+stem:transa|5,-5
+stem:transf|1,-1
+stem:tran|9,-9
 stem:trasfe|3,-3
-stem:tras|-4,4
-stem:tratta|10,-10
-stem:tratte|4,-4
-stem:trat|16,-16
-stem:travel|2,-2
-stem:trav|3,-3
-stem:tray|6,-6
-stem:trea|-1,1
-stem:trek|-8,8
-stem:trem|6,-6
-stem:tren|-3,3
-stem:tria|3,-3
-stem:trie|4,-4
-stem:trigli|-5,5
-stem:trig|-4,4
-stem:tril|6,-6
-stem:trimes|3,-3
-stem:trim|7,-7
-stem:trip|5,-5
-stem:trolle|-6,6
-stem:trol|-4,4
+stem:tras|-2,2
+stem:tratta|9,-9
+stem:tratte|6,-6
+stem:tratto|6,-6
+stem:trat|13,-13
+stem:travel|5,-5
+stem:trav|6,-6
+stem:treate|4,-4
+stem:trea|2,-2
+stem:tree|-3,3
+stem:trek|-10,10
+stem:trem|7,-7
+stem:tren|-6,6
+stem:tribut|-7,7
+stem:trib|-4,4
+stem:trig|-7,7
+stem:triloc|5,-5
+stem:trimes|6,-6
+stem:trim|6,-6
+stem:trip|3,-3
+stem:tris|-7,7
 stem:tron|5,-5
 stem:troppo|8,-8
-stem:trop|8,-8
-stem:trouse|5,-5
-stem:trou|-5,5
-stem:trovat|-4,4
-stem:trov|2,-2
-stem:tryi|4,-4
-stem:tube|5,-5
+stem:trop|5,-5
+stem:trou|-3,3
+stem:trov|3,-3
+stem:truc|3,-3
+stem:trying|5,-5
 stem:tubo|-4,4
-stem:tuitio|-3,3
+stem:tuit|2,-2
+stem:tulips|-5,5
 stem:tuli|-7,7
-stem:tune|-9,9
-stem:tunnel|7,-7
-stem:tunn|8,-8
-stem:turkey|-4,4
-stem:turned|3,-3
-stem:turn|-10,10
+stem:tune|-11,11
+stem:tunnel|8,-8
+stem:tunn|9,-9
+stem:turn|-4,4
 stem:tuta|-4,4
-stem:tutti_|-4,4
-stem:tutt|-4,4
-stem:twic|-7,7
-stem:twin|-6,6
-stem:tyre|-8,8
-stem:uber|2,-2
-stem:uffici|6,-6
-stem:ugello|-9,9
-stem:ugel|-7,7
+stem:tuto|2,-2
+stem:tutt|-5,5
+stem:twic|-8,8
+stem:tyre|-5,5
+stem:uber|4,-4
+stem:uffici|4,-4
+stem:uffi|3,-3
+stem:ugello|-10,10
+stem:ugel|-9,9
 stem:ultimo|-11,11
-stem:ulti|-7,7
-stem:umbrel|4,-4
+stem:ulti|-9,9
+stem:umbrel|5,-5
 stem:umbr|6,-6
-stem:umidit|-13,13
-stem:umid|-12,12
-stem:ungh|5,-5
-stem:unic|-12,12
-stem:unif|-3,3
-stem:unit|7,-7
-stem:univer|7,-7
-stem:univ|4,-4
-stem:unpa|4,-4
+stem:umidit|-11,11
+stem:umid|-14,14
+stem:uncl|-2,2
+stem:unghie|3,-3
+stem:ungh|6,-6
+stem:unic|-9,9
+stem:unifor|-3,3
+stem:unit|4,-4
+stem:univer|5,-5
+stem:unpaid|4,-4
+stem:unpa|3,-3
 stem:uova|-3,3
 stem:upgrad|10,-10
-stem:upgr|13,-13
-stem:uric|-5,5
-stem:usat|20,-20
-stem:uscita|10,-10
-stem:usci|5,-5
-stem:used|4,-4
-stem:usua|7,-7
-stem:util|4,-4
-stem:vacanz|7,-7
-stem:vaca|6,-6
-stem:vado|6,-6
-stem:vale|-8,8
+stem:upgr|12,-12
+stem:uric|-12,12
+stem:usat|17,-17
+stem:uscita|3,-3
+stem:usciti|-3,3
+stem:usci|4,-4
+stem:used|8,-8
+stem:usuall|6,-6
+stem:usua|5,-5
+stem:vacanz|6,-6
+stem:vaca|4,-4
+stem:vado|4,-4
+stem:vago|-6,6
 stem:valore|7,-7
-stem:valuta|5,-5
-stem:valv|3,-3
-stem:vapore|-5,5
-stem:vasche|-5,5
-stem:vasc|-5,5
+stem:valo|5,-5
+stem:valuta|6,-6
+stem:valu|3,-3
+stem:vasche|-7,7
 stem:vaso|-5,5
-stem:ve_got|-4,4
-stem:vecchi|-10,10
-stem:vecc|-10,10
-stem:vediam|4,-4
+stem:vecchi|-8,8
+stem:vecc|-13,13
+stem:vediam|6,-6
 stem:vedi|4,-4
-stem:vell|-5,5
-stem:vendor|5,-5
+stem:vega|6,-6
+stem:vendor|4,-4
 stem:vendut|8,-8
-stem:vend|14,-14
-stem:vene|5,-5
-stem:ventos|-8,8
-stem:venuto|-3,3
+stem:vend|16,-16
+stem:vene|6,-6
+stem:vent|-5,5
 stem:venu|-2,2
 stem:vera|5,-5
-stem:verifi|-7,7
-stem:veri|-5,5
-stem:vernic|4,-4
-stem:verreb|4,-4
+stem:verbal|-5,5
+stem:verb|-5,5
+stem:verd|6,-6
+stem:veri|-4,4
 stem:verr|4,-4
 stem:versat|2,-2
-stem:vers|3,-3
+stem:vers|5,-5
 stem:vesp|-4,4
-stem:vestit|-3,3
-stem:vest|-8,8
-stem:veteri|5,-5
-stem:vete|2,-2
-stem:vetr|3,-3
-stem:viag|-5,5
-stem:vicina|6,-6
-stem:vicino|2,-2
-stem:vici|9,-9
-stem:vide|4,-4
-stem:vienna|-5,5
-stem:vien|5,-5
-stem:vincit|7,-7
-stem:vinc|7,-7
-stem:vintag|4,-4
-stem:vinted|5,-5
-stem:viny|-5,5
+stem:vestit|5,-5
+stem:vest|-4,4
+stem:viaggi|3,-3
+stem:viag|-4,4
+stem:vicino|4,-4
+stem:vien|4,-4
+stem:view|5,-5
+stem:vigi|3,-3
+stem:vill|-2,2
+stem:vinc|2,-2
+stem:vino|6,-6
+stem:vinted|2,-2
+stem:vint|2,-2
+stem:viol|-3,3
 stem:visa|-7,7
-stem:visite|-5,5
-stem:visits|-11,11
-stem:visi|-5,5
-stem:vist|5,-5
+stem:visite|-8,8
+stem:visits|-7,7
+stem:visi|-6,6
+stem:vist|8,-8
 stem:visu|-5,5
-stem:vitami|3,-3
-stem:vitell|5,-5
-stem:vite|7,-7
-stem:vive|7,-7
-stem:voce|4,-4
-stem:vodafo|6,-6
+stem:vitami|8,-8
+stem:vive|9,-9
+stem:voca|-7,7
 stem:voda|5,-5
-stem:voglio|-3,3
-stem:vogl|2,-2
-stem:voic|-4,4
-stem:volant|5,-5
-stem:vola|-4,4
-stem:voleva|8,-8
-stem:vole|8,-8
-stem:voli|7,-7
+stem:voglio|-9,9
+stem:vogl|-2,2
+stem:vola|-5,5
+stem:voleva|5,-5
+stem:vole|6,-6
+stem:voli|6,-6
 stem:volt|-9,9
-stem:vongol|6,-6
-stem:vorrei|7,-7
-stem:vorr|7,-7
-stem:vuot|6,-6
-stem:wage|8,-8
+stem:vorrei|6,-6
+stem:vorr|5,-5
+stem:vouc|-2,2
+stem:vuol|-4,4
+stem:wage|6,-6
+stem:wais|-7,7
+stem:wait_f|5,-5
 stem:waitin|-3,3
-stem:wait|2,-2
-stem:walked|4,-4
-stem:walk|-2,2
-stem:wallet|8,-8
-stem:wann|-4,4
-stem:want_t|6,-6
-stem:want|-5,5
-stem:ward|-9,9
-stem:warfar|-7,7
-stem:warf|-7,7
-stem:warham|5,-5
-stem:warran|4,-4
-stem:wast|3,-3
-stem:watch_|-8,8
+stem:wait|-2,2
+stem:walked|3,-3
+stem:walk|-4,4
+stem:wallet|6,-6
+stem:wall|3,-3
+stem:wand|4,-4
+stem:want_t|-7,7
+stem:wanted|5,-5
+stem:ward|-7,7
+stem:warfar|-9,9
+stem:warf|-8,8
+stem:warm|-5,5
+stem:wash|-5,5
+stem:wasn|4,-4
+stem:wast|7,-7
 stem:watche|-4,4
-stem:watc|-3,3
-stem:water_|2,-2
-stem:wate|-2,2
+stem:water_|4,-4
+stem:wate|-7,7
 stem:webe|8,-8
-stem:webina|-6,6
-stem:webi|-6,6
-stem:weddin|-5,5
-stem:wedd|-3,3
-stem:weeken|8,-8
-stem:weekly|11,-11
-stem:week|-2,2
-stem:weight|6,-6
-stem:weig|-4,4
-stem:well|9,-9
-stem:went_o|2,-2
-stem:went|6,-6
-stem:were|9,-9
-stem:west|-3,3
-stem:wheelc|-7,7
-stem:wheels|-7,7
-stem:whee|-7,7
+stem:webi|-7,7
+stem:weddin|-2,2
+stem:wedd|-2,2
+stem:weeken|9,-9
+stem:weekly|2,-2
+stem:weig|-9,9
+stem:weld|4,-4
+stem:well|6,-6
+stem:went|-2,2
+stem:were|5,-5
+stem:wheelc|-6,6
+stem:wheels|-6,6
+stem:whee|-10,10
 stem:whic|3,-3
-stem:whil|-7,7
-stem:whit|-4,4
-stem:wickes|8,-8
-stem:wide|-5,5
-stem:will_b|6,-6
-stem:will|12,-12
-stem:wine|2,-2
-stem:wing|3,-3
-stem:wire|3,-3
+stem:whil|-8,8
+stem:whit|4,-4
+stem:wickes|7,-7
+stem:wick|8,-8
+stem:wifi|-4,4
+stem:will_b|9,-9
+stem:will|7,-7
+stem:window|6,-6
+stem:wine|3,-3
+stem:wins|5,-5
+stem:wipe|-3,3
+stem:wire|6,-6
+stem:wishli|-5,5
 stem:wish|-4,4
-stem:with_a|-2,2
-stem:within|4,-4
-stem:withou|-6,6
-stem:with|-3,3
-stem:word|-8,8
-stem:worksh|3,-3
-stem:work|-3,3
-stem:wort|3,-3
-stem:wouldn|14,-14
-stem:woul|13,-13
-stem:wrap|6,-6
+stem:with_a|3,-3
+stem:withdr|1,-1
+stem:withou|-7,7
+stem:with|-2,2
+stem:wont|5,-5
+stem:word|-7,7
+stem:work|-5,5
+stem:wormer|5,-5
+stem:worm|4,-4
+stem:worth_|3,-3
+stem:wort|6,-6
+stem:would_|6,-6
+stem:wouldn|9,-9
+stem:woul|12,-12
+stem:wrap|3,-3
+stem:wreath|-4,4
 stem:writ|-3,3
-stem:wrot|-12,12
-stem:yard|5,-5
-stem:yari|-9,9
-stem:yasm|5,-5
-stem:yiel|-5,5
-stem:yoga|3,-3
-stem:zell|3,-3
+stem:wron|-4,4
+stem:wrot|-10,10
+stem:xmas|3,-3
+stem:yamaha|8,-8
+stem:yama|8,-8
+stem:yard|-2,2
+stem:yari|-7,7
+stem:year|3,-3
+stem:yogurt|-8,8
+stem:yogu|-10,10
+stem:youn|-3,3
+stem:zanzar|4,-4
+stem:zanz|4,-4
+stem:zell|5,-5
 stem:zinc|4,-4
-stem:zoccol|4,-4
-stem:zoom|6,-6
-stem:zorp|-11,11
-stem:zucche|-4,4
-tail:!|-3,3
-tail:#|-5,5
-tail:+|2,-2
-tail:,|1,-1
-tail:.|3,-3
-tail:/|4,-4
+stem:zona|-5,5
+stem:zucc|-6,6
+tail:#|-7,7
+tail:+|8,-8
+tail:.|4,-4
+tail:/|7,-7
 tail:<about>|-2,2
-tail:<ambiguous>|-6,6
-tail:<arrival>|3,-3
-tail:<article=definite>|1,-1
+tail:<ambiguous>|-4,4
+tail:<and>|5,-5
+tail:<arrival>|2,-2
+tail:<article=definite>|2,-2
 tail:<article=indefinite>|28,-28
-tail:<article>|23,-23
+tail:<article>|22,-22
 tail:<asideNext>|5,-5
-tail:<asidePrevious>|8,-8
-tail:<at>|2,-2
-tail:<beforeCents>|4,-4
-tail:<bill>|2,-2
-tail:<clock>|6,-6
-tail:<copula>|-8,8
-tail:<day=-1>|8,-8
-tail:<day=0>|-6,6
-tail:<deadline=by>|5,-5
-tail:<deadline=due>|6,-6
-tail:<deadline=until>|5,-5
-tail:<deadline>|4,-4
-tail:<dealing>|2,-2
-tail:<destined=pets>|-6,6
+tail:<asidePrevious>|12,-12
+tail:<at>|4,-4
+tail:<auxiliary>|-2,2
+tail:<beforeCents>|6,-6
+tail:<clock>|9,-9
+tail:<copula>|-7,7
+tail:<day=-1>|4,-4
+tail:<day=0>|-4,4
+tail:<day=1>|4,-4
+tail:<day>|1,-1
+tail:<deadline=by>|-5,5
+tail:<deadline=due>|8,-8
+tail:<deadline>|5,-5
+tail:<dealing>|4,-4
 tail:<destined>|-8,8
-tail:<dimension>|-11,11
+tail:<dimension>|-5,5
 tail:<each>|5,-5
-tail:<every>|9,-9
-tail:<expense=books>|-9,9
-tail:<expense=charity>|5,-5
-tail:<expense=clothes>|6,-6
-tail:<expense=coffee>|4,-4
-tail:<expense=courses>|5,-5
-tail:<expense=fines>|3,-3
-tail:<expense=garden>|-7,7
-tail:<expense=groceries>|-7,7
-tail:<expense=hobbies>|3,-3
-tail:<expense=household>|-2,2
-tail:<expense=materials>|-6,6
+tail:<every>|4,-4
+tail:<expense=books>|-11,11
+tail:<expense=clothes>|2,-2
+tail:<expense=courses>|4,-4
+tail:<expense=electronics>|3,-3
+tail:<expense=events>|4,-4
+tail:<expense=family>|5,-5
+tail:<expense=fuel>|3,-3
+tail:<expense=furniture>|3,-3
+tail:<expense=garden>|-4,4
+tail:<expense=groceries>|-10,10
+tail:<expense=household>|-5,5
+tail:<expense=materials>|-3,3
 tail:<expense=pets>|-7,7
-tail:<expense=presents>|-8,8
-tail:<expense=snacks>|-9,9
+tail:<expense=presents>|-9,9
+tail:<expense=restaurant>|-2,2
+tail:<expense=shopping>|-4,4
+tail:<expense=snacks>|-7,7
 tail:<expense=sport>|-7,7
-tail:<expense=transit>|-4,4
-tail:<expense=work>|-10,10
-tail:<expense>|-10,10
-tail:<filler>|7,-7
-tail:<for>|5,-5
+tail:<expense=work>|-6,6
+tail:<expense>|-9,9
+tail:<filler>|5,-5
+tail:<for>|1,-1
+tail:<from>|2,-2
 tail:<generic>|-4,4
-tail:<give>|6,-6
-tail:<heading=note>|-9,9
-tail:<heading>|-10,10
+tail:<give>|10,-10
+tail:<heading=note>|-12,12
+tail:<heading>|-7,7
 tail:<health=1>|-9,9
-tail:<health=2>|3,-3
-tail:<health>|-4,4
-tail:<healthKind=medicine>|-4,4
-tail:<healthKind>|-7,7
-tail:<hence>|1,-1
+tail:<health>|-7,7
+tail:<healthKind>|-8,8
+tail:<hence>|4,-4
+tail:<hour=1>|-5,5
+tail:<hour>|-6,6
 tail:<in>|-3,3
 tail:<income=refund>|2,-2
-tail:<income>|4,-4
-tail:<label>|-6,6
-tail:<life=2>|-3,3
-tail:<life>|-4,4
-tail:<listed=participle>|-2,2
-tail:<maybeCurrency=EUR>|3,-3
-tail:<maybeCurrency>|2,-2
-tail:<modal>|-5,5
-tail:<money=2>|5,-5
+tail:<income>|8,-8
+tail:<label>|-5,5
+tail:<life=1>|-3,3
+tail:<life=2>|-5,5
+tail:<life>|-5,5
+tail:<listed=infinitive>|4,-4
+tail:<listed=participle>|-7,7
+tail:<listed=past>|-3,3
+tail:<listed=word>|-1,1
+tail:<maybeCurrency=ALL>|-4,4
+tail:<maybeCurrency=EUR>|4,-4
+tail:<maybeCurrency>|-4,4
+tail:<modal>|-4,4
+tail:<money=2>|2,-2
+tail:<money>|4,-4
+tail:<mood>|1,-1
 tail:<negation>|-4,4
 tail:<note=2>|-5,5
-tail:<note>|-3,3
-tail:<of>|-3,3
-tail:<offset>|-4,4
-tail:<on>|-1,1
-tail:<outcome=better>|3,-3
-tail:<outcome=worse>|4,-4
-tail:<outcome>|11,-11
-tail:<outward>|5,-5
+tail:<note>|1,-1
+tail:<of>|1,-1
+tail:<offset>|-5,5
+tail:<on>|2,-2
+tail:<outcome=better>|4,-4
+tail:<outcome>|10,-10
+tail:<outward>|7,-7
 tail:<over>|2,-2
-tail:<owed=either>|5,-5
+tail:<owed=either>|1,-1
 tail:<owed=out>|4,-4
-tail:<owed>|9,-9
-tail:<paperwork>|-7,7
-tail:<pause>|2,-2
+tail:<owed>|6,-6
+tail:<paperwork=invoice>|-3,3
+tail:<paperwork>|-5,5
+tail:<pause>|1,-1
 tail:<payer>|-7,7
-tail:<per>|18,-18
-tail:<person>|-13,13
-tail:<place>|3,-3
-tail:<plain>|-3,3
-tail:<possessive>|-4,4
-tail:<read>|11,-11
-tail:<receive=perhaps>|5,-5
-tail:<receive=surely>|5,-5
-tail:<receive>|6,-6
-tail:<secondHand>|6,-6
-tail:<shop=clothes>|-6,6
-tail:<shop=drinks>|-8,8
-tail:<shop=family>|-5,5
-tail:<shop=presents>|-7,7
-tail:<shop>|-9,9
-tail:<spend=handed>|2,-2
-tail:<spend=paid>|4,-4
-tail:<spend>|1,-1
-tail:<sport>|-11,11
-tail:<stop>|2,-2
-tail:<take>|-2,2
-tail:<task>|-4,4
-tail:<tense=future>|-8,8
-tail:<tense=none>|-5,5
-tail:<tense=past>|5,-5
-tail:<tense>|-5,5
-tail:<thirdPerson>|-5,5
-tail:<times>|1,-1
-tail:<to>|4,-4
+tail:<per>|16,-16
+tail:<person>|-12,12
+tail:<place>|2,-2
+tail:<plain>|-1,1
+tail:<read>|3,-3
+tail:<receive=perhaps>|4,-4
+tail:<receive=surely>|3,-3
+tail:<receive>|10,-10
+tail:<self>|1,-1
+tail:<sets>|-5,5
+tail:<shop=clothes>|-7,7
+tail:<shop=drinks>|-6,6
+tail:<shop=events>|-3,3
+tail:<shop=presents>|-6,6
+tail:<shop=school>|-5,5
+tail:<shop=sport>|-7,7
+tail:<shop>|-8,8
+tail:<spend=paid>|3,-3
+tail:<spend>|2,-2
+tail:<sport>|-7,7
+tail:<supposing>|4,-4
+tail:<take>|-6,6
+tail:<tense=future>|-11,11
+tail:<tense=none>|-3,3
+tail:<tense=past>|6,-6
+tail:<times>|2,-2
+tail:<to>|3,-3
+tail:<total>|-2,2
 tail:<training=2>|-4,4
 tail:<training>|-5,5
-tail:<transfer=withdraw>|4,-4
-tail:<transfer>|6,-6
-tail:<unlisted=participle>|-10,10
-tail:<unlisted=word>|-7,7
-tail:<unspent=perhaps>|-1,1
-tail:<unspent=surely>|13,-13
-tail:<unspent>|3,-3
-tail:<wallet=cash>|3,-3
+tail:<transfer=internal>|3,-3
+tail:<transfer=withdraw>|6,-6
+tail:<transfer>|4,-4
+tail:<unlisted=participle>|-5,5
+tail:<unlisted=past>|-9,9
+tail:<unlisted=word>|-8,8
+tail:<unspent=perhaps>|-2,2
+tail:<unspent=surely>|12,-12
+tail:<unspent>|-2,2
+tail:<wallet=cash>|4,-4
 tail:<wallet>|6,-6
-tail:<weekday>|-3,3
-tail:<which=last>|-4,4
-tail:<which=next>|-3,3
+tail:<weekday>|-9,9
+tail:<which=this>|1,-1
 tail:<with>|2,-2
-tail:<work=2.5>|-6,6
-tail:<work=2>|-5,5
-tail:<work=3>|-4,4
-tail:<work>|-4,4
-tail:^|2,-2
-tail:a_night|7,-7
-tail:across|-3,3
-tail:after|4,-4
-tail:al_giorno|5,-5
-tail:alla|4,-4
-tail:alle|4,-4
-tail:all|-7,7
-tail:al|5,-5
-tail:arrived|2,-2
-tail:at|9,-9
-tail:a|8,-8
-tail:back|6,-6
-tail:bags|-7,7
-tail:before|-5,5
-tail:books|-5,5
-tail:bottle|10,-10
-tail:by|-3,3
-tail:cash|3,-3
-tail:che|3,-3
-tail:da_pagare|2,-2
-tail:dalla|3,-3
-tail:dal|2,-2
-tail:da|1,-1
-tail:dei|2,-2
-tail:dell|3,-3
-tail:del|4,-4
-tail:di|7,-7
+tail:<work=2.5>|-4,4
+tail:<work=2>|-8,8
+tail:<work=3>|-7,7
+tail:<work>|-6,6
+tail:^|3,-3
+tail:a_night|5,-5
+tail:across|-4,4
+tail:ad|4,-4
+tail:after|5,-5
+tail:al_giorno|4,-4
+tail:alla|3,-3
+tail:all|-1,1
+tail:al|9,-9
+tail:ancora|2,-2
+tail:and|2,-2
+tail:as|3,-3
+tail:at|4,-4
+tail:a|11,-11
+tail:back|7,-7
+tail:before|-6,6
+tail:by|-2,2
+tail:cash|1,-1
+tail:che|2,-2
+tail:clienti|-5,5
+tail:con|4,-4
+tail:dalla|4,-4
+tail:dal|-1,1
+tail:da|-7,7
+tail:del|3,-3
+tail:di|4,-4
+tail:done|-4,4
 tail:dopo|-3,3
 tail:due|6,-6
-tail:each|1,-1
-tail:extra|5,-5
-tail:e|3,-3
-tail:fine|6,-6
-tail:for|7,-7
-tail:foto|-5,5
-tail:from|8,-8
-tail:gone|4,-4
-tail:g|-7,7
-tail:has|-5,5
-tail:ha|-5,5
+tail:each|3,-3
+tail:e|4,-4
+tail:fine|3,-3
+tail:for|4,-4
+tail:from|2,-2
+tail:gone|6,-6
+tail:g|-6,6
+tail:has|-6,6
+tail:ha|-6,6
 tail:il|-2,2
-tail:im|7,-7
 tail:into|5,-5
 tail:in|-2,2
-tail:is|-6,6
-tail:i|3,-3
-tail:l_una|2,-2
+tail:is|-3,3
 tail:l_uno|2,-2
-tail:left|4,-4
+tail:la|2,-2
+tail:left|5,-5
 tail:libri|-4,4
-tail:l|4,-4
-tail:more|-7,7
-tail:nel|6,-6
-tail:netti|5,-5
-tail:new|-4,4
-tail:not|-2,2
-tail:now|-3,3
-tail:off|3,-3
-tail:of|-6,6
+tail:lol|4,-4
+tail:l|5,-5
+tail:more|-4,4
+tail:nel|5,-5
+tail:netti|8,-8
+tail:new|-7,7
+tail:next|-3,3
+tail:non|4,-4
+tail:now|-5,5
+tail:of|-9,9
 tail:online|6,-6
-tail:only|-4,4
-tail:on|1,-1
 tail:ouch|5,-5
-tail:out_of|-3,3
-tail:out|5,-5
-tail:over|6,-6
-tail:owed|7,-7
+tail:out_of|-2,2
+tail:out|4,-4
+tail:over|5,-5
 tail:paid|2,-2
-tail:per|-2,2
-tail:piu|3,-3
-tail:plus|6,-6
-tail:presi|3,-3
-tail:received|3,-3
-tail:saved|4,-4
-tail:sent|4,-4
-tail:short|10,-10
-tail:sulla|3,-3
+tail:per_le|2,-2
+tail:per|-3,3
+tail:photos|-6,6
+tail:piu|5,-5
+tail:plus|5,-5
+tail:presi|4,-4
+tail:received|2,-2
+tail:rounds_of|-5,5
+tail:saved|5,-5
+tail:scade|4,-4
+tail:short|12,-12
+tail:so|-3,3
+tail:still|3,-3
+tail:sulla|-2,2
 tail:sul|1,-1
-tail:tax|4,-4
-tail:the|-4,4
-tail:this|-2,2
-tail:to|5,-5
-tail:una|-7,7
-tail:until|5,-5
-tail:un|5,-5
-tail:uova|-4,4
-tail:while|-5,5
-tail:wide|-6,6
-tail:with|2,-2
-tail:x|-2,2
-word:!|-9,9
-word:"|-26,26
-word:%176|14,-14
-word:%36|3,-3
-word:%37|5,-5
-word:%55356%57187|11,-11
+tail:su|-4,4
+tail:the|-3,3
+tail:this|3,-3
+tail:to|3,-3
+tail:troppo|5,-5
+tail:una|-6,6
+tail:un|4,-4
+tail:uova|-8,8
+tail:when|-4,4
+tail:while|-6,6
+word:!|-13,13
+word:"|-17,17
+word:#|-1,1
+word:%36|2,-2
+word:%37|10,-10
+word:%55356%57225|-7,7
+word:%55356%57263|10,-10
 word:%55357%56384|9,-9
-word:%55357%56453|8,-8
-word:%55357%56877|7,-7
-word:%9995|30,-30
-word:&|22,-22
-word:'|-2,2
-word:(|10,-10
-word:+|2,-2
-word:,|-1,1
-word:/|9,-9
-word:12|-8,8
-word:1_c|-11,11
-word:1|-4,4
-word:24|-7,7
-word:2|-14,14
+word:%55357%56458|10,-10
+word:%55357%56877|10,-10
+word:%55357%56900|7,-7
+word:%55357%57010|9,-9
+word:%9995|31,-31
+word:&|18,-18
+word:'|-7,7
+word:(|3,-3
+word:)|6,-6
+word:+|-1,1
+word:-|-5,5
+word:.|-2,2
+word:/|3,-3
+word:12|-4,4
+word:1|-2,2
+word:24|-10,10
+word:2|-9,9
 word:3|4,-4
-word:4|-13,13
-word:5|4,-4
-word::|2,-2
+word:4|-4,4
+word:5|7,-7
+word::|-7,7
 word:<price>|1,-1
-word:=|-24,24
-word:?|-5,5
-word:@|6,-6
-word:a_head|16,-16
-word:a_kilo|22,-22
+word:=|-28,28
+word:@|10,-10
+word:a_gallon|8,-8
+word:a_head|14,-14
+word:a_kilo|12,-12
 word:a_litre|10,-10
-word:a_night|19,-19
+word:a_night|26,-26
 word:a_notte|13,-13
-word:a_persona|10,-10
-word:a_testa|4,-4
-word:aa|6,-6
-word:abbiamo|-2,2
-word:abbonamento|-2,2
-word:abc|-19,19
-word:abito|8,-8
-word:above|-17,17
+word:a_persona|7,-7
+word:a_pint|5,-5
+word:a_seduta|10,-10
+word:a_t_m|7,-7
+word:a_testa|-6,6
+word:abbiamo|2,-2
+word:abbuonato|8,-8
+word:abc|-29,29
+word:abito|6,-6
+word:above|-22,22
 word:abuela|-8,8
-word:accantonato|11,-11
-word:accanto|10,-10
-word:acca|-10,10
-word:accent|11,-11
-word:acceptance|-16,16
-word:accese|-16,16
-word:access|10,-10
-word:acciaio|11,-11
-word:acciughe|-11,11
-word:acconto|1,-1
-word:accordare|-11,11
-word:accordatore|9,-9
-word:accounts|-6,6
-word:account|28,-28
-word:accreditata|3,-3
-word:accreditato|2,-2
-word:acct|11,-11
-word:acft|-15,15
-word:acido|-9,9
-word:acme|4,-4
-word:acquario|6,-6
-word:acquaticita|7,-7
-word:acqua|-7,7
-word:acquerelli|6,-6
-word:acquisti|12,-12
-word:acquisto|-9,9
+word:acacia|-8,8
+word:acai|8,-8
+word:accantonato|15,-15
+word:accanto|11,-11
+word:acca|-13,13
+word:accent|9,-9
+word:acceptance|-17,17
+word:access_code|11,-11
+word:access|6,-6
+word:accetta|5,-5
+word:acciaio|13,-13
+word:accompanist|9,-9
+word:acconto|4,-4
+word:accounts|-4,4
+word:account|25,-25
+word:accreditati|8,-8
+word:accreditato|3,-3
+word:acct|9,-9
+word:acido|-19,19
+word:acme|6,-6
+word:acquario|4,-4
+word:acquaticita|6,-6
+word:acqua|-3,3
+word:acquedotto|7,-7
+word:acquerelli|10,-10
+word:acquisti|13,-13
 word:acres|6,-6
-word:across|-7,7
-word:act|-14,14
-word:acupuncture|6,-6
+word:acre|11,-11
+word:across|-9,9
+word:act|-15,15
+word:acustico|8,-8
 word:ac|-9,9
-word:addebitato|6,-6
-word:added|10,-10
-word:addestrato|16,-16
-word:addome|-9,9
-word:addominali|-16,16
-word:address|-9,9
-word:adele|-11,11
-word:adesso|5,-5
-word:adottato|7,-7
-word:ads|13,-13
-word:adult|-8,8
-word:advance|6,-6
-word:advertised|21,-21
-word:aeroporto|4,-4
-word:affitta|7,-7
-word:affitto|21,-21
-word:afford|16,-16
-word:afternoon|6,-6
-word:after|-2,2
-word:against|15,-15
-word:again|-4,4
-word:agency|-4,4
-word:agent|15,-15
-word:agenzia_entrate|-8,8
-word:agenzia|13,-13
-word:age|-22,22
-word:aghi|-13,13
-word:agli|-4,4
+word:adagio|-15,15
+word:addebitato|10,-10
+word:addebito|4,-4
+word:addio_al_nubilato|7,-7
+word:addome|-20,20
+word:addominali|-13,13
+word:adesivi|10,-10
+word:adesso|27,-27
+word:ads|6,-6
+word:adulti|10,-10
+word:advance|10,-10
+word:advertised|14,-14
+word:ad|11,-11
+word:aeroporto|-10,10
+word:affilatura|5,-5
+word:affitto|12,-12
+word:afford|14,-14
+word:afternoon|-8,8
+word:after|-3,3
+word:against|10,-10
+word:again|-9,9
+word:agent|14,-14
+word:agenzia_entrate|-6,6
+word:agenzia|16,-16
+word:age|-21,21
+word:aggiornamento|8,-8
 word:agolde|-17,17
 word:agopuntura|9,-9
-word:agosto|10,-10
-word:ahmed|11,-11
+word:agosto|12,-12
+word:agreed|4,-4
+word:ahmed|13,-13
 word:ah|6,-6
 word:aida|10,-10
-word:aid|16,-16
+word:aid|10,-10
+word:ail|11,-11
 word:aim_to|9,-9
-word:aiming|10,-10
-word:aim|10,-10
-word:aint|12,-12
-word:air_ambulance|10,-10
-word:airbnb|3,-3
+word:aiming|7,-7
+word:aim|13,-13
+word:aint|14,-14
+word:airalo|8,-8
 word:aircon|4,-4
-word:airless|-11,11
-word:airpods|10,-10
-word:airport_run|15,-15
-word:airport|-4,4
-word:airwrap|12,-12
-word:air|-9,9
-word:aisle|-12,12
-word:aiuto|-10,10
-word:akern|19,-19
-word:ako|9,-9
-word:al_bancomat|3,-3
-word:al_giorno|-5,5
-word:al_metro|13,-13
-word:alarm|-16,16
-word:alba|6,-6
-word:albergo|3,-3
-word:albergue|-20,20
-word:albero|-11,11
-word:album|-8,8
-word:alcove|-11,11
-word:aldi|23,-23
+word:airless|-8,8
+word:airline|7,-7
+word:airpods|13,-13
+word:airport_bus|7,-7
+word:airport_run|20,-20
+word:airport|-18,18
+word:airtag|14,-14
+word:airwrap|11,-11
+word:air|-3,3
+word:aisle|-13,13
+word:aiuto|-9,9
+word:ai|-4,4
+word:akern|12,-12
+word:al_bancomat|13,-13
+word:al_chilo|-13,13
+word:al_giorno|-8,8
+word:alarm|-17,17
+word:albergo|6,-6
+word:albergue|-14,14
+word:albero|-22,22
+word:album|-10,10
+word:alcove|-12,12
+word:aldi|28,-28
 word:alert|10,-10
-word:ale|-16,16
-word:algebra|-9,9
-word:aliexpress|12,-12
-word:alimenti|5,-5
-word:ali|19,-19
+word:ale|-14,14
+word:aliexpress|22,-22
+word:alimentare|8,-8
+word:ali|13,-13
 word:all_in|12,-12
-word:all_ora|8,-8
+word:all_ora|12,-12
 word:allarme|-27,27
-word:allergiche|9,-9
-word:allevatore|7,-7
-word:alle|11,-11
-word:allievo|5,-5
-word:allora|-12,12
-word:allotment|-9,9
-word:allowance|24,-24
-word:allowing|16,-16
-word:allow|-16,16
-word:allo|-13,13
-word:allungata|-17,17
-word:all|1,-1
-word:almeno|4,-4
-word:almost_bought|9,-9
-word:along|-9,9
-word:alpeggio|8,-8
-word:alta|-8,8
-word:altezza|-23,23
-word:altimeter|-23,23
-word:alto|-21,21
-word:altra|14,-14
-word:altri|5,-5
-word:altro|16,-16
-word:always|-10,10
-word:alzare|16,-16
-word:alzato|7,-7
-word:am_owed|7,-7
-word:amarillo|7,-7
-word:ambri|-13,13
-word:ambulance|20,-20
-word:ambulatorio|-7,7
-word:amh|-10,10
-word:amica|7,-7
-word:amico|6,-6
+word:alla|-2,2
+word:allenamenti|11,-11
+word:allevatore|9,-9
+word:alle|5,-5
+word:alloggio|7,-7
+word:allora|-13,13
+word:alloro|6,-6
+word:allotment|-6,6
+word:allowance|14,-14
+word:allowed|8,-8
+word:allowing|14,-14
+word:allow|-15,15
+word:allo|-9,9
+word:allume|14,-14
+word:allungata|-14,14
+word:allungato|11,-11
+word:all|4,-4
+word:almost|-10,10
+word:alone|4,-4
+word:alphafly|15,-15
+word:alta|-10,10
+word:alterations|4,-4
+word:alter|-18,18
+word:altezza|-25,25
+word:altimeter|-25,25
+word:alto|-32,32
+word:altra|12,-12
+word:altri|-11,11
+word:altro|18,-18
+word:alt|-12,12
+word:always|-4,4
+word:alzare|25,-25
+word:alzata|-19,19
+word:al|1,-1
+word:amazon|7,-7
+word:ambo|-18,18
+word:ambri|-9,9
+word:ambulance|16,-16
+word:amh|-11,11
+word:amica|16,-16
+word:amiche|-4,4
+word:amico|8,-8
 word:ami|-11,11
-word:amlodipine|-9,9
-word:amp|-21,21
-word:amtrak|8,-8
-word:am|-5,5
-word:anatomia|9,-9
-word:anatomy|-14,14
-word:anche|6,-6
-word:ancora_no|-14,14
-word:ancora|14,-14
-word:andare|-12,12
+word:amlodipine|-12,12
+word:ammenda|11,-11
+word:amministratore|7,-7
+word:ampere|-14,14
+word:am|-7,7
+word:analyst|15,-15
+word:anatomy|-11,11
+word:ancestry|7,-7
+word:anche|3,-3
+word:anchor|-11,11
+word:ancora_no|-13,13
+word:ancora|3,-3
+word:andare|-20,20
 word:andata_e_ritorno|12,-12
-word:andata|13,-13
-word:andate|-12,12
-word:and|-7,7
-word:anelli|-12,12
-word:anfibi|-14,14
-word:angolo|-13,13
-word:anki|-7,7
-word:annata|-20,20
-word:anneal|-22,22
-word:anne|-10,10
-word:anniversario|-9,9
-word:anniversary|9,-9
-word:anni|1,-1
-word:anno|14,-14
-word:annuale|7,-7
+word:andata|22,-22
+word:andate|-10,10
+word:andati|3,-3
+word:andato|3,-3
+word:and|-4,4
+word:anelli|-10,10
+word:anello|-10,10
+word:anfibi|-22,22
+word:angolo|-11,11
+word:anki|-12,12
+word:anmeldung|-19,19
+word:annata|-14,14
+word:anna|5,-5
+word:anneal|-18,18
+word:anne|-8,8
+word:anniversary|14,-14
+word:anno|11,-11
+word:annuale|9,-9
 word:annual|4,-4
-word:annui|13,-13
-word:annullata|7,-7
-word:annullato|-8,8
-word:annunci|-5,5
-word:another|10,-10
-word:ansia|-10,10
-word:antibiotics|7,-7
-word:anticipato|9,-9
-word:anticipo|12,-12
-word:antihistamines|7,-7
-word:antipulci|6,-6
-word:anvil|10,-10
-word:an|9,-9
-word:aoife|-6,6
-word:apartment|-11,11
+word:annui|15,-15
+word:annullata|8,-8
+word:annullato|-6,6
+word:another|4,-4
+word:answer|15,-15
+word:ante|-9,9
+word:antibiotics|-9,9
+word:antibiotic|-9,9
+word:anticipo|17,-17
+word:antihistamines|8,-8
+word:anvil|9,-9
+word:anziani|-8,8
+word:an|3,-3
+word:apartment|-12,12
 word:aperitivo|9,-9
-word:aperte|-8,8
-word:aperti|-17,17
-word:aperto|-5,5
-word:apertura|-10,10
-word:ape|5,-5
-word:api|7,-7
-word:apnea|-17,17
-word:apob|-12,12
-word:apparecchio|2,-2
+word:aperte|-12,12
+word:aperti|-11,11
+word:aperto|-9,9
+word:ape|-7,7
+word:apiece|7,-7
+word:apnea|-12,12
+word:appalto|-11,11
+word:apparecchio_acustico|8,-8
+word:apparecchio|9,-9
 word:apparently|15,-15
-word:appartamento|-11,11
-word:appeal|10,-10
-word:appena|11,-11
+word:appartamento|-9,9
+word:appeal|5,-5
+word:appeared|9,-9
+word:appena|7,-7
 word:apples|6,-6
-word:apple|7,-7
-word:application|11,-11
-word:appointment|-10,10
-word:appraisal|8,-8
-word:apprendista|19,-19
-word:approvato|15,-15
-word:approved|-18,18
-word:app|12,-12
+word:apple|11,-11
+word:application|9,-9
+word:appointment|-11,11
+word:apprendista|8,-8
+word:approvato|12,-12
+word:approved|-10,10
+word:app|10,-10
 word:apre|-8,8
-word:aprile|19,-19
-word:april|26,-26
-word:arancio|-31,31
-word:araroa|-14,14
-word:archive|-17,17
-word:archivio|7,-7
-word:arco|-15,15
-word:area|12,-12
-word:are|-7,7
-word:argento|-4,4
-word:argos|14,-14
-word:aria|12,-12
-word:ariete|8,-8
-word:armadietto|-14,14
-word:army|29,-29
-word:arnia|-14,14
-word:arnie|-6,6
-word:around|18,-18
-word:arran|11,-11
-word:arrears|12,-12
+word:aprile|13,-13
+word:april|15,-15
+word:aqi|-12,12
+word:aquarium|6,-6
+word:arance|-7,7
+word:arancini|-12,12
+word:arancino|10,-10
+word:arancio|-23,23
+word:arbre|9,-9
+word:archie|-5,5
+word:archive|-14,14
+word:arch|13,-13
+word:arcobaleno|8,-8
+word:arco|8,-8
+word:area|14,-14
+word:are|-5,5
+word:argento|-8,8
+word:argos|9,-9
+word:ariats|15,-15
+word:aria|13,-13
+word:ariccia|6,-6
+word:armadietto|-12,12
+word:army|21,-21
+word:arnia|-16,16
+word:around|21,-21
+word:arrears|11,-11
 word:arretrata|7,-7
-word:arretrate|-13,13
-word:arretrati|-11,11
-word:arrivare|-9,9
-word:arrivata|6,-6
-word:arrivate|12,-12
-word:arrivati|17,-17
-word:arrivato|-20,20
-word:arriva|-5,5
-word:arrived|-3,3
-word:arriving|-7,7
-word:artboards|-13,13
-word:arthur|-13,13
-word:articolo|-12,12
-word:artva|9,-9
-word:art|-14,14
-word:ar|5,-5
-word:ascensore|-11,11
-word:asciugamani|-9,9
-word:asciugatrice|12,-12
-word:ascolti|-20,20
-word:aside|23,-23
-word:ask_about|15,-15
-word:asked|2,-2
-word:asking|5,-5
-word:asks|15,-15
-word:ask|23,-23
-word:asl|-7,7
-word:asma|-7,7
-word:aspettare|21,-21
-word:aspettavo|10,-10
-word:aspirapolvere|6,-6
-word:aspiratore|8,-8
-word:assegno_unico|3,-3
-word:assegno|13,-13
-word:asse|-21,21
-word:assicurazione|6,-6
-word:asta|16,-16
-word:as|14,-14
-word:ateco|-15,15
-word:ate|-18,18
-word:atlante|7,-7
+word:arretrate|-11,11
+word:arretrati|-13,13
+word:arrivare|-11,11
+word:arrivata|11,-11
+word:arrivati|18,-18
+word:arrivato|-23,23
+word:arrived|-8,8
+word:arrivo|6,-6
+word:arte|-9,9
+word:arthur|-7,7
+word:articolo|-13,13
+word:art|-13,13
+word:ar|11,-11
+word:ascensore|-6,6
+word:asciugamani|-10,10
+word:asciugatrice|24,-24
+word:ascolti|-26,26
+word:aside|16,-16
+word:ask_about|19,-19
+word:asked|-2,2
+word:asking|4,-4
+word:asks|19,-19
+word:ask|28,-28
+word:asleep|-6,6
+word:asl|-8,8
+word:aspettare|12,-12
+word:aspetto_i_saldi|7,-7
+word:aspetto|2,-2
+word:aspirapolvere|7,-7
+word:assault_bike|14,-14
+word:assegno|10,-10
+word:assessment|6,-6
+word:asse|-13,13
+word:assicurazione|2,-2
+word:assistere|-15,15
+word:assistiti|-10,10
+word:associazione|9,-9
+word:asta|22,-22
+word:as|2,-2
+word:at_night|-10,10
+word:atalanta|10,-10
+word:ateco|-26,26
+word:ate|-11,11
 word:atm|18,-18
-word:atomizzatore|13,-13
-word:attachment|-16,16
-word:attendance|-7,7
-word:attendere|17,-17
-word:attendo|3,-3
-word:attention|-25,25
-word:attenzione|-14,14
-word:attesa|12,-12
-word:attic|-17,17
-word:atto|-15,15
-word:at|2,-2
-word:auction|13,-13
-word:auc|-13,13
-word:audible|12,-12
-word:audition|-12,12
-word:augmentin|-16,16
-word:aula|-20,20
-word:aumento|18,-18
+word:atomizzatore|9,-9
+word:attention|-22,22
+word:attenzione|-7,7
+word:attesa|11,-11
+word:attic|-16,16
+word:atto|-11,11
+word:attuale|9,-9
+word:at|-1,1
+word:auction|11,-11
+word:audible|4,-4
+word:audiometria|-13,13
+word:audition|-15,15
+word:auguri|-15,15
+word:august|-11,11
+word:aula|-15,15
+word:aumento|22,-22
 word:auntie|4,-4
-word:aunt|19,-19
+word:aunty|6,-6
+word:aunt|12,-12
 word:auricolari|8,-8
-word:aurora|-12,12
-word:autista|12,-12
-word:autoclave|6,-6
-word:autogrill|6,-6
-word:autolavaggio|7,-7
-word:automatica|9,-9
-word:autorizzato|-18,18
-word:autostrada|4,-4
-word:autotrader|14,-14
+word:aurora|-11,11
+word:autista|10,-10
+word:autobus|-12,12
+word:autopaid|8,-8
+word:autorizzato|-13,13
+word:autostrada|8,-8
 word:auto|6,-6
-word:autumn|12,-12
-word:avambraccio|18,-18
-word:avanzano|6,-6
-word:avanzate|-11,11
-word:avanzati|-19,19
-word:ava|15,-15
-word:avena|-18,18
-word:average|-25,25
-word:avere|6,-6
-word:avergli|10,-10
-word:aveva|-4,4
-word:avevo|-7,7
-word:avgas|14,-14
-word:avg|-11,11
-word:avuto|20,-20
-word:avvenire|9,-9
-word:away|26,-26
-word:aws|9,-9
-word:axis|-17,17
-word:azienda|3,-3
-word:azimut|-13,13
+word:avambraccio|15,-15
+word:avanzano|11,-11
+word:avanzate|-13,13
+word:avanzati|-14,14
+word:avanzo|7,-7
+word:ava|6,-6
+word:avena|-17,17
+word:average|-16,16
+word:avere|10,-10
+word:aveva|-10,10
+word:ave|-7,7
+word:avgas|16,-16
+word:avg|-15,15
+word:avuti|5,-5
+word:avuto|17,-17
+word:away|15,-15
+word:aws|8,-8
+word:axis|-15,15
+word:azienda|11,-11
+word:azimut|-14,14
 word:azzeramento|-21,21
-word:az|-24,24
-word:a|3,-3
-word:b_&_b|10,-10
-word:b_12|-12,12
-word:babysat|9,-9
-word:babysitting|19,-19
-word:baccala|5,-5
-word:backdrop|8,-8
-word:backlog|-12,12
-word:back|-6,6
-word:bacon|11,-11
-word:badge|-5,5
-word:badminton|13,-13
+word:az|-27,27
+word:a|4,-4
+word:b_&_b|13,-13
+word:b_12|-10,10
+word:babysitter|11,-11
+word:babysitting|20,-20
+word:baby|3,-3
+word:bach|-7,7
+word:backlog|-8,8
+word:backpiece|12,-12
+word:badges|-15,15
+word:badge|-6,6
+word:badminton|12,-12
 word:bad|-9,9
-word:bagaglio|13,-13
-word:bagel|-5,5
+word:bagel|-4,4
 word:bagnetto|-16,16
-word:bagni|-21,21
-word:bagno|-9,9
-word:bags|2,-2
-word:baguette|7,-7
-word:bag|-4,4
-word:baia|-13,13
-word:bait|20,-20
-word:baked|-14,14
-word:bakery|3,-3
-word:baker|-14,14
-word:bake|-14,14
-word:balance|-5,5
-word:balayage|5,-5
-word:balcone|17,-17
-word:bald|-18,18
-word:balikbayan|12,-12
-word:bali|5,-5
-word:ballet|7,-7
-word:balle|-12,12
-word:balloons|-13,13
-word:ballo|-11,11
-word:ball|-3,3
-word:bambini|-6,6
-word:bambino|-10,10
-word:bambu|8,-8
-word:bananas|-16,16
+word:bagni|-15,15
+word:bagno|-5,5
+word:bags|-8,8
+word:bag|-2,2
+word:bakery|6,-6
+word:baker|-17,17
+word:bake|-19,19
+word:balayage|4,-4
+word:balcone|9,-9
+word:baldi|-13,13
+word:bald|-19,19
+word:balikbayan|7,-7
+word:bali|7,-7
+word:ballet|8,-8
+word:balloons|-25,25
+word:balloon|7,-7
+word:ballo|-7,7
+word:balls|-4,4
+word:bal|12,-12
+word:bambino|-8,8
+word:bambu|14,-14
+word:bananas|-17,17
+word:banana|12,-12
+word:bancale|-7,7
 word:banca|-9,9
-word:banchetto|6,-6
-word:banchi|-12,12
-word:bancomat|19,-19
-word:banco|5,-5
-word:bando|-6,6
-word:bandsaw|-11,11
+word:bancomat|22,-22
+word:bandierina|11,-11
+word:bando|-7,7
+word:bandsaw|-15,15
 word:bands|8,-8
 word:band|9,-9
-word:banked|12,-12
-word:ban|13,-13
-word:barattolo|18,-18
-word:barberries|9,-9
-word:barber|11,-11
-word:barbiere|5,-5
-word:barboncino|-15,15
-word:barbour|10,-10
-word:bari|-15,15
-word:barley|-8,8
-word:barm|10,-10
-word:barn|-10,10
-word:barolo|-9,9
-word:barrato|-9,9
-word:barrel|10,-10
+word:bank|-4,4
+word:ban|12,-12
+word:barattolo|20,-20
+word:barba|6,-6
+word:barber|9,-9
+word:barbiere|10,-10
+word:barboncino|-9,9
+word:bari|-23,23
+word:barm|8,-8
+word:barolo|-18,18
+word:barrato|-12,12
+word:barrel|8,-8
+word:barre|-9,9
 word:barrique|-7,7
 word:barrys|-9,9
-word:basco|-18,18
-word:base|4,-4
-word:basket|9,-9
-word:bassi|-10,10
-word:basso|5,-5
-word:basta|-10,10
-word:bastia|-12,12
-word:bastoncini|-14,14
-word:batch|-20,20
-word:bathroom|14,-14
-word:bath|4,-4
-word:battaglia|9,-9
-word:battello|-19,19
-word:batteria|-4,4
-word:batteries|-8,8
-word:battery|-13,13
-word:battesimo|-6,6
-word:battiti|-6,6
-word:battito|-10,10
-word:battuto|-12,12
-word:bay|-5,5
-word:ba|-18,18
+word:bars|12,-12
+word:bar|2,-2
+word:basale|-14,14
+word:bassi|-12,12
+word:basso|10,-10
+word:basta|-13,13
+word:bastia|-13,13
+word:bastoncini|-17,17
+word:batch|-28,28
+word:bathroom|7,-7
+word:bath|8,-8
+word:battello|-25,25
+word:batteria|3,-3
+word:batteries|-6,6
+word:battery|-22,22
+word:battesimo|-5,5
+word:battito|-14,14
+word:battuto|-15,15
+word:bat|8,-8
+word:bay|-22,22
+word:ba|-12,12
 word:bbqs|15,-15
-word:bcf|12,-12
-word:beach|-4,4
-word:beacon|10,-10
-word:beans|-14,14
+word:bcf|15,-15
+word:beacon|6,-6
+word:beans|-5,5
 word:beard|5,-5
-word:bearings|9,-9
-word:bearing|-10,10
-word:beat|-12,12
+word:bear|6,-6
+word:beat|-14,14
 word:beauty|8,-8
-word:bea|-5,5
-word:bedroom|-8,8
-word:beds|16,-16
-word:bedtime|-13,13
-word:bed|-5,5
-word:been|-2,2
-word:before_i_m|-14,14
-word:before|-10,10
-word:behind|3,-3
+word:bea|-8,8
+word:bec|8,-8
+word:bedroom|-7,7
+word:beds|11,-11
+word:bedtime|-6,6
+word:bed|-10,10
+word:been|-14,14
+word:beer|10,-10
+word:before_i_am|-10,10
+word:before_i_m|-19,19
+word:before_i_turn|-8,8
+word:before|-4,4
+word:behind|2,-2
+word:being|10,-10
 word:beko|14,-14
-word:bellagio|-24,24
-word:belle|-9,9
-word:bell|8,-8
-word:below|-6,6
-word:belt|-14,14
-word:beneficenza|7,-7
-word:benefit|3,-3
-word:bene|-5,5
-word:benidorm|-7,7
-word:benza|4,-4
-word:benzina|26,-26
-word:beppe|6,-6
-word:bere|-7,7
+word:bellagio|-16,16
+word:bella|16,-16
+word:belle|-10,10
+word:bellissimo|-9,9
+word:belmont|11,-11
+word:below|8,-8
+word:belt|-7,7
+word:bende|9,-9
+word:benefit|10,-10
+word:bene|-4,4
+word:benidorm|-11,11
+word:benza|6,-6
+word:benzina|21,-21
+word:bere|-5,5
 word:berlin|-8,8
-word:berto|5,-5
-word:bert|14,-14
+word:berth|16,-16
+word:berto|9,-9
+word:bert|6,-6
 word:beside|10,-10
-word:best_friend|9,-9
-word:best|2,-2
-word:beth|-16,16
-word:better|19,-19
-word:bet|12,-12
-word:bevute|-8,8
-word:be|2,-2
-word:bianca|10,-10
-word:biancheria|11,-11
-word:bianco|-7,7
-word:biblioteca|4,-4
-word:bid|22,-22
-word:biglietti_da_visita|-9,9
-word:biglietti|4,-4
-word:biglietto|26,-26
-word:big|3,-3
-word:bike_lock|-25,25
-word:bike_tyres|10,-10
-word:bike|-4,4
-word:bikini_wax|9,-9
-word:bilanciere|-14,14
-word:bill|24,-24
-word:bilocale|-9,9
-word:bimbi|-3,3
+word:best_friend|11,-11
+word:best|-11,11
+word:beth|-10,10
+word:better|17,-17
+word:bet|7,-7
+word:bevute|-13,13
+word:bevuti|-6,6
+word:bibita|8,-8
+word:biblioteca|-5,5
+word:biblio|-9,9
+word:bicchiere|-6,6
+word:bicchieri|-8,8
+word:bicicletta|8,-8
+word:bici|3,-3
+word:bid|17,-17
+word:bigger|-13,13
+word:biggest|-10,10
+word:biglietti_da_visita|-10,10
+word:biglietti|3,-3
+word:biglietto|24,-24
+word:bike_lock|-20,20
+word:bike_tyres|11,-11
+word:bike|1,-1
+word:bilancia|12,-12
+word:bilanciere|-10,10
+word:billed|-4,4
+word:bills|7,-7
+word:billy|-22,22
+word:bill|23,-23
+word:bilocale|-3,3
+word:bimbi|-15,15
 word:bimbo|-11,11
-word:binario|-10,10
-word:bingo|10,-10
-word:binocolo|11,-11
-word:bin|18,-18
+word:bimby|14,-14
+word:binario|-11,11
+word:binari|-10,10
+word:bingo|13,-13
+word:binocolo|14,-14
+word:bins|7,-7
 word:bio|6,-6
-word:bira|9,-9
-word:bird|17,-17
-word:birmingham|-12,12
-word:birthday_card|5,-5
-word:birthday|4,-4
-word:birth|5,-5
-word:biscotti|10,-10
-word:biscuit|-13,13
-word:bishop|12,-12
-word:bitrate|-22,22
+word:bird|13,-13
+word:birmingham|-19,19
+word:birra|2,-2
+word:birre|-4,4
+word:birthday|7,-7
+word:biscuits|5,-5
+word:biscuit|-9,9
+word:bishop|9,-9
+word:bitcoin|7,-7
+word:bitrate|-26,26
 word:bittern|-13,13
-word:bivio|-18,18
-word:black_friday|13,-13
-word:blackout|6,-6
-word:blackpool|11,-11
-word:blacks|8,-8
-word:blades|10,-10
-word:blade|-17,17
-word:blanket|23,-23
-word:bleach|6,-6
-word:bleep|-25,25
-word:blender|11,-11
-word:blew|-12,12
-word:blind|-8,8
-word:bloccata|-8,8
+word:bivio|-21,21
+word:biz|6,-6
+word:blackout|5,-5
+word:blackpool|7,-7
+word:black|4,-4
+word:blades|3,-3
+word:blade|-11,11
+word:blanket|19,-19
+word:blank|10,-10
+word:blazer|-7,7
+word:bleach|4,-4
+word:bleep|-17,17
+word:blind|-10,10
+word:bloccata|-11,11
 word:bloccato|-6,6
-word:blocco|5,-5
-word:blocked|7,-7
-word:block|4,-4
-word:blog|-18,18
-word:blood_pressure_monitors|12,-12
-word:bloods|-15,15
-word:blood|5,-5
-word:blouse|-9,9
-word:blue|8,-8
-word:blu|-12,12
-word:bmi|-12,12
-word:boarded|-19,19
-word:boardies|13,-13
-word:boarding|-20,20
-word:boards|8,-8
-word:boat_trip|8,-8
-word:boat|19,-19
-word:boba|7,-7
-word:bob|-14,14
-word:bocciofila|-11,11
-word:bodija|12,-12
-word:boeing|-21,21
-word:boiler|-4,4
-word:bolla|-8,8
-word:bolletta_del_telefono|8,-8
-word:bolletta|5,-5
-word:bollette|5,-5
-word:bollini|-10,10
-word:bollino|5,-5
-word:bollitore|7,-7
-word:bolli|4,-4
-word:bollo|6,-6
-word:bologna|4,-4
-word:bolt|5,-5
+word:block|8,-8
+word:blog|-15,15
+word:blood_test|-7,7
+word:bloods|-16,16
+word:blood|14,-14
+word:blow|6,-6
+word:blue|-3,3
+word:blu|-4,4
+word:board_game|8,-8
+word:boarded|-13,13
+word:boarding|-23,23
+word:boards|6,-6
+word:boat|16,-16
+word:boba|12,-12
+word:bob|-13,13
+word:bodega|8,-8
+word:body|-17,17
+word:boeing|-16,16
+word:boiler_service|8,-8
+word:bolla|-7,7
+word:bolletta|4,-4
+word:bollini|-11,11
+word:bolli|6,-6
+word:bollo|5,-5
+word:bombers|-16,16
 word:bombola|-4,4
-word:bond|12,-12
-word:bonifico|18,-18
-word:bonsai|6,-6
-word:bonus|18,-18
-word:bookcase|11,-11
-word:booked|-5,5
-word:booking_number|-10,10
-word:booking|-11,11
-word:booksy|9,-9
-word:books|-5,5
-word:book|10,-10
-word:booster|12,-12
-word:boost|11,-11
-word:bootcamp|6,-6
-word:booth|15,-15
-word:boots|3,-3
-word:bordo|-10,10
-word:bore|-16,16
-word:boring|-12,12
-word:borraccia|8,-8
-word:borsa|20,-20
-word:boss|-2,2
-word:boston|-9,9
-word:bottega|-3,3
-word:bottiglia|8,-8
-word:bottiglie|-11,11
-word:bottled|-24,24
-word:bottles|9,-9
-word:bottle|5,-5
-word:bottom|-19,19
+word:bomboloni|8,-8
+word:bomboniere|5,-5
+word:bond|14,-14
+word:bone|-9,9
+word:bonificato|3,-3
+word:bonifico|19,-19
+word:bonsai|8,-8
+word:bonus|19,-19
+word:booking_number|-13,13
+word:booking|-2,2
+word:books|6,-6
+word:book|9,-9
+word:booster|4,-4
+word:boost|6,-6
+word:booth|14,-14
+word:boqueria|-18,18
+word:bordo|-15,15
+word:bore|-19,19
+word:borraccia|6,-6
+word:borrowed|11,-11
+word:borsalino|16,-16
+word:borsa|26,-26
+word:boss|-6,6
+word:boston|-15,15
+word:both|-3,3
+word:botticino|13,-13
+word:bottiglie|-8,8
+word:bottled|-17,17
+word:bottles|15,-15
+word:bottle|11,-11
+word:bottom|-16,16
 word:bought|18,-18
-word:bouldering|-14,14
-word:bowled|-15,15
-word:bowling|-9,9
-word:bowl|-4,4
-word:bow|4,-4
-word:boxes|3,-3
-word:box|5,-5
+word:bouldering|-15,15
+word:bouquet|-5,5
+word:bowled|-24,24
+word:bowling|-14,14
+word:bowl|-5,5
+word:boxes|4,-4
+word:boxing|14,-14
+word:box|9,-9
 word:boyfriend|9,-9
-word:boy|-4,4
-word:braces|13,-13
-word:brakes|7,-7
+word:boy|-8,8
+word:braccio|-8,8
+word:braces|7,-7
+word:bracket|-9,9
+word:brahms|9,-9
+word:braids|7,-7
+word:brakes|11,-11
 word:brake|-7,7
-word:bramble|-6,6
-word:branch|-9,9
-word:brandon|-17,17
-word:brand|15,-15
-word:bread|21,-21
-word:breakfast|7,-7
-word:break|5,-5
-word:breathe|-12,12
-word:bree|13,-13
-word:brevetto|9,-9
-word:bridal|-18,18
-word:brides|-20,20
-word:bride|11,-11
-word:bridge|-8,8
-word:brillante|-17,17
-word:brindisi|-14,14
-word:brioche|-9,9
-word:briscola|8,-8
-word:brita|10,-10
-word:brividi|-8,8
-word:broadband|-4,4
-word:brodo|-11,11
-word:broken|-10,10
-word:broker|5,-5
-word:broke|10,-10
-word:bros|-14,14
-word:brother|20,-20
+word:bramble|-7,7
+word:branch|-7,7
+word:brandon|-15,15
+word:brand|6,-6
+word:bread|14,-14
+word:break|-7,7
+word:breathe|-11,11
+word:brenda|-13,13
+word:brevetto|8,-8
+word:brew|10,-10
+word:bridal|-10,10
+word:bridesmaids|12,-12
+word:brides|-24,24
+word:bride|14,-14
+word:bridge|-6,6
+word:brillante|-19,19
+word:brine|-9,9
+word:briscola|-7,7
+word:brisket|-15,15
+word:brividi|-11,11
+word:broadband|-6,6
+word:brodo|-16,16
+word:broken|-6,6
+word:broker|9,-9
+word:broke|7,-7
+word:bros|-17,17
+word:brother|21,-21
 word:brought_in|4,-4
-word:brought|6,-6
-word:brufen|-7,7
-word:brunch|-10,10
-word:brush|7,-7
-word:bubble_wrap|9,-9
-word:bubble|16,-16
+word:brought|9,-9
+word:brows|6,-6
+word:brufen|-10,10
+word:brufoli|10,-10
+word:brunch|-6,6
+word:bruno|4,-4
+word:brush|6,-6
+word:bubble_tea|7,-7
+word:bubble|18,-18
 word:bucket|8,-8
-word:buddy|-11,11
-word:budget|13,-13
-word:budgie|11,-11
-word:buffalo|-9,9
-word:buffer|20,-20
-word:bugaboo|12,-12
-word:buggy|12,-12
-word:bug|-18,18
-word:building|8,-8
-word:build|4,-4
-word:built|-14,14
-word:bulbs|-6,6
-word:bulb|-6,6
-word:bulk|8,-8
-word:bulloni|-15,15
-word:bumped|16,-16
+word:budget|20,-20
+word:buffalo|-12,12
+word:buffer|21,-21
+word:buggy|16,-16
+word:bug|-5,5
+word:builder|9,-9
+word:building|10,-10
+word:build|9,-9
+word:built|-8,8
+word:bulbi|-9,9
+word:bulbs|9,-9
+word:bulb|-9,9
+word:bulk|6,-6
+word:bulloni|-10,10
+word:bumped|15,-15
+word:bunch|-11,11
 word:bundle|5,-5
-word:bungalow|-7,7
-word:bunk_beds|11,-11
-word:bunk|-22,22
-word:bunnings|7,-7
-word:buono|5,-5
-word:burda|-15,15
-word:burger_van|10,-10
-word:burger|11,-11
-word:burgos|-11,11
-word:burn|8,-8
-word:burpees|-11,11
-word:burraco|-12,12
-word:burrito|6,-6
-word:burro|15,-15
-word:bus_fare|20,-20
-word:bus_lane|6,-6
-word:bus_ticket|-12,12
-word:business|10,-10
-word:buskers|-18,18
-word:busta|11,-11
-word:bustine|13,-13
-word:bust|-6,6
-word:bus|-7,7
-word:butcher|-14,14
-word:butlins|15,-15
-word:buttato|5,-5
-word:butter|3,-3
-word:buttes|-13,13
-word:but|8,-8
-word:buyers|14,-14
-word:buying|9,-9
-word:buy|38,-38
-word:buzzer|-13,13
-word:buzzing|-11,11
-word:by_spring|-12,12
-word:by_summer|4,-4
-word:by|-5,5
-word:b|-3,3
-word:c_/_c|9,-9
-word:cabina|-8,8
-word:cabinet|-8,8
-word:cab|11,-11
-word:cacao|-9,9
-word:caccio|17,-17
-word:caduta|-13,13
-word:caduto|7,-7
-word:cadwell|-17,17
-word:cafe|-4,4
-word:caffe|23,-23
-word:caf|6,-6
-word:cake|11,-11
-word:calabria|-15,15
+word:bunk_beds|19,-19
+word:bunk|-24,24
+word:bunnings|11,-11
+word:buona|11,-11
+word:buoni|4,-4
+word:buono|7,-7
+word:burda|-23,23
+word:burger|8,-8
+word:burgos|-12,12
+word:burraco|-9,9
+word:burrito|9,-9
+word:burro|23,-23
+word:bus_eireann|11,-11
+word:bus_fare|10,-10
+word:bus_lane|5,-5
+word:bus_pass|7,-7
+word:business|11,-11
+word:buskers|-22,22
+word:busta|8,-8
+word:buste|-8,8
+word:bustine|16,-16
+word:bust|-13,13
+word:bus|-6,6
+word:butcher|-12,12
+word:butlins|14,-14
+word:but|3,-3
+word:buyers|17,-17
+word:buyer|5,-5
+word:buy|26,-26
+word:buzzer|-15,15
+word:by_easter|9,-9
+word:by_fall|-8,8
+word:by_spring|-10,10
+word:by_summer|-7,7
+word:by_the_time_i|-12,12
+word:by|-4,4
+word:b|-11,11
+word:c_e|-6,6
+word:cabina|-5,5
+word:cab|8,-8
+word:caccio|19,-19
+word:cachet|6,-6
+word:caduta|-8,8
+word:cafe|-6,6
+word:cakes|-7,7
+word:cake|13,-13
 word:calamite|10,-10
-word:calcetto|-7,7
-word:calcio|6,-6
-word:calcolatrice|14,-14
-word:calculator|-22,22
-word:caldaia|-6,6
-word:calibration|9,-9
-word:calibro|-18,18
-word:cali|17,-17
-word:call_center|17,-17
-word:call_time|-12,12
-word:callebaut|8,-8
-word:called|12,-12
-word:calls|-17,17
-word:call|7,-7
-word:calore|7,-7
-word:calvino|11,-11
-word:calze|7,-7
-word:calzini|10,-10
-word:calzolaio|-9,9
-word:cambiare|-7,7
-word:cambiati|-13,13
-word:cambiato|11,-11
-word:cambio|12,-12
-word:came_in|22,-22
-word:came_out|-13,13
-word:came_to|9,-9
-word:camera_d_albergo|-21,21
-word:camera|-8,8
-word:cameriere|6,-6
-word:came|-1,1
-word:camicia|-7,7
-word:camicie|-4,4
-word:camino|-9,9
-word:camminato|-11,11
-word:campagna|5,-5
-word:campana|9,-9
-word:camped|-12,12
-word:campeggio|-5,5
-word:campervan|6,-6
-word:camper|18,-18
-word:campioni|-9,9
-word:campo|-5,5
+word:calciatori|13,-13
+word:calcio|8,-8
+word:calcolatrice|9,-9
+word:calculator|-19,19
+word:caldaia|-5,5
+word:calda|10,-10
+word:caldo|9,-9
+word:calibration|6,-6
+word:calibro|-19,19
+word:cali|13,-13
+word:call_center|23,-23
+word:call_time|-17,17
+word:called|8,-8
+word:calls|-14,14
+word:call|6,-6
+word:calvino|9,-9
+word:calzolaio|-6,6
+word:cambiare|-8,8
+word:cambiati|-16,16
+word:cambiato|6,-6
+word:cambusa|10,-10
+word:came_in|12,-12
+word:came_out|-12,12
+word:came_through|3,-3
+word:came_to|5,-5
+word:camera_d_albergo|-29,29
+word:camera|3,-3
+word:came|4,-4
+word:camicie|-8,8
+word:campagna|8,-8
+word:camper|19,-19
+word:camping|6,-6
+word:campioni|-12,12
+word:campo|-7,7
 word:campsite|11,-11
-word:campus|10,-10
-word:camp|16,-16
-word:camry|-18,18
-word:canale|-14,14
-word:cancellato|9,-9
-word:cancelled|12,-12
-word:cancello|-6,6
-word:candela|5,-5
-word:candele|-17,17
-word:candeline|-10,10
-word:candidate|11,-11
-word:candito|12,-12
-word:candles|4,-4
-word:candle|11,-11
-word:cane|3,-3
-word:canile|-18,18
-word:cani|-10,10
-word:canna|12,-12
-word:canned|-15,15
-word:canning|20,-20
-word:cannocchiale|19,-19
-word:canone|7,-7
-word:canonica|-14,14
-word:canteen|11,-11
-word:cantiere|6,-6
-word:cantina|-6,6
-word:canto|-18,18
-word:cant|12,-12
-word:canva|9,-9
+word:campus|15,-15
+word:camp|23,-23
+word:camry|-21,21
+word:canale|-16,16
+word:canalina|12,-12
+word:cancellato|12,-12
+word:cancelled|9,-9
+word:cancelleria|-10,10
+word:cancello|-15,15
+word:candela|11,-11
+word:candele|-5,5
+word:candeline|-20,20
+word:candidate|9,-9
+word:candito|9,-9
+word:candles|11,-11
+word:cane|15,-15
+word:canile|-19,19
+word:cani|-18,18
+word:canna|11,-11
+word:canned|-22,22
+word:canning|12,-12
+word:cannocchiale|12,-12
+word:cannoli|10,-10
+word:canoe|8,-8
+word:canone|5,-5
+word:canonica|-5,5
+word:cans|-13,13
+word:cantiere|11,-11
+word:cantina|-7,7
+word:canto|-17,17
+word:cant|14,-14
+word:canvas|6,-6
+word:canva|10,-10
 word:can|-3,3
-word:capannone|-5,5
-word:caparra|8,-8
-word:capelli|-6,6
-word:capitals|-10,10
-word:capi|-7,7
-word:capocantiere|14,-14
-word:caposala|5,-5
-word:capote|13,-13
-word:cappello|16,-16
-word:cappotto|20,-20
-word:capsule|5,-5
-word:caps|11,-11
-word:caption|-17,17
-word:capture|8,-8
-word:car_park|21,-21
-word:car_seat|-22,22
-word:car_tax|-18,18
-word:car_wash|-4,4
-word:carasau|17,-17
-word:caravan|20,-20
-word:carbonara|10,-10
-word:carbonio|16,-16
-word:carbon|10,-10
-word:carburante|-10,10
-word:carciofi|-12,12
-word:card_fee|10,-10
-word:card_reader|13,-13
-word:cardigan|10,-10
+word:caparra|5,-5
+word:capelli|4,-4
+word:capi|-11,11
+word:capocantiere|16,-16
+word:caposala|6,-6
+word:capo|3,-3
+word:cappello|10,-10
+word:cappotto|17,-17
+word:capsule|9,-9
+word:caps|9,-9
+word:caption|-14,14
+word:cap|5,-5
+word:car_park|19,-19
+word:car_seat|-15,15
+word:car_tax|-14,14
+word:car_wash|8,-8
+word:caramello|-15,15
+word:carasau|9,-9
+word:carat|-11,11
+word:caravan|14,-14
+word:carbonio|21,-21
+word:carbon|5,-5
+word:carburante|-5,5
+word:carciofi|-6,6
+word:cardigan|13,-13
+word:cardioaspirina|-8,8
 word:card|-2,2
-word:care_home|-14,14
-word:carer|-13,13
-word:care|9,-9
-word:cargo|9,-9
-word:caricati|-10,10
-word:caricato|-6,6
-word:carico|-8,8
-word:cari|9,-9
-word:carlo|13,-13
-word:carl|10,-10
-word:carnevale|12,-12
+word:care_home|-11,11
+word:carena|7,-7
+word:carer|-15,15
+word:care|14,-14
+word:cargo|4,-4
+word:caricati|-16,16
+word:caricato|-11,11
+word:caritas|-11,11
+word:cari|13,-13
+word:carlo|10,-10
+word:carl|11,-11
 word:carne|11,-11
 word:carosello|-15,15
-word:caro|13,-13
-word:carpark|-10,10
-word:carpa|14,-14
-word:carpenter|14,-14
-word:carpigiani|15,-15
-word:carp|-15,15
-word:carrello|19,-19
-word:carrier|8,-8
-word:carry|-16,16
-word:cars|-9,9
-word:carta_di_credito|10,-10
-word:carta_vetro|-17,17
-word:cartamodello|-16,16
-word:carta|9,-9
-word:carteggiate|-14,14
-word:cartine|5,-5
-word:cartons|6,-6
-word:cartucce|17,-17
-word:cart|4,-4
-word:car|-2,2
-word:casale|-16,16
-word:casa|12,-12
-word:casco|11,-11
+word:caro|14,-14
+word:carpark|-12,12
+word:carpa|11,-11
+word:carpenter|8,-8
+word:carpigiani|13,-13
+word:carp|-17,17
+word:carrello|15,-15
+word:carrozza|-6,6
+word:carrozziere|9,-9
+word:carry|-13,13
+word:carta_acquisti|13,-13
+word:carta_vetro|-13,13
+word:cartamodello|-22,22
+word:carta|-3,3
+word:carteggiate|-13,13
+word:cartella|3,-3
+word:cartellini|7,-7
+word:cartellino|-7,7
+word:carte|3,-3
+word:cartridges|9,-9
+word:cartucce|4,-4
+word:cart|10,-10
+word:car|2,-2
+word:casale|-18,18
+word:casa|5,-5
+word:casco|14,-14
 word:casella|-29,29
-word:casello|4,-4
-word:casetta|14,-14
-word:case|12,-12
+word:casello|13,-13
+word:caserma|8,-8
+word:casetta|18,-18
+word:case|8,-8
 word:cash_and_carry|-9,9
-word:cash_in|3,-3
-word:cash_out|12,-12
-word:cashback|14,-14
-word:cashie|6,-6
-word:cash|-4,4
-word:casio|-14,14
-word:cassetta|-9,9
-word:cassette|7,-7
-word:cassetto|15,-15
-word:cassonetto|-13,13
-word:cass|8,-8
+word:cash_app|4,-4
+word:cash_machine|5,-5
+word:cash_out|9,-9
+word:cashback|4,-4
+word:cashed_out|5,-5
+word:cashed|6,-6
+word:cashpoint|5,-5
+word:casio|-10,10
+word:casi|-14,14
+word:casks|-9,9
+word:cassa|2,-2
+word:cassette|-5,5
+word:cassetto|7,-7
+word:cass|10,-10
 word:casting|10,-10
-word:castle|-8,8
-word:cast|-21,21
+word:cast|-7,7
 word:catalogue|15,-15
-word:catania|-10,10
-word:catch|-12,12
-word:catena|-6,6
-word:catene|-8,8
-word:caterer|7,-7
-word:catering|12,-12
-word:cat|-2,2
-word:caught|-22,22
-word:causa|15,-15
-word:cauzione|8,-8
-word:cavalli|8,-8
-word:cavallo|7,-7
-word:cavolo|10,-10
-word:cavo|11,-11
-word:ca|-7,7
-word:cb|5,-5
-word:cctv|-18,18
-word:cebu|-10,10
-word:cedolino|-8,8
-word:ceilidh|6,-6
-word:cella|-11,11
-word:cellulare|11,-11
-word:cell|-13,13
-word:cemento|-18,18
-word:center|11,-11
-word:centrale|-10,10
-word:central|-13,13
-word:centrepieces|-13,13
-word:centres|-17,17
-word:centrifuga|-10,10
-word:centro|2,-2
-word:ceramic|-18,18
-word:cerata|7,-7
-word:cera|4,-4
-word:cerchi|-10,10
-word:ceremony|-7,7
+word:catastale|6,-6
+word:catch|-11,11
+word:catena|-12,12
+word:catene|-7,7
+word:catenina|-9,9
+word:caterer|6,-6
+word:catering|6,-6
+word:catfish|-10,10
+word:cat|-15,15
+word:caught|-17,17
+word:caulk|12,-12
+word:causa|12,-12
+word:cauzione|4,-4
+word:cavalli|18,-18
+word:cavallo|4,-4
+word:cavo|10,-10
+word:cctv|-19,19
+word:cedola|3,-3
+word:cedolino|-5,5
+word:ceduta|9,-9
+word:cella|-10,10
+word:cello|3,-3
+word:cell|-18,18
+word:cemento|-12,12
+word:cement|8,-8
+word:cena|5,-5
+word:center|9,-9
+word:centrale|-17,17
+word:central|-14,14
+word:centro_estivo|7,-7
+word:centrotavola|-6,6
+word:centro|13,-13
+word:cent|9,-9
+word:ceramic|-17,17
+word:cerata|13,-13
+word:cera|3,-3
+word:cerchi|-5,5
+word:ceremony|-6,6
 word:ceretta|8,-8
-word:cerniera|-9,9
-word:cerniere|10,-10
-word:cero|7,-7
-word:certificates|7,-7
-word:certificate|14,-14
-word:certificato|12,-12
-word:certificazione|-13,13
-word:certificazioni|-10,10
-word:cert|9,-9
-word:cesoie|9,-9
-word:cessione_del_quinto|10,-10
-word:cestino|8,-8
-word:ce|22,-22
+word:cerniera|-15,15
+word:cerniere|5,-5
+word:certificate|12,-12
+word:certificazione|-18,18
+word:certificazioni|-9,9
+word:cert|7,-7
+word:cessione_del_quinto|12,-12
+word:cessione|8,-8
+word:cestino|16,-16
+word:ce|17,-17
 word:cfs|-14,14
-word:chain|-20,20
-word:chairs|7,-7
-word:chair|-4,4
-word:chai|5,-5
-word:chalk|12,-12
-word:challah|-23,23
-word:change|9,-9
-word:channel|-18,18
-word:chapel|-13,13
-word:charged|-3,3
-word:charger|14,-14
-word:charges|17,-17
-word:charge|4,-4
-word:charity|15,-15
-word:charizard|6,-6
-word:charlottes|-19,19
-word:charter|8,-8
-word:che_mi_piace|-15,15
-word:cheaper|18,-18
-word:cheapest|10,-10
-word:cheating|16,-16
-word:check_out|7,-7
-word:checking|13,-13
+word:chain|-10,10
+word:chair|8,-8
+word:chalk|5,-5
+word:challah|-24,24
+word:changed|-3,3
+word:change|2,-2
+word:channel|-17,17
+word:charger|7,-7
+word:charges|16,-16
+word:charge|7,-7
+word:charity|20,-20
+word:charizard|10,-10
+word:charlottes|-17,17
+word:chaumont|-17,17
+word:che_mi_piace|-7,7
+word:cheaper|17,-17
+word:cheapest|11,-11
+word:cheating|20,-20
+word:check_out|15,-15
+word:check_up|6,-6
+word:checked|11,-11
+word:checking|8,-8
+word:checkouts|-11,11
 word:checkout|6,-6
-word:check|2,-2
-word:cheer|-14,14
-word:cheese|-27,27
-word:chef|-5,5
-word:chegg|8,-8
-word:cheque|10,-10
-word:cherries|7,-7
+word:checks|-10,10
+word:check|5,-5
+word:cheer|-15,15
+word:cheese|-13,13
+word:chef|6,-6
+word:chemist|4,-4
+word:cheque|12,-12
+word:cherry|11,-11
 word:chess|-10,10
-word:chews|21,-21
+word:chews|5,-5
 word:cheyenne|10,-10
-word:che|4,-4
-word:chiamata|16,-16
-word:chiamato|-10,10
-word:chiara|-4,4
-word:chiave|-4,4
-word:chiavi|7,-7
-word:chicken|9,-9
-word:chiedere|11,-11
-word:chiede|22,-22
-word:chiedono|8,-8
-word:chiedo|26,-26
-word:chiesa|3,-3
-word:chiesto|23,-23
-word:children_s_allowance|10,-10
+word:che|2,-2
+word:chiamata|14,-14
+word:chiamate|-9,9
+word:chiara|-11,11
+word:chiavarine|-15,15
+word:chiavi|11,-11
+word:chicken_rice|12,-12
+word:chicken|11,-11
+word:chicks|-11,11
+word:chiedere|10,-10
+word:chiede|24,-24
+word:chiedono|9,-9
+word:chiedo|18,-18
+word:chiesa|-12,12
+word:chiesto|29,-29
+word:children_s_allowance|7,-7
 word:children|-9,9
-word:child|11,-11
-word:chili|-6,6
-word:chilo|-5,5
-word:chimney_sweep|4,-4
-word:chimney|4,-4
-word:chiosco|10,-10
-word:chipped|-6,6
+word:child|14,-14
+word:chilo|-3,3
+word:chime|14,-14
+word:chimica|-4,4
+word:chiodo|10,-10
+word:chiosco|11,-11
 word:chipper|6,-6
-word:chips|11,-11
-word:chip|17,-17
-word:chiropodist|14,-14
+word:chips|7,-7
+word:chip|20,-20
+word:chiropodist|20,-20
 word:chitarra|6,-6
-word:chiusa|-16,16
-word:chiusi|-15,15
-word:chiuso|-9,9
-word:chloe|-8,8
-word:chocolate|7,-7
-word:cholesterol|-9,9
-word:choosing|27,-27
-word:chopper|-9,9
-word:christening|9,-9
-word:christmas|4,-4
-word:ci_hanno|-5,5
-word:ci_vogliono|-7,7
-word:ciabatte|5,-5
-word:cialde|-8,8
-word:cibo|-10,10
-word:ciccio|7,-7
-word:cicheti|9,-9
-word:ciclista|-17,17
-word:ciclocomputer|20,-20
-word:cielo|-17,17
-word:cifra|9,-9
-word:ciglia|-13,13
-word:cila|-13,13
-word:cilindri|-7,7
-word:cimitero|-9,9
-word:cinderella|-14,14
-word:cinema|9,-9
-word:cinese|-4,4
-word:cinghie|5,-5
-word:cingoli|-16,16
-word:cintiq|25,-25
-word:cintura|-10,10
-word:ciocchi|-15,15
-word:circa|16,-16
-word:circolo|10,-10
-word:circuit|-8,8
-word:cisterna|-13,13
-word:citofono|-14,14
+word:chiusa|-19,19
+word:chiusi|-6,6
+word:chiuso|-6,6
+word:chi|-6,6
+word:chloe|-9,9
+word:choosing|24,-24
+word:christening|4,-4
+word:christmas|10,-10
+word:church|4,-4
+word:ci_hanno|-8,8
+word:ci_ha|4,-4
+word:ci_penso|6,-6
+word:ci_vogliono|-13,13
+word:cibo|-7,7
+word:ciclista|-23,23
+word:ciclocomputer|15,-15
+word:ciclo|-8,8
+word:cielo|-12,12
+word:cilindri|-8,8
+word:cime|11,-11
+word:cimici|-14,14
+word:cimitero|-12,12
+word:cinema|10,-10
+word:cinese|-10,10
+word:cinghia|8,-8
+word:cingoli|-14,14
+word:cintiq|21,-21
+word:cintura|-14,14
+word:cioe|-9,9
+word:circa|13,-13
+word:circolare|-11,11
+word:circolo|13,-13
+word:circuits|-9,9
+word:circuit|-14,14
+word:ciro|-5,5
+word:cisterna|-17,17
+word:citofono|-18,18
 word:citra|10,-10
-word:city|12,-12
+word:city|5,-5
 word:civile|9,-9
-word:ci|-2,2
-word:claim|19,-19
-word:claire|9,-9
-word:classes|13,-13
-word:classroom|7,-7
-word:clave|-16,16
-word:clay|8,-8
-word:cleaned|11,-11
-word:cleaner|9,-9
-word:cleaning|4,-4
-word:clean|14,-14
-word:cleared|-5,5
-word:clearing|9,-9
-word:clears|14,-14
-word:clementi|-17,17
-word:clerk|5,-5
-word:click|-9,9
-word:cliente|4,-4
-word:clienti|-6,6
-word:clients|-4,4
-word:client|2,-2
-word:climbing|10,-10
-word:clinica|5,-5
-word:clinic|-7,7
-word:clio|-7,7
-word:clipped|6,-6
-word:clippers|9,-9
-word:clipper|-10,10
-word:clipping|9,-9
-word:clips|11,-11
-word:cloakroom|12,-12
+word:ci|2,-2
+word:claimed|10,-10
+word:claims|-11,11
+word:claim|15,-15
+word:clapped|-9,9
+word:clara|6,-6
+word:classes|15,-15
+word:classe|2,-2
+word:class|1,-1
+word:clave|-17,17
+word:cleaned|12,-12
+word:cleaner|5,-5
+word:cleaning|9,-9
+word:clean|3,-3
+word:cleared|10,-10
+word:clear|-11,11
+word:clicked|7,-7
+word:click|-7,7
+word:cliente|-2,2
+word:clienti|-4,4
+word:clients|-5,5
+word:client|3,-3
+word:climb|-8,8
+word:clinical|7,-7
+word:clinica|3,-3
+word:clinic|-12,12
+word:clipped|7,-7
+word:clips|7,-7
+word:cloakroom|11,-11
+word:clocks|-19,19
 word:clock|4,-4
-word:cloro|-10,10
-word:closed|-5,5
-word:close|-12,12
-word:clothes|-3,3
-word:cloth|-11,11
-word:club_entry|11,-11
-word:club|14,-14
-word:clutch|15,-15
-word:cm|9,-9
-word:co_op|6,-6
-word:coaching|19,-19
-word:coach|-12,12
-word:coast|-9,9
-word:coat_check|-20,20
-word:coat|-4,4
-word:cobalt|9,-9
-word:cobbler|6,-6
-word:coca|10,-10
-word:cockapoo|9,-9
-word:coda|-6,6
-word:code_review|-11,11
-word:code|-15,15
-word:codice_sconto|9,-9
-word:codice|-20,20
-word:codici|8,-8
-word:cod|-12,12
-word:coe|13,-13
-word:coffees|7,-7
-word:coffee|15,-15
+word:closed|-19,19
+word:close|-14,14
+word:clothes|-7,7
+word:cloth|-6,6
+word:cloud|-7,7
+word:club_entry|8,-8
+word:club|11,-11
+word:clutch|12,-12
+word:cm|8,-8
+word:co_op|3,-3
+word:coaching|18,-18
+word:coach|-18,18
+word:coast|-8,8
+word:coat_check|-25,25
+word:coat|3,-3
+word:cobbler|9,-9
+word:coca|7,-7
+word:cocco|-9,9
+word:cocodamol|9,-9
+word:coconut|-6,6
+word:coda|-14,14
+word:code_review|-14,14
+word:code|-26,26
+word:codice|-21,21
+word:coe|17,-17
+word:coffee|7,-7
 word:cognato|-9,9
-word:coinquilina|7,-7
-word:coinquilino|8,-8
-word:coins|9,-9
-word:coin|6,-6
-word:coi|5,-5
-word:coke|5,-5
-word:colazione|-17,17
-word:cold|3,-3
-word:cole|-9,9
-word:collana|15,-15
-word:collar|-9,9
-word:collaudare|-16,16
-word:colla|9,-9
+word:coinquilina|14,-14
+word:coinquilino|11,-11
+word:coinqui|-18,18
+word:coins|11,-11
+word:coin|7,-7
+word:coi|17,-17
+word:coke|6,-6
+word:colazione|-13,13
+word:colazioni|-9,9
+word:cola|9,-9
+word:cold|12,-12
+word:colesterolo|-8,8
+word:colin|12,-12
+word:collana|13,-13
+word:collar|-7,7
+word:colla|10,-10
+word:colleague|3,-3
 word:collected|-14,14
-word:collection|12,-12
-word:collector|10,-10
-word:collect|18,-18
-word:collegati|-14,14
-word:colleghi|11,-11
-word:colletta|10,-10
-word:collirio|14,-14
-word:colli|-6,6
-word:collocazione|-25,25
-word:collo|-19,19
-word:colombo|14,-14
-word:colonia|-11,11
-word:colorati|-13,13
-word:colore|-14,14
-word:color|-4,4
-word:colour|15,-15
-word:coltelli|13,-13
-word:coltri|18,-18
-word:col|-5,5
-word:comandi|-21,21
-word:combinazione|-11,11
-word:comb|-16,16
-word:come_in|-6,6
-word:comes|-7,7
-word:come|1,-1
+word:collection|16,-16
+word:collector|11,-11
+word:collect|14,-14
+word:college|9,-9
+word:colleghi|9,-9
+word:colletta|8,-8
+word:collezione|5,-5
+word:collirio|6,-6
+word:collocazione|-21,21
+word:collo|-10,10
+word:colombo|11,-11
+word:colonia|-6,6
+word:colore|-17,17
+word:colori|9,-9
+word:color|-10,10
+word:colour|10,-10
+word:coltelli|14,-14
+word:col|-6,6
+word:comandi|-14,14
+word:combination|-13,13
+word:combinazione|-15,15
+word:combo|7,-7
+word:comb|-11,11
+word:come_in|-9,9
+word:comes|-11,11
+word:come|10,-10
+word:comic|11,-11
 word:coming|11,-11
-word:comitiva|-9,9
+word:comitiva|-11,11
 word:commentato|9,-9
-word:commercialista|7,-7
-word:commissione|8,-8
-word:commission|10,-10
-word:community|6,-6
-word:como|-10,10
-word:compagno|9,-9
-word:company|8,-8
-word:compare|9,-9
-word:compensation|5,-5
-word:competitor|20,-20
-word:compiti|-7,7
-word:complaints|-15,15
-word:compleat|-15,15
-word:completed|-10,10
-word:compost|14,-14
+word:commercialista|4,-4
+word:commerciali|-13,13
+word:commessa|-9,9
+word:commissione|2,-2
+word:commissioni|3,-3
+word:commission|13,-13
+word:committente|-5,5
+word:communion|5,-5
+word:community|7,-7
+word:como|-9,9
+word:company|20,-20
+word:compare|13,-13
+word:comparsa|-8,8
+word:compensation|6,-6
+word:compenso|4,-4
+word:competitor|13,-13
+word:compie|-14,14
+word:compiti|6,-6
+word:complaints|-18,18
+word:compleat|-13,13
+word:compost|12,-12
 word:comprata|15,-15
-word:comprato|15,-15
-word:compresa|18,-18
-word:compreso|10,-10
-word:compressione|-7,7
-word:compression|-10,10
-word:compressore|13,-13
-word:compressor|-29,29
-word:compro|15,-15
-word:computo_metrico|17,-17
-word:computo|14,-14
-word:comunale|6,-6
-word:comune|4,-4
-word:com|7,-7
-word:concert_tickets|15,-15
-word:concerto|-7,7
-word:concert|20,-20
-word:concime|-16,16
-word:concorrente|16,-16
-word:concorso|-13,13
-word:condizionatore|4,-4
+word:comprato|9,-9
+word:compresa|9,-9
+word:compresi|10,-10
+word:compreso|5,-5
+word:compresse|9,-9
+word:compressione|-13,13
+word:compression|-6,6
+word:compressore|12,-12
+word:compressor|-24,24
+word:compro|17,-17
+word:computo_metrico|20,-20
+word:computo|22,-22
+word:comunale|-6,6
+word:comune|5,-5
+word:concert_tickets|25,-25
+word:concerti|-15,15
+word:concerto|-15,15
+word:concert|23,-23
+word:concime|-14,14
+word:concorrente|19,-19
+word:concrete|-9,9
+word:condiviso|-14,14
+word:condizionatore|9,-9
 word:condominiali|10,-10
-word:condominio|-5,5
-word:condomini|-6,6
-word:cones|6,-6
-word:conference|17,-17
-word:confermare|10,-10
-word:confirmation|-13,13
-word:congedo|-15,15
-word:congestion|9,-9
-word:coniglio|4,-4
-word:connor|12,-12
-word:consegnare|-18,18
-word:consegnate|-9,9
-word:consegnati|-6,6
-word:consegne|3,-3
-word:conservatory|6,-6
-word:consigliato|15,-15
-word:consiglio|-10,10
-word:consolato|-20,20
-word:consorzio|4,-4
-word:consultant|8,-8
-word:consult|10,-10
-word:consumer|-11,11
-word:contacts|-7,7
-word:contadino|10,-10
-word:container|-19,19
-word:contanti|7,-7
-word:contati|-17,17
+word:condominio|-10,10
+word:condomini|-7,7
+word:conference_fee|12,-12
+word:conference|7,-7
+word:confermare|13,-13
+word:confermate|-12,12
+word:confetti|5,-5
+word:confirmation|-16,16
+word:congedo|-12,12
+word:coniglio|10,-10
+word:connor|9,-9
+word:conosciamo|-12,12
+word:consegnare|-17,17
+word:consegnate|-11,11
+word:consegnati|-14,14
+word:consegna|7,-7
+word:consegne|8,-8
+word:conservatory|10,-10
+word:considering|15,-15
+word:consigliato|14,-14
+word:consolato|-15,15
+word:consorzio|5,-5
+word:consultant|7,-7
+word:consult|13,-13
+word:consumer|-10,10
+word:contacts|-10,10
+word:contadino|5,-5
+word:container|-21,21
+word:contanti|16,-16
+word:contati|-13,13
 word:contatore|-23,23
-word:contato|-17,17
-word:contatto|9,-9
-word:contento|-12,12
+word:contato|-14,14
+word:contento|-10,10
 word:contest|8,-8
-word:contingency|14,-14
-word:continuo|-6,6
-word:conti|-11,11
+word:contingency|20,-20
+word:conti|-14,14
 word:conto_deposito|2,-2
 word:conto|21,-21
-word:contract|16,-16
-word:contrada|-11,11
-word:contrassegno|15,-15
-word:contratto|-14,14
-word:contributi|-18,18
-word:contributo|12,-12
-word:controllare|-12,12
-word:controllati|14,-14
-word:controlli|-13,13
-word:convegno|5,-5
+word:contractor|7,-7
+word:contract|17,-17
+word:contrada|-10,10
+word:contrassegno|13,-13
+word:contratto|-15,15
+word:contributi|-19,19
+word:contributo|14,-14
+word:controllati|17,-17
+word:convenienza|8,-8
 word:convention|8,-8
-word:convenzione|17,-17
-word:conversion|24,-24
-word:conveyor|-18,18
+word:convenzione|18,-18
+word:conversion|25,-25
 word:conviene|12,-12
-word:convocazione|-15,15
-word:con|2,-2
-word:cooked|-8,8
-word:cooker|-9,9
-word:cook|6,-6
-word:coop|4,-4
-word:copay|6,-6
-word:coperta|-16,16
-word:coperti|-9,9
-word:copertone|12,-12
-word:copertoni|-13,13
-word:coperto|7,-7
-word:coppetta|13,-13
-word:coppia|-8,8
-word:coppi|-16,16
-word:copy|6,-6
-word:corazzato|17,-17
-word:corda|8,-8
-word:cord|-9,9
-word:coreano|-18,18
-word:corner|5,-5
-word:cornetto|13,-13
-word:cornice|-18,18
-word:cornici|-11,11
-word:corn|4,-4
-word:corolla|4,-4
-word:corona|6,-6
-word:coro|10,-10
-word:corpo|-9,9
-word:corpus|20,-20
-word:correction|10,-10
-word:correggere|-16,16
-word:corrente|14,-14
-word:corriera|-6,6
-word:corriere|11,-11
+word:convinto|8,-8
+word:convocazione|-18,18
+word:con|3,-3
+word:cooked|6,-6
+word:cooker|-7,7
+word:cook|7,-7
+word:cooperativa|8,-8
+word:coop|5,-5
+word:copay|7,-7
+word:coperta|-19,19
+word:coperte|-9,9
+word:coperti|-6,6
+word:copertoni|-16,16
+word:coperto|9,-9
+word:copia|14,-14
+word:copie|4,-4
+word:copione|-10,10
+word:coppetta|15,-15
+word:coppe|-14,14
+word:coppia|6,-6
+word:coppi|-14,14
+word:cord|-7,7
+word:coreano|-21,21
+word:core|8,-8
+word:cornice|-15,15
+word:cornici|-14,14
+word:corn|6,-6
+word:coro|12,-12
+word:corpus|26,-26
+word:corrado|11,-11
+word:corrected|-9,9
+word:correggere|-9,9
+word:corrente|8,-8
+word:corridoio|-8,8
+word:corriere|7,-7
 word:corsa|-29,29
-word:corse|-6,6
-word:corso|3,-3
-word:cortesia|7,-7
-word:cortisone|12,-12
-word:corto|-8,8
-word:cosplay|-11,11
-word:costare|19,-19
-word:costata|6,-6
-word:costato|15,-15
-word:costava|5,-5
+word:corse|-4,4
+word:corso|12,-12
+word:corto|-9,9
+word:coscia|-16,16
+word:cosplay|-13,13
+word:costano|11,-11
+word:costare|21,-21
+word:costata|4,-4
+word:costato|4,-4
+word:costava|6,-6
 word:costa|20,-20
 word:costed|6,-6
-word:costing|10,-10
-word:costituzionale|-12,12
-word:costs|17,-17
-word:costume|-7,7
-word:costumi|-14,14
-word:cost|28,-28
-word:cos|7,-7
-word:cotone|-9,9
-word:cottage|5,-5
-word:cotta|-8,8
-word:cot|3,-3
-word:couch|9,-9
-word:cough|5,-5
-word:could_have|10,-10
-word:couldnt|7,-7
-word:could|2,-2
-word:coumadin|-16,16
-word:council|8,-8
-word:counted|-10,10
-word:countries|-5,5
-word:counts|-15,15
-word:count|-23,23
-word:couple|-3,3
-word:courier|10,-10
-word:course|4,-4
-word:courts|11,-11
-word:court|-5,5
-word:cousin|24,-24
-word:covered|8,-8
-word:covers|-8,8
-word:cover|19,-19
-word:coworker|8,-8
-word:coworking|-19,19
-word:cow|-14,14
-word:cozze|11,-11
-word:co|7,-7
-word:crab|8,-8
+word:costera|10,-10
+word:costing|13,-13
+word:costs|15,-15
+word:costumi|-19,19
+word:cost|22,-22
+word:cos|8,-8
+word:cotone|-10,10
+word:cottage|6,-6
+word:cot|5,-5
+word:couch|8,-8
+word:cough|7,-7
+word:couldnt|11,-11
+word:could|5,-5
+word:council|12,-12
+word:counselling|14,-14
+word:counted|-12,12
+word:counter|3,-3
+word:counts|-17,17
+word:county|3,-3
+word:count|-29,29
+word:couple|-5,5
+word:courier|5,-5
+word:course|17,-17
+word:courts|10,-10
+word:court|-10,10
+word:cousin|17,-17
+word:coverage|-11,11
+word:covered|6,-6
+word:covers|-7,7
+word:cover|11,-11
+word:cove|-14,14
+word:coworker|11,-11
+word:coworking|-13,13
+word:cow|-13,13
+word:co|5,-5
+word:cpr|-9,9
+word:cracked|5,-5
 word:crack|-21,21
-word:crampons|-15,15
-word:crane|-8,8
+word:craft_fair|-8,8
+word:craft|-5,5
+word:craigslist|7,-7
+word:craig|9,-9
+word:crampi|-9,9
+word:crampons|-17,17
 word:cranici|-12,12
-word:crate|7,-7
-word:crazy_golf|10,-10
-word:crazy|10,-10
-word:cream|3,-3
-word:creatina|7,-7
-word:creatinine|-10,10
-word:credenza|7,-7
-word:credit_union|-2,2
+word:crate|17,-17
+word:crazy|9,-9
+word:cream|12,-12
+word:credenziale|-13,13
+word:credit_union|-5,5
 word:credited|4,-4
-word:crediti|7,-7
-word:credito|20,-20
-word:credits|-5,5
-word:credit|1,-1
-word:creels|-11,11
-word:crema|14,-14
-word:cresima|-11,11
-word:crew|-6,6
-word:cricket_nets|10,-10
-word:crickets|7,-7
-word:cried|-8,8
+word:crediti|10,-10
+word:credito|18,-18
+word:credits|6,-6
+word:credo|-7,7
+word:crema|13,-13
+word:cresima|-8,8
+word:crew|-3,3
+word:crickets|10,-10
+word:cricket|-8,8
 word:cripto|11,-11
-word:cristina|9,-9
-word:critical|-11,11
-word:crit|12,-12
+word:cristian|13,-13
+word:cristina|8,-8
+word:critical|-14,14
+word:crit|11,-11
 word:crocchette|-5,5
-word:crociera|18,-18
-word:crocieristi|9,-9
-word:crockpot|-14,14
-word:croissant|8,-8
-word:crono|10,-10
-word:crop|-11,11
-word:crossed|5,-5
-word:crossword|-7,7
-word:cross|10,-10
-word:crowdfunding|10,-10
-word:crowd|-14,14
-word:crs|-14,14
+word:crociera|21,-21
+word:crockpot|-16,16
+word:crop|-13,13
+word:crossing|15,-15
+word:crowdfunding|12,-12
+word:crowd|-12,12
+word:crudo|8,-8
 word:cruise|-13,13
-word:crying|13,-13
-word:crypto|9,-9
-word:ctr|-13,13
-word:ct|12,-12
-word:cubic|-13,13
-word:cuccetta|-23,23
-word:cucciolo|9,-9
-word:cucina|-15,15
-word:cucire|-11,11
-word:cuciti|13,-13
-word:cuffie|9,-9
-word:cugina|-5,5
-word:cugino|-11,11
-word:culla|-7,7
-word:culled|-15,15
-word:cumple|-12,12
-word:cunei|9,-9
-word:cuoio|8,-8
-word:cuore|-5,5
-word:cups|-13,13
-word:cup|-4,4
-word:cura|22,-22
-word:cure|14,-14
-word:curled|-15,15
+word:crunches|-11,11
+word:crying|15,-15
+word:crypto|15,-15
+word:ctr|-10,10
+word:cubic|-17,17
+word:cuccetta|-26,26
+word:cuccia|8,-8
+word:cucciolo|5,-5
+word:cucina|-14,14
+word:cuffie|13,-13
+word:cugina|-8,8
+word:cugino|-10,10
+word:culled|-16,16
+word:cuoco|8,-8
+word:cupcakes|-7,7
+word:cups|-10,10
+word:cup|-15,15
+word:cura|23,-23
+word:cure|12,-12
+word:curled|-17,17
 word:current_account|3,-3
-word:current|6,-6
-word:currys|9,-9
-word:curry|9,-9
-word:curva|-12,12
-word:curve|-13,13
-word:cuscinetto|15,-15
-word:cuscino|9,-9
-word:cushion|23,-23
-word:custodia|6,-6
-word:customers|-16,16
-word:customer|-5,5
-word:cutter|17,-17
-word:cycle|-12,12
-word:czerny|-13,13
-word:c|-4,4
-word:d_like_to|-18,18
-word:d_love_to|11,-11
-word:da_dare|9,-9
-word:da_incassare|6,-6
-word:da_pagare|10,-10
-word:da_prendere|-12,12
-word:da_ricevere|5,-5
-word:da_ridare|6,-6
-word:da_riscuotere|10,-10
-word:da_versare|4,-4
-word:dacia|17,-17
+word:current|3,-3
+word:curry|10,-10
+word:curtains|-4,4
+word:curtain|6,-6
+word:curva|-11,11
+word:curve|-17,17
+word:cuscineria|12,-12
+word:cuscinetto|14,-14
+word:cuscino|12,-12
+word:cushion|19,-19
+word:custard|-13,13
+word:custodia|8,-8
+word:customers|-12,12
+word:customer|-2,2
+word:customs|10,-10
+word:cuts|-5,5
+word:cutters|8,-8
+word:cut|-5,5
+word:cycle|-9,9
+word:c|3,-3
+word:d_like_to|-16,16
+word:da_consegnare|-13,13
+word:da_incassare|8,-8
+word:da_pagare|7,-7
+word:da_prendere|-7,7
+word:da_riscuotere|12,-12
+word:da_saldare|7,-7
+word:da_versare|5,-5
+word:dacia|15,-15
 word:dad|15,-15
+word:dagli|5,-5
+word:dairy|9,-9
+word:dai|-4,4
 word:daje|-13,13
+word:dakar|-14,14
 word:dalla|20,-20
-word:dall|2,-2
-word:dal|-1,1
-word:damaged|-9,9
-word:damage|15,-15
-word:damp|-6,6
-word:danced|-14,14
-word:dance|11,-11
-word:dancing|-13,13
-word:danni|6,-6
-word:danno|11,-11
-word:dante|9,-9
+word:dalle|-9,9
+word:dall|3,-3
+word:dal|1,-1
+word:damaged|-11,11
+word:damage|12,-12
+word:damp|8,-8
+word:dance|13,-13
+word:danno|17,-17
+word:dante|6,-6
 word:dan|6,-6
-word:dare|2,-2
-word:darts|-17,17
-word:data|10,-10
-word:dati|8,-8
-word:daughter|-3,3
-word:david|10,-10
-word:day_hospital|-18,18
-word:day_pass|6,-6
-word:day_rate|16,-16
-word:day_ticket|5,-5
-word:daycare|14,-14
-word:days_sober|-11,11
-word:days|4,-4
-word:day|3,-3
-word:dazn|8,-8
-word:da|2,-2
-word:dd|4,-4
-word:deadlift|-16,16
+word:darglieli|15,-15
+word:darmi|5,-5
+word:darts|-13,13
+word:data|5,-5
+word:dati|16,-16
+word:dato|8,-8
+word:daughter|-5,5
+word:davanti|-4,4
+word:day_hospital|-22,22
+word:day_rate|18,-18
+word:daycare|10,-10
+word:days|3,-3
+word:day|-2,2
+word:da|1,-1
+word:deadlift|-14,14
+word:deadline|-6,6
 word:dead|-9,9
 word:dealer|6,-6
-word:deal|25,-25
-word:deano|8,-8
-word:dean|7,-7
-word:dearer|12,-12
-word:dear|10,-10
-word:debby|-14,14
-word:debited|6,-6
-word:debito|11,-11
+word:deal|30,-30
+word:deano|11,-11
+word:dean|6,-6
+word:dear|11,-11
+word:debby|-16,16
+word:debito|4,-4
 word:debit|3,-3
-word:debt_free|9,-9
-word:debt|16,-16
+word:debt|20,-20
 word:deb|-7,7
-word:decathlon|6,-6
-word:december|5,-5
-word:decided|24,-24
-word:deciso|8,-8
-word:deck|-10,10
-word:declinata|24,-24
-word:declined|29,-29
-word:decollete|-23,23
-word:decolorante|7,-7
-word:decolorati|-12,12
-word:decorator|13,-13
-word:decreto|-12,12
-word:deductible|12,-12
-word:deed|9,-9
-word:deep|9,-9
-word:degli|16,-16
-word:degrees|-17,17
-word:degustazione|6,-6
-word:dei|-5,5
-word:delayed|-12,12
-word:delay|7,-7
-word:delibera|-13,13
-word:delivered|-5,5
-word:delivery|18,-18
-word:della|6,-6
-word:dello|12,-12
-word:dell|-4,4
-word:del|-7,7
-word:demolitore|7,-7
-word:demo|13,-13
-word:densita|-21,21
-word:dental|-5,5
-word:dente|-8,8
-word:denti|8,-8
-word:dentro|6,-6
-word:denver|-7,7
-word:deposited|4,-4
+word:decathlon|8,-8
+word:december|8,-8
+word:decespugliatore|-11,11
+word:decided|25,-25
+word:deciso|16,-16
+word:declinata|18,-18
+word:declined|27,-27
+word:decollete|-25,25
+word:decorator|9,-9
+word:decreto|-9,9
+word:deductible|19,-19
+word:deep_heat|8,-8
+word:deep|17,-17
+word:deer|6,-6
+word:degli|12,-12
+word:degrees|-11,11
+word:degree|-8,8
+word:degustazione|9,-9
+word:dehumidifier|10,-10
+word:dei|-2,2
+word:delayed|-10,10
+word:delay|4,-4
+word:deliveroo|6,-6
+word:delivery|16,-16
+word:della|2,-2
+word:delle|3,-3
+word:dello|8,-8
+word:dell|-10,10
+word:del|-9,9
+word:demolitore|8,-8
+word:demo|11,-11
+word:densita|-20,20
+word:dentastix|13,-13
+word:dente|-7,7
+word:dentiera|4,-4
+word:dentifricio|9,-9
+word:dentista|7,-7
+word:dentist|7,-7
+word:dentro|10,-10
+word:department|-5,5
 word:deposito_gomme|19,-19
-word:deposito|-13,13
-word:deposit|19,-19
-word:derby|-17,17
-word:dermot|19,-19
-word:desert|9,-9
-word:desideri|10,-10
-word:design|10,-10
-word:desk|2,-2
-word:desperate|-7,7
-word:detective|-17,17
-word:detector|6,-6
-word:detention_pay|12,-12
-word:detention|11,-11
-word:determined_to|-8,8
-word:detrazione|12,-12
-word:detto|34,-34
-word:deve|13,-13
+word:deposit|26,-26
+word:derby|-25,25
+word:dermatologo|9,-9
+word:dermot|15,-15
+word:desk|-6,6
+word:destra|-15,15
+word:detective|-20,20
+word:detention_pay|6,-6
+word:detention|8,-8
+word:determina|-13,13
+word:detrazione|11,-11
+word:detto|41,-41
+word:deumidificatore|7,-7
+word:developer|6,-6
 word:devono|5,-5
-word:devo|18,-18
-word:dev|-17,17
-word:de|10,-10
-word:dfgh|-16,16
-word:di_ritardo|-6,6
-word:diabete|-9,9
-word:diamantato|10,-10
-word:diaz|-10,10
-word:dibase|-20,20
-word:dichiarazioni|-10,10
+word:devo|21,-21
+word:dev|-5,5
+word:de|9,-9
+word:dfgh|-15,15
+word:diabete|-7,7
+word:diamond|12,-12
+word:dibase|-17,17
+word:dice|-3,3
 word:dickinson|-17,17
-word:dicono|7,-7
-word:didnt_buy|8,-8
-word:didnt_have_to_pay|13,-13
-word:didnt|7,-7
-word:did|-14,14
-word:died|-11,11
-word:diesel|16,-16
-word:die|-10,10
-word:difference|10,-10
-word:different|-8,8
+word:didnt_have_to_pay|12,-12
+word:didnt|10,-10
+word:did|-10,10
+word:died|-16,16
+word:diesel|15,-15
+word:dietro|-6,6
+word:die|-16,16
 word:differenza|7,-7
-word:digs|8,-8
-word:dilatatore|-19,19
-word:diluire|-18,18
-word:diluizione|-15,15
-word:dimenticato|-15,15
-word:dimesso|-9,9
-word:dining|14,-14
-word:dinners|-13,13
-word:dinner|-4,4
-word:dipingere|-11,11
-word:diplomata|-14,14
-word:dip|11,-11
-word:direct_debit|6,-6
-word:direct|10,-10
-word:direi|10,-10
-word:dire|-8,8
-word:diritti|12,-12
-word:diritto|7,-7
+word:digiuno|-9,9
+word:digs|5,-5
+word:dilatatore|-15,15
+word:diluire|-12,12
+word:diluizione|-17,17
+word:dimenticato|-16,16
+word:diner|6,-6
+word:dining|10,-10
+word:dinners|-11,11
+word:dinner|-7,7
+word:dino|8,-8
+word:dip|14,-14
+word:direct|9,-9
+word:direi|13,-13
+word:dire|-5,5
+word:diritti|14,-14
+word:diritto|-9,9
 word:dirlo|10,-10
-word:dischi|-5,5
-word:disclosure|-12,12
+word:discogs|10,-10
 word:discoteca|9,-9
-word:discount|19,-19
-word:disco|-3,3
-word:disdetta|10,-10
-word:dishes|-8,8
+word:discount|12,-12
+word:disco|2,-2
+word:disdetta|7,-7
+word:dishes|-9,9
+word:dishwasher|6,-6
 word:disney|11,-11
-word:dispense|6,-6
-word:display|12,-12
-word:disponibile|9,-9
-word:distanza|-10,10
-word:distinction|-14,14
-word:disto|12,-12
-word:distribuiti|-15,15
-word:distrokid|5,-5
-word:ditale|16,-16
-word:dita|9,-9
-word:ditta|2,-2
-word:divano|11,-11
-word:dividendi|4,-4
-word:dividends|5,-5
-word:divisa|-7,7
-word:diwali|5,-5
-word:di|3,-3
-word:dm|-14,14
-word:dnd|12,-12
-word:doccia|-5,5
-word:dock|-6,6
-word:docs|-8,8
-word:doctor|-4,4
-word:doc|10,-10
+word:dispense|8,-8
+word:display|15,-15
+word:dissertation|-11,11
+word:distinction|-13,13
+word:disto|15,-15
+word:distribuiti|-10,10
+word:distributore|-12,12
+word:ditals|18,-18
+word:dita|10,-10
+word:ditta|10,-10
+word:divano|9,-9
+word:dividendi|3,-3
+word:dividend|3,-3
+word:divisa|-14,14
+word:divise|7,-7
+word:diviso|8,-8
+word:di|4,-4
+word:dj_set|11,-11
+word:dj|9,-9
+word:doblo|11,-11
+word:doccia|-4,4
+word:dock|-7,7
+word:docs|-6,6
+word:doc|9,-9
 word:does|7,-7
-word:dog_sitter|10,-10
-word:dogs|4,-4
-word:dog|-11,11
-word:doing|-9,9
-word:dolce|5,-5
+word:dog_food|5,-5
+word:dog|-7,7
+word:doing|-12,12
+word:dolce|9,-9
 word:dollars|18,-18
-word:dollar|9,-9
-word:dolomiti|8,-8
-word:dolo|7,-7
-word:dolphin|12,-12
-word:domenica|-10,10
+word:dolo|-6,6
+word:dolphin|9,-9
+word:domanda|-5,5
+word:domenica|-11,11
 word:dometic|14,-14
 word:domicilio|3,-3
-word:dominos|7,-7
-word:donated|-10,10
-word:donation|9,-9
-word:donazioni|8,-8
-word:donedeal|11,-11
-word:done|-7,7
-word:donkey|7,-7
-word:donna|-12,12
-word:dont_forget|9,-9
-word:dont|7,-7
-word:don|9,-9
-word:doodles|20,-20
-word:doorman|9,-9
-word:door|-12,12
-word:dopo|-15,15
-word:doppiaggio|7,-7
-word:doppia|16,-16
-word:doppi|-6,6
-word:doppler|16,-16
-word:dorm|-6,6
-word:dorso|-16,16
-word:dose|-7,7
-word:dot_physical|9,-9
-word:dottoressa|-15,15
-word:dottore|-7,7
-word:dot|-12,12
-word:doublebase|12,-12
-word:doubled|-7,7
-word:doubles|9,-9
-word:double|-3,3
-word:dough|-15,15
-word:dovevo|8,-8
-word:dove|-8,8
+word:donated|-15,15
+word:donation|6,-6
+word:donati|6,-6
+word:donazione|11,-11
+word:donedeal|12,-12
+word:done|-13,13
+word:donkey|9,-9
+word:donna|-10,10
+word:dont|9,-9
+word:don|11,-11
+word:doodles|16,-16
+word:doorman|13,-13
+word:doors|-5,5
+word:door|-19,19
+word:dopo|-10,10
+word:doppia|17,-17
+word:doppio|7,-7
+word:doppi|-16,16
+word:doppler|15,-15
+word:dormito|-9,9
+word:dorm|-4,4
+word:dorso|-17,17
+word:dose|-10,10
+word:dottoressa|-19,19
+word:dottore|-4,4
+word:dot|-16,16
+word:doubled|-10,10
+word:dough|-10,10
+word:doula|8,-8
+word:dovevo|5,-5
+word:dove|-9,9
 word:dovrebbero|11,-11
-word:dovrebbe|6,-6
-word:dovrei|10,-10
-word:dovuta|7,-7
-word:dovuto_pagare|6,-6
-word:dovuto|7,-7
-word:downloads|-13,13
-word:down|4,-4
-word:doyle|-9,9
-word:dozen|9,-9
-word:do|8,-8
-word:dpi|-13,13
-word:draft|-18,18
-word:dragons|-15,15
-word:drain|3,-3
-word:drama|-9,9
-word:drank|-10,10
-word:drawer|-16,16
-word:drawings|-7,7
-word:draw|4,-4
-word:dreaming|11,-11
-word:dream|-9,9
-word:dressings|13,-13
+word:dovrebbe|17,-17
+word:dovrei|13,-13
+word:dovuta|8,-8
+word:dovuto|4,-4
+word:down_from|-4,4
+word:downloads|-16,16
+word:down|-3,3
+word:doyle|-6,6
+word:dozen|5,-5
+word:do|5,-5
+word:dpi|-17,17
+word:drafting|9,-9
+word:draft|-12,12
+word:dragons|-13,13
+word:drain|4,-4
+word:drank|-8,8
+word:drawer|-7,7
+word:draw|13,-13
+word:dream|-8,8
+word:dressage|-6,6
 word:dress|28,-28
-word:drew|-18,18
-word:drill_bits|8,-8
+word:drew|-13,13
 word:drilled|-18,18
-word:drill|6,-6
-word:drinks|10,-10
-word:drink|-9,9
-word:dritto|10,-10
-word:drivers|10,-10
-word:driving_instructor|-8,8
-word:driving_lessons|15,-15
-word:driving_lesson|4,-4
-word:driving_test|-9,9
-word:driving|8,-8
-word:dropped|3,-3
-word:dropping|14,-14
-word:drops|12,-12
-word:drop|-19,19
-word:drove|-10,10
+word:drill|7,-7
+word:drinks|9,-9
+word:drink|-5,5
+word:driver|6,-6
+word:drives|-16,16
+word:drive|3,-3
+word:driving_instructor|-10,10
+word:driving_lessons|16,-16
+word:driving_lesson|6,-6
+word:driving|13,-13
+word:drone|-3,3
+word:dropped|7,-7
+word:dropping|15,-15
+word:drops|5,-5
+word:drop|-8,8
+word:drove|-13,13
+word:drugs|11,-11
+word:dry_cleaner|-9,9
 word:dry_cleaning|4,-4
-word:dryer|-13,13
+word:dryer|-5,5
 word:dry|-10,10
-word:dr|3,-3
-word:dtf|10,-10
-word:dual|21,-21
-word:dublino|-19,19
-word:ducati|-26,26
-word:duck|7,-7
-word:dues|6,-6
-word:due|6,-6
-word:dug|-16,16
-word:dumbbells|-9,9
-word:duncan|11,-11
-word:dunelm|10,-10
-word:duplicato|4,-4
-word:duty_free|5,-5
-word:duty|-3,3
-word:duvet|-10,10
+word:dr|10,-10
+word:dual|12,-12
+word:dublino|-14,14
+word:dublin|7,-7
+word:ducati|-19,19
+word:dues|12,-12
+word:due|4,-4
+word:dug|-17,17
+word:dumbbells|-10,10
+word:duncan|14,-14
+word:dunelm|13,-13
+word:dunno|13,-13
+word:duolingo|-5,5
+word:durian|7,-7
+word:duty_free|7,-7
+word:duvet|-9,9
 word:du|7,-7
-word:dylan|-11,11
-word:dyson|18,-18
-word:d|-8,8
-word:e_di|13,-13
+word:dye|-13,13
+word:dylan_dog|-9,9
+word:dylan|-9,9
+word:dyson|17,-17
+word:d|-6,6
+word:e_di|11,-11
 word:each|9,-9
-word:eagle|-18,18
+word:eagle|-16,16
+word:early_bird|12,-12
 word:early|-11,11
 word:earned|2,-2
-word:earns|31,-31
-word:earn|11,-11
-word:ears|20,-20
-word:ear|-7,7
-word:easter|8,-8
-word:eating|8,-8
+word:earns|26,-26
+word:earn|18,-18
+word:earth|-9,9
+word:eat|9,-9
 word:ebay|14,-14
-word:ebike|19,-19
-word:ecg|7,-7
-word:eclipse|16,-16
-word:ecm|-5,5
-word:ecografia|-5,5
-word:ecografo|17,-17
-word:economia|-10,10
+word:ebike|10,-10
+word:eclipse|14,-14
+word:ecm|-9,9
+word:ecografo|19,-19
+word:economia|-11,11
 word:economica|11,-11
-word:ecoscandaglio|11,-11
+word:ecoscandaglio|12,-12
+word:edge|6,-6
+word:edicola|5,-5
 word:edith|-10,10
-word:edition|16,-16
-word:editore|6,-6
-word:edizione|10,-10
-word:edo|18,-18
-word:ed|20,-20
-word:eftpos|16,-16
-word:eggs|13,-13
-word:egg|23,-23
-word:eho|-13,13
-word:eidi|5,-5
-word:eigenkapital|13,-13
-word:elden|-16,16
-word:electricity|2,-2
-word:electric|11,-11
-word:elettorale|-14,14
-word:elettrodi|9,-9
-word:elettronica|9,-9
-word:elgar|-14,14
-word:elk|-16,16
-word:ellie|-10,10
-word:elm|5,-5
-word:elo|-28,28
-word:el|6,-6
-word:emailed|5,-5
-word:ematocrito|-14,14
-word:emdr|20,-20
+word:edition|10,-10
+word:editore|5,-5
+word:editors|-14,14
+word:edizione|16,-16
+word:edo|17,-17
+word:education|10,-10
+word:edx|9,-9
+word:ed|5,-5
+word:eftpos|11,-11
+word:eggs|14,-14
+word:egg|4,-4
+word:eho|-10,10
+word:eh|-7,7
+word:eigenkapital|15,-15
+word:eircode|-13,13
+word:eireann|11,-11
+word:eish|9,-9
+word:elbows|9,-9
+word:elbow|-7,7
+word:elden|-12,12
+word:electricity|9,-9
+word:electric|14,-14
+word:elec|10,-10
+word:elettorale|-20,20
+word:elettrica|6,-6
+word:elettronica|8,-8
+word:elgar|-15,15
+word:elio|7,-7
+word:elisa|-9,9
+word:elk|-13,13
+word:elo|-22,22
+word:el|9,-9
+word:emailed|8,-8
+word:emdr|18,-18
 word:emergency_fund|10,-10
-word:emergency|20,-20
-word:emergenze|14,-14
-word:emessa|4,-4
+word:emergency|16,-16
+word:emergenza|5,-5
+word:emergenze|9,-9
+word:emesso|-12,12
 word:emirates|10,-10
-word:emla|11,-11
-word:emma|-5,5
-word:emoglobina|-10,10
-word:emptied|-14,14
-word:empty|-16,16
-word:enamel|-16,16
-word:ended|-10,10
-word:ending|-8,8
-word:ends|-34,34
-word:energy_drinks|11,-11
-word:energy|13,-13
-word:engineer|15,-15
-word:ennesima|9,-9
+word:emptied|-17,17
+word:empty_stomach|-10,10
+word:empty|-15,15
+word:ended|-8,8
+word:ends|-27,27
+word:endurance|-15,15
+word:end|2,-2
+word:energy|7,-7
+word:engineer|10,-10
+word:engine|4,-4
+word:english|-3,3
+word:engraved|10,-10
+word:enjoy|9,-9
 word:enquiry|10,-10
-word:entered|11,-11
-word:entrare|-7,7
-word:entrate|-10,10
-word:entrati|11,-11
-word:entrato|4,-4
-word:entra|-15,15
-word:entro_l_estate|-7,7
-word:entry|14,-14
-word:envelopes|-4,4
-word:envelope|4,-4
-word:enzo|9,-9
-word:epc|-20,20
-word:epigraph|-18,18
-word:ep|9,-9
-word:eravamo|-21,21
-word:era|5,-5
-word:erg|-10,10
-word:errore|-16,16
+word:entrare|-16,16
+word:entrata|-3,3
+word:entrati|6,-6
+word:entrato|6,-6
+word:entra|-11,11
+word:entro_l_estate|-10,10
+word:entro|-3,3
+word:entry|16,-16
+word:envelopes|-12,12
+word:envelope|8,-8
+word:epc|-9,9
+word:epigraph|-15,15
+word:eravamo|-28,28
+word:era|-5,5
+word:erba|9,-9
+word:ergonomica|16,-16
+word:erg|-13,13
+word:errore|-23,23
 word:error|-16,16
-word:er|-19,19
-word:esame|-16,16
-word:esami|-11,11
-word:escalated|-10,10
-word:escape_room|4,-4
+word:er|-21,21
+word:esame|-6,6
+word:escalated|-16,16
 word:escape|4,-4
-word:esche|9,-9
-word:escrow|8,-8
-word:esercizi|8,-8
-word:esimo|-6,6
-word:esim|11,-11
-word:espresso|-10,10
-word:essays|-15,15
-word:esselunga|5,-5
-word:estate|5,-5
-word:estathe|6,-6
-word:estimated|20,-20
-word:estimate|14,-14
-word:estinguere|-10,10
-word:est|15,-15
-word:es|-11,11
-word:etf|8,-8
-word:etichettate|-13,13
-word:etichette|10,-10
-word:etsy|-14,14
-word:ettaro|10,-10
-word:etti|7,-7
-word:ettore|5,-5
+word:esca|-14,14
+word:esce|-8,8
+word:escursione|20,-20
+word:esim|4,-4
+word:esposizione|-16,16
+word:espresso_machine|12,-12
+word:espresso|-6,6
+word:essays|-13,13
+word:essay|-9,9
+word:esselunga|10,-10
+word:estate_agent|5,-5
+word:estate|7,-7
+word:estimated|23,-23
+word:estimate|20,-20
+word:estinguere|-11,11
+word:estivo|7,-7
+word:est|10,-10
+word:es|-10,10
+word:etf|7,-7
+word:etichettatrice|10,-10
+word:etransfer|7,-7
+word:etsy|-8,8
+word:etti|8,-8
 word:etto|10,-10
-word:eucalipto|9,-9
 word:european|-13,13
 word:eurostar|7,-7
-word:euro|11,-11
+word:euro|4,-4
 word:eutirox|-13,13
-word:eva|-8,8
-word:evening_class|14,-14
-word:evenings|-18,18
-word:event|9,-9
-word:even|21,-21
-word:everyone|7,-7
-word:everything|5,-5
-word:everywhere|24,-24
-word:every|-23,23
-word:eve|-14,14
-word:evitato|19,-19
-word:ev|-10,10
-word:ewes|-6,6
-word:exam|-7,7
-word:exchange|-5,5
-word:exhaust|9,-9
+word:evaso|-12,12
+word:evening_class|13,-13
+word:evenings|-22,22
+word:even|8,-8
+word:everywhere|28,-28
+word:every|-17,17
+word:ever|-5,5
+word:eve|-8,8
+word:evie|-10,10
+word:evitato|29,-29
+word:ev|-7,7
+word:ewes|-7,7
+word:exam_fee|6,-6
+word:exam|-5,5
+word:exchange|-15,15
+word:exhaust|7,-7
+word:exhibit|-11,11
 word:exit|-12,12
-word:expected|-6,6
-word:expensed|26,-26
-word:expenses|3,-3
-word:explains|-8,8
-word:export|-9,9
-word:express|6,-6
-word:extension|-9,9
-word:extract|11,-11
-word:extra|10,-10
-word:ext|-15,15
-word:ex|22,-22
-word:eye_drops|16,-16
-word:eye_test|11,-11
-word:eyebrows|8,-8
-word:eyebrow|-8,8
+word:expand|-21,21
+word:expected|-12,12
+word:expensed|22,-22
+word:expenses|10,-10
+word:expires|6,-6
+word:explains|-9,9
+word:export|7,-7
+word:exposure|14,-14
+word:expo|6,-6
+word:express|9,-9
+word:extension|-7,7
+word:extractor|9,-9
+word:extra|11,-11
+word:ext|-9,9
+word:ex|20,-20
+word:eye_drops|13,-13
+word:eye_test|13,-13
 word:eyeing|8,-8
-word:eye|3,-3
-word:ezlink|9,-9
-word:e|3,-3
-word:f_24|-7,7
-word:fabbro|5,-5
-word:facciamo|16,-16
-word:facciata|8,-8
+word:eyes|-6,6
+word:eye|5,-5
+word:f_24|-14,14
+word:fabbro|13,-13
+word:fabia|12,-12
+word:facciamo|15,-15
+word:facciata|10,-10
 word:faccio|18,-18
-word:facebook|6,-6
-word:faces|-22,22
-word:face|8,-8
-word:factory|16,-16
-word:fade|4,-4
-word:fae|16,-16
-word:faggio|15,-15
-word:fahrenheit|-13,13
-word:faild|25,-25
-word:fail|-10,10
-word:fairy|14,-14
-word:fair|11,-11
-word:fake|9,-9
-word:faldone|-15,15
-word:falls|14,-14
-word:fall|6,-6
-word:falsi|-10,10
-word:famiglia|19,-19
-word:familiare|8,-8
-word:family|-9,9
-word:fancy|15,-15
-word:fantacalcio|-18,18
-word:fan|-14,14
+word:faces|-18,18
+word:face|5,-5
+word:factory|21,-21
+word:fade|11,-11
+word:faggio|14,-14
+word:fahrenheit|-20,20
+word:faild|21,-21
+word:failed|4,-4
+word:fairy|17,-17
+word:fair|-2,2
+word:faldone|-13,13
+word:falls|5,-5
+word:falsi|-13,13
+word:famiglia|13,-13
+word:family|-5,5
+word:fanno|8,-8
+word:fantacalcio|-13,13
+word:fantasanremo|-12,12
+word:fanta|8,-8
+word:fan|-13,13
+word:farah|9,-9
 word:farebbero|12,-12
-word:farewell|4,-4
-word:fare|14,-14
-word:farina|-19,19
-word:farmacia|9,-9
-word:farm|8,-8
+word:farewell|6,-6
+word:fare|10,-10
+word:farinata|7,-7
+word:farina|-18,18
+word:farmacia|10,-10
+word:farmcia|9,-9
+word:farmer|6,-6
+word:farmfoods|8,-8
+word:farm|5,-5
 word:farrier|4,-4
-word:farsi|-9,9
-word:fase|-15,15
-word:faster|-10,10
-word:fatte|-9,9
-word:fatti|-16,16
-word:fatturare|19,-19
-word:fattura|11,-11
-word:fatt|8,-8
-word:fault|-19,19
-word:favorite|-7,7
-word:favori|-16,16
+word:farsi|-11,11
+word:far|10,-10
+word:fascia|6,-6
+word:faster|-9,9
+word:fasting|-11,11
+word:fast|-11,11
+word:fatta|3,-3
+word:fatte|-15,15
+word:fatti|-6,6
+word:fatto|-9,9
+word:fatturare|17,-17
+word:fattura|9,-9
+word:fatt|7,-7
+word:fault|-23,23
+word:favori|-18,18
 word:favours|-17,17
-word:fax|12,-12
-word:fa|-3,3
-word:fc|-11,11
-word:feature|-6,6
-word:feb|11,-11
-word:fede|-15,15
-word:fed|-11,11
-word:feedback|-20,20
-word:feed|11,-11
-word:feels|15,-15
-word:feel|-8,8
-word:fees|19,-19
-word:fee|36,-36
-word:feijoas|9,-9
+word:favour|12,-12
+word:fax|10,-10
+word:fa|-2,2
+word:fc|-8,8
+word:feature|-9,9
+word:febbre|-10,10
+word:feb|10,-10
+word:fede|-11,11
+word:fed|-10,10
+word:feed|15,-15
+word:feels|17,-17
+word:feel|-4,4
+word:fees|16,-16
+word:feet|4,-4
+word:fee|42,-42
 word:feldspar|-11,11
-word:fell|7,-7
-word:felpa|10,-10
-word:felt|22,-22
+word:felice|-17,17
+word:fell|9,-9
+word:felpa|12,-12
+word:felt|15,-15
 word:fence|11,-11
-word:ferie|-6,6
-word:fermata|-9,9
-word:ferma|-4,4
-word:fermentatore|-15,15
-word:fermenter|-15,15
-word:fermenti_lattici|7,-7
-word:fermenti|17,-17
-word:fermi|9,-9
-word:fermo|4,-4
-word:ferragosto|13,-13
-word:ferramenta|17,-17
-word:ferrata|7,-7
-word:ferret|-16,16
-word:ferritina|-10,10
-word:ferri|-13,13
+word:ferie|-15,15
+word:fermi|12,-12
+word:ferragosto|12,-12
+word:ferramenta|6,-6
+word:ferrata|9,-9
+word:ferret|-9,9
+word:ferri|-9,9
+word:ferro|-6,6
 word:ferry|6,-6
-word:festa|-2,2
-word:festival|20,-20
-word:festool|5,-5
+word:festa|-17,17
+word:festival|21,-21
 word:fest|13,-13
-word:fetch|-9,9
+word:fetched|3,-3
+word:fetch|-11,11
+word:fete|5,-5
+word:fetta|9,-9
 word:fever|11,-11
-word:fev|-14,14
-word:few|-12,12
-word:ffs|10,-10
-word:fianchi|-13,13
-word:fiat|-14,14
-word:fiber|6,-6
-word:ficus|-20,20
-word:fidanzato|9,-9
-word:fideiussione|8,-8
-word:fido|13,-13
-word:fieno|-4,4
-word:fiera|13,-13
-word:fifa|6,-6
-word:fifth|-11,11
-word:figlia|-12,12
-word:figlio|-3,3
-word:figure|9,-9
-word:fila|-6,6
-word:fill|-6,6
-word:film|-4,4
-word:filo|-3,3
-word:filters|5,-5
-word:filter|3,-3
-word:filtri|13,-13
-word:filtro|-19,19
-word:fil|7,-7
-word:finally|-11,11
-word:finalmente|10,-10
-word:final|-13,13
-word:finance|27,-27
-word:findomestic|8,-8
-word:find|10,-10
-word:fined|4,-4
-word:fine|19,-19
-word:fingers|6,-6
-word:finger|-6,6
-word:finisce|-19,19
-word:finished|6,-6
-word:finish|-5,5
-word:finita|-13,13
-word:finite|-17,17
+word:fibra|7,-7
+word:ficus|-13,13
+word:fido|18,-18
+word:field|3,-3
+word:fiera|6,-6
+word:fifth|-9,9
+word:figlia|-6,6
+word:figlio|-2,2
+word:figli|6,-6
+word:figure|16,-16
+word:figurine|-8,8
+word:fila|-13,13
+word:file|-4,4
+word:filled|-4,4
+word:filler|6,-6
+word:film|-6,6
+word:filo|-7,7
+word:filters|7,-7
+word:filtri|7,-7
+word:filtro|-20,20
+word:finale|-16,16
+word:finally|-4,4
+word:finance|31,-31
+word:finche|8,-8
+word:findomestic|7,-7
+word:find|11,-11
+word:fine|14,-14
+word:finger|-14,14
+word:finire|-10,10
+word:finisce|-22,22
+word:finished|-10,10
+word:finish|-12,12
+word:finita|-9,9
+word:finite|-19,19
+word:finiti|-9,9
 word:finito|-16,16
-word:finn|10,-10
-word:fino_alla|-12,12
-word:fino_al|-5,5
-word:fino_a|-3,3
-word:fino|7,-7
-word:fiori|11,-11
-word:fireworks|7,-7
-word:fire|13,-13
-word:firing|7,-7
+word:finn|12,-12
+word:fino_al|12,-12
+word:fino_a|-5,5
+word:fino|4,-4
+word:fiori|9,-9
+word:fire|17,-17
 word:firmare|-17,17
-word:firma|-7,7
+word:firma|5,-5
 word:firm|23,-23
-word:firr|12,-12
-word:first_time|-11,11
-word:first|-12,12
-word:fischietto|8,-8
-word:fishing|-8,8
-word:fish|7,-7
-word:fisica|-11,11
-word:fissato|9,-9
-word:fissi|12,-12
-word:fisso|-14,14
-word:fis|-18,18
-word:fitted|20,-20
-word:fittings|10,-10
-word:fitting|6,-6
-word:fit|12,-12
-word:fiuggi|13,-13
-word:five|13,-13
-word:fixed|12,-12
-word:fixing|10,-10
-word:fix|-5,5
-word:fi|12,-12
-word:flaconi|12,-12
-word:flagged|8,-8
-word:flashing|12,-12
-word:flash|-10,10
-word:flatmate|8,-8
-word:flat|-1,1
+word:first_time|-23,23
+word:first|-6,6
+word:fischietto|11,-11
+word:fishing_licence|-9,9
+word:fishing|-15,15
+word:fish|15,-15
+word:fisica|-16,16
+word:fisse|10,-10
+word:fissi|14,-14
+word:fisso|-8,8
+word:fis|-12,12
+word:fitness|-8,8
+word:fits|9,-9
+word:fitted|23,-23
+word:fittings|4,-4
+word:fit|18,-18
+word:fiuggi|12,-12
+word:five_a_side|6,-6
+word:five|8,-8
+word:fixed|5,-5
+word:fi|8,-8
+word:flagged|10,-10
+word:flashing|10,-10
+word:flash|-11,11
+word:flat|-3,3
+word:flea_drops|9,-9
 word:flea|9,-9
-word:fleece|9,-9
-word:flessibili|-9,9
-word:flew|-13,13
-word:flex|-5,5
-word:flights|25,-25
-word:flight|-13,13
-word:flir|11,-11
-word:floated|12,-12
+word:fleet|-11,11
+word:flette|-14,14
+word:flew|-16,16
+word:flex|-7,7
+word:flights|22,-22
+word:flight|-7,7
+word:flip|16,-16
+word:flir|17,-17
+word:floated|19,-19
 word:float|18,-18
-word:floor|13,-13
-word:florist|-8,8
-word:flour|-15,15
+word:floor|8,-8
+word:florist|-10,10
+word:flour|-16,16
 word:flowers|16,-16
-word:flower|6,-6
 word:flow|-7,7
-word:fluid|-6,6
-word:flusso|-10,10
-word:flux|5,-5
-word:flu|-10,10
-word:flyer|-19,19
-word:flying|9,-9
-word:fly|11,-11
-word:foam|-6,6
-word:fob|13,-13
-word:focaccia|-11,11
-word:fod|11,-11
-word:foglio|-9,9
-word:foil|-7,7
-word:folder|-6,6
-word:folding|9,-9
+word:fluid|-8,8
+word:flusso|-12,12
+word:fluval|-10,10
+word:flyer|-21,21
+word:fly|6,-6
+word:fob|12,-12
+word:focaccia|-16,16
+word:foglio|-7,7
+word:fog|-8,8
+word:foil|-5,5
+word:folded|-9,9
 word:fold|10,-10
-word:follia|24,-24
-word:follower|-11,11
-word:fondo_emergenze|6,-6
-word:fondotinta|-21,21
-word:fondo|20,-20
-word:font|-7,7
-word:food_bank|-5,5
-word:food|16,-16
-word:football|8,-8
-word:footy|8,-8
-word:foot|5,-5
-word:forbici|13,-13
+word:folks|-8,8
+word:follia|25,-25
+word:follower|-18,18
+word:fondazione|-6,6
+word:fondi|11,-11
+word:fondo_cassa|9,-9
+word:fondo_pensione|8,-8
+word:fondotinta|-23,23
+word:fondo|24,-24
+word:fonico|11,-11
+word:food_bank|-14,14
+word:foods|7,-7
+word:food|7,-7
+word:football_shirt|-18,18
+word:football|4,-4
+word:foot|7,-7
+word:forbici|15,-15
 word:forcella|-11,11
-word:force|9,-9
-word:ford|-13,13
-word:forecast|10,-10
-word:foreign|-11,11
-word:forfettario|19,-19
-word:forgot|6,-6
-word:formaggi|10,-10
-word:forme|7,-7
-word:form|-4,4
-word:fornaio|7,-7
-word:fornitore|4,-4
-word:forno|-9,9
-word:forse|22,-22
-word:for|5,-5
-word:fotocamera|5,-5
-word:fotocopie|5,-5
-word:fotografare|-11,11
+word:forecast|6,-6
+word:foreign|-15,15
+word:forfettario|11,-11
+word:forgot|10,-10
+word:forklift|-8,8
+word:formaggi|12,-12
+word:forma|-9,9
+word:forme|-7,7
+word:fornaio|8,-8
+word:fornitore|9,-9
+word:forno|-6,6
+word:forse|23,-23
+word:for|3,-3
+word:foster|-11,11
+word:foto_di_classe|9,-9
 word:fotografo|12,-12
-word:foto|-7,7
-word:foundation|9,-9
 word:found|-10,10
-word:fountain|7,-7
-word:frames|-17,17
-word:frame|4,-4
-word:franchigia|6,-6
-word:francobolli|8,-8
+word:fourth|-9,9
+word:fox|7,-7
+word:frames|-20,20
+word:frame|-4,4
+word:franato|-14,14
+word:franchigia|8,-8
+word:franchise|5,-5
 word:fran|-13,13
-word:fra|5,-5
-word:freccette|-15,15
+word:fra|11,-11
+word:freccette|-18,18
 word:freddie|-11,11
-word:freddo|8,-8
-word:freesias|9,-9
-word:free|-8,8
-word:french|-12,12
-word:frequent|-12,12
-word:friarielli|-19,19
-word:friday|10,-10
-word:fridge|2,-2
-word:fries|8,-8
-word:friggitrice|16,-16
-word:frigo|-12,12
-word:frizione|4,-4
+word:freelance|8,-8
+word:free|-4,4
+word:french|-9,9
+word:freni|8,-8
+word:frequent|-14,14
+word:frequenza|-13,13
+word:friarielli|-17,17
+word:friday|5,-5
+word:fridge|9,-9
+word:friends|5,-5
+word:friggitrice|20,-20
+word:frigo|-10,10
 word:from_the_machine|7,-7
-word:from|5,-5
-word:front|-4,4
-word:frosinone|-13,13
-word:frost|-13,13
-word:frozen|5,-5
-word:fruits|-8,8
-word:fruit|9,-9
-word:frullatore|11,-11
-word:fruttivendolo|4,-4
-word:fry_up|6,-6
-word:fryer|11,-11
-word:fry|10,-10
-word:fsa|7,-7
-word:fsh|-15,15
-word:ftp|-24,24
-word:fuel|4,-4
+word:from|-1,1
+word:fronte|7,-7
+word:front|-8,8
+word:frosinone|-10,10
+word:frozen|4,-4
+word:frullatore|12,-12
+word:frutta|7,-7
+word:fruttivendolo|5,-5
+word:fry_up|8,-8
+word:fry|9,-9
+word:fr|-5,5
+word:fsa|6,-6
+word:fsh|-18,18
+word:ftp|-22,22
+word:fuel|5,-5
 word:fuga|13,-13
-word:full_english|6,-6
-word:full|9,-9
-word:fuma|-15,15
+word:full_set|6,-6
+word:full|8,-8
 word:fumetti|12,-12
-word:fumo|-12,12
-word:function|7,-7
-word:fund|25,-25
-word:funeral|-16,16
-word:funicolare|14,-14
-word:funivia|7,-7
-word:fun|12,-12
+word:fumo|-11,11
+word:fund|30,-30
+word:funeral|-14,14
+word:funicolare|6,-6
+word:fun|11,-11
 word:fuochi|9,-9
-word:fuoribordo|11,-11
-word:fuori|-10,10
-word:furgone|8,-8
-word:furnace|-5,5
-word:furto|10,-10
-word:fuse|-14,14
-word:fuso|-11,11
-word:fusti|-8,8
-word:fusto|17,-17
-word:fuzzy|-9,9
-word:fx|-10,10
-word:f|-17,17
-word:gaa|7,-7
+word:fuoribordo|7,-7
+word:fuori|-6,6
+word:furgone|3,-3
+word:furniture|7,-7
+word:furto|5,-5
+word:fuse|-11,11
+word:fuso|-12,12
+word:fusti|-10,10
+word:fusto|16,-16
+word:futbol|-11,11
+word:fuzzy|-12,12
+word:fx|-17,17
+word:f|-30,30
 word:gabapentin|-12,12
-word:gabbia|-23,23
-word:gachapon|7,-7
-word:gaffer|8,-8
-word:gaia|-7,7
-word:gain|-14,14
-word:gallarate|21,-21
-word:galleggianti|13,-13
-word:gallery|-6,6
-word:galline|-4,4
-word:galore|13,-13
+word:gabbia|-19,19
+word:gain|-11,11
+word:gallarate|19,-19
+word:galline|4,-4
+word:gallon|8,-8
+word:galore|15,-15
 word:galway|11,-11
-word:gambe|-5,5
-word:games|5,-5
-word:game|5,-5
-word:gaming|6,-6
-word:gamma|-13,13
-word:gap|-10,10
-word:garage|-7,7
-word:garanzia|10,-10
-word:gara|-3,3
-word:garden|-4,4
-word:gas_mark|-27,27
-word:gasolio|-2,2
-word:gas|3,-3
-word:gate_code|-16,16
-word:gateway|-17,17
-word:gate|-10,10
-word:gattile|13,-13
-word:gatto|8,-8
-word:gauge|-27,27
-word:gave_back|3,-3
+word:gambe|6,-6
+word:games|15,-15
+word:gamma|-15,15
+word:gap|-8,8
+word:garage|-6,6
+word:garanzia|12,-12
+word:garden|18,-18
+word:garrese|-14,14
+word:gas_bill|5,-5
+word:gas_mark|-24,24
+word:gas_safe|6,-6
+word:gas_station|-7,7
+word:gasolio|-6,6
+word:gastrite|-9,9
+word:gas|-3,3
+word:gate_code|-19,19
+word:gateway|-13,13
+word:gate|-13,13
+word:gattile|10,-10
+word:gauge|-17,17
+word:gave_me_back|3,-3
 word:gave|-3,3
-word:gavino|10,-10
-word:ga|6,-6
-word:gb|9,-9
+word:gaviscon|10,-10
+word:gazebo|6,-6
+word:gaz|11,-11
+word:ga|7,-7
+word:gb|8,-8
+word:gcse|7,-7
+word:gearbox|10,-10
+word:gear|4,-4
 word:gelati|5,-5
-word:gelato|9,-9
-word:gels|8,-8
-word:gel|17,-17
-word:gemma|14,-14
-word:general|11,-11
-word:genitori|-14,14
-word:gennaio|12,-12
-word:genoa|-8,8
-word:genova|-16,16
+word:gelato|7,-7
+word:gel|20,-20
+word:gemelli|9,-9
+word:gemma|22,-22
+word:genitori|-10,10
+word:gennaio|16,-16
+word:genoa|-10,10
+word:genova|-18,18
+word:gentleman|-7,7
 word:gentle|-10,10
-word:geography|-10,10
-word:geometra|4,-4
-word:gesso|10,-10
-word:gestore|4,-4
-word:get_down_to|-16,16
-word:gets|12,-12
-word:getting|-12,12
-word:gettoni|6,-6
-word:get|-2,2
-word:gg|7,-7
-word:ghd|9,-9
-word:ghiaccio|14,-14
-word:ghiaia|-19,19
-word:giacenza|-13,13
-word:giacomo|-7,7
-word:gianicolo|-12,12
+word:geography|-11,11
+word:geometra|11,-11
+word:gesso|13,-13
+word:get_down_to|-15,15
+word:gets|16,-16
+word:getting|-6,6
+word:gettone|11,-11
+word:gettoni|11,-11
+word:get|-5,5
+word:ggt|-10,10
+word:ghiaccio|11,-11
+word:ghiaia|-18,18
+word:giacca|4,-4
+word:giacenza|-12,12
 word:gianna|-12,12
-word:giappone|12,-12
-word:giardino|6,-6
-word:giffgaff|7,-7
-word:gift_idea|16,-16
-word:gift|12,-12
-word:gigante|15,-15
-word:giga|-10,10
-word:gig|14,-14
-word:gimmi|-16,16
-word:ginocchio|-7,7
-word:gino|-19,19
-word:gin|-4,4
-word:giochi|-10,10
-word:gioco|13,-13
-word:giornale|4,-4
-word:giornaliera|21,-21
+word:giappone|10,-10
+word:giardino|17,-17
+word:gia|-3,3
+word:giclee|8,-8
+word:giffgaff|6,-6
+word:gift_idea|17,-17
+word:gift|18,-18
+word:gigante|9,-9
+word:giga|-9,9
+word:gig|17,-17
+word:gin_tonic|9,-9
+word:ginocchio|-13,13
+word:gino|-12,12
+word:gin|3,-3
+word:giocati|11,-11
+word:giochi|4,-4
+word:gioco|14,-14
+word:giornaliera|22,-22
 word:giornaliero|12,-12
-word:giornata|24,-24
-word:giorni|5,-5
-word:giorno|-8,8
-word:giostre|5,-5
-word:gio|14,-14
-word:giradischi|17,-17
+word:giornata|15,-15
+word:giornate|5,-5
+word:giorni|2,-2
+word:giorno|-16,16
+word:gio|18,-18
+word:giradischi|11,-11
 word:giraffa|12,-12
-word:girato|-11,11
-word:gira|-13,13
-word:girls|7,-7
-word:girl|-3,3
-word:girovita|-13,13
-word:giro|6,-6
+word:girato|-9,9
+word:girls|4,-4
+word:girl|-9,9
+word:girovita|-11,11
+word:giro|-5,5
 word:gita|8,-8
-word:giubbotto|-25,25
-word:giulia|-8,8
-word:giulio|-12,12
-word:giurata|-9,9
-word:giuria|-16,16
-word:giuro|12,-12
-word:given|11,-11
-word:give|16,-16
-word:glacier|-25,25
-word:glasses|-7,7
-word:glasswasher|16,-16
-word:glass|14,-14
-word:glasto|20,-20
-word:glaze|-14,14
-word:glicemia|7,-7
-word:gli|9,-9
-word:gloves|-7,7
-word:glovo|4,-4
-word:glue|11,-11
-word:gmat|-11,11
-word:goal|-7,7
+word:giubbotto|-15,15
+word:giulia|-10,10
+word:giulio|-4,4
+word:giuria|-23,23
+word:gives|-7,7
+word:give|25,-25
+word:glacier|-15,15
+word:glasses|-17,17
+word:glasswasher|8,-8
+word:glass|20,-20
+word:glasto|17,-17
+word:glaze|-19,19
+word:glen|6,-6
+word:glicemia|12,-12
+word:glieli|10,-10
+word:gli|6,-6
+word:gloves|3,-3
+word:glovo|6,-6
+word:glue|16,-16
+word:gmat|-12,12
+word:goal_for|-9,9
+word:goal_is|-4,4
+word:goals|14,-14
+word:goal|-11,11
+word:goat|6,-6
 word:goblin|-11,11
-word:gocce|-7,7
-word:godson|-5,5
+word:gocce|-8,8
+word:godmother|10,-10
+word:godox|10,-10
+word:godson|-10,10
 word:goes_up_to|-24,24
-word:goes|-2,2
-word:goggles|7,-7
-word:gohenry|11,-11
-word:going_to|14,-14
-word:going|13,-13
-word:golden|-12,12
-word:gold|11,-11
-word:golf|-4,4
-word:gol|-12,12
-word:gomitoli|5,-5
-word:gommapiuma|-15,15
+word:goggles|4,-4
+word:gohenry|10,-10
+word:going_for|10,-10
+word:going_to|17,-17
+word:going|4,-4
+word:gola|6,-6
+word:golden|-7,7
+word:goldfish|-12,12
+word:gold|8,-8
+word:golfino|12,-12
+word:golf|5,-5
+word:gol|-13,13
+word:gomitoli|7,-7
+word:gommapiuma|-18,18
 word:gomma|6,-6
-word:gomme|10,-10
-word:gommista|11,-11
-word:gommone|-16,16
-word:gonal|-17,17
-word:gone_up|9,-9
-word:gone|2,-2
-word:gonna_be|16,-16
-word:gonna|15,-15
-word:good|-21,21
-word:got_out|-10,10
-word:got_to|-9,9
-word:gout|-10,10
+word:gomme|11,-11
+word:gommista|9,-9
+word:gommone|-20,20
+word:gonal|-16,16
+word:gone|9,-9
+word:gonna_be|14,-14
+word:gonna_get|13,-13
+word:gonna|18,-18
+word:good|-19,19
+word:google|5,-5
+word:got_out|-11,11
+word:gottino|8,-8
+word:got|4,-4
+word:gout|-11,11
 word:gown|7,-7
-word:go|7,-7
-word:gpa|-18,18
-word:gp|-5,5
-word:grabbed|7,-7
-word:grab|6,-6
-word:grace|6,-6
-word:graco|12,-12
-word:graded|-15,15
-word:grade|-9,9
-word:gradinata|10,-10
-word:gradini|-15,15
-word:graduation|6,-6
+word:go|15,-15
+word:gpa|-15,15
+word:grab|4,-4
+word:graco|17,-17
+word:graded|-20,20
+word:grade|-12,12
+word:grading|9,-9
+word:gradini|-18,18
 word:graduatoria|-9,9
-word:grad|14,-14
-word:graffette|-17,17
-word:grammi|-13,13
-word:gram|23,-23
-word:grana|-16,16
-word:grand_so|12,-12
-word:grandad|-14,14
-word:grandangolo|13,-13
-word:granddaughter|11,-11
-word:grandma|10,-10
-word:grandmother|-9,9
+word:grad|8,-8
+word:graffette|-21,21
+word:graham|-9,9
+word:grammo|17,-17
+word:gram|19,-19
+word:grana|-21,21
+word:grand_so|16,-16
+word:grandangolo|12,-12
+word:granddaughter|4,-4
+word:grande|12,-12
+word:grandfather|-8,8
+word:grandkids|-8,8
+word:grandma|3,-3
+word:grandmother|6,-6
 word:grandparents|9,-9
-word:grandpa|-9,9
+word:grandpa|-13,13
 word:grand|16,-16
-word:grant|11,-11
-word:gran|-13,13
-word:grasso|15,-15
-word:grass|5,-5
-word:gratis|-10,10
-word:gratta_e_sosta|12,-12
-word:gratta_e_vinci|9,-9
-word:gratta|13,-13
-word:gratuity|7,-7
+word:granfondo|11,-11
+word:grant|16,-16
+word:gran|-5,5
+word:grappa|6,-6
+word:grass|8,-8
+word:gratis|-5,5
+word:gratta_e_vinci|11,-11
+word:gratta|11,-11
 word:gravity|-15,15
-word:graze|15,-15
-word:grazie|13,-13
-word:grazing|7,-7
-word:great|-10,10
-word:greek|-7,7
-word:greenhouse|-9,9
-word:greens|9,-9
-word:green|6,-6
-word:grembiule|-10,10
-word:grembiuli|-9,9
+word:gray|-12,12
+word:grazie|11,-11
+word:greco|3,-3
+word:greens|8,-8
+word:greenway|-9,9
+word:green|-8,8
+word:greet|-13,13
+word:greg|12,-12
+word:grembiuli|-14,14
 word:grest|-9,9
-word:grey|9,-9
-word:grid|-9,9
-word:grigie|-20,20
-word:grips|8,-8
-word:groceries|20,-20
-word:gronchi|-15,15
-word:grondaie|8,-8
-word:grossista|9,-9
-word:gross|9,-9
-word:ground|10,-10
-word:group|-14,14
+word:grey|10,-10
+word:grid|-18,18
+word:grigie|-19,19
+word:grigliata|5,-5
+word:grinder|6,-6
+word:grips|10,-10
+word:groceries|23,-23
+word:gronchi|-14,14
+word:groomer|-7,7
+word:gross|7,-7
+word:groundie|9,-9
+word:ground|12,-12
+word:group|-18,18
 word:grout|-12,12
-word:grow|-18,18
-word:grp|22,-22
-word:gruppo|4,-4
-word:gru|-15,15
-word:gt|-16,16
-word:guadagnati|-8,8
-word:guadagna|12,-12
-word:guanti|-5,5
-word:guardaroba|8,-8
-word:guardata|8,-8
-word:guardia_medica|-13,13
-word:guardians|-11,11
-word:guardia|-14,14
-word:guard|-4,4
-word:guarnizioni|9,-9
-word:guessed|-9,9
-word:guest|-15,15
-word:guida|-6,6
-word:guides|10,-10
-word:guide|-6,6
-word:guild|-16,16
-word:guinea|10,-10
-word:guitar|14,-14
-word:gulp|18,-18
-word:gun|12,-12
-word:gurdwara|-12,12
-word:gusting|-23,23
-word:gusti|-28,28
-word:gutermann|-12,12
+word:grown|-7,7
+word:grp|19,-19
+word:gruppo|3,-3
+word:gru|-12,12
+word:gsm|-14,14
+word:gs|-15,15
+word:gt|-14,14
+word:guadagnato|5,-5
+word:guadagna|10,-10
+word:guanti|-8,8
+word:guardaroba|15,-15
+word:guardata|7,-7
+word:guardato|7,-7
+word:guardia_medica|-9,9
+word:guardians|-9,9
+word:guardia|-11,11
+word:guarnizioni|12,-12
+word:guest|-10,10
+word:guidata|-9,9
+word:guida|-3,3
+word:guide|5,-5
+word:guild|-11,11
+word:guinea|8,-8
+word:guitar|5,-5
+word:gulp|20,-20
+word:gun|7,-7
+word:gusting|-22,22
+word:gusti|-21,21
 word:guts|14,-14
-word:guy|8,-8
-word:g|-7,7
-word:haccp|9,-9
-word:had|-10,10
-word:hail|13,-13
-word:hain|11,-11
-word:haircuts|6,-6
-word:haircut|12,-12
-word:hair|11,-11
-word:half_marathon|8,-8
-word:halfords|17,-17
-word:halibut|-12,12
-word:hallway|-18,18
-word:hall|4,-4
-word:halves|9,-9
-word:hamburger|17,-17
-word:handbag|9,-9
-word:handed|2,-2
-word:handicap|-10,10
-word:handle|11,-11
-word:hands|8,-8
-word:hand|15,-15
-word:hanging|16,-16
-word:hanno|3,-3
-word:happy|-6,6
-word:harness|-10,10
-word:harold|-8,8
-word:harry|8,-8
-word:has_to|-20,20
-word:hasnt|2,-2
+word:guwahati|13,-13
+word:guy|3,-3
+word:gwen|10,-10
+word:gym|2,-2
+word:g|-12,12
+word:haccp|11,-11
+word:had|-7,7
+word:hail|14,-14
+word:hain|13,-13
+word:haircuts|8,-8
+word:haircut|9,-9
+word:hair|5,-5
+word:hai|-7,7
+word:halfords|14,-14
+word:half|2,-2
+word:halibut|-10,10
+word:hallway|-17,17
+word:hall|-3,3
+word:hamburger|15,-15
+word:hamper|14,-14
+word:hamster|7,-7
+word:ham|6,-6
+word:handbag|11,-11
+word:handed|5,-5
+word:handicap|-13,13
+word:handle|10,-10
+word:hands|4,-4
+word:hand|22,-22
+word:hangers|13,-13
+word:hanging|18,-18
+word:hanno|-4,4
+word:happy|-8,8
+word:harness|-9,9
+word:harold|-11,11
+word:has_to|-12,12
 word:hassan|5,-5
-word:has|-1,1
-word:hat|7,-7
-word:hauled|-18,18
-word:haul|7,-7
-word:have_to_pay|12,-12
-word:have_to|5,-5
-word:havent|13,-13
-word:hay_fever|9,-9
-word:hay|8,-8
-word:ha|3,-3
-word:hba|-19,19
-word:hb|-9,9
-word:hcg|-15,15
+word:has|-4,4
+word:hates|9,-9
+word:hat|9,-9
+word:hauled|-11,11
+word:hauler|10,-10
+word:haul|6,-6
+word:have_to_pay|8,-8
+word:have_to|12,-12
+word:havent|12,-12
+word:have|4,-4
+word:having|-4,4
+word:hay|22,-22
+word:ha|4,-4
+word:hba_1_c|-11,11
+word:hba|-17,17
+word:hb|-7,7
 word:hdmi|-9,9
-word:hd|-19,19
-word:headcount|-13,13
-word:headphones|4,-4
-word:headset|9,-9
-word:headshots|6,-6
-word:heads|5,-5
-word:head|9,-9
-word:hearing_aid_batteries|5,-5
-word:hearing|-3,3
+word:hd|-22,22
+word:headache|-9,9
+word:headcount|-20,20
+word:headphones|8,-8
+word:headset|13,-13
+word:headshots|11,-11
+word:head|7,-7
+word:health_inspector|-14,14
+word:health|-5,5
+word:hearing|-12,12
 word:heart|-16,16
-word:hear|5,-5
-word:heat_pump|14,-14
-word:heater|-13,13
-word:heating|-4,4
-word:heatwave|-13,13
-word:hedge|17,-17
-word:height|-8,8
-word:held|6,-6
-word:helmet|-26,26
-word:helping|-6,6
+word:hear|4,-4
+word:heat_pump|10,-10
+word:heater|-6,6
+word:heating|-13,13
+word:heatwave|-15,15
+word:hedge|7,-7
+word:heel|10,-10
+word:held|4,-4
+word:helmet|-24,24
+word:helped|7,-7
+word:helping|7,-7
 word:helpline|-25,25
-word:help|4,-4
-word:hendersons|6,-6
-word:henle|9,-9
-word:henne|8,-8
-word:henry|5,-5
-word:hepa|-13,13
-word:her_birthday|-8,8
-word:herastrau|-15,15
-word:here|-8,8
-word:herself|7,-7
+word:help|7,-7
+word:hendersons|-10,10
+word:henna|6,-6
+word:henne|12,-12
+word:henry|11,-11
+word:hens|-7,7
+word:hepa|-17,17
+word:here|-9,9
+word:herself|8,-8
 word:her|14,-14
 word:he|6,-6
-word:high|-5,5
-word:hike|-7,7
-word:him|18,-18
-word:hip|-13,13
-word:hiren|-17,17
-word:hire|25,-25
-word:his_birthday|10,-10
-word:history|-22,22
-word:his|10,-10
-word:hitch|-16,16
-word:hit|-10,10
+word:high|-4,4
+word:him|7,-7
+word:hip|-12,12
+word:hiren|-12,12
+word:hire|30,-30
+word:his_birthday|12,-12
+word:history|-15,15
+word:his|8,-8
+word:hit|-12,12
+word:hjk|-9,9
+word:hmm|10,-10
 word:ho_chiesto|12,-12
-word:hobbycraft|11,-11
-word:hockey|5,-5
-word:holding|8,-8
+word:hobbycraft|9,-9
+word:hockey|10,-10
+word:holding|5,-5
 word:holds|14,-14
-word:hold|-6,6
-word:holiday|6,-6
-word:home|6,-6
-word:honey|8,-8
-word:hoodie|17,-17
-word:hoof|8,-8
-word:hope|-5,5
-word:hopped|-15,15
-word:horses|14,-14
-word:horse|10,-10
-word:hose|7,-7
-word:hospital|-7,7
-word:hostel|8,-8
-word:hostess|5,-5
-word:host|-11,11
-word:hot_dog|8,-8
-word:hotel|-12,12
-word:hot|-3,3
+word:hold|-12,12
+word:hole_in_the_wall|6,-6
+word:hole|14,-14
+word:holiday|12,-12
+word:homework|-18,18
+word:home|14,-14
+word:honey|10,-10
+word:hoodie|18,-18
+word:hooks|-11,11
+word:hook|-9,9
+word:hoover|9,-9
+word:hope|-10,10
+word:hoping|4,-4
+word:hopped|-12,12
+word:horses|11,-11
+word:horse|15,-15
+word:hospice|4,-4
+word:hospital|-5,5
+word:hostel|13,-13
+word:hosting|5,-5
+word:host|-10,10
+word:hot|-21,21
 word:hours|-5,5
-word:house_deposit|17,-17
-word:house|-4,4
-word:ho|9,-9
-word:hp|-15,15
-word:hrv|-13,13
-word:hr|20,-20
-word:hsk|-16,16
-word:hugh|10,-10
-word:hull|6,-6
-word:humidity|-16,16
-word:hut|8,-8
-word:hwy|-13,13
-word:hw|-13,13
-word:hydrant|-15,15
-word:hydration|-13,13
-word:hydraulic|20,-20
-word:hymns|-9,9
-word:hymn|-23,23
-word:hype|-5,5
-word:i_miei|-3,3
-word:i_was_paid|10,-10
-word:ibi|8,-8
-word:ibuprofen|15,-15
-word:ibu|-23,23
-word:ice|7,-7
-word:icloud|5,-5
-word:icom|20,-20
-word:idea|29,-29
-word:idonea|-14,14
-word:idraulico|15,-15
-word:id|-4,4
-word:ielts|-16,16
-word:if_i|5,-5
-word:if|10,-10
-word:igiene|11,-11
-word:ikea|6,-6
-word:il_mio_sogno|-16,16
+word:hour|8,-8
+word:house_deposit|11,-11
+word:houses|5,-5
+word:house|-7,7
+word:ho|7,-7
+word:hp|-22,22
+word:hrv|-8,8
+word:hr|11,-11
+word:hsk|-12,12
+word:hsp|10,-10
+word:hub|10,-10
+word:hugh|13,-13
+word:hugo|8,-8
+word:humidity|-18,18
+word:hurley|9,-9
+word:husband|12,-12
+word:hut|14,-14
+word:hwy|-20,20
+word:hw|-15,15
+word:hydrant|-11,11
+word:hydration|-19,19
+word:hydraulic|21,-21
+word:hymn|-24,24
+word:h|13,-13
+word:i_miei|6,-6
+word:ibuprofene|-11,11
+word:ibu|-29,29
+word:ice_cream|-12,12
+word:iced_coffee|8,-8
+word:iced|12,-12
+word:ice|4,-4
+word:icloud|13,-13
+word:icsi|12,-12
+word:idea|32,-32
+word:identita|-8,8
+word:idraulico|5,-5
+word:id|-5,5
+word:ielts|-17,17
+word:if_i|8,-8
+word:if|24,-24
+word:igienista|8,-8
+word:ikea|7,-7
 word:ilaria|12,-12
-word:iliad|4,-4
-word:il|-4,4
-word:imbarco|-16,16
-word:imbiancare|-6,6
-word:imboccatura|-15,15
-word:impact|15,-15
-word:imparare|-11,11
-word:impastatrice|10,-10
-word:impedenziometro|14,-14
-word:impegno|-8,8
-word:impianto|12,-12
-word:implant|10,-10
-word:imposed|11,-11
-word:imposta|3,-3
+word:illeggibile|-15,15
+word:ill|9,-9
+word:il|-6,6
+word:imbarco|-14,14
+word:imbianchino|6,-6
+word:imboccatura|-22,22
+word:imbottigliato|-18,18
+word:impact|12,-12
+word:impastatrice|12,-12
+word:impedenziometro|17,-17
+word:impianto|10,-10
+word:implant|18,-18
+word:imposed|12,-12
 word:imran|11,-11
-word:in_all|9,-9
-word:in_attesa|10,-10
-word:in_corso|18,-18
+word:imu|3,-3
+word:in_all|8,-8
+word:in_boots|9,-9
+word:in_corso|13,-13
 word:in_meno|9,-9
-word:in_offerta|13,-13
-word:in_prestito|18,-18
-word:in_ritardo|-4,4
-word:in_sospeso|8,-8
-word:in_the_shed|-11,11
+word:in_offerta|14,-14
+word:in_prestito|14,-14
+word:in_ritardo|-5,5
+word:in_the_shed|-14,14
 word:in_the_window|9,-9
-word:in_tutto|-15,15
-word:in_vendita|10,-10
-word:in_vetrina|-11,11
-word:inarcassa|12,-12
-word:inbox|-9,9
-word:incassare|7,-7
-word:incassata|6,-6
-word:incassati|8,-8
-word:incassato|-8,8
-word:incasso|6,-6
-word:incastonato|-13,13
-word:incastra|-18,18
-word:incentivo|18,-18
+word:in_tutto|-3,3
+word:in_vendita|4,-4
+word:in_vetrina|-7,7
+word:incassare|9,-9
+word:incassati|6,-6
+word:incassato|-3,3
+word:incassi|6,-6
+word:incasso|5,-5
+word:incentivo|15,-15
 word:inchiostro|15,-15
-word:inch|-7,7
 word:incident_report|-10,10
-word:incident|-11,11
-word:incisione|9,-9
-word:incoming|-9,9
-word:inc|7,-7
+word:incident|-10,10
+word:included|7,-7
+word:increased|-12,12
+word:indemnity|6,-6
 word:indennita|11,-11
-word:india|-10,10
-word:indietro|15,-15
-word:indirizzo|-13,13
-word:induzione|7,-7
-word:inesitate|-14,14
-word:infermieri|11,-11
-word:infills|12,-12
-word:inflitta|12,-12
-word:infradito|9,-9
-word:ingiuntivo|-12,12
-word:inglese|-8,8
-word:ingrandenti|15,-15
-word:ingredients|11,-11
-word:ingressi|-5,5
-word:ingrosso|8,-8
-word:inox|26,-26
-word:inr|-5,5
-word:insane|9,-9
-word:inside|-8,8
-word:insoles|10,-10
-word:insoluto|11,-11
-word:inspections|-13,13
-word:inspection|-13,13
-word:inspector|-12,12
-word:instagram|9,-9
-word:installed|10,-10
+word:indice|-12,12
+word:indietro|3,-3
+word:indirizzo|-16,16
+word:infermiera|8,-8
+word:infills|9,-9
+word:inflitta|9,-9
+word:infusion|-17,17
+word:inglese|-15,15
+word:ingrandenti|13,-13
+word:ingressi|-10,10
+word:ingrid|7,-7
+word:inlattinatrice|14,-14
+word:inner|11,-11
+word:inox|19,-19
+word:inr|-10,10
+word:insane|13,-13
+word:insoles|8,-8
+word:insoluto|17,-17
+word:inspection|-10,10
+word:inspector|-13,13
+word:installs|-9,9
 word:install|-13,13
-word:instalment|8,-8
-word:instead_of|7,-7
-word:instead|-7,7
-word:instrument|6,-6
-word:insulation|12,-12
-word:insulina|-10,10
-word:insurance|16,-16
-word:insurence|10,-10
+word:instructor|-8,8
+word:insulation|14,-14
+word:insurance|15,-15
 word:insurer|3,-3
-word:intercity|-7,7
-word:interessi|8,-8
+word:intend_to|8,-8
+word:intercity|-9,9
+word:interessi|5,-5
 word:interest|8,-8
-word:interflora|-9,9
+word:interflora|-13,13
 word:interfon|-23,23
-word:internet|11,-11
-word:interni|9,-9
-word:interno|-15,15
+word:interlinea|-13,13
+word:internet|18,-18
+word:interni|10,-10
+word:interno|-18,18
 word:interrail|7,-7
-word:intervento|-11,11
-word:invalidita|-6,6
-word:inverter|-6,6
-word:investiti|7,-7
-word:inviata|14,-14
-word:inviate|-12,12
-word:inviato|-6,6
-word:invitati|-22,22
+word:intervento|-10,10
+word:invalidita|-9,9
+word:invasettati|-13,13
+word:inverter|5,-5
+word:investire|13,-13
+word:inviata|19,-19
+word:inviate|-9,9
+word:invitati|-19,19
 word:invitato|11,-11
 word:invoiced|13,-13
 word:invoices|-12,12
-word:invoice|17,-17
-word:in|1,-1
-word:io|8,-8
-word:iphone|11,-11
-word:ipo|-13,13
-word:irene|5,-5
-word:iris|7,-7
+word:invoice|16,-16
+word:inv|7,-7
+word:in|2,-2
+word:io|3,-3
+word:ipad|7,-7
+word:iphone|10,-10
+word:ipon|7,-7
+word:ipotizzato|14,-14
+word:iris|13,-13
 word:ironing|9,-9
-word:ironman|26,-26
-word:iron|-12,12
-word:irrigazione|7,-7
-word:is_now|-7,7
-word:isaac|-15,15
+word:ironman|22,-22
+word:iron|-17,17
+word:ir|12,-12
+word:isaac|-14,14
 word:isa|8,-8
-word:iscritti|-28,28
-word:iscrizione|19,-19
-word:isee|-7,7
-word:ish|17,-17
+word:iscritti|-22,22
+word:iscrizione|21,-21
+word:ish|16,-16
 word:iso|-23,23
-word:issued|-6,6
-word:issue|11,-11
-word:iss|-24,24
-word:istruttore|7,-7
+word:issued|-8,8
+word:iss|-21,21
+word:istanbul|7,-7
+word:istantaneo|7,-7
+word:istruttore|12,-12
 word:is|-6,6
-word:italiana|-13,13
+word:italiana|-14,14
 word:italiano|-10,10
-word:italian|-13,13
-word:items|-11,11
+word:italian|-11,11
+word:items|-16,16
+word:item|-12,12
 word:its|2,-2
-word:it|2,-2
-word:ivano|11,-11
-word:iva|17,-17
-word:izzy|8,-8
-word:i|-3,3
-word:jabs|8,-8
-word:jab|-16,16
+word:it|4,-4
+word:ivano|17,-17
+word:iva|10,-10
+word:ivf|13,-13
+word:ivy|5,-5
+word:i|-6,6
+word:jabs|6,-6
 word:jacket|9,-9
-word:jack|4,-4
-word:jade|10,-10
-word:jam|-9,9
-word:japan|15,-15
-word:jars|-4,4
-word:jar|3,-3
-word:jasmine|-13,13
+word:jade|8,-8
+word:january|-5,5
+word:japan|13,-13
+word:jars|-12,12
+word:jasmine|-12,12
 word:jay|12,-12
-word:jeans|8,-8
-word:jelly_beans|-14,14
-word:jelly|-20,20
-word:jessica|8,-8
-word:jess|16,-16
+word:jeans|5,-5
+word:jelly|-11,11
+word:jess|10,-10
 word:jet|-8,8
-word:jeweller|11,-11
-word:jigger|9,-9
+word:jeweller|10,-10
+word:jigsaw|8,-8
 word:jobcentre|-21,21
-word:job|-2,2
-word:joe|10,-10
-word:joiner|13,-13
-word:jordans|11,-11
-word:jordan|9,-9
-word:jr|16,-16
+word:jobs|-6,6
+word:joes|6,-6
+word:joggen|-17,17
+word:jog|-10,10
+word:joiner|11,-11
+word:joke|8,-8
+word:jordan|18,-18
+word:journal|5,-5
+word:jo|6,-6
+word:jr|20,-20
 word:jude|10,-10
-word:judogi|-24,24
-word:juki|14,-14
-word:july|5,-5
-word:jumble|-9,9
-word:jummah|-20,20
-word:jumped|13,-13
-word:jumping|-11,11
-word:jump|-6,6
+word:judges|-17,17
+word:judogi|-28,28
+word:judo|14,-14
+word:juice|-8,8
+word:july|10,-10
+word:jummah|-25,25
+word:jumped|12,-12
 word:june|-11,11
 word:junior|4,-4
-word:juniper|-9,9
-word:just|-6,6
-word:juz|-16,16
-word:kai|4,-4
-word:karaoke|5,-5
-word:karcher|15,-15
-word:kate|12,-12
-word:kathmandu|12,-12
-word:katia|12,-12
-word:kayak|9,-9
-word:kay|9,-9
-word:kebab|7,-7
-word:kept|5,-5
-word:kettlebell|-9,9
-word:kettle|17,-17
-word:key_safe|-13,13
-word:keybox|-13,13
-word:keychron|18,-18
-word:keys|6,-6
+word:juniper|-16,16
+word:just|-2,2
+word:juz|-13,13
+word:j|8,-8
+word:kaduna|-14,14
+word:karaoke|-3,3
+word:karate|6,-6
+word:karcher|13,-13
+word:kart|-7,7
+word:katia|16,-16
+word:kayak|4,-4
+word:kebab|16,-16
+word:keep|-2,2
+word:kefir|10,-10
+word:kennels|8,-8
+word:kept|-5,5
+word:kettlebell|-15,15
+word:kettle|22,-22
+word:kevin|-7,7
+word:key_safe|-6,6
+word:keychron|12,-12
+word:keys_cut|10,-10
+word:keys|12,-12
 word:key|9,-9
-word:kg|6,-6
-word:kibble|-7,7
-word:kicked|6,-6
-word:kicker|23,-23
-word:kickoff|-16,16
+word:kg|4,-4
+word:kibble|-6,6
+word:kicked|-11,11
+word:kicker|22,-22
+word:kids|8,-8
 word:kid|-4,4
-word:killed|-7,7
-word:kill|14,-14
-word:kiln_firing|7,-7
-word:kilo|15,-15
-word:kimchi|-9,9
-word:kim|-15,15
-word:kindergarten|-8,8
-word:kindle|5,-5
-word:kira|-11,11
-word:kirsty|16,-16
-word:kitchenaid|12,-12
-word:kitchen|-2,2
+word:kildare|9,-9
+word:kill|6,-6
+word:kiln|-7,7
+word:kilos|5,-5
+word:kilo|21,-21
+word:kim|-4,4
+word:kindergarten|-7,7
+word:kindergeld|9,-9
+word:kindle|10,-10
+word:kindly|7,-7
+word:kira|-14,14
+word:kirsty|13,-13
+word:kitchen|4,-4
 word:kitengela|12,-12
-word:kitty|10,-10
-word:kit|34,-34
+word:kitty|11,-11
+word:kit|33,-33
+word:kiwisaver|9,-9
 word:klarna|11,-11
-word:km|6,-6
-word:knees|-9,9
-word:knee|6,-6
-word:koha|9,-9
-word:kohli|-20,20
-word:ko|-6,6
-word:kp|-13,13
-word:krankenkasse|6,-6
-word:kwh|-9,9
-word:kwik|8,-8
-word:kyc|-14,14
-word:l_ora|6,-6
-word:l_una|13,-13
-word:l_uno|8,-8
-word:labbra|13,-13
-word:labels|14,-14
-word:label|18,-18
-word:laboratorio|-7,7
+word:km|-4,4
+word:knees|-10,10
+word:knee|11,-11
+word:knit|7,-7
+word:ko|12,-12
+word:kp|-12,12
+word:kryptonite|9,-9
+word:kwh|-10,10
+word:kyc|-12,12
+word:l_ora|13,-13
+word:l_una|15,-15
+word:l_uno|10,-10
+word:la_mia_parte|5,-5
+word:labels|7,-7
+word:label|16,-16
+word:laboratorio|-4,4
 word:labour|16,-16
-word:lab|-13,13
-word:lactation|9,-9
-word:ladder|-11,11
-word:lads|16,-16
-word:lad|-7,7
-word:lagotto|13,-13
+word:lab|-3,3
+word:lacey|-14,14
+word:lactation|8,-8
+word:ladder|-16,16
+word:ladri|10,-10
+word:lads|8,-8
+word:lady|4,-4
+word:lad|-8,8
+word:lagga|-18,18
+word:lagotto|16,-16
 word:lago|-9,9
-word:lah|13,-13
-word:laid|-14,14
-word:lama|-7,7
-word:lamb|7,-7
-word:lamette|6,-6
-word:lame|8,-8
-word:lampada|14,-14
-word:lampadina|7,-7
-word:lamp|7,-7
-word:lana|-6,6
-word:landing|19,-19
-word:lane|-4,4
-word:language|8,-8
-word:lanterne|-14,14
-word:lantus|-9,9
-word:laptop|9,-9
-word:lap|-25,25
-word:lara|9,-9
+word:lagree|-16,16
+word:lah|11,-11
+word:laid|-15,15
+word:lamette|11,-11
+word:lame|9,-9
+word:lamine|9,-9
+word:lampada|11,-11
+word:lampadina|9,-9
+word:lampadine|-7,7
+word:lampredotto|9,-9
+word:lamp|-2,2
+word:lana|-9,9
+word:landed|-2,2
+word:landing|12,-12
+word:landlord|-2,2
+word:language|7,-7
+word:lapide|6,-6
+word:laptop|3,-3
+word:lap|-29,29
 word:larga|-11,11
-word:largo|-26,26
-word:lars|12,-12
-word:lasciare|-10,10
-word:lasciate|11,-11
-word:lasciato|19,-19
-word:laser|16,-16
-word:lashes|17,-17
-word:lastra|8,-8
-word:lastre|9,-9
-word:last|4,-4
-word:lat_machine|-18,18
-word:late_fee|7,-7
-word:latex|8,-8
-word:late|-11,11
-word:latte|12,-12
-word:lattici|7,-7
-word:lattine|-14,14
-word:latur|17,-17
-word:lat|-12,12
-word:laughed|18,-18
-word:launderette|12,-12
-word:laundromat|-15,15
-word:laundry|14,-14
-word:laureata|-16,16
-word:laureato|-13,13
-word:laurea|-6,6
-word:lavaggio|24,-24
-word:lavanderia|12,-12
-word:lavare|-27,27
-word:lavasciuga|18,-18
+word:largo|-17,17
+word:lasciare|-7,7
+word:lasciate|8,-8
+word:lasciato|23,-23
+word:laser|15,-15
+word:lashes|8,-8
+word:last|-3,3
+word:latency|-17,17
+word:later|12,-12
+word:late|-12,12
+word:latino|-9,9
+word:latte|8,-8
+word:latur|14,-14
+word:laundromat|-9,9
+word:laundry|5,-5
+word:laureata|-12,12
+word:laurea|4,-4
+word:lavaggio|12,-12
+word:lavanderia|7,-7
+word:lavare|-22,22
+word:lavasciuga|17,-17
 word:lavastoviglie|-10,10
-word:lavori|7,-7
-word:lawyer|5,-5
-word:law|-5,5
-word:layers|-12,12
-word:la|2,-2
-word:ldl|-11,11
-word:le_devo|-7,7
-word:lead|6,-6
-word:leaf|8,-8
-word:league|11,-11
-word:learner|9,-9
-word:learn|-24,24
+word:lavatazzine|15,-15
+word:lavorato|-6,6
+word:lavorazione|8,-8
+word:lavori|5,-5
+word:lavoro|2,-2
+word:law|3,-3
+word:layers|-9,9
+word:la|-1,1
+word:ldl|-5,5
+word:le_devo|-6,6
+word:leads|8,-8
+word:lead|9,-9
+word:leafs|-9,9
+word:leaf|16,-16
+word:league|10,-10
+word:learner|7,-7
+word:learn|-30,30
 word:lease|9,-9
-word:least|-8,8
-word:leaves|-12,12
-word:leave|6,-6
-word:leeds|-17,17
-word:leeks|-13,13
-word:leetcode|-9,9
-word:lee|4,-4
-word:left|-8,8
-word:legal|-4,4
-word:leggere|-19,19
+word:leaves|-7,7
+word:leave|-6,6
+word:leaving|-11,11
+word:lecce|8,-8
+word:lecture|-15,15
+word:ledger|-11,11
+word:led|6,-6
+word:leeds|-9,9
+word:leeks|-16,16
+word:leetcode|-11,11
+word:left|-7,7
+word:legal|-12,12
+word:leggere|-17,17
 word:leggero|13,-13
-word:legge|-16,16
-word:legna|8,-8
-word:legno|7,-7
-word:lego_set|-26,26
-word:lego|-20,20
-word:legs|-11,11
-word:leg|-6,6
-word:leica|11,-11
-word:lei|-10,10
-word:lemon|10,-10
-word:lend|12,-12
-word:length|9,-9
-word:lens|-4,4
-word:lenta|-13,13
-word:lent|-9,9
-word:lenzuola|-15,15
-word:leo|-3,3
-word:lessons|28,-28
-word:lesson|18,-18
+word:legna|12,-12
+word:lego_set|-27,27
+word:lego|-13,13
+word:legs|-8,8
+word:leg|6,-6
+word:leica|15,-15
+word:lei|-6,6
+word:lemon|14,-14
+word:lemsip|7,-7
+word:lens|-5,5
+word:lenti|-8,8
+word:lent|-15,15
+word:lenzuola|-9,9
+word:leo|-21,21
+word:lessons|19,-19
+word:lesson|14,-14
+word:less|19,-19
+word:lettere|6,-6
 word:letter|-10,10
-word:lettiera|9,-9
-word:lettini|12,-12
-word:lettino|-7,7
-word:letto|-17,17
-word:lettura|-15,15
-word:let|11,-11
-word:levels|-13,13
-word:level|2,-2
-word:levothyroxine|-12,12
-word:levy|10,-10
-word:lezione|-6,6
-word:lezioni|-5,5
-word:le|4,-4
-word:liability|4,-4
-word:liberato|-9,9
-word:libera|-11,11
-word:library|-5,5
-word:libreria|6,-6
-word:libri|2,-2
-word:licence|-9,9
-word:license|4,-4
-word:licenza|4,-4
-word:lichess|-15,15
-word:lidl|5,-5
-word:lido|-8,8
-word:lids|7,-7
-word:lievito|-8,8
-word:lie|14,-14
+word:lettiera|10,-10
+word:lettini|4,-4
+word:lettino|-10,10
+word:letti|-9,9
+word:lettura|-9,9
+word:let|16,-16
+word:levels|-14,14
+word:level|11,-11
+word:levis|-7,7
+word:levothyroxine|-13,13
+word:levy|6,-6
+word:lezione_di_piano|8,-8
+word:lezione|10,-10
+word:lezioni|9,-9
+word:le|3,-3
+word:liberato|-16,16
+word:libera|-21,21
+word:libero|-6,6
+word:library|-18,18
+word:libretto|2,-2
+word:libri|-2,2
+word:libro|-2,2
+word:license|5,-5
+word:licenza|9,-9
+word:liceo|8,-8
+word:lidl|6,-6
+word:lieutenant|-17,17
+word:lievito|-5,5
+word:lie|8,-8
 word:life|7,-7
-word:lifted|14,-14
-word:lifter|12,-12
-word:lift|-13,13
-word:lights|12,-12
-word:liked|21,-21
-word:likes|-10,10
-word:lil|-7,7
-word:limite|18,-18
-word:limit|-10,10
-word:limoni|6,-6
-word:linea|17,-17
-word:linen|7,-7
-word:liner|17,-17
-word:lineup|10,-10
-word:line|4,-4
-word:lining|-5,5
-word:links|-14,14
-word:lintel|-13,13
-word:lione|-20,20
-word:lip|8,-8
-word:liquidati|6,-6
-word:liquid|7,-7
-word:lire|18,-18
-word:lisa|18,-18
-word:lisbon|6,-6
-word:lista|28,-28
-word:listed_at|8,-8
-word:listed_for|9,-9
-word:listed|-7,7
-word:listing|11,-11
-word:listino|18,-18
-word:list|-14,14
-word:liter|-13,13
+word:lifted|5,-5
+word:lifter|16,-16
+word:lift|-9,9
+word:light_bulbs|7,-7
+word:lightstick|18,-18
+word:lights|9,-9
+word:light|2,-2
+word:liked|14,-14
+word:likes|-9,9
+word:like|-14,14
+word:lil|-5,5
+word:limite|12,-12
+word:limit|-14,14
+word:line_dancing|12,-12
+word:linea|16,-16
+word:liner|13,-13
+word:lines|6,-6
+word:lining|-9,9
+word:linkedin|10,-10
+word:link|-10,10
+word:lino|-4,4
+word:lintel|-18,18
+word:lione|-21,21
+word:lion|9,-9
+word:lip|4,-4
+word:liquido|11,-11
+word:lire|19,-19
+word:lisa|25,-25
+word:lista|25,-25
+word:listed_for|11,-11
+word:listings|-9,9
+word:listing|12,-12
+word:listino|21,-21
+word:list|-18,18
 word:lithium|15,-15
-word:litres|5,-5
-word:litre|8,-8
-word:litri_d_acqua|-10,10
-word:litro|-17,17
-word:litter|4,-4
-word:little|-20,20
-word:littmann|19,-19
-word:livello|5,-5
-word:living|-19,19
-word:li|7,-7
-word:ll|17,-17
+word:litre|5,-5
+word:litri_d_acqua|-13,13
+word:litri|2,-2
+word:litro|-14,14
+word:litter|8,-8
+word:little|-11,11
+word:littmann|14,-14
+word:liutaio|9,-9
+word:livello|12,-12
+word:live|9,-9
+word:living|-13,13
+word:li|14,-14
+word:ll|19,-19
+word:loaded|-8,8
 word:load|-6,6
-word:loans|-11,11
-word:loan|15,-15
-word:loaves|-10,10
+word:loans|-14,14
+word:loan|16,-16
+word:lobster|12,-12
 word:locale|11,-11
-word:local|-22,22
 word:lockbox|-11,11
-word:locked|6,-6
-word:locker|8,-8
-word:locksmith|4,-4
-word:lock|-23,23
-word:locomotiva|10,-10
+word:locked|5,-5
+word:locker|6,-6
+word:locksmith|6,-6
+word:lock|-27,27
+word:locomotiva|11,-11
+word:loco|-10,10
 word:locum|6,-6
-word:lodged|9,-9
+word:lodger|4,-4
+word:lodge|4,-4
 word:loft|-6,6
-word:loghi|-20,20
-word:logo|11,-11
-word:logs|-7,7
-word:log|-23,23
-word:lol|21,-21
-word:londra|6,-6
-word:long|-3,3
-word:looked|8,-8
-word:looking|12,-12
-word:looks|-8,8
-word:look|14,-14
-word:loop|-15,15
-word:lopapeysa|18,-18
-word:lorda|20,-20
-word:lost|-4,4
-word:lots|-10,10
-word:lotteria|6,-6
-word:lottery|9,-9
-word:lotto|-8,8
-word:lot|-24,24
-word:lourdes|8,-8
-word:louvre|11,-11
-word:lovely|14,-14
-word:loves|-9,9
-word:love|5,-5
-word:lowballed|14,-14
-word:lower|-21,21
+word:logbook|-14,14
+word:logo|4,-4
+word:log|-18,18
+word:lol|19,-19
+word:london|8,-8
+word:londra|11,-11
+word:long|-4,4
+word:looked|14,-14
+word:looking|14,-14
+word:looks|-11,11
+word:look|16,-16
+word:loop|-14,14
+word:lopapeysa|13,-13
+word:lordi|6,-6
+word:loro|9,-9
+word:lost|2,-2
+word:lots|-11,11
+word:lottery|-4,4
+word:lotto|-9,9
+word:lot|-18,18
+word:lourdes|10,-10
+word:louvre|8,-8
+word:lovely|15,-15
+word:love|10,-10
+word:lower|-20,20
 word:lowes|11,-11
-word:low|-24,24
-word:lo|13,-13
-word:ltd|9,-9
-word:lucca_comics|8,-8
-word:lucchetto|-29,29
-word:luce|-5,5
+word:low|-22,22
+word:loyalty|-13,13
+word:lo|12,-12
+word:luca|6,-6
+word:lucca|8,-8
+word:lucchetto|-15,15
 word:lucia|9,-9
-word:luck|6,-6
-word:lucy|10,-10
-word:lugano|-6,6
-word:luggage|-7,7
-word:lug|-21,21
-word:lulu|-11,11
-word:luna|5,-5
-word:lunchbox|9,-9
-word:lunch|2,-2
-word:lunga|-18,18
-word:lungo|-10,10
-word:luton|7,-7
-word:lux|-13,13
-word:lu|10,-10
-word:lviv|12,-12
-word:l|3,-3
-word:m_ha|7,-7
-word:mac_and_cheese|-31,31
+word:lucidati|-13,13
+word:lucido|13,-13
+word:lugano|-9,9
+word:luggage|-13,13
+word:lug|-14,14
+word:lumen|8,-8
+word:luna_park|8,-8
+word:lunch|20,-20
+word:lunga|-22,22
+word:lungo|-12,12
+word:lusso|9,-9
+word:lu|7,-7
+word:lyft|6,-6
+word:l|6,-6
+word:m_ha|4,-4
+word:maalox|12,-12
+word:mac_and_cheese|-24,24
 word:macarons|-16,16
-word:macbeth|-13,13
-word:macbook|13,-13
-word:macchia|-12,12
-word:macchina_da_cucire|8,-8
-word:macchinetta|4,-4
-word:macchinette|17,-17
-word:macellaio|16,-16
-word:machine|33,-33
-word:mac|-19,19
-word:made|4,-4
-word:madonna|7,-7
-word:madre|-12,12
-word:mad|8,-8
-word:maestre|9,-9
-word:maggio|4,-4
-word:maglia|-9,9
-word:maglietta|8,-8
-word:maglie|-15,15
-word:mag|-11,11
-word:mailed|10,-10
-word:mail|-7,7
-word:maintenance|4,-4
-word:main|-18,18
-word:mais|-7,7
-word:mai|-2,2
-word:makes|22,-22
-word:makeup|-11,11
-word:make|-5,5
-word:mal_di_denti|-9,9
-word:maledetti|19,-19
-word:male|3,-3
-word:mall|12,-12
-word:malpensa|12,-12
-word:malta|-12,12
-word:malto|8,-8
-word:mal|-9,9
-word:mama|7,-7
-word:managed|-13,13
-word:manager|5,-5
-word:mancano|-4,4
-word:manca|-15,15
-word:mance|14,-14
-word:mancia|16,-16
+word:macbook|20,-20
+word:macchia|-18,18
+word:macchina_da_cucire|11,-11
+word:macchina|10,-10
+word:macchinette|6,-6
+word:macellaio|15,-15
+word:machine|32,-32
+word:mac|-20,20
+word:madame|15,-15
+word:made|-3,3
+word:madre|-9,9
+word:mad|11,-11
+word:maestra|9,-9
+word:magari|10,-10
+word:magazzino|5,-5
+word:maggio|10,-10
+word:magic|8,-8
+word:magique|9,-9
+word:maglia|-12,12
+word:maglietta|9,-9
+word:maglie|-14,14
+word:magnesium|10,-10
+word:maid|4,-4
+word:mail|-11,11
+word:maintenance|3,-3
+word:main|-21,21
+word:makes|12,-12
+word:makeup|-12,12
+word:make|-4,4
+word:mal_di_denti|-10,10
+word:malaria|9,-9
+word:malati|-4,4
+word:maledetti|9,-9
+word:male|4,-4
+word:malik|12,-12
+word:mall|19,-19
+word:malpensa_express|9,-9
+word:malpensa|9,-9
+word:malta|-5,5
+word:malto|9,-9
+word:mal|-15,15
+word:mamma|-3,3
+word:mam|-5,5
+word:managed|-10,10
+word:manager|9,-9
+word:mancano|3,-3
+word:manca|-12,12
+word:mance|16,-16
+word:mancia|11,-11
 word:mandare|10,-10
 word:mandata|-8,8
-word:manga|8,-8
+word:mandati|-6,6
+word:mandato|10,-10
+word:manga|11,-11
 word:mangiata|-10,10
-word:mangiate|-7,7
-word:mangiati|-7,7
-word:manicure|3,-3
-word:manifesting|27,-27
-word:manila|8,-8
-word:mani|13,-13
-word:manodopera|10,-10
+word:mangiate|-8,8
+word:mangiati|-8,8
+word:mangiato|-4,4
+word:mangime|11,-11
+word:manicure|6,-6
+word:manic|9,-9
+word:manifesting|22,-22
+word:manila|10,-10
+word:mani|17,-17
+word:manodopera|6,-6
 word:mano|19,-19
-word:mansarda|-16,16
-word:mantenimento|2,-2
-word:mantova|-11,11
-word:manuale|3,-3
-word:many|-7,7
-word:man|21,-21
-word:mappa|13,-13
-word:map|-4,4
-word:marae|8,-8
-word:maratona|6,-6
-word:march|6,-6
-word:marco|-3,3
-word:mare|-22,22
-word:margherita|28,-28
-word:marito|10,-10
-word:marked|-13,13
-word:markers|5,-5
-word:marketplace|3,-3
-word:market|9,-9
-word:mark|-17,17
-word:marlboro|13,-13
-word:marta|6,-6
+word:mansarda|-13,13
+word:mantenimento|9,-9
+word:mantova|-10,10
+word:manubrio|9,-9
+word:many|-8,8
+word:man|19,-19
+word:maple|-6,6
+word:mappa|9,-9
+word:map|-6,6
+word:marathon|-7,7
+word:maratona|8,-8
+word:marco|3,-3
+word:mare|-23,23
+word:marge|7,-7
+word:margherita|24,-24
+word:marito|13,-13
+word:marked|-15,15
+word:markers|6,-6
+word:marketplace|7,-7
+word:market|16,-16
+word:mark|-13,13
+word:marocco|11,-11
 word:martens|11,-11
 word:martindale|-26,26
-word:marzo|6,-6
-word:mar|16,-16
+word:mary|9,-9
+word:marzo|4,-4
 word:maschera|5,-5
-word:mascherina|-9,9
-word:mash|-26,26
-word:mask|10,-10
-word:mason|-12,12
-word:massage|7,-7
-word:massaggio|6,-6
-word:massaggi|-16,16
-word:massimale|15,-15
-word:massimo|-10,10
-word:mass|-8,8
+word:maschere|6,-6
+word:mascherina|-15,15
+word:mash|-19,19
+word:mason|-14,14
+word:massage|10,-10
+word:massaggi|-10,10
+word:massima|-8,8
+word:massimo|-9,9
+word:mass|-10,10
 word:masterclass|10,-10
-word:masters|-17,17
-word:mastro|14,-14
-word:matcha|5,-5
-word:match|7,-7
-word:matematica|-10,10
-word:materassi|-12,12
-word:materasso|7,-7
-word:maternita|-10,10
-word:mate|18,-18
-word:maths|-28,28
-word:math|-12,12
-word:matinee|-16,16
-word:matricola|-11,11
-word:matrimoniale|-13,13
-word:matrimonio|10,-10
-word:matter|-20,20
-word:mattia|-9,9
+word:masters|-18,18
+word:mastice|6,-6
+word:matcha|7,-7
+word:matches|-10,10
+word:matematica|-14,14
+word:materasso|14,-14
+word:maternita|-11,11
+word:mate|13,-13
+word:maths|-20,20
+word:matinee|-12,12
+word:matricola|-12,12
+word:matric|-11,11
+word:matter|-22,22
+word:mattia|-17,17
+word:mattina|8,-8
 word:mattino|-10,10
-word:matti|11,-11
-word:mattress|6,-6
-word:maturato|20,-20
-word:maturita|-12,12
-word:mat|18,-18
-word:mauro|14,-14
-word:max|-13,13
-word:maybe|20,-20
-word:may|-9,9
-word:ma|7,-7
-word:mcat|-14,14
-word:mcdonalds|-10,10
-word:mc|7,-7
-word:meal_deal|5,-5
-word:meals|5,-5
-word:meal|-2,2
-word:means|13,-13
-word:measure|-17,17
-word:meccanico|3,-3
-word:mechanic|9,-9
-word:media|-3,3
-word:medical|-3,3
-word:medicine|13,-13
-word:medico|-9,9
-word:medio|-13,13
-word:medium|-15,15
-word:meds|9,-9
+word:matti|13,-13
+word:mattress|4,-4
+word:maturato|12,-12
+word:maturita|-11,11
+word:mat|15,-15
+word:mauro|12,-12
+word:max|-12,12
+word:maybe|26,-26
+word:may|11,-11
+word:mazzo|5,-5
+word:ma|5,-5
+word:mcat|-17,17
+word:mcdonalds|-19,19
+word:mc|6,-6
+word:meals|8,-8
+word:meal|7,-7
+word:means|12,-12
+word:meat|15,-15
+word:meccanica|6,-6
+word:meccanico|10,-10
+word:mechanic|3,-3
+word:medal|-9,9
+word:media|-17,17
+word:medica|-9,9
+word:medicine|8,-8
+word:medico|-7,7
+word:meditate|-14,14
+word:medium|-13,13
+word:meeting|-14,14
 word:meets|-17,17
-word:meet|-11,11
-word:megabus|6,-6
-word:meglio|-5,5
-word:melatonin|13,-13
-word:mele|-8,8
-word:meloxicam|-17,17
-word:meltdown|-14,14
-word:membership|14,-14
-word:member|-9,9
-word:memorise|-17,17
-word:menards|8,-8
+word:meetup|-9,9
+word:meet|-14,14
+word:melatonin|11,-11
+word:mele|-7,7
+word:meloxicam|-14,14
+word:melts|9,-9
+word:membership|11,-11
+word:member|-10,10
+word:memorise|-18,18
+word:memory|-7,7
 word:meno|-4,4
-word:mensile|15,-15
-word:menta|7,-7
-word:mentioned|5,-5
-word:menu_fisso|6,-6
+word:mensile|19,-19
+word:mentawais|12,-12
+word:menu_fisso|8,-8
 word:menu|25,-25
-word:men|12,-12
-word:mercatino|-15,15
-word:mercato|15,-15
-word:merce|14,-14
-word:merch|9,-9
+word:men|11,-11
+word:mercatino|-14,14
+word:mercato|16,-16
+word:merce|12,-12
+word:merch|6,-6
 word:merino|6,-6
-word:mese|7,-7
-word:mesi|9,-9
-word:messaggi|-7,7
-word:messa|3,-3
-word:messicana|9,-9
-word:messi|-8,8
-word:messo|8,-8
-word:metal|7,-7
-word:meta|-3,3
-word:meter|-8,8
-word:metformina|-11,11
-word:metformin|-8,8
-word:metre|10,-10
-word:metrico|21,-21
-word:metri|6,-6
-word:metronome|-18,18
+word:mese|5,-5
+word:mesi|12,-12
+word:messa|8,-8
+word:messicana|10,-10
+word:messo|9,-9
+word:metal|6,-6
+word:meta|-9,9
+word:meteo|16,-16
+word:meter|-9,9
+word:metformina|-8,8
+word:metformin|-11,11
+word:metre|6,-6
+word:metrico|13,-13
+word:metri|12,-12
+word:metro_card|7,-7
+word:metrocard|6,-6
+word:metronome|-7,7
 word:metronomo|-21,21
-word:metro|4,-4
-word:mettere_da_parte|9,-9
-word:mettere_via|5,-5
-word:mettere|22,-22
+word:metro|7,-7
+word:mettere_da_parte|13,-13
+word:mettere_via|6,-6
+word:mettere|24,-24
+word:mette|8,-8
+word:metti|10,-10
 word:metto|25,-25
-word:met|-15,15
-word:mezza|-11,11
 word:mezzo|3,-3
-word:me|14,-14
-word:mi_deve|2,-2
-word:mi_ha_reso|12,-12
-word:mi_ha_restituito|3,-3
-word:mi_ha_ridato|5,-5
-word:mi_hanno|-7,7
-word:mi_impegno|-12,12
-word:mi_piacerebbe|8,-8
-word:mi_restano|-14,14
+word:me|8,-8
+word:mg|8,-8
+word:mi_deve|1,-1
+word:mi_devono|4,-4
+word:mi_ha_reso|2,-2
+word:mi_ha_ridato|3,-3
+word:mi_hanno|7,-7
+word:mi_ha|3,-3
+word:mi_impegno|-10,10
+word:mi_piacerebbe|7,-7
+word:mi_restano|-16,16
+word:mi_sono_data|-10,10
 word:mia|-3,3
 word:mica|10,-10
-word:mick|7,-7
-word:microcenter|28,-28
-word:microchip|-9,9
-word:microscope|10,-10
-word:microscopio|14,-14
-word:mic|-10,10
-word:midge|7,-7
-word:midnight|12,-12
+word:mici|9,-9
+word:microcenter|15,-15
+word:microchip|-11,11
+word:microscope|8,-8
+word:mic|-11,11
+word:middle|13,-13
 word:midterm|-8,8
-word:midwife|-18,18
-word:mid|7,-7
+word:midwife|-10,10
 word:miei|11,-11
-word:miele|9,-9
-word:might|20,-20
-word:migliore|-10,10
-word:milano|-5,5
-word:mileage|4,-4
-word:miles|14,-14
-word:militare|-12,12
-word:milk|10,-10
-word:miller|5,-5
-word:millesimi|-16,16
-word:mill|5,-5
-word:milonga|6,-6
-word:mil|-9,9
+word:miele|4,-4
+word:mie|4,-4
+word:might|21,-21
+word:migliore|-9,9
+word:milano|-14,14
+word:mileage|10,-10
+word:miles|16,-16
+word:militare|-19,19
+word:milk|4,-4
+word:miller|9,-9
+word:millesimi|-20,20
+word:millimetri|-10,10
+word:mill|10,-10
+word:mil|-7,7
 word:mimmo|6,-6
-word:mind|5,-5
-word:mine|10,-10
-word:minibus|-8,8
-word:miniescavatore|12,-12
-word:minigolf|9,-9
-word:minima|-12,12
-word:minimo|36,-36
-word:minimum|17,-17
-word:mini|7,-7
-word:minus|-20,20
-word:miopia|-20,20
-word:mio|-1,1
-word:miscela|-9,9
-word:missed|-6,6
-word:missione|10,-10
-word:misurare|-19,19
-word:misura|2,-2
-word:misure|-11,11
-word:mixer|15,-15
-word:mix|-6,6
-word:mi|8,-8
-word:mk|15,-15
-word:ml|-5,5
-word:mm|6,-6
-word:mobile|5,-5
-word:mobility|9,-9
-word:mocassini|-17,17
-word:mock|-11,11
-word:modelling|8,-8
-word:modello|-15,15
+word:mind|14,-14
+word:mine|16,-16
+word:minibus|-5,5
+word:miniescavatore|9,-9
+word:minimo|38,-38
+word:minimum|19,-19
+word:minor|9,-9
+word:minus|-10,10
+word:miopia|-15,15
+word:mirka|10,-10
+word:mirror|5,-5
+word:missed|-7,7
+word:missing|-3,3
+word:missione|12,-12
+word:missus|-8,8
+word:misurare|-15,15
+word:misure|-17,17
+word:mixer|8,-8
+word:mi|4,-4
+word:mk|11,-11
+word:mobile|11,-11
+word:mobility|10,-10
+word:mobili|7,-7
+word:mocassini|-19,19
+word:mock|-17,17
+word:modello|-12,12
 word:model|-15,15
-word:modulare|7,-7
-word:module|6,-6
-word:modulo|-11,11
-word:moglie|9,-9
-word:moisture|-10,10
-word:moka|12,-12
-word:molle|-17,17
-word:mollo|9,-9
-word:molo|-14,14
-word:momo|-11,11
-word:monete|12,-12
-word:money|19,-19
-word:monica|5,-5
-word:monitors|18,-18
-word:monitor|-4,4
-word:monopattino|14,-14
-word:monospazzola|-15,15
-word:montata|17,-17
-word:montate|6,-6
-word:montati|-18,18
-word:montato|11,-11
-word:montatura|17,-17
+word:modulare|9,-9
+word:moglie|8,-8
+word:moisture|-14,14
+word:mole|5,-5
+word:mollette|15,-15
+word:molle|-21,21
+word:molo|-10,10
+word:momo|-15,15
+word:moms|10,-10
+word:mom|11,-11
+word:mondello|14,-14
+word:mondo_convenienza|10,-10
+word:mondo|9,-9
+word:money|25,-25
+word:monitors|16,-16
+word:monitor|-12,12
+word:monociclo|17,-17
+word:monolocale|7,-7
+word:monopattino|10,-10
+word:monospazzola|-16,16
+word:monouso|10,-10
+word:monstera|5,-5
+word:monster|5,-5
+word:montaggio|5,-5
+word:montata|9,-9
+word:montate|14,-14
+word:montati|-15,15
+word:montato|15,-15
+word:montatura|15,-15
 word:monthly|19,-19
-word:months|2,-2
-word:month|1,-1
-word:monzo|13,-13
-word:moorcroft|21,-21
-word:mooring|-20,20
-word:moq|-21,21
-word:more_than|5,-5
-word:more|-5,5
-word:morfologica|7,-7
-word:mornings|-12,12
+word:months|8,-8
+word:month|9,-9
+word:monzo|11,-11
+word:moorcroft|15,-15
+word:mooring|-15,15
+word:mop|6,-6
+word:moq|-18,18
+word:more_than|12,-12
+word:more|-10,10
+word:mornings|-14,14
 word:morning|-13,13
-word:morn|-13,13
-word:morosita|12,-12
-word:moroso|14,-14
-word:morta|-14,14
-word:moschea|-14,14
-word:moss|-15,15
-word:mostly|-10,10
-word:mostra|6,-6
-word:motoclub|12,-12
-word:motorbike|8,-8
-word:motore|13,-13
-word:motorino|6,-6
+word:morosita|9,-9
+word:moroso|9,-9
+word:morsetti|10,-10
+word:morta|-17,17
+word:mortgage|10,-10
+word:moschea|-23,23
+word:moschettoni|9,-9
+word:moss|-16,16
+word:mostly|-8,8
+word:mostra|5,-5
+word:mother|-2,2
+word:moths|-12,12
+word:moth|-8,8
+word:motogp|-13,13
+word:motore|14,-14
+word:motorino|8,-8
 word:motor|8,-8
-word:motosega|-7,7
-word:moto|-9,9
-word:mot|9,-9
-word:moulded|14,-14
+word:motosega|-12,12
+word:moto|-14,14
+word:motrice|7,-7
+word:mot|7,-7
+word:moulded|13,-13
 word:mouline|-23,23
-word:mountain|7,-7
-word:mount|-7,7
-word:moved|-5,5
-word:mowing|4,-4
-word:mo|11,-11
+word:moved|-6,6
+word:moving|10,-10
 word:mpb|9,-9
-word:mrr|17,-17
-word:mrs|-10,10
-word:mr|-7,7
-word:ms|-23,23
-word:mt|-15,15
-word:much|12,-12
-word:muck|-9,9
-word:mud|14,-14
-word:mugs|-17,17
+word:mrr|15,-15
+word:mrs|-12,12
+word:mr|-14,14
+word:ms|-28,28
+word:much|8,-8
+word:mucked|-11,11
+word:mud|9,-9
+word:mugs|-14,14
+word:mulch|9,-9
 word:muletto|-9,9
-word:multa|13,-13
-word:multi|12,-12
-word:munros|-17,17
-word:mural|4,-4
-word:muro|-12,12
-word:museum|18,-18
-word:musica|9,-9
+word:multa|18,-18
+word:mum|-2,2
+word:munros|-16,16
+word:munro|-12,12
+word:mural|9,-9
+word:muretto|12,-12
+word:muro|-6,6
+word:museo|10,-10
+word:museum|21,-21
+word:musica|8,-8
 word:music|7,-7
-word:must_be|-15,15
-word:must_pay|9,-9
-word:must|-12,12
-word:muta|15,-15
-word:mutuo|-17,17
-word:my_aim|8,-8
-word:my_part|8,-8
-word:my_share|14,-14
-word:myself|4,-4
-word:my|-3,3
-word:m|-4,4
+word:must_be|-20,20
+word:must_pay|8,-8
+word:must|-4,4
+word:muta|11,-11
+word:mutuo|-15,15
+word:my_aim|6,-6
+word:my_dream|-12,12
+word:my_half|6,-6
+word:my_part|9,-9
+word:my_share|10,-10
+word:my_target|12,-12
+word:myprotein|5,-5
+word:myself|2,-2
+word:mystery|9,-9
+word:my|-1,1
+word:nadia|10,-10
 word:nah|14,-14
-word:nails_done|9,-9
-word:nails|20,-20
-word:name|7,-7
-word:nana|9,-9
-word:nan|5,-5
+word:nails_done|6,-6
+word:nails|16,-16
+word:nanay|-10,10
+word:nana|10,-10
 word:napoli|-8,8
-word:nappies|-6,6
-word:nascita|-8,8
-word:naso|5,-5
+word:nascita|-7,7
+word:naspi|4,-4
 word:nastro|-7,7
-word:nas|-18,18
-word:natale|21,-21
-word:nationals|-11,11
-word:national|9,-9
+word:nas|-11,11
+word:natale|11,-11
+word:nationals|-15,15
+word:national|7,-7
 word:navetta|-14,14
-word:navigli|8,-8
-word:naw|9,-9
-word:na|11,-11
-word:ncs|-17,17
-word:nd|-6,6
-word:nearly|3,-3
-word:necklace|10,-10
+word:navigli|12,-12
+word:na|9,-9
+word:ncs|-23,23
+word:nct|-10,10
+word:nd|-10,10
+word:nearer|-15,15
+word:nearly|9,-9
+word:near|-6,6
+word:necklace|14,-14
+word:neck|13,-13
 word:ned|9,-9
-word:need_to|13,-13
+word:need_to|17,-17
 word:needed|4,-4
 word:needles|-14,14
-word:needs_to|-15,15
-word:needs|-27,27
-word:need|7,-7
-word:negotiated|21,-21
-word:negozio|4,-4
-word:negroni|-14,14
-word:neighbors|-5,5
-word:neighbor|5,-5
-word:neighbours|12,-12
-word:neighbour|12,-12
-word:nei|-4,4
-word:nel_carrello|13,-13
-word:nel_cassetto|-8,8
-word:nell_occhio|7,-7
-word:nello|-17,17
-word:nell|11,-11
-word:nel|-8,8
-word:nephew|4,-4
-word:neri|15,-15
-word:nero|-11,11
-word:nervi|-17,17
-word:nervous|-18,18
-word:nessuno|-7,7
-word:netball|5,-5
-word:netflix|4,-4
-word:netti|4,-4
-word:network|11,-11
-word:net|10,-10
-word:never|-12,12
+word:needs_to|-16,16
+word:needs|-19,19
+word:negotiated|17,-17
+word:negozio|11,-11
+word:negroni|-15,15
+word:neighbors|-6,6
+word:neighbor|-7,7
+word:neighbours|6,-6
+word:neighbour|29,-29
+word:nei|7,-7
+word:nel_carrello|9,-9
+word:nell_occhio|8,-8
+word:nella|-9,9
+word:nello|-22,22
+word:nell|5,-5
+word:nel|-6,6
+word:nephew|-4,4
+word:neri|13,-13
+word:nero|-16,16
+word:nerve|9,-9
+word:nervi|-13,13
+word:nervous|-17,17
+word:nessuno|-4,4
+word:nest|10,-10
+word:netflix|8,-8
+word:netti|19,-19
+word:netto|-10,10
+word:network|8,-8
+word:net|6,-6
+word:never|-5,5
 word:new_balance|-12,12
-word:new_job|8,-8
-word:new_year|12,-12
-word:newsletter|-5,5
-word:newspaper|-7,7
-word:new|8,-8
-word:next_time|9,-9
-word:next|4,-4
-word:ne|-31,31
-word:ngk|-16,16
-word:nguyens|7,-7
-word:nia|-11,11
+word:new_roof|8,-8
+word:new_year|27,-27
+word:newsletter|-10,10
+word:newspaper|-9,9
+word:news|-9,9
+word:new|11,-11
+word:next|3,-3
+word:ne|-28,28
+word:ngk|-14,14
+word:nia|-16,16
 word:nicchia|-26,26
-word:niche|15,-15
-word:nicked|11,-11
-word:niece|-5,5
-word:niente|15,-15
-word:night_bus|-15,15
-word:night_out|-7,7
-word:nightjars|-22,22
+word:niche|18,-18
+word:nicked|12,-12
+word:nido|-8,8
+word:niente|-4,4
+word:night_bus|-16,16
+word:night_in|-13,13
 word:nights|-11,11
-word:night|-7,7
+word:night|-3,3
+word:nil|-15,15
 word:nina|-13,13
-word:nipote|-11,11
-word:nipotina|9,-9
-word:nites|12,-12
-word:nite|5,-5
-word:nitro|9,-9
-word:nm|-11,11
-word:no_.|13,-13
-word:no_more|18,-18
-word:nobody|-11,11
-word:nocciole|-9,9
-word:noce|14,-14
-word:nodi|-13,13
-word:noise|-8,8
-word:noi|-4,4
-word:noleggio|20,-20
-word:nolo|16,-16
-word:nominal|-19,19
-word:non_passa|-12,12
-word:non_so|11,-11
-word:nonna|-10,10
-word:nonni|5,-5
-word:nonno|11,-11
-word:non|4,-4
-word:noon|-8,8
+word:nipote|-10,10
+word:nipotina|5,-5
+word:nipoti|-5,5
+word:nm|-21,21
+word:no_.|19,-19
+word:no_more|12,-12
+word:no_show|-8,8
+word:noah|-4,4
+word:nobody|-5,5
+word:nocciole|-14,14
+word:noce|11,-11
+word:nodi|-10,10
+word:noise|-14,14
+word:noi|-12,12
+word:noleggio|21,-21
+word:nolo|17,-17
+word:nominal|-15,15
+word:non_so|5,-5
+word:nonna|-8,8
+word:nonni|6,-6
+word:nonslip|11,-11
+word:non|9,-9
+word:noon|-12,12
+word:noor|12,-12
+word:nora|7,-7
 word:normal|-9,9
-word:northgate|7,-7
-word:nostra|10,-10
-word:notaio|-8,8
-word:nota|-13,13
-word:notebooks|8,-8
-word:note|13,-13
-word:nothing|-7,7
-word:notice|-3,3
-word:notifica|10,-10
+word:norma|-11,11
+word:nose|11,-11
+word:notaio|-10,10
+word:notary|7,-7
+word:nota|-12,12
+word:notch|-15,15
+word:note|3,-3
+word:nothing|-6,6
+word:notice|3,-3
 word:notte|2,-2
-word:notti|16,-16
-word:notturne|-9,9
+word:notti|5,-5
 word:notturno|-20,20
 word:not|-3,3
-word:nova|13,-13
-word:novels|-8,8
-word:novembre|8,-8
+word:nova|9,-9
+word:novembre|6,-6
 word:nowruz|-17,17
-word:now|-2,2
-word:nozze|-6,6
-word:no|-6,6
+word:nozze|-7,7
+word:nozzles|11,-11
+word:no|-5,5
 word:nps|-13,13
-word:ns|8,-8
 word:nubilato|7,-7
-word:numbers|-19,19
-word:number|-17,17
+word:nuki|19,-19
+word:numbers|-22,22
+word:number|-9,9
 word:numeri|-11,11
-word:numero|-13,13
-word:nuova|14,-14
-word:nuove|5,-5
-word:nuovo|3,-3
-word:nurofen|6,-6
-word:nurse|-6,6
-word:nuts|-19,19
-word:nyc|15,-15
-word:n|13,-13
-word:o_t|11,-11
-word:oars|-17,17
-word:oasis|9,-9
-word:oats|-9,9
+word:numero|-20,20
+word:nuova|16,-16
+word:nuove|9,-9
+word:nuovi|-7,7
+word:nursery|6,-6
+word:nurse|-5,5
+word:nuts|-14,14
+word:n|19,-19
+word:oak|6,-6
+word:oars|-19,19
+word:oatcakes|9,-9
 word:oat|7,-7
-word:obbiettivo|5,-5
-word:obiettivo|-2,2
-word:obscure|-20,20
-word:occhiali_da_sole|6,-6
-word:occhiali|9,-9
-word:occhio|15,-15
-word:occupancy|-19,19
-word:oculare|6,-6
-word:odd|21,-21
-word:offered|31,-31
+word:obbiettivo|17,-17
+word:obiettivo|-8,8
+word:obscure|-14,14
+word:occhiali_da_sole|8,-8
+word:occhiali|5,-5
+word:occhio|5,-5
+word:occhi|6,-6
+word:occupancy|-17,17
+word:octagon|12,-12
+word:odd|22,-22
+word:odio|9,-9
+word:offered|22,-22
 word:offering|15,-15
-word:offers|9,-9
-word:offerta|28,-28
-word:offertorio|-17,17
-word:offerto|6,-6
-word:offer|7,-7
-word:office|12,-12
-word:officina|-9,9
-word:offre|21,-21
-word:offrono|22,-22
-word:offset|-8,8
-word:off|-3,3
-word:of|1,-1
-word:ogni|-5,5
-word:og|-31,31
-word:oh|-4,4
-word:oil_change|7,-7
-word:oil_delivery|12,-12
-word:oils|-9,9
-word:oil|-2,2
-word:okay|-7,7
-word:olaplex|10,-10
-word:olbia|7,-7
-word:old|15,-15
-word:olga|8,-8
-word:olio|-13,13
-word:olive|-3,3
-word:oli|10,-10
-word:ollie|14,-14
-word:olmi|-14,14
-word:olx|8,-8
-word:ombrello|10,-10
-word:omega|-9,9
-word:omiyage|9,-9
-word:omny|6,-6
-word:on_offer|8,-8
-word:on_sale|22,-22
-word:once|-7,7
-word:ones|-10,10
-word:one|-13,13
+word:offers|7,-7
+word:offerta_economica|13,-13
+word:offerta|30,-30
+word:offertorio|-18,18
+word:offerto|9,-9
+word:offer|12,-12
+word:office|11,-11
+word:officina|-4,4
+word:offre|22,-22
+word:offrivano|12,-12
+word:offrono|21,-21
+word:off|-1,1
+word:ogni|-7,7
+word:og|-38,38
+word:oh|-8,8
+word:oil_delivery|11,-11
+word:oilskins|11,-11
+word:oil|-6,6
+word:okay|-8,8
+word:oki|10,-10
+word:olaplex|8,-8
+word:olbia|11,-11
+word:old|16,-16
+word:olga|15,-15
+word:olio|-11,11
+word:olives|13,-13
+word:olive|-11,11
+word:olmi|-19,19
+word:ombra|-6,6
+word:ombrellone|-13,13
+word:ombrelloni|-6,6
+word:ombrello|8,-8
+word:omega|-8,8
+word:omelia|-13,13
+word:ometti|-21,21
+word:omocisteina|-16,16
+word:on_offer|9,-9
+word:on_sale|17,-17
+word:once|-6,6
+word:one|-10,10
 word:onion|5,-5
-word:online|16,-16
-word:only|2,-2
-word:onto|5,-5
-word:on|-1,1
-word:oops|4,-4
-word:opaca|-22,22
-word:opal|7,-7
-word:open_house|-7,7
-word:open_studio|-10,10
-word:open_water|17,-17
-word:opened|-5,5
-word:opening|10,-10
-word:open|6,-6
-word:opi|4,-4
-word:optician|10,-10
-word:option|-17,17
-word:opus|-15,15
-word:op|2,-2
-word:orale|-15,15
-word:oral|-10,10
-word:oranges|7,-7
-word:orata|13,-13
-word:ora|-8,8
-word:orchestra|-22,22
-word:order_number|-13,13
-word:orders|-12,12
-word:order|-5,5
-word:ordine|2,-2
-word:ordini|-14,14
-word:orecchie|9,-9
-word:ore|-17,17
-word:organo|5,-5
-word:organ|-13,13
-word:orgo|-16,16
-word:orientata|12,-12
-word:orlo|15,-15
-word:ormai|-15,15
-word:ormeggio|-15,15
-word:orologio|10,-10
-word:oro|17,-17
-word:ortopedico|10,-10
-word:orto|-16,16
-word:or|10,-10
-word:ospedale|6,-6
-word:ospedaliera|-16,16
-word:ospite|10,-10
-word:ospiti|-13,13
-word:ossigeno|5,-5
-word:oss|14,-14
-word:osteria|9,-9
-word:os|-11,11
-word:other|15,-15
-word:ottenuto|8,-8
-word:ottobre|10,-10
+word:online|17,-17
+word:only|3,-3
+word:onomastico|9,-9
+word:oops|9,-9
+word:opaca|-18,18
+word:open_water|12,-12
+word:opened|-8,8
+word:open|-3,3
+word:opi|5,-5
+word:ops|8,-8
+word:optician|17,-17
+word:option|-24,24
+word:op|3,-3
+word:orale|-19,19
+word:orata|18,-18
+word:ora|-3,3
+word:orca|12,-12
+word:orchard|8,-8
+word:orchestra|-14,14
+word:order_number|-16,16
+word:orders|-5,5
+word:order|-11,11
+word:ordinanza|9,-9
+word:ordinare|-7,7
+word:ordine|-6,6
+word:orecchini|4,-4
+word:ore|-19,19
+word:organ|-9,9
+word:orgo|-11,11
+word:originale|9,-9
+word:orlo|12,-12
+word:ormai|-10,10
+word:ormeggio|-18,18
+word:orologio|5,-5
+word:oro|10,-10
+word:ortopedico|9,-9
+word:orto|-13,13
+word:or|20,-20
+word:ospedaliera|-19,19
+word:ospite|11,-11
+word:ospiti|-10,10
+word:oss|20,-20
+word:ostello|7,-7
+word:os|-10,10
+word:other|12,-12
+word:ottenuto|7,-7
+word:otter|9,-9
+word:ottobre|6,-6
 word:otturatore|-13,13
-word:ot|7,-7
-word:ouch|14,-14
-word:ours|-17,17
-word:our|-1,1
-word:out_of_pocket|19,-19
-word:out_of|-7,7
-word:outrageous|9,-9
-word:outside|-9,9
-word:outstanding|-2,2
-word:outta|9,-9
-word:out|4,-4
-word:oven|-14,14
-word:overdraft|20,-20
-word:overdrawn|8,-8
-word:overdue|3,-3
-word:overhead|-15,15
-word:overleaf|6,-6
-word:overlocker|9,-9
-word:overnight|-5,5
-word:overpaid|6,-6
+word:ouch|15,-15
+word:oura|-14,14
+word:ours|-11,11
+word:our|-5,5
+word:out_of_pocket|17,-17
+word:out_of|-13,13
+word:outlet|5,-5
+word:outline|14,-14
+word:outrageous|10,-10
+word:outside|-10,10
+word:outta|8,-8
+word:out|2,-2
+word:oven|-16,16
+word:overalls|-11,11
+word:overcharged|6,-6
+word:overdraft|15,-15
+word:overdrawn|9,-9
+word:overdue|6,-6
+word:overhead|-13,13
+word:overnight|-6,6
+word:overpaid|7,-7
 word:overtime|7,-7
-word:over|-4,4
-word:ovile|8,-8
-word:owed|22,-22
-word:owen|10,-10
-word:owes_me|-5,5
-word:owes|6,-6
+word:over|4,-4
+word:owed|17,-17
+word:owes|17,-17
 word:owe|21,-21
-word:owing|-5,5
 word:owner|-6,6
-word:own|-16,16
-word:ozzy|8,-8
-word:o|11,-11
-word:pablo|8,-8
-word:pacchetto|17,-17
-word:pacchi|-11,11
-word:pacco|8,-8
-word:package|7,-7
-word:packed|-25,25
+word:own|-7,7
+word:oxfam|10,-10
+word:oysters|7,-7
+word:oyster|4,-4
+word:o|7,-7
+word:pacchetto|12,-12
+word:pacchi|-17,17
+word:pacco|9,-9
+word:package|6,-6
+word:packed|-15,15
 word:packers|18,-18
-word:packing|-10,10
-word:packraft|14,-14
-word:pack|6,-6
-word:pac|8,-8
-word:pad_thai|6,-6
-word:padala|9,-9
-word:padel|6,-6
-word:padiglione|-13,13
-word:padlock|-12,12
-word:padre|6,-6
-word:pads|15,-15
-word:pagamento|5,-5
-word:pagani|-15,15
-word:pagano|15,-15
-word:pagare|22,-22
-word:pagata|8,-8
-word:pagati|7,-7
-word:pagato|21,-21
-word:pagavo|18,-18
-word:paga|29,-29
-word:pages|-6,6
-word:page|-12,12
-word:pagherebbe|10,-10
-word:paghetta|6,-6
-word:pagina|-8,8
+word:packing|-16,16
+word:packraft|10,-10
+word:packs|7,-7
+word:pack|-3,3
+word:pac|12,-12
+word:padala|7,-7
+word:paddle|-10,10
+word:padel|20,-20
+word:padiglione|-20,20
+word:padlock|-8,8
+word:padre|9,-9
+word:padrone|5,-5
+word:pads|12,-12
+word:pad|11,-11
+word:paediatric|8,-8
+word:paese|7,-7
+word:pagamento|6,-6
+word:pagani|-11,11
+word:pagano|12,-12
+word:pagare|19,-19
+word:pagata|9,-9
+word:pagati|11,-11
+word:pagato|24,-24
+word:paga|24,-24
+word:pages|-10,10
+word:page|-5,5
+word:pagherebbe|12,-12
+word:paghetta|10,-10
+word:pagina|-14,14
+word:pago|8,-8
 word:pagre|8,-8
-word:pag|-9,9
-word:paia|-9,9
-word:paid_out|3,-3
-word:paid|22,-22
+word:pagto|12,-12
+word:paia|-10,10
+word:paid_back|3,-3
+word:paid_out|2,-2
+word:paid|24,-24
+word:painting|-8,8
 word:paints|8,-8
-word:paint|-6,6
-word:pain|-15,15
-word:pairs|11,-11
-word:pair|3,-3
-word:palestra|17,-17
-word:pale|10,-10
-word:palio|11,-11
-word:pallavolo|9,-9
-word:pallets|-23,23
-word:pampers|7,-7
-word:panca|-8,8
-word:panels|4,-4
-word:panettoni|-9,9
-word:pane|-4,4
+word:paint|-4,4
+word:pain|-11,11
+word:pairs|10,-10
+word:pair|4,-4
+word:palco|-6,6
+word:palestra|14,-14
+word:palio|14,-14
+word:pallets|-14,14
+word:palm|8,-8
+word:panca|-12,12
+word:panda|4,-4
+word:panettoni|-12,12
 word:panini|-7,7
-word:panino|10,-10
-word:pannello|9,-9
-word:pannolini|6,-6
-word:pantaloni|-16,16
-word:pantone|-6,6
-word:panto|5,-5
-word:paola|9,-9
-word:papers|-4,4
-word:paper|7,-7
-word:pappa|-8,8
-word:parabola|-10,10
-word:paratie|14,-14
-word:parcella|-25,25
-word:parcel|-3,3
-word:parcheggio|19,-19
-word:parco|7,-7
-word:parents|11,-11
-word:parent|-8,8
-word:parete|-14,14
-word:parigi|5,-5
-word:parish|-6,6
-word:parked|-6,6
-word:parking_fine|7,-7
-word:parking_permit|7,-7
-word:parking|12,-12
-word:parkin|-11,11
-word:parkrun|-13,13
-word:park|2,-2
+word:panino|6,-6
+word:pannello|10,-10
+word:pannolini|-4,4
+word:pantaloni|-12,12
+word:pantone|-13,13
+word:panto|8,-8
+word:paolo|3,-3
+word:papa|-2,2
+word:papers|-8,8
+word:paper|17,-17
+word:parabola|-14,14
+word:paraspigoli|7,-7
+word:paratie|15,-15
+word:parcella|-15,15
+word:parcels|-10,10
+word:parcel|-8,8
+word:parenti|-7,7
+word:parents|13,-13
+word:parent|-7,7
+word:parete|-15,15
+word:parish|-7,7
+word:parka|10,-10
+word:parking_permit|9,-9
+word:parking|15,-15
+word:parkin|-9,9
+word:parma|10,-10
 word:parole|-14,14
-word:parquet|6,-6
-word:parrocchia|8,-8
-word:parrucchiere|4,-4
-word:part_time|-5,5
-word:partecipazioni|-6,6
-word:parte|13,-13
-word:particella|-19,19
-word:partire|6,-6
+word:parquet|5,-5
+word:partecipazioni|-14,14
+word:parte|16,-16
+word:particella|-22,22
+word:partire|8,-8
 word:partita|9,-9
-word:partite|10,-10
-word:partito|-17,17
-word:parto|9,-9
-word:party|7,-7
-word:pasqua|11,-11
-word:passaggio|-13,13
-word:passare|-16,16
-word:passata|3,-3
-word:passati|-4,4
-word:passato|-12,12
-word:passeggino|3,-3
-word:passo|3,-3
-word:passport_photos|11,-11
-word:passport|-11,11
-word:pass|2,-2
-word:pasta|-15,15
-word:paste|7,-7
-word:pasticche|11,-11
-word:pastiera|-16,16
-word:pastiglie_freni|6,-6
-word:pastiglie|12,-12
-word:patagonia|9,-9
-word:patatine|13,-13
+word:partitella|-14,14
+word:partito|-10,10
+word:partner|5,-5
+word:parto|14,-14
+word:party|12,-12
+word:pasqua|14,-14
+word:passaggio|-6,6
+word:passano|12,-12
+word:passare|-15,15
+word:passata|9,-9
+word:passato|-13,13
+word:passa|-3,3
+word:passed|-3,3
+word:passenger|-12,12
+word:passes|6,-6
+word:passo|4,-4
+word:passport_photos|8,-8
+word:passport|-10,10
+word:password|-8,8
+word:pass|4,-4
+word:pasta|-14,14
+word:pasticceria|6,-6
+word:pasticcini|-8,8
+word:pastiera|-19,19
+word:pastiglie|13,-13
+word:pastore|8,-8
+word:past|-9,9
+word:patagonia|6,-6
+word:patate|9,-9
+word:patatine|7,-7
 word:patches|12,-12
-word:patel|7,-7
-word:patente|-12,12
-word:patentino|-4,4
-word:paths|-16,16
-word:patients|-15,15
-word:patio|6,-6
-word:patrimonio|11,-11
-word:pattern|-9,9
-word:pattinaggio|10,-10
-word:pattini|-9,9
+word:patch|-10,10
+word:patel|9,-9
+word:patente|-17,17
+word:patentino|-8,8
+word:paths|-15,15
+word:path|-10,10
+word:patients|-16,16
+word:patio|5,-5
+word:pattern|-12,12
+word:pattinaggio|11,-11
+word:pattini|-6,6
+word:paul|9,-9
+word:pavement|14,-14
 word:pax|-14,14
 word:pay_off|8,-8
-word:pay_rise|26,-26
-word:paying|16,-16
-word:payment_plan|10,-10
-word:payment|7,-7
-word:paymnt|25,-25
-word:payout|2,-2
-word:paypal|24,-24
-word:payroll|-10,10
-word:pays|26,-26
-word:pay|27,-27
-word:paziente|4,-4
-word:pazienti|-13,13
-word:pa|9,-9
-word:pc|-7,7
+word:pay_rise|20,-20
+word:paying|15,-15
+word:payment_plan|11,-11
+word:payment|1,-1
+word:paymnt|27,-27
+word:payout|3,-3
+word:paypal|20,-20
+word:payroll|-15,15
+word:pays|24,-24
+word:pay|24,-24
+word:paziente|3,-3
+word:pazienti|-5,5
+word:pa|7,-7
+word:peak_flow|-7,7
+word:peak|-8,8
 word:peal|-14,14
 word:peas|-9,9
-word:pecorino|-7,7
-word:pedaggio|12,-12
-word:pedals|-10,10
-word:pegasus|-7,7
-word:peggiorata|-10,10
-word:pellegrinaggio|13,-13
-word:pellets|10,-10
-word:pellet|16,-16
-word:pelle|9,-9
-word:pelliccia|11,-11
-word:pellicola|-16,16
-word:peloton|15,-15
-word:penale|7,-7
-word:penalty|9,-9
-word:pendant|9,-9
-word:pending|-14,14
+word:pece|7,-7
+word:pecorino|-5,5
+word:pedaggio|8,-8
+word:pedata|-13,13
+word:pediatrician|-16,16
+word:peggiorata|-12,12
+word:pellegrinaggio|10,-10
+word:pellets|12,-12
+word:pellet|5,-5
+word:pelle|18,-18
+word:pelliccia|12,-12
+word:pellicola|-18,18
+word:pelo|-9,9
+word:penalties|-8,8
+word:penalty|8,-8
+word:pending|-9,9
 word:pennelli|-7,7
-word:penne|10,-10
-word:penny|6,-6
-word:pensano|15,-15
-word:pensarci|8,-8
-word:pensione|-3,3
-word:pension|14,-14
-word:pens|12,-12
-word:pentalobe|-14,14
-word:peonies|11,-11
-word:people|12,-12
-word:pepper|-7,7
-word:peppe|14,-14
-word:per_head|10,-10
-word:per_le|7,-7
-word:perdere|14,-14
-word:perde|-9,9
-word:perdita|-9,9
-word:perdo|-10,10
+word:penne|6,-6
+word:pensano|14,-14
+word:pensarci|7,-7
+word:pensionamento|6,-6
+word:pensione|-16,16
+word:pension|22,-22
+word:pentole|-9,9
+word:pen|9,-9
+word:peonies|13,-13
+word:people|-3,3
+word:peppe|5,-5
+word:per_head|8,-8
+word:per_kilo|8,-8
+word:per_le|1,-1
+word:per_metre|13,-13
+word:percorso|-10,10
+word:perdere|5,-5
+word:perde|-8,8
+word:perdita|-10,10
+word:perdo|-12,12
 word:perfume|4,-4
-word:pergola|16,-16
+word:pergola|22,-22
 word:period|-5,5
-word:permesso|-6,6
-word:permit|15,-15
-word:pero|12,-12
-word:persa|-4,4
-word:persiane|-11,11
-word:personal_trainer|10,-10
-word:personal|3,-3
-word:persona|9,-9
-word:persone|9,-9
+word:permesso|-3,3
+word:permit|14,-14
+word:pero|7,-7
+word:persiane|-16,16
+word:persi|4,-4
+word:personal|5,-5
+word:persona|12,-12
+word:persone|15,-15
 word:perso|-3,3
 word:per|2,-2
-word:pesa|-26,26
-word:pescara|14,-14
-word:pesca|6,-6
-word:pesce|8,-8
-word:peso|-8,8
-word:pest_control|8,-8
-word:pesto|13,-13
-word:pest|8,-8
-word:pete|14,-14
-word:petorl|9,-9
-word:petrol|18,-18
-word:pettorale|-12,12
-word:peugeot|-22,22
-word:pezzi|15,-15
-word:pe|12,-12
-word:pg|-17,17
+word:pesa|-23,23
+word:pescara|13,-13
+word:pesi|9,-9
+word:peso|-6,6
+word:pete|21,-21
+word:petrol|17,-17
+word:peugeot|-13,13
+word:pezzi|9,-9
+word:pe|11,-11
+word:pg|-5,5
+word:pharmacy|-5,5
 word:phone_bill|3,-3
 word:phone_case|10,-10
-word:photos|-6,6
-word:photo|-14,14
-word:physical|9,-9
-word:physio|-4,4
-word:ph|-23,23
-word:piacerebbe|8,-8
-word:piace|-11,11
-word:pianerottolo|-26,26
-word:pianoforte|9,-9
-word:piano|6,-6
+word:phone|2,-2
+word:photocopier|-11,11
+word:photo|-11,11
+word:physio|-5,5
+word:ph|-24,24
+word:piacerebbe|7,-7
+word:piace|-10,10
+word:pianerottolo|-25,25
+word:piano_lesson|7,-7
+word:pianoforte|7,-7
 word:piantare|-8,8
-word:piantina|7,-7
-word:piantine|-18,18
-word:piastra|-8,8
-word:piastrelle|-16,16
-word:piattaforma|10,-10
-word:piatto|-24,24
-word:piazzola|-15,15
-word:pia|5,-5
-word:piccola|15,-15
-word:piccolo|-16,16
-word:picco|-13,13
-word:picked_up|-19,19
-word:picked|-11,11
-word:pickup|-14,14
-word:pick|4,-4
-word:pictures|8,-8
-word:piece|6,-6
-word:piedi|10,-10
-word:piega|11,-11
-word:pieghevole|13,-13
-word:pieghevoli|11,-11
-word:pieghe|-13,13
-word:pieno|-13,13
-word:pier|-17,17
-word:pietro|9,-9
-word:pie|-3,3
-word:pigione|6,-6
+word:piante|-11,11
+word:piantine|-7,7
+word:piastra|-7,7
+word:piastrelle|-10,10
+word:piatte|-16,16
+word:piatti|-6,6
+word:piatto|-23,23
+word:piazzola|-19,19
+word:piccola|19,-19
+word:piccolo|-12,12
+word:picco|-10,10
+word:picked_up|-15,15
+word:picked|-14,14
+word:pickers|6,-6
+word:pickup|-6,6
+word:pick|7,-7
+word:pidocchi|5,-5
+word:pieces|9,-9
+word:piece|-5,5
+word:piedi|11,-11
+word:piega|17,-17
+word:pieghevole|11,-11
+word:pieghevoli|12,-12
+word:pieghe|-8,8
+word:pieno|-11,11
+word:pierogi|-10,10
+word:piero|4,-4
+word:pier|-19,19
+word:pietro|8,-8
+word:pie|-4,4
+word:pigeons|9,-9
+word:pigeon|5,-5
 word:pig|11,-11
-word:pila|-9,9
-word:pile|-14,14
-word:pillola|-8,8
+word:pila|-8,8
+word:pile|-13,13
 word:pillows|-13,13
-word:pills|6,-6
-word:pilot|19,-19
-word:pina|5,-5
-word:pinged|6,-6
-word:pins|6,-6
-word:pints|12,-12
-word:pint|12,-12
-word:pin|-30,30
-word:pioggia|-9,9
-word:piombi|10,-10
-word:pioveva|5,-5
-word:pip|9,-9
-word:piscina|15,-15
-word:pistacchio|17,-17
-word:pitch|-12,12
-word:pit|14,-14
-word:piu_di|-16,16
-word:piumini|16,-16
-word:piu|4,-4
-word:pix|18,-18
-word:pizza|15,-15
-word:pi|10,-10
-word:pk|9,-9
-word:plan_to|11,-11
-word:plane|-10,10
-word:planning|5,-5
-word:planted|-8,8
-word:plant|-8,8
-word:plan|31,-31
-word:plasma|6,-6
+word:pills|12,-12
+word:pilot|17,-17
+word:pimple|11,-11
+word:pina|-9,9
+word:pins|15,-15
+word:pints|11,-11
+word:pint|14,-14
+word:pin|-32,32
+word:pipe|10,-10
+word:piraeus|10,-10
+word:piranesi|12,-12
+word:piscina|13,-13
+word:piscine|-9,9
+word:pistacchio|12,-12
+word:pitched|-10,10
+word:pitch|-4,4
+word:pit|12,-12
+word:piu_di|-20,20
+word:piumini|14,-14
+word:piumoni|-14,14
+word:piu|8,-8
+word:pixel|-11,11
+word:pix|13,-13
+word:pizza|16,-16
+word:pizze|10,-10
+word:pizzoccheri|9,-9
+word:place|-9,9
+word:plan_to|18,-18
+word:planted|-17,17
+word:plant|-4,4
+word:plan|30,-30
 word:plaster|-13,13
-word:plateatico|5,-5
-word:platea|-16,16
-word:plates|-10,10
-word:plate|13,-13
-word:played|-9,9
-word:play|7,-7
-word:pla|-6,6
-word:plettri|8,-8
-word:plumber|11,-11
-word:plunger|10,-10
-word:plus|15,-15
-word:pluviometro|-28,28
+word:platea|-7,7
+word:plate|14,-14
+word:platform|-9,9
+word:played|-13,13
+word:play|8,-8
+word:plettri|10,-10
+word:plod|-16,16
+word:plot|13,-13
+word:plumbase|10,-10
+word:plumber|4,-4
+word:plunger|9,-9
+word:plus|8,-8
+word:pluviometro|-22,22
 word:pmt|10,-10
-word:pocket_money|19,-19
-word:pocket|23,-23
-word:points|13,-13
-word:point|-13,13
-word:poi|-3,3
-word:poke_bowl|11,-11
-word:pokemon|11,-11
-word:poker|17,-17
-word:poke|11,-11
-word:polacco|18,-18
-word:polene|10,-10
-word:polenta|7,-7
+word:pnr|-9,9
+word:pocket_money|20,-20
+word:pocket|15,-15
+word:podiatrist|6,-6
+word:podologo|10,-10
+word:pointe|-8,8
+word:points|8,-8
+word:point|-15,15
+word:poi|-6,6
+word:pokemon|9,-9
+word:poker|13,-13
+word:poke|4,-4
+word:polacco|17,-17
+word:polene|14,-14
+word:poles|-10,10
+word:pole|6,-6
+word:poliambulatorio|7,-7
 word:police|-10,10
 word:policy|7,-7
-word:polizza|-8,8
-word:polizze|-10,10
-word:pollaio|-12,12
-word:pollice|7,-7
-word:pollici|10,-10
-word:pollini|-17,17
-word:pollo|4,-4
-word:polvere|4,-4
-word:polytunnel|25,-25
-word:pomata|9,-9
-word:pomeriggio|7,-7
-word:pomeriggi|-12,12
-word:pomodoro|-7,7
-word:pompa|7,-7
+word:polizza|-3,3
+word:polizze|-11,11
+word:pollaio|-13,13
+word:pollici|14,-14
+word:pollo|6,-6
+word:polso|9,-9
+word:poltrona|4,-4
+word:polvere|-9,9
+word:polytunnel|27,-27
+word:pomata|8,-8
+word:pomeriggio|9,-9
+word:pomeriggi|-9,9
+word:pomodoro|-10,10
 word:ponte|7,-7
-word:poo_bags|8,-8
-word:pool_chemicals|9,-9
-word:pool|5,-5
-word:poor|9,-9
-word:popcorn|13,-13
-word:poppy|-5,5
-word:pop|6,-6
-word:porchetta|4,-4
+word:pony|-6,6
+word:pool|15,-15
+word:poo|7,-7
+word:popcorn|14,-14
+word:pop|7,-7
+word:porchetta|5,-5
 word:porch|-6,6
-word:pork|-20,20
-word:portachiavi|7,-7
-word:portafoglio|9,-9
-word:portare|29,-29
-word:portarlo|15,-15
-word:portata|-10,10
-word:portatile|-11,11
-word:portato_a_casa|15,-15
-word:porta|-21,21
-word:porte|16,-16
-word:portfolio|16,-16
-word:portinaio|-11,11
-word:portland|10,-10
-word:portone|-12,12
-word:porto|11,-11
-word:portra|10,-10
-word:port|-23,23
-word:posate|-6,6
+word:pork|-18,18
+word:portachiavi|15,-15
+word:portafoglio|4,-4
+word:portare|7,-7
+word:portarlo|13,-13
+word:portata|-19,19
+word:portatile|-9,9
+word:portato_a_casa|11,-11
+word:portato|2,-2
+word:porta|-15,15
+word:porter|-10,10
+word:porte|11,-11
+word:portfolio|14,-14
+word:portinaio|-16,16
+word:portone|-5,5
+word:porto|10,-10
+word:portrait|9,-9
+word:portra|6,-6
+word:port|-14,14
 word:posa|26,-26
-word:poshmark|5,-5
-word:positivi|-9,9
-word:posizione|-14,14
-word:posso|6,-6
+word:positivo|-12,12
+word:posizione|-16,16
+word:posso|10,-10
 word:post_it|-12,12
-word:post_office|9,-9
-word:postage|12,-12
-word:postale|-11,11
-word:posta|23,-23
-word:posted|3,-3
-word:posteggio|-11,11
-word:postepay|2,-2
-word:poster|-6,6
+word:post_office|16,-16
+word:postage|8,-8
+word:postale|-13,13
+word:postamat|7,-7
+word:posta|21,-21
+word:postcode|11,-11
+word:posted|9,-9
+word:posteggiatore|13,-13
+word:posteggio|-8,8
+word:postepay|8,-8
+word:poster|-12,12
 word:poste|9,-9
 word:posto_auto|-23,23
-word:posto|-17,17
-word:post|21,-21
-word:pos|5,-5
-word:potassium|-12,12
-word:potrebbe|13,-13
-word:pot|20,-20
-word:pouches|9,-9
-word:powder|18,-18
-word:power_bill|6,-6
+word:posto|-20,20
+word:post|14,-14
+word:pos|6,-6
+word:potatoes|7,-7
+word:pottery|5,-5
+word:pot|15,-15
+word:pouches|11,-11
+word:powder|15,-15
 word:powerbank|8,-8
-word:power|11,-11
 word:po|-19,19
-word:practice|-6,6
-word:practising|7,-7
-word:pram|11,-11
-word:pranzo|5,-5
-word:pratica|-11,11
-word:prato|12,-12
-word:prelevati|10,-10
+word:ppm|-18,18
+word:practice|-5,5
+word:pram|14,-14
+word:pranzo|-3,3
+word:pratica|-20,20
+word:prato|4,-4
+word:precisely|13,-13
+word:prelevati|14,-14
 word:prelevato|10,-10
-word:prelevo|6,-6
-word:prelievo|5,-5
-word:premio_produzione|8,-8
-word:premio|25,-25
-word:premium|10,-10
-word:prendere|-24,24
-word:prendeva|13,-13
-word:prende|15,-15
-word:prendono|6,-6
-word:prendo|5,-5
-word:prenotata|-16,16
-word:prenotate|-14,14
-word:prenotato|17,-17
-word:preorder|10,-10
-word:preordine|20,-20
-word:prepagata|3,-3
-word:prepaid|4,-4
-word:preparato|-9,9
-word:prepping|-19,19
-word:prep|6,-6
-word:prescriptions|-8,8
-word:presented|13,-13
-word:presents|-7,7
-word:present|11,-11
+word:prelevo|8,-8
+word:prelievo|4,-4
+word:premio_produzione|7,-7
+word:premio|29,-29
+word:premium|7,-7
+word:prendere|-18,18
+word:prendeva|20,-20
+word:prende|20,-20
+word:prendi|-11,11
+word:prendono|9,-9
+word:prendo|6,-6
+word:prenotata|-10,10
+word:prenotate|-12,12
+word:preordine|15,-15
+word:preordini|-22,22
+word:prepaid|5,-5
+word:prepping|-15,15
+word:presa|-6,6
+word:prescription|-6,6
+word:presented|19,-19
+word:presents|-12,12
+word:present|2,-2
+word:presepe|9,-9
 word:prese|7,-7
-word:presi|3,-3
-word:preso|-12,12
-word:pressatrice|8,-8
-word:pressed|-10,10
-word:pressing|6,-6
-word:pressione|6,-6
-word:pressure|-6,6
-word:press|6,-6
-word:prestare|-10,10
+word:presi|7,-7
+word:preso|-10,10
+word:pressed|-5,5
+word:pressure|-17,17
+word:press|8,-8
 word:prestati|7,-7
-word:prestato|-17,17
-word:prestiti|-22,22
-word:prestito|19,-19
-word:presto|-6,6
-word:preventivati|7,-7
-word:preventivato|8,-8
-word:preventivi|-31,31
-word:preventivo|29,-29
-word:prevista|15,-15
-word:prev|19,-19
-word:prezzo|30,-30
-word:pre|-20,20
-word:price_of|5,-5
-word:priced_at|8,-8
-word:priced|23,-23
-word:price|10,-10
-word:prima_del|14,-14
-word:primavera|12,-12
-word:prima|7,-7
-word:prime|18,-18
-word:primi|-12,12
-word:primo|9,-9
-word:printer|-3,3
-word:printing|15,-15
-word:print|5,-5
-word:privata|21,-21
-word:privately|9,-9
-word:private|17,-17
-word:privato|4,-4
+word:prestato|-20,20
+word:prestiti|-21,21
+word:prestito|18,-18
+word:pretend|7,-7
+word:preventivati|9,-9
+word:preventivato|7,-7
+word:preventivi|-29,29
+word:preventivo|30,-30
+word:prevista|14,-14
+word:prev|18,-18
+word:prezzo|21,-21
+word:pre|-21,21
+word:price_of|7,-7
+word:priced_at|5,-5
+word:priced|22,-22
+word:price|9,-9
+word:pricing|11,-11
+word:prima_del|8,-8
+word:primavera|8,-8
+word:prima|2,-2
+word:prime|10,-10
+word:primi|-15,15
+word:primo|6,-6
+word:printed|12,-12
+word:printer|-9,9
+word:printing|14,-14
+word:print|8,-8
+word:privata|15,-15
+word:private|27,-27
+word:privato|6,-6
 word:priya|-5,5
-word:pro_loco|-6,6
+word:prize|13,-13
+word:pro_loco|-8,8
 word:probably|11,-11
-word:probate|-9,9
-word:process|16,-16
-word:procreate|7,-7
-word:produzione|4,-4
-word:profondo|-13,13
-word:profumo|5,-5
-word:progetto|-6,6
-word:program|-10,10
-word:project|-14,14
-word:promessa|19,-19
-word:promette|19,-19
-word:promised|-4,4
-word:promozione|20,-20
+word:probate|-8,8
+word:probe|12,-12
+word:processione|-9,9
+word:process|15,-15
+word:produzione|5,-5
+word:prod|-16,16
+word:professor|-8,8
+word:profit|4,-4
+word:profumo|4,-4
+word:progetto|-8,8
+word:programma|-10,10
+word:program|-9,9
+word:project|-11,11
+word:promessa|15,-15
+word:promesso|-9,9
+word:promette|15,-15
+word:promised|4,-4
+word:promozione|19,-19
 word:promo|10,-10
-word:pronte|-13,13
-word:proofreading|7,-7
-word:propane|10,-10
-word:propone|19,-19
-word:proporrei|20,-20
-word:proposals|-19,19
-word:proposed|7,-7
-word:proposti|-15,15
-word:proposto|12,-12
-word:proprietario|13,-13
-word:prossimo|11,-11
-word:proteine|-7,7
-word:protein|-6,6
-word:protezione|-11,11
-word:protocollata|-13,13
-word:proud|15,-15
-word:provati|22,-22
-word:prova|4,-4
-word:pro|5,-5
-word:pr|-30,30
-word:ps_5|8,-8
-word:psa|-4,4
+word:prom|7,-7
+word:pronte|-15,15
+word:propane|11,-11
+word:proper|-8,8
+word:propone|16,-16
+word:proporrei|14,-14
+word:proposal|3,-3
+word:proposti|-8,8
+word:proposto|15,-15
+word:proprietario|18,-18
+word:props|7,-7
+word:prosciutto|8,-8
+word:prossimo|6,-6
+word:proteine|-8,8
+word:protezione|-10,10
+word:protocollata|-19,19
+word:proud|19,-19
+word:provati|25,-25
+word:prova|-8,8
+word:prove|11,-11
+word:provvigioni|4,-4
+word:pro|8,-8
+word:prs|-7,7
+word:pr|-32,32
+word:ps_5|7,-7
+word:psa|-9,9
 word:psi|-18,18
-word:psu|-13,13
 word:ps|7,-7
 word:pt|-4,4
-word:pub_quiz|-11,11
-word:pubblicizzato|12,-12
-word:public|6,-6
-word:pub|-16,16
-word:puff|-11,11
-word:pulizia|3,-3
-word:pulled|-16,16
-word:pullman|-5,5
-word:pulls|-12,12
-word:pulse|-6,6
-word:puncture|7,-7
-word:punta|-11,11
-word:punteggio|-23,23
-word:puntiamo_a|11,-11
-word:puntiamo|15,-15
-word:punti|-20,20
-word:punto_a|18,-18
-word:punto|3,-3
-word:puntura|8,-8
-word:punzone|-16,16
-word:puppy|6,-6
-word:pup|6,-6
+word:pub|-11,11
+word:puff|-7,7
+word:pulizia|4,-4
+word:pulizie|-2,2
+word:pull_ups|11,-11
+word:pulled|-17,17
+word:pullman|-13,13
+word:pulse|-13,13
+word:pumpkin|-9,9
+word:pump|6,-6
+word:puncture|4,-4
+word:punteggio|-24,24
+word:punte|8,-8
+word:puntiamo_a|12,-12
+word:puntiamo|13,-13
+word:punti|-19,19
+word:punto|-3,3
+word:punzone|-15,15
+word:pupils|4,-4
+word:puppy|5,-5
 word:purchased|-7,7
+word:purchase|16,-16
 word:purificatore|-21,21
-word:pushed|10,-10
-word:push|-7,7
-word:put_aside|13,-13
-word:put_away|10,-10
-word:put_on|-7,7
-word:putting|25,-25
-word:put|12,-12
+word:push_up|-8,8
+word:pushed|7,-7
+word:push|-9,9
+word:putting|28,-28
+word:put|26,-26
 word:puzzle|-10,10
-word:px|12,-12
+word:px|11,-11
 word:pyrenees|19,-19
-word:pz|7,-7
-word:p|-14,14
-word:q_1|11,-11
-word:q_4|-9,9
-word:qq|-19,19
-word:quadro|-4,4
-word:quad|6,-6
-word:qualche|-11,11
-word:qualita|-25,25
-word:quarter_past|-15,15
+word:pz|9,-9
+word:p|-17,17
+word:q_1|12,-12
+word:q_3|5,-5
+word:q_4|-12,12
+word:qq|-24,24
+word:quaderni|9,-9
+word:quad|10,-10
+word:qualita|-22,22
 word:quarterly|5,-5
-word:quarters|7,-7
-word:quartino|10,-10
-word:quella|-21,21
-word:quelle|-10,10
+word:quarters|10,-10
+word:quarto|-8,8
+word:quarts|-10,10
+word:quasi|-9,9
+word:quella|-14,14
+word:quelle|-9,9
 word:quello|4,-4
-word:quel|7,-7
-word:questions|-12,12
-word:question|-23,23
-word:questo|-7,7
-word:quest|-6,6
-word:queued|-7,7
-word:queue|-16,16
-word:quilts|-10,10
-word:quinn|15,-15
-word:quintale|10,-10
-word:quintali|4,-4
-word:quinto|11,-11
-word:quit|-13,13
-word:quiz|-18,18
-word:qui|-14,14
-word:quotata|8,-8
-word:quotati|17,-17
-word:quotato|17,-17
+word:quel|6,-6
+word:query|-14,14
+word:questions|-14,14
+word:question|-26,26
+word:quest|-4,4
+word:queued|-6,6
+word:queue|-11,11
+word:quince|-9,9
+word:quinn|7,-7
+word:quintale|8,-8
+word:quintali|5,-5
+word:quinto|6,-6
+word:quit|-10,10
+word:quiz|-11,11
+word:qui|-9,9
+word:quotata|12,-12
+word:quotati|12,-12
+word:quotato|25,-25
 word:quota|-6,6
-word:quoted|20,-20
-word:quote|32,-32
-word:quotidiani|-20,20
-word:qwerty|-15,15
+word:quoted|25,-25
+word:quote|29,-29
+word:quotidiani|-16,16
+word:qwerty|-26,26
 word:q|18,-18
-word:rabies|-11,11
-word:raccolta|6,-6
-word:raccolti|7,-7
-word:raccomandate|-9,9
-word:races|12,-12
-word:race|-7,7
-word:rack|6,-6
-word:radioline|-9,9
-word:radio|-18,18
-word:raduno|9,-9
+word:rabbia|-14,14
+word:rabbit|6,-6
+word:rabies|-10,10
+word:raccolta|7,-7
+word:raccomandata|10,-10
+word:race|6,-6
+word:radio|-20,20
+word:radon|-13,13
 word:rad|-17,17
-word:raffle|8,-8
-word:raggio|-14,14
-word:railcard|16,-16
-word:railway|8,-8
-word:rail|4,-4
-word:rainy|9,-9
-word:rain|-3,3
-word:raised|6,-6
-word:raise|19,-19
-word:raising|14,-14
-word:ral|-21,21
-word:ramen|5,-5
-word:ramipril|-14,14
-word:ramponi|9,-9
-word:ramp|-9,9
-word:ram|-12,12
-word:ranger|9,-9
-word:rang|6,-6
-word:ranking|-15,15
-word:rank|-27,27
+word:raffle|-3,3
+word:ragazzo|-6,6
+word:raggio|-17,17
+word:raggi|8,-8
+word:rags|13,-13
+word:railcard|14,-14
+word:railway|16,-16
+word:rainy|10,-10
+word:raised|19,-19
+word:raise|21,-21
+word:raising|16,-16
+word:raj|10,-10
+word:ral|-19,19
+word:ramadan|-8,8
+word:ramen|7,-7
+word:rame|9,-9
+word:ramipril|-6,6
+word:ramon|6,-6
+word:rampa|-14,14
+word:ranch|-9,9
+word:ranger|11,-11
+word:rang|-4,4
+word:rank|-26,26
 word:ranuncoli|11,-11
-word:ran|-11,11
-word:rasoi|10,-10
-word:raspberry|11,-11
-word:rata|14,-14
-word:rated|-12,12
-word:rates|4,-4
-word:rate|11,-11
-word:rathmines|12,-12
-word:rating|-23,23
+word:ran|-15,15
+word:rapido|6,-6
+word:rata|21,-21
+word:rated|-14,14
+word:rates|5,-5
+word:rate|-9,9
+word:rathmines|15,-15
+word:rating|-30,30
 word:rawl|-15,15
-word:ray|15,-15
-word:rc_auto|11,-11
-word:rc|11,-11
-word:rd|-10,10
-word:reached|-19,19
-word:reach|-10,10
-word:reader|18,-18
-word:readiness|-16,16
-word:reading_glasses|-10,10
-word:reading|-11,11
-word:ready|9,-9
-word:read|-30,30
-word:real|5,-5
-word:rear|-5,5
-word:reason|6,-6
-word:rebate|4,-4
-word:receipts|-6,6
-word:receipt|5,-5
-word:received|6,-6
-word:receive|13,-13
+word:ray|12,-12
+word:rc|9,-9
+word:rd|-6,6
+word:reached|-17,17
+word:reach|-12,12
+word:reader|17,-17
+word:readiness|-12,12
+word:reading_glasses|-11,11
+word:reading|-6,6
+word:ready|14,-14
+word:read|-27,27
+word:reagenti|9,-9
+word:real|3,-3
+word:rear|-6,6
+word:receipt|9,-9
+word:received|3,-3
+word:receive|14,-14
 word:recharge|4,-4
-word:recital|-16,16
-word:reckons|12,-12
-word:recliner|9,-9
-word:records|10,-10
-word:record|-12,12
-word:recruiter|18,-18
-word:recupero|4,-4
-word:rec|23,-23
-word:redirection|7,-7
-word:redmi|-8,8
-word:reduced_from|-6,6
-word:reduced|6,-6
-word:reels|9,-9
-word:reel|-28,28
-word:reference|-18,18
-word:referral|4,-4
-word:refill|13,-13
-word:refit|13,-13
-word:reformer|-7,7
-word:refresher|14,-14
-word:refunded|10,-10
-word:refund|-5,5
-word:refurbished|10,-10
-word:refurb|14,-14
-word:refused_to_pay|10,-10
-word:refused|26,-26
-word:ref|-9,9
-word:regalata|18,-18
+word:recipes|-8,8
+word:recital|-19,19
+word:reckons|22,-22
+word:recliner|11,-11
+word:record|-5,5
+word:recovery|-7,7
+word:recruiter|23,-23
+word:recuperare|7,-7
+word:recupero|5,-5
+word:rec|28,-28
+word:reduced|9,-9
+word:red|5,-5
+word:reeds|7,-7
+word:reel|-24,24
+word:reference|-25,25
+word:referral|11,-11
+word:refills|7,-7
+word:refill|19,-19
+word:refit|14,-14
+word:reformer|-10,10
+word:refunded|6,-6
+word:refurbished|15,-15
+word:refurb|9,-9
+word:refused|25,-25
+word:refuso|-11,11
+word:ref|-19,19
+word:regalata|15,-15
+word:regalato|4,-4
 word:regali|-4,4
-word:regalo|16,-16
-word:reggiseno|-17,17
-word:reggono|-18,18
-word:regina|-16,16
-word:regionale|-12,12
-word:regione|6,-6
-word:register|-17,17
-word:registration|11,-11
-word:registratore|11,-11
-word:registro|11,-11
-word:regolati|-23,23
-word:regolato|15,-15
+word:regalo|17,-17
+word:reggiseno|-16,16
+word:reggono|-21,21
+word:regina|-13,13
+word:regionale|-16,16
+word:register|-22,22
+word:registration|8,-8
+word:registratore|10,-10
+word:regolarita|-9,9
+word:regolati|-21,21
+word:regolato|11,-11
 word:regola|-10,10
-word:rego|3,-3
-word:regulars|-14,14
-word:regular|-9,9
-word:regus|15,-15
-word:reg|18,-18
-word:rehearsal_room|7,-7
-word:rehearsal|-10,10
-word:reimburse|4,-4
-word:rejected|18,-18
-word:relatives|-12,12
-word:relax|9,-9
-word:relay|-8,8
-word:release|-9,9
+word:regulars|-12,12
+word:regular|-7,7
+word:regus|13,-13
+word:rehearsal|-6,6
+word:reimbursed|5,-5
+word:reimburse|9,-9
+word:rejected|13,-13
+word:relatives|-8,8
+word:relax|11,-11
+word:relay|-14,14
+word:release|-11,11
+word:relief|9,-9
+word:remaining|6,-6
 word:remarkable|16,-16
-word:reminder|7,-7
-word:remoergometro|-16,16
-word:removal|14,-14
-word:rems|7,-7
-word:rendere|11,-11
-word:rendimento|-10,10
-word:renewal|25,-25
-word:renewed|9,-9
-word:renewing|6,-6
-word:renew|13,-13
-word:rental|17,-17
-word:rent|25,-25
-word:repaid|7,-7
-word:repair|22,-22
-word:reparto|-4,4
-word:repast|-13,13
-word:repay|2,-2
-word:repeater|-17,17
+word:remember|-6,6
+word:removal|16,-16
+word:rendere|5,-5
+word:renewal|26,-26
+word:renewed|3,-3
+word:renewing|12,-12
+word:renew|14,-14
+word:rental|11,-11
+word:rent|28,-28
+word:reopened|-15,15
+word:repaid|3,-3
+word:repaired|6,-6
+word:repair|14,-14
+word:reparto|-15,15
+word:repay|5,-5
+word:repeater|-18,18
 word:repeat|-8,8
-word:reperibilita|18,-18
-word:replaced|16,-16
-word:replacing|14,-14
-word:reporter|9,-9
-word:report|-15,15
-word:resale|16,-16
+word:reperibilita|25,-25
+word:replaced|8,-8
+word:report|-14,14
+word:request|7,-7
+word:req|-13,13
+word:resale|14,-14
 word:resa|-23,23
-word:rescue|7,-7
-word:reselling|9,-9
-word:reserve|32,-32
-word:residue|-9,9
-word:residuo|15,-15
-word:resin|9,-9
-word:resistance|-10,10
-word:resisted|17,-17
-word:reso|-14,14
-word:restano|-10,10
+word:rescue|5,-5
+word:reserved|-10,10
+word:reserve|31,-31
+word:residue|-15,15
+word:residuo|12,-12
+word:resisted|21,-21
+word:resisto|14,-14
+word:resi|5,-5
+word:resolution|10,-10
+word:reso|-10,10
+word:restano|-7,7
 word:restaurant|-9,9
-word:restauro|9,-9
+word:restauro|13,-13
 word:resting|-16,16
-word:restituire|6,-6
-word:restituito|4,-4
-word:restorer|9,-9
-word:resto|10,-10
-word:result|-17,17
-word:retail|9,-9
-word:retainer|-3,3
-word:retention|-9,9
-word:retired|-7,7
-word:retirement|8,-8
-word:retire|-17,17
-word:retreat|9,-9
-word:returned|16,-16
-word:returns|-9,9
-word:return|7,-7
-word:reunion|-5,5
-word:reversibilita|11,-11
-word:reviewer|-12,12
-word:reviews|-24,24
-word:review|-8,8
-word:revisione|10,-10
-word:revision|9,-9
-word:revolut|7,-7
-word:rev|-9,9
-word:rewire|9,-9
-word:rewiring|10,-10
-word:re|9,-9
-word:rhyme|9,-9
-word:riaccreditato|4,-4
-word:riavere|6,-6
-word:ribassati|18,-18
-word:ricamo|17,-17
-word:ricaricato|3,-3
-word:ricarica|5,-5
-word:rica|9,-9
-word:ricci|-9,9
-word:ricetta|14,-14
-word:ricette|-12,12
-word:ricevuta|6,-6
-word:ricevute|-4,4
-word:ricevuti|6,-6
-word:ricevuto|8,-8
-word:ricev|15,-15
-word:rice|4,-4
-word:richiesta|11,-11
-word:richiesti|17,-17
-word:rick|13,-13
-word:ricordato|-9,9
-word:ricordava|-12,12
-word:ridare|11,-11
-word:ridarmi|9,-9
+word:restituire|8,-8
+word:restituiti|3,-3
+word:restituito|2,-2
+word:restock|5,-5
+word:restorer|10,-10
+word:resto|4,-4
+word:rest|4,-4
+word:result|-10,10
+word:retainer|-12,12
+word:rete|3,-3
+word:retirement|12,-12
+word:retire|-21,21
+word:retreat|18,-18
+word:retta|6,-6
+word:returned|11,-11
+word:returns|-10,10
+word:return|8,-8
+word:reversed|6,-6
+word:reversibilita|10,-10
+word:reviewer|-7,7
+word:reviews|-23,23
+word:review|-15,15
+word:revisione|12,-12
+word:revisioni|-15,15
+word:revision|8,-8
+word:revolut|6,-6
+word:rewiring|15,-15
+word:re|6,-6
+word:ribassati|21,-21
+word:ricamo|13,-13
+word:ricarica|17,-17
+word:ricci|-13,13
+word:rice_cooker|-10,10
+word:ricetta|16,-16
+word:ricette|-9,9
+word:ricevo|-10,10
+word:ricevuta|8,-8
+word:ricevute|-10,10
+word:ricevuti|2,-2
+word:ricevuto|5,-5
+word:rice|6,-6
+word:richiesta|14,-14
+word:rick|15,-15
+word:ricordato|-10,10
+word:ridarmi|8,-8
 word:ridati|13,-13
-word:ridato|8,-8
-word:rider|12,-12
+word:ridato|11,-11
 word:rides|9,-9
-word:ride|-9,9
-word:ridotto|6,-6
-word:rientrare|-12,12
-word:rientrati|12,-12
-word:rientro|-6,6
-word:rifare|-3,3
-word:rifatta|8,-8
-word:riffa|12,-12
-word:rifiutata|10,-10
-word:rifiutato|13,-13
-word:rifiuti|9,-9
-word:rifletto|15,-15
-word:rifugio|9,-9
+word:ride|-8,8
+word:ridotto|10,-10
+word:rientrare|-9,9
+word:rifatto|-5,5
+word:riffa|17,-17
+word:rifiutata|12,-12
+word:rifiuto|16,-16
 word:riga|-11,11
-word:right|-25,25
-word:rig|-11,11
-word:rilegate|-14,14
-word:rilegatura|7,-7
-word:rileggere|-14,14
-word:riletto|-14,14
-word:rimandato|13,-13
-word:rimasta|9,-9
-word:rimasti|16,-16
-word:rimasto|8,-8
-word:rimborsati|7,-7
-word:rimborsato|4,-4
-word:rimborso|-5,5
-word:rimb|15,-15
-word:rimesso|3,-3
-word:rimorchio|-5,5
-word:ring_light|10,-10
-word:ringhiera|-12,12
-word:ring|-15,15
-word:rink|7,-7
-word:rinnovare|8,-8
-word:rinnovo|17,-17
-word:rinunciato|7,-7
-word:ripagato|-15,15
-word:riparato|10,-10
-word:riparazione|-9,9
+word:right|-26,26
+word:rig|-12,12
+word:rilancio|22,-22
+word:rilegatura|6,-6
+word:riletto|-21,21
+word:rimandato|8,-8
+word:rimasta|14,-14
+word:rimasti|18,-18
+word:rimasto|11,-11
+word:rimborsati|4,-4
+word:rimborsato|5,-5
+word:rimborso_spese|9,-9
+word:rimborso|-6,6
+word:rimessaggio|7,-7
+word:rimorchio|-8,8
+word:rinegoziato|19,-19
+word:ring_light|6,-6
+word:ringers|-13,13
+word:ringhiera|-9,9
+word:ring|-18,18
+word:rink|10,-10
+word:rinnovare|9,-9
+word:rinnovo|21,-21
+word:rinunciato|14,-14
+word:ripagato|-9,9
+word:riparare|10,-10
+word:riparato|9,-9
+word:riparazione|-10,10
 word:ripassare|-18,18
+word:ripetizioni|8,-8
+word:ripiani|13,-13
+word:riportato|5,-5
 word:riposo|-19,19
-word:riscaldamento|4,-4
-word:riscosse|7,-7
+word:ripresi|10,-10
+word:riscaldamento|6,-6
 word:riscosso|6,-6
-word:riscuotere|15,-15
-word:riservato|-15,15
-word:riser|-19,19
-word:rises|27,-27
-word:risonanza|6,-6
-word:risparmiare|11,-11
+word:riservato|-12,12
+word:riser|-10,10
+word:rises|26,-26
+word:rise|10,-10
+word:riso|4,-4
+word:risparmiare|10,-10
 word:risparmiati|11,-11
-word:risparmiato|6,-6
-word:risparmio|4,-4
-word:risparmi|3,-3
-word:risponde|-9,9
-word:risposta|7,-7
-word:ristorante|-19,19
-word:risuolatura|6,-6
+word:risparmiato|11,-11
+word:risparmi|8,-8
+word:risponde|-10,10
+word:ristorante|-13,13
+word:ristorno|8,-8
+word:risuolate|-12,12
+word:risuolatura|9,-9
+word:ritardo|-2,2
+word:rita|-8,8
+word:ritenuta|9,-9
 word:ritirate|-7,7
-word:ritirati|10,-10
-word:ritirato|5,-5
-word:ritiro|11,-11
-word:ritorno|7,-7
-word:riuscito|10,-10
-word:rivarossi|10,-10
-word:rivedere|-15,15
-word:river|-17,17
-word:rl|-16,16
-word:rn|6,-6
-word:roast|-19,19
-word:robbed|-16,16
-word:robbery|11,-11
-word:robotic|-9,9
-word:robot|-10,10
-word:rodeo|-23,23
-word:rode|-11,11
-word:rod|10,-10
-word:rolex|10,-10
-word:rolled|-18,18
-word:rollers|10,-10
-word:roller|6,-6
-word:rolling|13,-13
-word:rolls|-4,4
-word:roll|15,-15
-word:romania|8,-8
-word:roma|-9,9
-word:rome|23,-23
-word:roof|3,-3
-word:room_rent|8,-8
-word:roommate|-4,4
-word:room|-5,5
-word:rope|7,-7
-word:rosa|4,-4
-word:roses|-3,3
-word:rosette|-9,9
-word:rose|-29,29
-word:rossi|5,-5
-word:rosso|-5,5
-word:rota|-21,21
-word:roth|6,-6
-word:rotis|-16,16
-word:rotoballe|-16,16
-word:rotoli|11,-11
-word:rotolo|-9,9
-word:rotta|-12,12
-word:rotti|-16,16
-word:rotto|3,-3
-word:rounds_of|-12,12
-word:rounds|-14,14
+word:ritirati|6,-6
+word:ritiro|7,-7
+word:riuscito|11,-11
+word:rivarossi|11,-11
+word:rivedere|-17,17
+word:rivenditore|9,-9
+word:river|-20,20
+word:rivista|9,-9
+word:rj|9,-9
+word:rl|-12,12
+word:rnli|12,-12
+word:rn|9,-9
+word:roast|-18,18
+word:roba|5,-5
+word:robbed|-17,17
+word:robbery|12,-12
+word:rob|-5,5
+word:rocci|9,-9
+word:rocky|-11,11
+word:rodeo|-12,12
+word:rode|-20,20
+word:rofco|13,-13
+word:rolled|-16,16
+word:roller|-6,6
+word:rolling|14,-14
+word:rolls|-3,3
+word:roll|10,-10
+word:roma|-15,15
+word:rome|20,-20
+word:roof|17,-17
+word:rooms|16,-16
+word:room|-4,4
+word:roots_done|7,-7
+word:roots|7,-7
+word:roses|-4,4
+word:rosetta|10,-10
+word:rosette|-17,17
+word:rose|-27,27
+word:rosin|16,-16
+word:rossa|-6,6
+word:rosso|5,-5
+word:rota|-13,13
+word:roth|4,-4
+word:rotis|-12,12
+word:rotoballe|-19,19
+word:rotoli|10,-10
+word:rotolo|-20,20
+word:rotta|-10,10
+word:rotti|-11,11
+word:rotto|4,-4
+word:rounds_of|-15,15
+word:rounds|-18,18
 word:router|-5,5
-word:route|8,-8
-word:rovinato|7,-7
-word:rowed|-12,12
+word:route|9,-9
+word:rowed|-8,8
+word:rowing|-8,8
 word:row|-6,6
-word:rtn|17,-17
-word:rtx|13,-13
-word:rubbish|-10,10
-word:rugby|-7,7
-word:rug|12,-12
-word:running|-7,7
+word:rtn|15,-15
+word:rtx|18,-18
+word:rubbish|-9,9
+word:rug|15,-15
+word:running|-15,15
 word:run|3,-3
-word:ruota|-6,6
-word:ruote|-12,12
-word:rupes|14,-14
-word:rush|10,-10
-word:russo|-8,8
+word:ruota|-5,5
+word:ruote|-16,16
+word:rupes|11,-11
+word:russo|-12,12
 word:rx|-16,16
-word:rye|-11,11
-word:r|-5,5
-word:sacchetti|8,-8
-word:sacchi|13,-13
-word:sacco|-6,6
-word:safari|10,-10
-word:safety|9,-9
+word:r|-3,3
+word:sacchetti|5,-5
+word:sacchi|11,-11
+word:sacco|-15,15
+word:sac|8,-8
+word:saddle|-8,8
+word:safari|6,-6
+word:safety_boots|12,-12
+word:safety|12,-12
 word:safe|-7,7
-word:sagra|8,-8
-word:said|22,-22
-word:salary|18,-18
-word:sala|3,-3
-word:saldare|8,-8
-word:saldata|3,-3
-word:saldate|4,-4
-word:saldatore|-27,27
-word:saldato|-6,6
-word:saldatura|11,-11
-word:saldi|9,-9
-word:saldo|28,-28
-word:sales|17,-17
-word:sale|11,-11
-word:salire|-12,12
-word:salita|-9,9
-word:salito|12,-12
-word:salmo|-22,22
-word:salone|11,-11
-word:salon|-3,3
-word:salsa|11,-11
-word:saltata|9,-9
-word:saltato|-13,13
-word:salt|-12,12
-word:salvario|9,-9
-word:salvo|-11,11
-word:sal|19,-19
-word:same|12,-12
-word:samosa|-9,9
-word:samples|-7,7
-word:samuele|-7,7
-word:sanctuary|7,-7
-word:sandero|18,-18
-word:sandra|9,-9
-word:sandwiches|8,-8
-word:sandwich|12,-12
-word:sand|-12,12
-word:sangue|-11,11
-word:sanjay|9,-9
-word:sanna|15,-15
-word:santo|5,-5
-word:santuario|-10,10
-word:san|6,-6
-word:sapone|-6,6
-word:saponi|-19,19
-word:saranno|-5,5
-word:sara|12,-12
-word:sardegna|-7,7
-word:sarebbero|22,-22
-word:sarebbe|14,-14
-word:saremo|-19,19
-word:saturazione|-6,6
-word:sat|-11,11
-word:sauce|-6,6
-word:sauna|-10,10
-word:sausage|5,-5
-word:saved|13,-13
-word:saver|10,-10
-word:save|30,-30
-word:saving_for|7,-7
-word:savings_goal|13,-13
-word:savings|26,-26
-word:saving|9,-9
+word:saggio|-6,6
+word:sagra|16,-16
+word:said|11,-11
+word:sainsbury|10,-10
+word:sala_prove|9,-9
+word:salame|6,-6
+word:salary|19,-19
+word:saldate|5,-5
+word:saldati|5,-5
+word:saldatore|-29,29
+word:saldato|-12,12
+word:saldatura|8,-8
+word:saldi|13,-13
+word:saldo_attuale|9,-9
+word:saldo|24,-24
+word:sales|2,-2
+word:sale|12,-12
+word:salire|-26,26
+word:salito|5,-5
+word:salmo|-17,17
+word:salone|9,-9
+word:salsa|9,-9
+word:saltata|8,-8
+word:saltato|-12,12
+word:salt|-15,15
+word:salvadanaio|5,-5
+word:sal|22,-22
+word:same|4,-4
+word:samples|-11,11
+word:sam|4,-4
+word:sanctuary|10,-10
+word:sandals|10,-10
+word:sandero|16,-16
+word:sandra|8,-8
+word:sandwiches|9,-9
+word:sandwich|10,-10
+word:sand|-17,17
+word:sangue|-9,9
+word:sanna|14,-14
+word:santa|7,-7
+word:santo|9,-9
+word:sanzione|9,-9
+word:san|5,-5
+word:saponi|-12,12
+word:sara|3,-3
+word:sarebbero|25,-25
+word:sarebbe|10,-10
+word:saremo|-17,17
+word:sarta|6,-6
+word:satispay|4,-4
+word:saturimetro|-8,8
+word:sat|-13,13
+word:sauna|-4,4
+word:saved|5,-5
+word:saver|3,-3
+word:saves|-14,14
+word:save|25,-25
+word:savings_goal|23,-23
+word:savings|24,-24
+word:saving|14,-14
 word:saw|8,-8
-word:says|6,-6
-word:say|10,-10
-word:sbagliata|-9,9
-word:sbarra|-12,12
-word:sbrisolona|9,-9
-word:scacchi|-6,6
-word:scade|9,-9
-word:scaduta|-18,18
-word:scaduti|-15,15
-word:scaffale|-15,15
-word:scaffold|11,-11
-word:scalare|12,-12
-word:scale|8,-8
-word:scambio|8,-8
-word:scanned|-12,12
-word:scantrons|9,-9
-word:scan|11,-11
-word:scarf|8,-8
-word:scarpette|15,-15
-word:scarpe|2,-2
-word:scarpini|8,-8
-word:scarponi|15,-15
-word:scarti|-13,13
+word:says|4,-4
+word:sbagliato|6,-6
+word:sbarra|-9,9
+word:sbrang|-15,15
+word:scacchi|-8,8
+word:scade|16,-16
+word:scaduta|-15,15
+word:scaduti|-12,12
+word:scaffale|-17,17
+word:scaffold|13,-13
+word:scalare|10,-10
+word:scaldabagno|-12,12
+word:scales|9,-9
+word:scale|3,-3
+word:scanned|-9,9
+word:scanner|-8,8
+word:scarabeo|-19,19
+word:scarico|9,-9
+word:scarpette|12,-12
+word:scarpe|9,-9
+word:scarpini|7,-7
+word:scarponi|7,-7
+word:scarti|-15,15
 word:scatola|6,-6
-word:scatole|9,-9
-word:scatolone|-16,16
-word:scatoloni|-14,14
-word:scatti|-12,12
-word:scavo|-17,17
-word:scesa|-14,14
-word:scese|16,-16
-word:scesi|-13,13
-word:sceso|-24,24
-word:scheda_video|-11,11
-word:scheda|-26,26
-word:schedina|15,-15
-word:scheme|11,-11
-word:schermo|8,-8
-word:schiena|-6,6
-word:schiuma|13,-13
-word:school_dinners|-8,8
-word:school|1,-1
-word:scialle|-10,10
-word:sciarpa|16,-16
-word:science|-10,10
-word:sciroppo|7,-7
-word:sci|20,-20
-word:scones|-9,9
+word:scatole|18,-18
+word:scatolone|-9,9
+word:scatoloni|-17,17
+word:scattate|-11,11
+word:scatta|13,-13
+word:scatti|-11,11
+word:scavo|-13,13
+word:scenda|11,-11
+word:scendere|-14,14
+word:scesa|-12,12
+word:sceso|-17,17
+word:scheda_video|-9,9
+word:scheda|-18,18
+word:schedina|10,-10
+word:scheme|6,-6
+word:scherma|-10,10
+word:schermo|6,-6
+word:schiena|-7,7
+word:schiuma|16,-16
+word:school_dinners|-10,10
+word:school|6,-6
+word:sciarpa|11,-11
+word:science|-13,13
+word:sciolina|9,-9
+word:sci|16,-16
 word:scontata|9,-9
-word:scontato|5,-5
-word:sconto|4,-4
-word:scontrini|-12,12
-word:scontrino|-8,8
-word:scooter|20,-20
-word:scopa|-6,6
-word:scoperto|21,-21
-word:scorecard|-13,13
-word:scored|-10,10
-word:score|-27,27
-word:scorsa|9,-9
-word:scorso|13,-13
-word:scorta|-5,5
-word:scrabble|-9,9
-word:scrapped|14,-14
-word:scrap|-10,10
-word:scratchcard|11,-11
-word:scratcher|8,-8
-word:scratch|4,-4
-word:screed|-13,13
-word:screen_repair|10,-10
-word:screen|9,-9
+word:sconto|13,-13
+word:scontrini|-10,10
+word:scontrino|-10,10
+word:scooter|18,-18
+word:scoperto|18,-18
+word:scored|-3,3
+word:score|-21,21
+word:scorsa|11,-11
+word:scorso|14,-14
+word:scorta|-8,8
+word:scout|6,-6
+word:scrabble|-15,15
+word:scrapped|13,-13
+word:scrap|-13,13
+word:scratchcards|9,-9
+word:scratchcard|10,-10
+word:scratch|7,-7
+word:screenshot|-15,15
+word:screenwash|10,-10
 word:screwfix|8,-8
-word:screws|14,-14
 word:scripts|-15,15
-word:scrivere|-15,15
-word:scuola_guida|4,-4
-word:scuola|-4,4
-word:sd_card|-19,19
-word:sd|-17,17
-word:seal|-10,10
-word:season|12,-12
-word:seating|-16,16
-word:seats|-20,20
-word:seat|-7,7
-word:sea|7,-7
-word:secco|-9,9
-word:secondhand|7,-7
-word:second|-11,11
-word:section|-11,11
-word:secure|11,-11
-word:sedia|15,-15
-word:sedie|-12,12
-word:seduta|16,-16
-word:sedute|11,-11
-word:seedlings|-10,10
-word:seeds|6,-6
-word:seed|8,-8
-word:seen|9,-9
-word:seestar|14,-14
-word:see|-17,17
-word:seggiolone|7,-7
-word:segheria|6,-6
+word:script|-12,12
+word:scrivener|9,-9
+word:scrivere|-9,9
+word:scrub|7,-7
+word:scuola_calcio|6,-6
+word:scuola|8,-8
+word:sd_card|-12,12
+word:sd|-21,21
+word:se_accetta|5,-5
+word:seal|-6,6
+word:season_pass|8,-8
+word:season_ticket|-4,4
+word:season|9,-9
+word:seating|-20,20
+word:seats|-8,8
+word:seat|-17,17
+word:secco|-13,13
+word:seconda|-5,5
+word:secondhand|11,-11
+word:secondo|7,-7
+word:second|-9,9
+word:secret_santa|4,-4
+word:secret|5,-5
+word:sedia|17,-17
+word:sedie|-13,13
+word:seduta|8,-8
+word:sedute|8,-8
+word:seedlings|-13,13
+word:seeds|12,-12
+word:seed|6,-6
+word:seen|11,-11
+word:seestar|12,-12
+word:see|-24,24
+word:seggiolone|5,-5
+word:segnale|-16,16
 word:segnaposto|11,-11
-word:segnata|-16,16
-word:segnava|-10,10
-word:segretaria|9,-9
-word:self|8,-8
-word:selling|14,-14
-word:selma|11,-11
-word:semaforo|9,-9
-word:sembra|-10,10
-word:semipermanente|4,-4
-word:semplice|14,-14
-word:sending|10,-10
-word:send|10,-10
+word:segnare|-17,17
+word:segnata|-17,17
+word:segnato|5,-5
+word:segnava|-11,11
+word:segna|-2,2
+word:self_tape|-10,10
+word:sellers|10,-10
+word:selling|15,-15
+word:semplice|12,-12
+word:senape|9,-9
+word:sending|9,-9
+word:send|14,-14
+word:senior|6,-6
+word:sensore|11,-11
+word:sensory|9,-9
 word:sensor|8,-8
-word:sente|-11,11
-word:sentiero|-20,20
+word:sens|-13,13
+word:sentiero|-18,18
 word:sento|12,-12
-word:sent|7,-7
-word:senza|-11,11
-word:september|-9,9
-word:septic_tank|-15,15
-word:septic|-10,10
-word:sep|-10,10
-word:serafe|7,-7
-word:serale|14,-14
-word:serata|5,-5
-word:serate|-16,16
-word:sera|-5,5
-word:serbatoio|-14,14
-word:serranda|-13,13
-word:serrare|-13,13
-word:serratura|16,-16
-word:serra|-13,13
-word:sertraline|-10,10
-word:server|-11,11
-word:serve|-6,6
-word:service_charge|3,-3
-word:servito|-12,12
-word:servizio|13,-13
-word:servono|12,-12
-word:session|8,-8
-word:set_aside|10,-10
-word:set_menu|13,-13
-word:seta|-15,15
-word:settembre|13,-13
-word:settimana|2,-2
-word:setting|-13,13
-word:settled|11,-11
-word:settlement|9,-9
-word:settle|6,-6
-word:setup|11,-11
-word:seva|-16,16
-word:sewing_machine|7,-7
+word:sent|9,-9
+word:september|-8,8
+word:septic_tank|-12,12
+word:septic|-16,16
+word:sep|-12,12
+word:serale|11,-11
+word:serata|10,-10
+word:serate|-8,8
+word:sera|-18,18
+word:serbatoio|-20,20
+word:serial|-17,17
+word:serraggio|-11,11
+word:serranda|-12,12
+word:serratura|9,-9
+word:serra|-12,12
+word:sertraline|-11,11
+word:services|11,-11
+word:service|-2,2
+word:servito|-15,15
+word:servizio|7,-7
+word:servono|10,-10
+word:sessions|-4,4
+word:set_aside|15,-15
+word:set_menu|11,-11
+word:seta|-17,17
+word:settembre|19,-19
+word:settimana|-9,9
+word:setting|-18,18
+word:settled|17,-17
+word:settlement|5,-5
+word:settle|9,-9
+word:setup|15,-15
+word:set|-5,5
+word:sewing_machine|10,-10
 word:sewing|11,-11
-word:sewn|7,-7
-word:sezione|-26,26
-word:se|15,-15
-word:sfera|9,-9
-word:sfida|12,-12
-word:sgrunt|-18,18
-word:shade|-11,11
-word:shading|-12,12
+word:sezione|-17,17
+word:se|19,-19
+word:sfera|11,-11
+word:sfida|18,-18
+word:sgrunt|-19,19
+word:shade|-9,9
+word:shall|-6,6
 word:shame|10,-10
-word:shanghai|16,-16
-word:shares|10,-10
-word:share|3,-3
-word:sharing|-7,7
-word:sharon|7,-7
-word:sharpened|13,-13
-word:sharper|-9,9
-word:shave|9,-9
-word:shed|-9,9
-word:sheet_music|8,-8
-word:sheets|11,-11
-word:sheet|-4,4
-word:sheila|7,-7
+word:shanghai|12,-12
+word:shared|8,-8
+word:shares|15,-15
+word:share|7,-7
+word:sharpened|14,-14
+word:sharper|-16,16
+word:sharps|9,-9
+word:shave|7,-7
+word:shed|3,-3
+word:sheepdog|-16,16
+word:sheep|9,-9
+word:sheets|3,-3
 word:shein|9,-9
-word:shelfmark|-24,24
-word:shelf|11,-11
-word:shelter|10,-10
-word:shelves|9,-9
-word:sherwin|-11,11
-word:she|-6,6
-word:shifted|-2,2
-word:shift|-2,2
-word:shipping|14,-14
-word:ship|-12,12
-word:shirts|-11,11
-word:shoes|-6,6
+word:shelfmark|-18,18
+word:shelf|9,-9
+word:shell|7,-7
+word:shelves|10,-10
+word:sherwin|-15,15
+word:she|-5,5
+word:shifted|-8,8
+word:shift|-9,9
+word:shimpo|12,-12
+word:shipping|10,-10
+word:ship|-5,5
+word:shirts|-6,6
+word:shirt|4,-4
+word:shoes|-2,2
 word:shoe|-11,11
-word:shooting|11,-11
-word:shops|-15,15
-word:shop|4,-4
-word:shorts|-16,16
-word:short|18,-18
-word:shot|-11,11
-word:should_be|-7,7
-word:should_like_to|-7,7
+word:shoot|7,-7
+word:shopping|3,-3
+word:shop|15,-15
+word:shorts|-17,17
+word:short|21,-21
+word:shot|-7,7
+word:should_be|5,-5
+word:shoulder|-6,6
 word:should|-5,5
-word:shout|-8,8
+word:shout|-7,7
 word:showed|-10,10
-word:showers|-10,10
-word:shower|5,-5
-word:showing|15,-15
-word:showreel|12,-12
+word:showered|18,-18
+word:showers|-17,17
+word:showing|16,-16
+word:showreel|13,-13
 word:shows|-12,12
-word:show|7,-7
-word:shrimp|16,-16
-word:shure|13,-13
-word:shutout|-14,14
-word:shutter|-7,7
-word:si_e_presa|10,-10
-word:si_trova|11,-11
-word:siamo|-7,7
-word:siao|17,-17
-word:siccita|9,-9
-word:sick|14,-14
+word:show|6,-6
+word:shrimp|11,-11
+word:shure|10,-10
+word:shutter|5,-5
+word:si_e_presa|15,-15
+word:si_sente|-13,13
+word:siae|4,-4
+word:siamo|-10,10
+word:siao|16,-16
+word:sia|-16,16
+word:sick|12,-12
+word:sicurezza|-5,5
 word:side|-3,3
-word:sifone|7,-7
-word:sigma|12,-12
-word:signed|7,-7
-word:signora|-15,15
-word:signor|13,-13
-word:sign|3,-3
-word:silica|-9,9
-word:silicone|5,-5
-word:silo|-13,13
+word:siepe|5,-5
+word:sifone|10,-10
+word:sigma|18,-18
+word:signature|10,-10
+word:signed|4,-4
+word:signora|-6,6
+word:signor|15,-15
+word:signup|7,-7
+word:silage|6,-6
+word:silenzio|-10,10
+word:silicone|12,-12
+word:silk|4,-4
+word:silo|-14,14
 word:silver|-21,21
-word:simone|9,-9
-word:sim|9,-9
-word:since|-9,9
-word:singing|-20,20
-word:single|-12,12
-word:singola|9,-9
-word:sinking|7,-7
+word:simone|10,-10
+word:sim|11,-11
+word:sindrome|-16,16
+word:singing|-10,10
+word:single|-16,16
+word:singola|15,-15
+word:sintetica|12,-12
+word:sip|-9,9
+word:sistemato|5,-5
 word:sister|6,-6
-word:sis|-9,9
-word:sits|-9,9
-word:sitter|10,-10
-word:sitting|24,-24
-word:siviglia|-12,12
-word:si|3,-3
+word:sis|-10,10
+word:site|-6,6
+word:sito|4,-4
+word:sitter|9,-9
+word:sitting|26,-26
+word:sit|-14,14
+word:siviglia|-11,11
+word:size|-13,13
 word:skates|-8,8
-word:skate|10,-10
-word:skermi|-13,13
-word:ski_boots|-17,17
-word:ski_pass|17,-17
-word:skills|7,-7
-word:skipass|6,-6
-word:skipped|8,-8
-word:skipping|10,-10
-word:skip|-3,3
-word:skis|-3,3
-word:ski|11,-11
-word:sky|5,-5
-word:slab|10,-10
-word:slack|-15,15
-word:sleeper|12,-12
-word:sleeping_bag|-12,12
-word:sleepover|-11,11
-word:sleep|3,-3
-word:sleeves|-8,8
-word:sleeve|-12,12
-word:slept|-10,10
-word:slices|11,-11
-word:slide|-14,14
-word:slipped|7,-7
+word:skate|11,-11
+word:skating|8,-8
+word:sketchbooks|-10,10
+word:ski_boots|-13,13
+word:ski_pass|18,-18
+word:skills|14,-14
+word:skins|11,-11
+word:skipass|5,-5
+word:skipped|7,-7
+word:skip|-13,13
+word:skis|-4,4
+word:ski|16,-16
+word:skydive|10,-10
+word:sky|12,-12
+word:slab|11,-11
+word:slack|-12,12
+word:slates|-8,8
+word:sleeper_bus|13,-13
+word:sleeper|16,-16
+word:sleeping|-13,13
+word:sleepover|-13,13
+word:sleeves|-6,6
+word:sleeve|-8,8
+word:slice|6,-6
+word:slide|-19,19
+word:slipped|6,-6
 word:slippers|10,-10
-word:slittino|9,-9
-word:slots|13,-13
-word:slot|-24,24
-word:slow|-11,11
-word:small|-9,9
-word:smaltiti|-13,13
-word:smalti|7,-7
-word:smalto|-12,12
-word:smarrito|9,-9
-word:smart|9,-9
-word:smear|-13,13
-word:smielatore|10,-10
-word:smokes|-9,9
-word:smontagomme|18,-18
-word:smoothies|13,-13
-word:sm|18,-18
-word:snacks|7,-7
-word:snapped|11,-11
-word:snap|-6,6
+word:slots|7,-7
+word:slot|-27,27
+word:smaltire|-13,13
+word:smaltiti|-15,15
+word:smalti|11,-11
+word:smalto|-11,11
+word:smarrito|10,-10
+word:smart|7,-7
+word:smear|-14,14
+word:smette|-14,14
+word:smielatore|8,-8
+word:smokes|-11,11
+word:smontagomme|15,-15
+word:smontato|-11,11
+word:smoothies|10,-10
+word:sm|21,-21
+word:snacks|6,-6
 word:sneakers|12,-12
-word:snickers|20,-20
+word:snickers|19,-19
 word:snips|7,-7
-word:snooker|-17,17
-word:snowblower|-10,10
-word:snow|3,-3
-word:soap|5,-5
-word:sober|-12,12
-word:sociale|10,-10
-word:social|-7,7
-word:societa|7,-7
-word:society|9,-9
-word:socio|4,-4
-word:socket|-11,11
-word:socks|3,-3
-word:soda|-16,16
-word:sodio|-16,16
-word:sodium|-14,14
-word:sofia|10,-10
+word:snooker|-11,11
+word:snorkeling|9,-9
+word:snowblower|-8,8
+word:soap|9,-9
+word:sober|-7,7
+word:sociale|6,-6
+word:social|-10,10
+word:societa|10,-10
+word:society|11,-11
+word:soda|-15,15
+word:sodio|-11,11
+word:sodium|-9,9
+word:sofa|-4,4
+word:soffiatore|13,-13
+word:sofia|6,-6
 word:soft_play|6,-6
-word:softair|8,-8
-word:soft|-17,17
+word:softair|13,-13
+word:soft|-13,13
 word:soggiorno|11,-11
 word:soglie|-16,16
-word:sognato|-17,17
-word:sogno|7,-7
-word:soia|9,-9
+word:sognato|-16,16
+word:sogno|5,-5
 word:solare|17,-17
-word:sola|-5,5
-word:soldi|4,-4
-word:sold|7,-7
-word:sole|6,-6
-word:solicitor|2,-2
-word:solido|12,-12
-word:soliloquy|-13,13
-word:solito|15,-15
-word:sollecito|5,-5
-word:soloist|9,-9
+word:sola|-11,11
+word:soldi|15,-15
+word:sold|-2,2
+word:sole|8,-8
+word:solforosa|-18,18
+word:solito|5,-5
+word:solo|3,-3
 word:solve|-9,9
-word:sol|12,-12
-word:somebody|10,-10
-word:someday|-9,9
-word:someone|-4,4
-word:something|9,-9
-word:somewhere|-9,9
-word:some|22,-22
-word:sommelier|16,-16
-word:songs|-8,8
-word:sonnet|-14,14
-word:son|4,-4
-word:soon|6,-6
-word:sophie|7,-7
+word:something|10,-10
+word:somewhere|-6,6
+word:some|15,-15
+word:somma|7,-7
+word:sommelier|15,-15
+word:sonda|8,-8
+word:songs|-10,10
+word:sonnet|-16,16
+word:sono|7,-7
+word:sony|13,-13
+word:son|-7,7
+word:soon|5,-5
+word:sophie|9,-9
+word:soppalco|15,-15
 word:sopralluogo|10,-10
-word:sorella|11,-11
-word:sorpresa|-7,7
-word:sort_code|-13,13
-word:sort|-22,22
-word:sospeso|14,-14
-word:sosta|12,-12
-word:sostituzione|7,-7
-word:sotto|-3,3
-word:soundcheck|-15,15
-word:sounds|-9,9
-word:sound|9,-9
-word:soybean|18,-18
-word:so|2,-2
-word:spacing|-18,18
-word:spada|15,-15
-word:spalla|6,-6
-word:spaniel|-18,18
-word:span|-14,14
-word:sparky|10,-10
-word:spars|-9,9
-word:spazio|8,-8
-word:spazzola|9,-9
-word:spa|14,-14
-word:speciali|7,-7
-word:special|7,-7
-word:species|-18,18
-word:specific|-15,15
-word:spedite|-20,20
-word:spedito|3,-3
-word:spedizioni|10,-10
-word:spelling|-11,11
-word:spendere|17,-17
-word:spende|14,-14
-word:spending|7,-7
-word:spendo|11,-11
-word:spend|26,-26
-word:spent|20,-20
-word:spesa|25,-25
-word:spese_condominiali|10,-10
+word:sopra|-14,14
+word:sorella|12,-12
+word:sorpresa|-10,10
+word:sort|-11,11
+word:sospeso|8,-8
+word:sosta|16,-16
+word:sostituto|9,-9
+word:sotto|-5,5
+word:soundcheck|-19,19
+word:sound|13,-13
+word:soup|9,-9
+word:soybean|20,-20
+word:so|-5,5
+word:space|5,-5
+word:spades|-17,17
+word:spaghetti|12,-12
+word:spaniel|-13,13
+word:span|-16,16
+word:sparato|8,-8
+word:spare_key|-11,11
+word:sparky|8,-8
+word:spars|-10,10
+word:spayed|-8,8
+word:spazzole|10,-10
+word:spa|4,-4
+word:speaking|5,-5
+word:specchio|5,-5
+word:special|8,-8
+word:species|-10,10
+word:specific|-16,16
+word:specsavers|9,-9
+word:spedite|-13,13
+word:spelling|-14,14
+word:spello|-9,9
+word:spendere|23,-23
+word:spende|11,-11
+word:spending|10,-10
+word:spend|24,-24
+word:spent|22,-22
+word:spero|9,-9
+word:spesa|23,-23
+word:spese_condominiali|8,-8
 word:spese|7,-7
-word:spesi|9,-9
-word:speso|9,-9
-word:spettatori|-11,11
-word:spezzatrice|10,-10
-word:spiccioli|9,-9
-word:spice|10,-10
-word:spinning|-8,8
-word:spin|-10,10
+word:spesi|8,-8
+word:speso|3,-3
+word:spezzatrice|17,-17
+word:spiaggia|-6,6
+word:spice_bag|10,-10
 word:spiral|9,-9
-word:spite|-19,19
-word:splashed_out|17,-17
-word:splashed|10,-10
-word:splitwise|5,-5
-word:split|4,-4
-word:splurged|7,-7
-word:sponsored|5,-5
-word:sponsor|17,-17
-word:sportello|-5,5
-word:sports|13,-13
-word:sport|10,-10
-word:sposa|8,-8
+word:spirit|7,-7
+word:spite|-14,14
+word:splashed_out|13,-13
+word:splashed|8,-8
+word:splash|12,-12
+word:splitwise|7,-7
+word:split|-3,3
+word:sponsor|14,-14
+word:spoon|6,-6
+word:sportello|-7,7
+word:sportiva|12,-12
+word:sports|14,-14
+word:sposa|10,-10
 word:sposi|10,-10
-word:sposo|-9,9
-word:spostato|-7,7
-word:spotify|-5,5
-word:spotted|16,-16
-word:spotter|10,-10
-word:spot|-5,5
-word:sprayer|-19,19
-word:spray|12,-12
-word:spread|-19,19
-word:springs|-13,13
-word:spring|-8,8
-word:sprint|-10,10
-word:spritz|-6,6
-word:sprung|16,-16
-word:sq_ft|-12,12
-word:squadra|-6,6
-word:squared|8,-8
-word:squash|6,-6
+word:sposo|-12,12
+word:spostato|-16,16
+word:spotify|5,-5
+word:spotted|14,-14
+word:spotter|8,-8
+word:sprayer|-17,17
+word:spread|-20,20
+word:springs|-14,14
+word:sprints|-14,14
+word:sprint|-11,11
+word:sprung|14,-14
+word:spugne|5,-5
+word:sq_ft|-16,16
+word:square|-7,7
+word:squash|9,-9
 word:squats|-12,12
-word:squat|-5,5
-word:sq|-14,14
-word:srl|6,-6
-word:sta_a|10,-10
-word:stacco|-17,17
-word:stack|-11,11
-word:stage|5,-5
-word:staging|-13,13
-word:stagionale|16,-16
-word:stagionali|-19,19
-word:stagione|35,-35
-word:stain|-11,11
-word:staircase|13,-13
-word:stairlift|6,-6
-word:stairmaster|-16,16
+word:squat|-14,14
+word:sta_a|11,-11
+word:stabilo|10,-10
+word:stacco|-16,16
+word:stack|-10,10
+word:staff|-5,5
+word:stage|9,-9
+word:staging|-14,14
+word:stagionale|20,-20
+word:stagionali|-17,17
+word:stagiona|-17,17
+word:stagione|24,-24
+word:stain|-9,9
+word:stairlift|8,-8
 word:stairs|-5,5
-word:stair|-19,19
-word:stalled|-15,15
-word:stall|8,-8
-word:stampante|12,-12
-word:stampare|-13,13
-word:stampa|8,-8
-word:stamps|4,-4
-word:stamp|-7,7
-word:standing_desk|20,-20
-word:standing|16,-16
-word:stands|-13,13
-word:stand|-16,16
-word:stanley|9,-9
-word:stanno|-5,5
-word:stanza|4,-4
-word:stare|17,-17
-word:stars|-22,22
-word:started|-17,17
-word:starts|-21,21
-word:start|10,-10
-word:star|-20,20
-word:stata|8,-8
-word:states|-7,7
-word:state|-4,4
-word:station|7,-7
-word:statistica|-7,7
-word:stati|-8,8
-word:stato|11,-11
-word:stava|22,-22
-word:stavolta|4,-4
-word:stayed|-8,8
-word:stazione|13,-13
-word:sta|17,-17
-word:steady|-11,11
-word:steak|9,-9
-word:steam|-5,5
-word:steel|13,-13
-word:steers|-12,12
-word:step|-9,9
-word:sticker|9,-9
+word:stair|-18,18
+word:stalled|-16,16
+word:stall|17,-17
+word:stampante|9,-9
+word:stampare|-10,10
+word:stampa|17,-17
+word:stampo|-17,17
+word:stamps|6,-6
+word:standing_desk|23,-23
+word:standing|22,-22
+word:stands|-7,7
+word:stand|-17,17
+word:stanley|11,-11
+word:stanza|-5,5
+word:stare|20,-20
+word:stars|-16,16
+word:started|-18,18
+word:starting|-5,5
+word:starts|-15,15
+word:start|14,-14
+word:star|-9,9
+word:stata|7,-7
+word:states|-6,6
+word:state|-9,9
+word:station|2,-2
+word:statistica|-14,14
+word:stati|-13,13
+word:stato|7,-7
+word:stava|16,-16
+word:stavolta|-5,5
+word:stayed|-14,14
+word:stay|11,-11
+word:stazione|16,-16
+word:sta|13,-13
+word:steady|-15,15
+word:steak|10,-10
+word:steam|-4,4
+word:steel|9,-9
+word:steers|-16,16
+word:stepped|-13,13
+word:stepping|-12,12
+word:steps|9,-9
+word:step|-7,7
+word:steres|8,-8
+word:stessa|-8,8
+word:stesso|-6,6
+word:steuerklasse|-19,19
+word:stickley|13,-13
 word:stick|7,-7
-word:stile|-15,15
-word:still_owes|11,-11
-word:still|-1,1
-word:stilts|12,-12
-word:stimato|11,-11
-word:stima|8,-8
+word:still_owed|6,-6
+word:still_owes|12,-12
+word:still|-7,7
+word:stilts|15,-15
+word:stima|12,-12
 word:stipendio|13,-13
-word:stiro|-13,13
-word:stivaletti|6,-6
-word:stivali|-9,9
-word:stockx|13,-13
-word:stock|8,-8
-word:stones|-5,5
-word:stool|7,-7
-word:stopped|7,-7
-word:stop|16,-16
-word:storage_unit|-22,22
-word:storage|-10,10
-word:store|4,-4
-word:storia|-10,10
-word:storico|20,-20
-word:sto|17,-17
-word:strada|-21,21
+word:stirato|-6,6
+word:stiro|-8,8
+word:stivali|-7,7
+word:stocks|5,-5
+word:stockx|10,-10
+word:stomach|-10,10
+word:stones|-8,8
+word:stone|13,-13
+word:stopped|9,-9
+word:stoppino|-13,13
+word:stops|-9,9
+word:stop|-4,4
+word:storage_unit|-21,21
+word:storage|-9,9
+word:store|13,-13
+word:storia|-8,8
+word:storico|19,-19
+word:story|-7,7
+word:stove|8,-8
+word:sto|21,-21
+word:strada|-14,14
+word:straordinari|6,-6
 word:strappo|-14,14
-word:streak|-24,24
-word:streams|-11,11
-word:stream|8,-8
-word:street|-11,11
-word:strimmer|11,-11
-word:stringere|-12,12
-word:strings|9,-9
-word:strips|20,-20
-word:strisce_blu|4,-4
-word:strisce|12,-12
-word:stromovka|-15,15
-word:strudel|8,-8
-word:strutto|-10,10
-word:stuck|-13,13
+word:streak|-19,19
+word:streamlight|11,-11
+word:street|-4,4
+word:strictly|-14,14
+word:stringere|-17,17
+word:strings|5,-5
+word:strips|12,-12
+word:strisce_blu|9,-9
+word:strisce|15,-15
+word:stroller|4,-4
+word:stromovka|-13,13
+word:strutto|-9,9
+word:stucco|10,-10
+word:stuck|-19,19
+word:studded|9,-9
 word:studenti|10,-10
-word:students|-5,5
-word:student|-3,3
-word:studio|-4,4
-word:study|6,-6
-word:stufa|5,-5
-word:stufetta|9,-9
-word:stuff|7,-7
-word:st|10,-10
-word:sua|15,-15
-word:subito|11,-11
-word:submariner|10,-10
-word:submitted|12,-12
-word:subscription|11,-11
-word:subsidy|6,-6
-word:subsonica|-15,15
-word:subs|-11,11
-word:sub|-22,22
-word:sue|18,-18
-word:sugar|-7,7
-word:suitcase|-15,15
-word:suite|-9,9
-word:suit|17,-17
-word:sui|4,-4
-word:sull|6,-6
+word:student|2,-2
+word:studio|-2,2
+word:study|-3,3
+word:stufetta|7,-7
+word:stump|-16,16
+word:st|3,-3
+word:sua|23,-23
+word:subito|10,-10
+word:sublet|7,-7
+word:submitted|8,-8
+word:subscription|9,-9
+word:subsonica|-19,19
+word:subs|-16,16
+word:sub|-24,24
+word:sucker|14,-14
+word:sud|8,-8
+word:sue|14,-14
+word:sugar|-16,16
+word:sugli|-11,11
+word:suitcase|-16,16
+word:suite|-15,15
+word:suit|15,-15
+word:sui|-2,2
+word:sulla|3,-3
+word:sull|12,-12
 word:sul|1,-1
-word:summer|8,-8
-word:sunglasses|16,-16
-word:sunrise|-10,10
-word:suocera|-4,4
-word:suoceri|6,-6
-word:suoi|15,-15
-word:suo|8,-8
-word:superare|-11,11
-word:superhost|-12,12
-word:supermercato|11,-11
-word:super|-9,9
-word:supper|-9,9
+word:summer|12,-12
+word:sumup|10,-10
+word:sunglasses|23,-23
+word:sunrise|-13,13
+word:sunscreen|8,-8
+word:suocera|-7,7
+word:suoi|14,-14
+word:superare|-10,10
+word:superenalotto|-4,4
+word:supermercato|8,-8
+word:supervision|8,-8
+word:supervisor|10,-10
+word:super|-12,12
+word:supper|-15,15
 word:supplier|-13,13
-word:suppli|6,-6
-word:supply|17,-17
-word:support|6,-6
-word:supposed_to|4,-4
-word:survey|5,-5
-word:sushi|7,-7
-word:susi|5,-5
-word:su|9,-9
-word:sveglia|-19,19
-word:svuotando|16,-16
-word:svuotato|13,-13
-word:swag|21,-21
-word:swap|5,-5
-word:swarovski|15,-15
-word:swears|10,-10
-word:sweepstake|10,-10
-word:sweep|6,-6
-word:sweets|11,-11
-word:swell|-9,9
-word:swimming|-7,7
-word:swing|-14,14
-word:swung|-20,20
-word:sw|-19,19
-word:sydney|-20,20
-word:s|3,-3
+word:supply|25,-25
+word:support|9,-9
+word:supposed_to|7,-7
+word:supposed|7,-7
+word:survey|9,-9
+word:surya|-7,7
+word:sushi|4,-4
+word:susi|8,-8
+word:su|7,-7
+word:sveglia|-14,14
+word:svuotando|9,-9
+word:svuotata|-6,6
+word:svuotato|8,-8
+word:swag|16,-16
+word:swam|-7,7
+word:swap|3,-3
+word:swarovski|14,-14
+word:sweets|12,-12
+word:swing|-8,8
+word:switch|9,-9
+word:swung|-10,10
+word:sw|-20,20
+word:sydney|-19,19
+word:synagogue|-9,9
+word:s|5,-5
 word:table_for|9,-9
-word:tablecloths|-15,15
+word:tablecloths|-14,14
 word:tables|-18,18
-word:tablets|11,-11
-word:tabs|-8,8
-word:tab|4,-4
-word:tacchetti|-26,26
-word:tacchi|16,-16
-word:tacco|-8,8
-word:taccuini|9,-9
-word:tachipirina|-12,12
-word:tacos|9,-9
-word:tagliacuci|20,-20
-word:tagliando|12,-12
-word:tagliate|-17,17
-word:tagliati|-24,24
-word:taglia|-2,2
-word:taglierina|11,-11
-word:taglio|7,-7
-word:tag|-19,19
-word:tail|-22,22
-word:takeaway|7,-7
-word:taken|9,-9
-word:takes|-12,12
-word:take|-10,10
-word:takings|6,-6
-word:talked|21,-21
-word:tally|-20,20
-word:tamales|-9,9
-word:tango|6,-6
-word:tank|-19,19
-word:tantum|10,-10
-word:tapes|7,-7
-word:tape|5,-5
-word:tapparella|8,-8
-word:tappeto|9,-9
-word:tappi|17,-17
-word:tap|-6,6
-word:taralli|-17,17
-word:tardi|-10,10
-word:targa|-13,13
-word:target_is|21,-21
-word:target_weight|-19,19
-word:target|11,-11
-word:tartufo|-11,11
-word:tassametro|9,-9
-word:tassa|3,-3
-word:tasselli|-5,5
-word:tasse|8,-8
-word:tasso|-22,22
+word:tablets|5,-5
+word:table|-7,7
+word:tab|10,-10
+word:tacchetti|-16,16
+word:tacchi|20,-20
+word:tacco|-11,11
+word:taccuino|12,-12
+word:tachipirina|-5,5
+word:tacos|4,-4
+word:tagliacuci|23,-23
+word:tagliando|8,-8
+word:tagliati|-22,22
+word:taglia|-3,3
+word:taglio|14,-14
+word:tagli|-11,11
+word:tags|4,-4
+word:tag|-17,17
+word:tahdig|-12,12
+word:tai_chi|-9,9
+word:tailor|7,-7
+word:tail|-17,17
+word:tai|-9,9
+word:takeaway|4,-4
+word:taken|12,-12
+word:takes|-18,18
+word:take|-7,7
+word:takings|15,-15
+word:takkies|9,-9
+word:talked|8,-8
+word:talk|6,-6
+word:tally|-16,16
+word:tank|-12,12
+word:tano|12,-12
+word:tantum|18,-18
+word:tape|10,-10
+word:tapis|-3,3
+word:tappeto|8,-8
+word:tappi|13,-13
+word:taralli|-8,8
+word:tardi|-16,16
+word:targa|-22,22
+word:target_is|17,-17
+word:target|7,-7
+word:tarot|13,-13
+word:tartufo|-16,16
+word:tasca|-3,3
+word:tassametro|10,-10
+word:tassa|5,-5
+word:tasselli|-14,14
+word:tasse|11,-11
+word:tasso|-11,11
 word:tasted|-11,11
 word:tastiera|7,-7
-word:tatami|-23,23
-word:tata|14,-14
-word:tate|8,-8
-word:taught|-8,8
-word:tavola|-10,10
-word:tax_pot|10,-10
-word:taxi|12,-12
-word:tax|14,-14
-word:taylor|17,-17
+word:tatami|-21,21
+word:tata|17,-17
+word:taught|-10,10
+word:tavola|-11,11
+word:tavolo|5,-5
+word:tax_bill|4,-4
+word:tax_pot|6,-6
+word:taxi|9,-9
+word:tax|3,-3
+word:taylor|12,-12
+word:tazzine|9,-9
+word:tb|9,-9
+word:teacher|-3,3
 word:teams|-10,10
-word:team|-7,7
-word:teatro|13,-13
-word:tea|19,-19
-word:tecnico|-3,3
-word:teddy|-9,9
-word:teglia|-9,9
-word:teglie|13,-13
-word:telaio|14,-14
-word:telai|-7,7
-word:tela|9,-9
-word:telecaster|14,-14
-word:telecomando|-8,8
-word:telepass|8,-8
-word:telescope|7,-7
-word:teli|5,-5
-word:tell|7,-7
-word:telma|-10,10
+word:team|-16,16
+word:teatro|4,-4
+word:tea|30,-30
+word:tecnico|-5,5
+word:teglia|-15,15
+word:telaio|9,-9
+word:tela|13,-13
+word:telecaster|19,-19
+word:telecomando|-18,18
+word:telefonate|-11,11
+word:telematico|11,-11
+word:telescope|16,-16
+word:teli|12,-12
+word:tell|8,-8
+word:telma|-16,16
+word:telo|18,-18
 word:tema|-18,18
-word:temi|-11,11
-word:tempi|-13,13
-word:tempo|-7,7
-word:tempted|9,-9
-word:temp|-5,5
-word:temu|9,-9
+word:temi|-10,10
+word:temperare|-17,17
+word:tempi|-7,7
+word:tempted|18,-18
+word:temp|-9,9
+word:temu|8,-8
 word:tenancy|9,-9
-word:tender|9,-9
-word:tende|13,-13
-word:tenere|15,-15
-word:tenerife|12,-12
-word:tentativo|-13,13
-word:tentato|8,-8
-word:tentazione|16,-16
-word:tent|13,-13
-word:teoria|-7,7
-word:terme|4,-4
-word:termica|7,-7
-word:terminale|-9,9
-word:terminal|-7,7
-word:termocamera|12,-12
-word:termometro|-9,9
-word:termostato|-15,15
-word:term|18,-18
-word:terrazza|-13,13
-word:terreno|8,-8
-word:terza|-8,8
-word:tesco|7,-7
-word:tesseramento|9,-9
-word:tessera|-6,6
-word:tested|-15,15
-word:testine|11,-11
-word:tests|-15,15
-word:test|-15,15
-word:tetto|-4,4
-word:textbooks|8,-8
-word:textbook|4,-4
-word:tex|8,-8
-word:te|-6,6
+word:tenant|2,-2
+word:tenda|-5,5
+word:tende|8,-8
+word:tenere|-6,6
+word:tenerife|15,-15
+word:tennis|14,-14
+word:tentativo|-10,10
+word:tentato|15,-15
+word:tentazione|12,-12
+word:tent|16,-16
+word:tenuta|-5,5
+word:teo|4,-4
+word:termica|10,-10
+word:terminale|-13,13
+word:terminal|-11,11
+word:termocamera|13,-13
+word:termostato|-14,14
+word:term|20,-20
+word:terza|-13,13
+word:terzo|3,-3
+word:tesi|-6,6
+word:tessera|-13,13
+word:testa|-6,6
+word:tested|-12,12
+word:tests|-12,12
+word:test|-9,9
+word:textbook|6,-6
 word:tfl|7,-7
-word:tg|-11,11
-word:thanksgiving|-8,8
-word:thanks|-5,5
-word:than|-7,7
-word:that|12,-12
-word:theatre|8,-8
-word:their|13,-13
-word:them|-6,6
+word:tg|-15,15
+word:thanksgiving|-12,12
+word:thanks|-8,8
+word:than|4,-4
+word:thats|-8,8
+word:that|17,-17
+word:the_end|7,-7
+word:the_goal|-8,8
+word:theatre|7,-7
+word:their|14,-14
+word:them|-2,2
 word:then|-9,9
-word:theory_test|6,-6
-word:theo|16,-16
-word:there|16,-16
-word:thermal|11,-11
-word:thermomix|14,-14
-word:they|-3,3
-word:the|2,-2
-word:things|3,-3
-word:thinking|-3,3
-word:thinkpad|-28,28
-word:thinks|6,-6
-word:think|24,-24
-word:this|-4,4
-word:thomann|11,-11
-word:thor|-6,6
-word:those|8,-8
-word:thought|10,-10
-word:threaded|8,-8
-word:threading|6,-6
-word:thread|-17,17
-word:threatening|11,-11
-word:threw|-4,4
-word:through|8,-8
-word:thru|6,-6
-word:thumb|8,-8
-word:tibetana|12,-12
+word:theory|-9,9
+word:theo|11,-11
+word:there|19,-19
+word:thermal|12,-12
+word:thermomix|13,-13
+word:they_want|-4,4
+word:they|11,-11
+word:things|6,-6
+word:thing|-11,11
+word:thinking|8,-8
+word:thinkpad|-18,18
+word:thinks|8,-8
+word:think|18,-18
+word:third|-5,5
+word:this|-3,3
+word:thor|-16,16
+word:thought|12,-12
+word:though|-5,5
+word:threading|7,-7
+word:thread|-10,10
+word:threatening|10,-10
+word:thrifted|12,-12
+word:throat|7,-7
+word:thyronorm|-9,9
+word:th|-10,10
+word:tibetana|13,-13
+word:ticket_aperti|-9,9
 word:tickets_closed|-14,14
-word:tickets|9,-9
-word:ticket|4,-4
+word:tickets|15,-15
+word:ticket|-4,4
 word:tide|-13,13
-word:tiger|6,-6
+word:tigers|-14,14
+word:tiger|7,-7
 word:tight|11,-11
-word:tiktok|-18,18
-word:tiles|-9,9
-word:till|26,-26
-word:tilo|-17,17
-word:timbri|-8,8
-word:timbro|-5,5
-word:timer|-24,24
-word:times|6,-6
-word:time|-10,10
-word:timido|-20,20
-word:tim|-18,18
-word:tino|-18,18
-word:tins|18,-18
-word:tinta|-13,13
-word:tin|7,-7
-word:tipografia|6,-6
-word:tipo|-16,16
-word:tipped|5,-5
-word:tips|4,-4
-word:tirare|6,-6
-word:tiratura|-23,23
-word:tira|15,-15
-word:tire|-10,10
-word:tirocinio|-11,11
-word:tiroide|-11,11
-word:titolare|7,-7
-word:tix|11,-11
-word:tizio|6,-6
-word:to_be|-5,5
-word:to_pay|10,-10
-word:toast|10,-10
-word:toefl|-27,27
-word:toelettatura|7,-7
-word:toe|8,-8
-word:together|4,-4
-word:tokens|9,-9
-word:tokyo|8,-8
-word:told|25,-25
-word:tolerance|-15,15
-word:tolleranza|-15,15
-word:tolls|10,-10
-word:toll|8,-8
-word:tolti|-14,14
-word:tolto|-15,15
-word:tombola|4,-4
-word:tonalita|-17,17
-word:tondo|-14,14
-word:toner|-10,10
-word:toni|11,-11
-word:ton|-11,11
-word:too_dear|11,-11
-word:took|1,-1
-word:toolstation|10,-10
+word:tiktok|-23,23
+word:tiles|-5,5
+word:till|18,-18
+word:tilo|-15,15
+word:til|-6,6
+word:timbrato|-17,17
+word:timbri|-13,13
+word:timer|-16,16
+word:times|7,-7
+word:time|-11,11
+word:timido|-17,17
+word:tim|-15,15
+word:tina|6,-6
+word:tino|-13,13
+word:tins|12,-12
+word:tinta|-10,10
+word:tint|10,-10
+word:tin|10,-10
+word:tip_jar|9,-9
+word:tipografia|5,-5
+word:tipo|-20,20
+word:tipped|-6,6
+word:tip|2,-2
+word:tirati|8,-8
+word:tirato|9,-9
+word:tiratura|-21,21
+word:tira|14,-14
+word:tires|6,-6
+word:tire|-11,11
+word:tiroide|-9,9
+word:tix|8,-8
+word:tizio|14,-14
+word:to_be|-12,12
+word:to_pay|12,-12
+word:toast|7,-7
+word:toefl|-20,20
+word:toe|16,-16
+word:together|8,-8
+word:told|28,-28
+word:tolerance|-16,16
+word:tolleranza|-24,24
+word:tolls|14,-14
+word:toll|13,-13
+word:tolti|-13,13
+word:tolto|-8,8
+word:tomatoes|6,-6
+word:tomato|-7,7
+word:tombola|10,-10
+word:tonalita|-22,22
+word:tonde|-18,18
+word:tondo|-12,12
+word:toner|-18,18
+word:tonic|5,-5
+word:tonno|7,-7
+word:ton|-5,5
+word:too_dear|10,-10
+word:took|-4,4
+word:toolstation|11,-11
 word:tools|-13,13
-word:tooth_fairy|12,-12
-word:tooth|13,-13
-word:too|14,-14
-word:top_up|2,-2
-word:topped_up|10,-10
-word:topup|11,-11
-word:top|-12,12
-word:torch|4,-4
-word:torcia|9,-9
-word:torino|9,-9
-word:tornare|-6,6
-word:tornata|-9,9
-word:tornati|-4,4
-word:tornato|-8,8
-word:torneo|17,-17
-word:torque|-10,10
-word:torte|-6,6
-word:torvast|-11,11
-word:tosto|-20,20
-word:total_tools|8,-8
-word:total|-3,3
-word:totes|-9,9
-word:toto|9,-9
-word:touch|-12,12
-word:tourist|18,-18
-word:tournament|-27,27
-word:tour|-6,6
-word:tovaglie|-12,12
-word:towards|8,-8
-word:toward|10,-10
-word:towels|7,-7
-word:towel|12,-12
-word:town|11,-11
-word:toy|5,-5
-word:tracking|-19,19
-word:track|-5,5
-word:trade|14,-14
-word:traduzione|12,-12
-word:traghetto|-7,7
-word:trailer|-12,12
-word:trail|-12,12
-word:trainer|11,-11
-word:training|10,-10
-word:train|8,-8
-word:tramezzini|-9,9
-word:tramezzino|11,-11
-word:trampoline|11,-11
-word:transferred|4,-4
-word:transfer|16,-16
-word:transmission|9,-9
-word:transport|-5,5
-word:trap|-16,16
-word:trasferiti|9,-9
-word:trasferta|-5,5
-word:trash|15,-15
-word:trasmittanza|-18,18
-word:trattabili|16,-16
+word:tooth_fairy|14,-14
+word:tooth|11,-11
+word:too|-3,3
+word:topped_up|6,-6
+word:topped|10,-10
+word:top|-11,11
+word:torch|11,-11
+word:torcia|10,-10
+word:tornare|-7,7
+word:tornata|-13,13
+word:tornato|-4,4
+word:torna|9,-9
+word:torneo|10,-10
+word:tornio|12,-12
+word:torque|-12,12
+word:torta|-6,6
+word:torte|-17,17
+word:torvast|-9,9
+word:tosaerba|9,-9
+word:tosca|8,-8
+word:tosto|-16,16
+word:totale|3,-3
+word:total|-7,7
+word:totes|-11,11
+word:tote|9,-9
+word:toto|8,-8
+word:touch|-10,10
+word:tourist|13,-13
+word:tournament|-19,19
+word:tour|-5,5
+word:tovaglie|-22,22
+word:towards|5,-5
+word:towed|10,-10
+word:to|-1,1
+word:tracking|-13,13
+word:track|-6,6
+word:tractor|-7,7
+word:trader_joes|6,-6
+word:trade|4,-4
+word:traeger|12,-12
+word:traghetto|3,-3
+word:traguardo|7,-7
+word:trailer|-8,8
+word:train_fare|14,-14
+word:training|-10,10
+word:train|-5,5
+word:tramezzini|-11,11
+word:tranquillo|-9,9
+word:transcript|7,-7
+word:transferred|16,-16
+word:transfer|9,-9
+word:transit|13,-13
+word:translation|3,-3
+word:traps|6,-6
+word:trap|-10,10
+word:trasferimento|8,-8
+word:trasferiti|2,-2
+word:trasferito|4,-4
+word:trasferta|8,-8
+word:trattabili|17,-17
 word:trattato|8,-8
-word:trattenuta|14,-14
-word:trattoria|4,-4
-word:travel_insurance|8,-8
-word:travel|20,-20
-word:tray|6,-6
-word:tra|-4,4
-word:treadmill|-4,4
-word:treated|8,-8
-word:treatment|-4,4
-word:treats|9,-9
-word:tree|-4,4
-word:trek|-11,11
-word:tremiti|15,-15
+word:trattenuta|11,-11
+word:trattore|8,-8
+word:trattoria|9,-9
+word:travel_insurance|11,-11
+word:travel|16,-16
+word:trays|13,-13
+word:tra|-2,2
+word:tread|-15,15
+word:treated|10,-10
+word:treatment|7,-7
+word:trees|-10,10
+word:tree|8,-8
+word:trekking|-9,9
+word:trek|-17,17
+word:tremiti|20,-20
+word:trench|16,-16
 word:treno|-15,15
-word:trento|-15,15
-word:tressette|-13,13
-word:tre|12,-12
-word:tribuna|8,-8
-word:tributo|-7,7
-word:tried|8,-8
-word:trigliceridi|-10,10
-word:trilocale|18,-18
-word:trimestre|3,-3
-word:trim|5,-5
-word:trips|-15,15
+word:trento|-13,13
+word:trials|-11,11
+word:trial|11,-11
+word:tribunale|5,-5
+word:tributo|-12,12
+word:tried|15,-15
+word:trigliceridi|-17,17
+word:trilocale|12,-12
+word:trimestre|12,-12
+word:trim|6,-6
+word:trips|-9,9
 word:trip|7,-7
-word:triste|-9,9
-word:trivia_night|-13,13
-word:trivia|-10,10
-word:troppo|10,-10
+word:trisnonno|-15,15
+word:triste|-10,10
+word:trivia_night|-8,8
+word:trivia|-5,5
+word:trolley|-20,20
+word:troncatrice|18,-18
+word:troppo|20,-20
 word:trousers|9,-9
-word:trovati|6,-6
-word:trovato|3,-3
-word:trova|11,-11
-word:truck|3,-3
-word:trust|12,-12
-word:trying|10,-10
-word:tryna|9,-9
-word:tsh|-9,9
-word:tsp|20,-20
-word:tubes|9,-9
-word:tube|11,-11
-word:tubo|-10,10
-word:tuition|-5,5
-word:tuk_tuk|10,-10
-word:tuk|22,-22
-word:tulips|-15,15
-word:tulle|7,-7
-word:tuned|-18,18
+word:trovato|-13,13
+word:trowel|6,-6
+word:trucco|11,-11
+word:truck|-5,5
+word:trying|14,-14
+word:tryna|6,-6
+word:try|-4,4
+word:tsh|-14,14
+word:tsp|17,-17
+word:tubes|4,-4
+word:tube|10,-10
+word:tubi|-8,8
+word:tubo|-15,15
+word:tubs|16,-16
+word:tucked|7,-7
+word:tuffi|-13,13
+word:tuk|12,-12
+word:tulips|-13,13
+word:tuned|-21,21
 word:tune|-9,9
-word:tunnel|8,-8
-word:turco|8,-8
-word:turisti|4,-4
-word:turkey|14,-14
-word:turkish|8,-8
-word:turned|11,-11
-word:turno|-2,2
-word:turns|-5,5
-word:turn|-17,17
-word:tuta|-14,14
-word:tutoring|4,-4
+word:tuning|-8,8
+word:tunnels|22,-22
+word:tunnel|9,-9
+word:turco|14,-14
+word:turkey|-8,8
+word:turn_off|-12,12
+word:turned_down|11,-11
+word:turno|-6,6
+word:turn|-18,18
+word:tuta|-21,21
+word:tutoring|5,-5
 word:tutor|9,-9
-word:tutta|-4,4
-word:tutte_le|-8,8
-word:tutti_i|-18,18
-word:tutti|-3,3
-word:tutto|9,-9
-word:tv|20,-20
-word:twice|-14,14
-word:twine|8,-8
-word:twins|-7,7
-word:twin|-7,7
-word:type|-12,12
-word:tyre_pressure|-9,9
-word:tyres|-22,22
-word:tyre|-7,7
-word:t|3,-3
-word:uber|12,-12
-word:udemy|8,-8
-word:udienza|-12,12
-word:ue|8,-8
-word:ufficio|14,-14
-word:uffizi|-7,7
+word:tutta|-7,7
+word:tutte_le|-6,6
+word:tutti_i|-13,13
+word:tutti|-15,15
+word:tutto|4,-4
+word:tv|5,-5
+word:twice|-5,5
+word:twine|7,-7
+word:twins|-10,10
+word:twin|-8,8
+word:twitch|8,-8
+word:two|5,-5
+word:type|-17,17
+word:tyre_pressure|-8,8
+word:tyres|-21,21
+word:uber|15,-15
+word:udienza|-10,10
+word:ufficio|12,-12
+word:uffizi|-8,8
 word:ugello|-14,14
-word:ugo|15,-15
-word:ukulele|8,-8
-word:uk|7,-7
+word:ugo|9,-9
 word:ulivi|-7,7
-word:ultimo|-21,21
-word:ultrasound|12,-12
-word:uma|9,-9
-word:umbrella|13,-13
+word:ultima|-5,5
+word:ultimo|-15,15
+word:ultrasound|11,-11
+word:umbrella|11,-11
 word:umidita|-32,32
-word:umido|5,-5
-word:una|2,-2
-word:unbelievable|21,-21
-word:unblocker|9,-9
-word:uncinetto|-13,13
+word:umore|-15,15
+word:um|9,-9
+word:una|-1,1
+word:unbelievable|12,-12
+word:uncinetto|-8,8
+word:uncle|-5,5
 word:underfoot|-20,20
-word:under|-3,3
-word:unghie|15,-15
-word:unico|4,-4
-word:unicycle|-14,14
-word:unieuro|6,-6
-word:uniforms|-9,9
-word:union|7,-7
-word:united|-13,13
-word:universal_credit|10,-10
+word:under|-8,8
+word:unemployment|5,-5
+word:unghie|11,-11
+word:unico|9,-9
+word:unicycle|-20,20
+word:unieuro|8,-8
+word:uniforms|-13,13
+word:uniform|13,-13
+word:union|4,-4
+word:unisalute|4,-4
+word:united|-12,12
+word:units|7,-7
+word:unit|5,-5
+word:universal_credit|11,-11
 word:universal|10,-10
-word:universita|4,-4
-word:university|7,-7
-word:unlimited|8,-8
-word:uno|-4,4
-word:unpaid|10,-10
-word:until|-4,4
+word:uno|-3,3
+word:unpaid|8,-8
+word:until|-13,13
 word:un|3,-3
 word:uomo|-9,9
-word:uova|-11,11
-word:update|6,-6
-word:upgrade|16,-16
-word:upi|7,-7
-word:upstairs|4,-4
-word:urania|13,-13
-word:urgent_care|5,-5
-word:urgent|6,-6
-word:urico|-10,10
-word:usata|25,-25
-word:usate|6,-6
-word:usato|31,-31
-word:uscita|14,-14
-word:usciti|-13,13
-word:uscito|3,-3
-word:used|16,-16
-word:usually|17,-17
-word:us|-11,11
-word:utilities|7,-7
-word:utili|11,-11
-word:vacanza|14,-14
-word:vacanze|15,-15
-word:vaccini|-9,9
-word:vaccino|10,-10
-word:vado|20,-20
-word:vagone|-23,23
-word:valentines|12,-12
-word:valentino|-17,17
+word:uova|-9,9
+word:update|9,-9
+word:upgrade|25,-25
+word:uprights|-14,14
+word:ups|-5,5
+word:up|-1,1
+word:urico|-18,18
+word:uric|-14,14
+word:usata|20,-20
+word:usate|11,-11
+word:usato|25,-25
+word:usb_c|7,-7
+word:usb|8,-8
+word:uscire|-6,6
+word:uscita|9,-9
+word:usciti|-8,8
+word:used|18,-18
+word:use|3,-3
+word:uso|-10,10
+word:usually|8,-8
+word:us|-8,8
+word:uvb|9,-9
+word:u|-5,5
+word:vacanza|8,-8
+word:vacanze|10,-10
+word:vaccino|12,-12
+word:vagone|-19,19
+word:valentines|7,-7
+word:valentino|-12,12
 word:valeted|-10,10
-word:vale|8,-8
-word:valigia|-10,10
-word:valle|-17,17
-word:valore|16,-16
+word:vale|11,-11
+word:valle|-12,12
+word:valore|5,-5
 word:valued|6,-6
-word:value|-24,24
+word:value|-25,25
 word:valuto|10,-10
-word:valvole|8,-8
-word:vanno|12,-12
-word:vano|-17,17
+word:valzer|-8,8
+word:vano|-25,25
 word:vans|-13,13
-word:van|-6,6
-word:vaporetto|-7,7
-word:varenyky|-14,14
-word:varroa|-7,7
-word:vaso|-7,7
+word:van|4,-4
+word:vaporetto|-6,6
+word:vaschette|-9,9
+word:vasetti|-7,7
+word:vasi|6,-6
+word:vaso|-5,5
 word:vat_return|-10,10
-word:vat|10,-10
-word:va|-19,19
-word:ve_got|-9,9
-word:vecchia|-3,3
-word:vecchie|-18,18
+word:vat|13,-13
+word:va|-15,15
+word:vecchia|-6,6
+word:vecchie|-20,20
 word:vecchio|-14,14
-word:vedere|-9,9
-word:vede|10,-10
-word:vediamo|13,-13
-word:veg_box|6,-6
-word:vegas|17,-17
-word:veg|8,-8
+word:vecchi|5,-5
+word:vedere|-10,10
+word:vede|12,-12
+word:vediamo|15,-15
+word:vegas|14,-14
+word:veg|7,-7
 word:velcro|10,-10
-word:vende|9,-9
-word:vendita|8,-8
+word:veliero|12,-12
+word:velluto|-8,8
+word:veloce|-9,9
 word:vendono|8,-8
-word:vendor|14,-14
-word:venduta|4,-4
-word:venduti|5,-5
-word:venduto|17,-17
-word:vengono|5,-5
-word:venmo|6,-6
-word:ventose|-17,17
-word:venue|5,-5
-word:venuto|-8,8
-word:vera|14,-14
-word:verdi|-7,7
-word:verifiche|-11,11
+word:vendor|11,-11
+word:venduta|5,-5
+word:venduti|10,-10
+word:venduto|11,-11
+word:veneer|13,-13
+word:vengono|6,-6
+word:venmo|5,-5
+word:ventose|-23,23
+word:venue|8,-8
+word:venuta|-4,4
+word:venute|-10,10
+word:vera|19,-19
+word:verbale|-8,8
+word:verbalizzato|-13,13
+word:verdura|8,-8
+word:verifica|-9,9
+word:verifiche|-8,8
+word:vermont|9,-9
+word:vernice|4,-4
 word:verona|-8,8
-word:verrebbe|5,-5
-word:versare|4,-4
-word:versati|7,-7
-word:versato|1,-1
-word:very|-3,3
-word:vesa|-25,25
-word:vespa|-3,3
-word:vestiti|-10,10
-word:vestito|3,-3
-word:vestry|-23,23
-word:vet_bill|6,-6
-word:veterinario|14,-14
-word:vetrata|-19,19
-word:vetrina|-16,16
-word:vetri|7,-7
-word:vetro|-12,12
-word:vets|-14,14
-word:vettura|-13,13
-word:vet|13,-13
+word:verrebbe|11,-11
+word:versare|5,-5
+word:versato|3,-3
+word:vers|12,-12
+word:very|4,-4
+word:vesa|-23,23
+word:vestito|13,-13
+word:vestry|-18,18
+word:veterinario|5,-5
+word:vetrata|-8,8
+word:vetrina|-8,8
+word:vetro|-11,11
+word:vet|7,-7
 word:ve|15,-15
-word:vhf|-23,23
-word:viaggi|-11,11
-word:viale|-18,18
-word:via|8,-8
-word:vicina|14,-14
-word:vicino|10,-10
-word:viene|23,-23
-word:vienna|-16,16
-word:viewers|-10,10
+word:vhf|-20,20
+word:viaggio|9,-9
+word:viaggi|-21,21
+word:via|-2,2
+word:vicina|10,-10
+word:vicino|8,-8
+word:videoispezione|15,-15
+word:video|-6,6
+word:viene|19,-19
+word:vienna|-8,8
 word:vincitore|11,-11
-word:vinci|8,-8
-word:vinile|11,-11
-word:vino|-6,6
-word:vintage|12,-12
+word:vinci|5,-5
+word:vinile|9,-9
+word:vino|-5,5
+word:vintage|6,-6
 word:vinted|13,-13
-word:vinte|-9,9
-word:vinti|8,-8
-word:vinto|-4,4
-word:visa|-13,13
-word:visita_guidata|-14,14
-word:visita_medica|11,-11
-word:visitati|-10,10
-word:visita|10,-10
-word:visite|-15,15
-word:visits|-23,23
-word:visit|11,-11
-word:viso|10,-10
-word:vista|5,-5
-word:viste|8,-8
-word:visto|9,-9
-word:visual|-19,19
-word:vitamins|8,-8
-word:vita|-13,13
-word:vitello|14,-14
-word:viti|6,-6
-word:vito|7,-7
-word:vit|-5,5
+word:vinte|-11,11
+word:vinto|-2,2
+word:vinyl|13,-13
+word:viola|-12,12
+word:visa|-17,17
+word:visita_guidata|-7,7
+word:visitati|-9,9
+word:visita|-4,4
+word:visite|-20,20
+word:visits|-24,24
+word:visit|12,-12
+word:viso|11,-11
+word:vista|9,-9
+word:viste|7,-7
+word:visto|8,-8
+word:visual|-20,20
+word:vitamina|-9,9
+word:vitamins|10,-10
+word:vitamin|5,-5
+word:vita|-11,11
+word:vitto|8,-8
+word:vit|-12,12
 word:vivaio|4,-4
-word:vivere|11,-11
-word:vivo|7,-7
-word:vlan|-21,21
-word:vo_2_max|-11,11
-word:vocab|-16,16
-word:voce_andata|-13,13
-word:voce|6,-6
-word:vodafone|14,-14
-word:vogliono|-4,4
-word:volantini|11,-11
-word:volantino|10,-10
-word:volate|-14,14
-word:volato|-17,17
+word:vivere|13,-13
+word:vlan|-14,14
+word:vocab|-17,17
+word:voce|-5,5
+word:vodafone|15,-15
+word:vogliono|4,-4
+word:voglio|-2,2
+word:vojo|13,-13
+word:volantini|10,-10
+word:volantino|12,-12
+word:volato|-14,14
 word:volevano|12,-12
-word:voleva|10,-10
-word:volevo|6,-6
-word:voli|19,-19
-word:volta|-5,5
-word:volte|-14,14
-word:volume|-12,12
-word:volumi|-10,10
-word:vongole|12,-12
-word:vonno|10,-10
-word:vorrebbero|5,-5
-word:vorrei|14,-14
-word:voto|-10,10
+word:voleva|4,-4
+word:voli|16,-16
+word:volontario|8,-8
+word:volta|-18,18
+word:volte|-7,7
+word:volumi|-9,9
+word:vorrei|10,-10
+word:voto|-17,17
 word:voucher|-3,3
-word:vo|-16,16
-word:vs|-9,9
-word:vuole|3,-3
-word:vuoto|7,-7
-word:v|18,-18
-word:wacom|7,-7
-word:waffle|6,-6
-word:wages|22,-22
-word:wage|5,-5
-word:wahl|10,-10
-word:waist|-14,14
-word:wait_for_sale|5,-5
-word:waited|-9,9
-word:waiting_for|-7,7
+word:vs|-8,8
+word:vuole|4,-4
+word:vuoto|8,-8
+word:v|11,-11
+word:wages|14,-14
+word:wage|6,-6
+word:waist|-12,12
+word:wait_for_sale|9,-9
+word:waited|-13,13
+word:waiting_for|-8,8
 word:waiting_on|-7,7
-word:waiting|-5,5
-word:wait|5,-5
-word:walked|-6,6
-word:walker|5,-5
-word:walking|8,-8
-word:walk|-11,11
+word:waiting|-8,8
+word:wait|12,-12
+word:walk_in|-9,9
+word:walked|4,-4
+word:walking|9,-9
+word:walk|-18,18
 word:wallet|22,-22
-word:walling|-14,14
-word:wall|6,-6
-word:wand|12,-12
-word:wanna|-7,7
-word:want_to|-6,6
-word:wanted|11,-11
+word:walling|-13,13
+word:wall|3,-3
+word:wanda|8,-8
+word:wanna|-13,13
+word:wanted|12,-12
 word:wanting|13,-13
-word:wants|12,-12
-word:wardrobes|8,-8
-word:ward|-15,15
-word:warehouse|4,-4
-word:warfarin|-15,15
-word:warm|-18,18
-word:warranty|12,-12
-word:washer|5,-5
-word:wash|3,-3
-word:waste|10,-10
-word:was|5,-5
-word:watch_battery|-24,24
-word:watch|-6,6
-word:water_company|8,-8
-word:water_heater|-8,8
-word:waterproofs|9,-9
-word:water|-1,1
-word:watt|7,-7
-word:wave|-12,12
-word:wax|14,-14
+word:wants|7,-7
+word:want|-1,1
+word:wardrobe|-8,8
+word:ward|-17,17
+word:warehouse|8,-8
+word:warfarin|-19,19
+word:warhammer|5,-5
+word:warm|-9,9
+word:warranty|6,-6
+word:warrington|-14,14
+word:wasnt|4,-4
+word:wasted|10,-10
+word:waste|9,-9
+word:watch_battery|-15,15
+word:watching|7,-7
+word:water_bill|3,-3
+word:water_company|5,-5
+word:water_rates|8,-8
+word:watercolours|-11,11
+word:water|-2,2
+word:wattle|-10,10
+word:watt|5,-5
+word:wax|15,-15
 word:way|4,-4
-word:weber|13,-13
+word:wc|9,-9
+word:wean|-15,15
+word:webbing|10,-10
+word:weber|18,-18
 word:webinar|-17,17
-word:website|6,-6
-word:wedding|-5,5
-word:weekend|20,-20
-word:weekly|12,-12
-word:weeks|-6,6
-word:week|6,-6
-word:wee|-10,10
-word:weigh_in|-9,9
-word:weighed_in|13,-13
-word:weighs|-13,13
-word:weights|8,-8
-word:weight|-19,19
-word:weigh|-23,23
-word:wellies|7,-7
-word:well|4,-4
-word:welsh|13,-13
-word:went_halves|8,-8
-word:went_out|6,-6
-word:went|3,-3
+word:website|10,-10
+word:weddings|-13,13
+word:wedding|-3,3
+word:weekend|15,-15
+word:weekly|21,-21
+word:weeks|4,-4
+word:week|-5,5
+word:wee|-6,6
+word:weighed_in|7,-7
+word:weighed|9,-9
+word:weighs|-11,11
+word:weighted|9,-9
+word:weight|-23,23
+word:weigh|-20,20
+word:welcome|10,-10
+word:welding|10,-10
+word:wellies|5,-5
+word:well|10,-10
+word:went_halves|13,-13
+word:went_in|5,-5
+word:went_through|4,-4
+word:went_up|5,-5
+word:went|-4,4
 word:were|3,-3
-word:we|-2,2
-word:what|3,-3
-word:wheelchairs|-15,15
-word:wheelchair|6,-6
-word:wheels|-17,17
-word:wheel|-10,10
-word:when|-8,8
-word:where|9,-9
-word:whetstone|7,-7
-word:which|7,-7
-word:while|-9,9
-word:whip_round|8,-8
-word:whiting|-10,10
+word:western|-9,9
+word:west|4,-4
+word:wetsuit|-10,10
+word:wet|-4,4
+word:wharf|7,-7
+word:what|-6,6
+word:wheelchairs|-14,14
+word:wheels|-11,11
+word:which|6,-6
+word:while|-14,14
+word:whisky|5,-5
+word:white|12,-12
+word:whiting|-12,12
 word:wholesale_order|-11,11
-word:wholesale|8,-8
-word:whole|-10,10
-word:who|-10,10
-word:wickes|16,-16
-word:wide|-17,17
-word:widow_s_pension|9,-9
-word:widow|9,-9
+word:whole|-13,13
+word:who|-13,13
+word:why|-6,6
+word:wibble|-15,15
+word:wickes|21,-21
+word:wide|-5,5
+word:widow_s_pension|7,-7
+word:widow|12,-12
 word:wife|2,-2
-word:wifi|9,-9
-word:wig|6,-6
-word:will_be|15,-15
-word:willhaben|10,-10
-word:will|19,-19
-word:windows|17,-17
-word:window|-2,2
-word:windscreen|6,-6
-word:wind|-8,8
-word:wing|8,-8
-word:winter_boots|6,-6
-word:win|6,-6
+word:wig|5,-5
+word:will_be|13,-13
+word:willhaben|12,-12
+word:williams|-9,9
+word:will|18,-18
+word:window_cleaner|7,-7
+word:windows|14,-14
+word:window|4,-4
+word:wind|-16,16
+word:wine|15,-15
+word:winter|9,-9
+word:win|5,-5
 word:wiper_blades|-6,6
-word:wiper|-5,5
-word:wired|6,-6
-word:wise|4,-4
-word:wishlists|-13,13
-word:wishlist|-12,12
+word:wiper|-8,8
+word:wired|9,-9
+word:wire|3,-3
+word:wisc|7,-7
+word:wise|2,-2
+word:wishlist|-9,9
 word:wish|9,-9
-word:with_a|6,-6
-word:withdrawal|5,-5
-word:withdrawn|-6,6
-word:withdrew|8,-8
-word:within|4,-4
-word:without|-12,12
-word:with|-1,1
-word:wit|-15,15
-word:woke|-10,10
-word:woman|11,-11
+word:with_a|-6,6
+word:withdrawal|8,-8
+word:withdrawn|-13,13
+word:withdrew|7,-7
+word:within|9,-9
+word:without|-6,6
+word:with|-3,3
+word:wks|7,-7
+word:wk|-15,15
+word:woman|7,-7
 word:wont|14,-14
-word:won|10,-10
-word:words|-14,14
-word:worked|-10,10
-word:worker|-10,10
-word:workshop|11,-11
-word:work|-4,4
-word:world|7,-7
-word:wormer|4,-4
-word:worth_of|5,-5
-word:worth|6,-6
-word:would_be|18,-18
-word:would_cost|6,-6
-word:would_have|-13,13
-word:wouldnt|18,-18
-word:would|2,-2
-word:wrapping_paper|8,-8
-word:wrapping|8,-8
+word:won|7,-7
+word:wool|-3,3
+word:words|-16,16
+word:worked|-5,5
+word:worksheets|-9,9
+word:workshop|9,-9
+word:work|-3,3
+word:wormer|12,-12
+word:worth|16,-16
+word:would_be|21,-21
+word:would_cost|3,-3
+word:would_have|-9,9
+word:wouldnt|20,-20
 word:wrap|8,-8
-word:wreath|-8,8
-word:wrist|-6,6
-word:writer|9,-9
-word:write|-11,11
-word:written|-7,7
-word:wrote|-24,24
-word:ws|-21,21
-word:w|-3,3
+word:wreath|-9,9
+word:write|-12,12
+word:written|-9,9
+word:wrong|-10,10
+word:wrote|-19,19
+word:ws|-17,17
+word:w|-6,6
 word:xa|-10,10
-word:xl|-13,13
-word:xmas|11,-11
-word:xx|-19,19
-word:x|8,-8
-word:yamaha|21,-21
-word:yard|4,-4
-word:yaris|-19,19
-word:yarn|6,-6
-word:yasmin|16,-16
-word:years|3,-3
-word:year|7,-7
-word:yet|15,-15
-word:yield|-10,10
-word:yikes|15,-15
-word:yoga|8,-8
-word:yogurt|-16,16
-word:york|7,-7
-word:young|-9,9
-word:you|4,-4
-word:yr|12,-12
-word:y|-13,13
-word:zaino|-3,3
-word:zane|15,-15
-word:zanzariera|7,-7
-word:zara|-7,7
-word:zavorra|-12,12
-word:zelle|18,-18
-word:zeno|14,-14
-word:zia|13,-13
-word:zii|12,-12
-word:zio|4,-4
-word:zip_code|-12,12
-word:zips|11,-11
-word:zip|-7,7
-word:zoccoli|9,-9
+word:xbox|5,-5
+word:xe|-15,15
+word:xl|-17,17
+word:xmas|10,-10
+word:xx|-22,22
+word:x|10,-10
+word:yamaha|18,-18
+word:yaris|-11,11
+word:yarn|16,-16
+word:yasmin|9,-9
+word:year_old|5,-5
+word:years|6,-6
+word:year|-2,2
+word:yellow|6,-6
+word:yet|7,-7
+word:yikes|9,-9
+word:yoga|9,-9
+word:yogurt|-21,21
+word:you_can_eat|9,-9
+word:young|-3,3
+word:your|6,-6
+word:you|5,-5
+word:y|-7,7
+word:zaino|-5,5
+word:zane|13,-13
+word:zanzare|9,-9
+word:zara|5,-5
+word:zelle|13,-13
+word:zeno|10,-10
+word:zia|20,-20
+word:zii|9,-9
+word:zio|7,-7
+word:zip_code|-10,10
+word:zip|-8,8
 word:zoe|-13,13
-word:zomato|9,-9
-word:zona|-12,12
-word:zone|14,-14
-word:zoom|6,-6
-word:zooplus|14,-14
-word:zoo|18,-18
-word:zorp|-22,22
-word:zs|-15,15
-word:zucchero|-12,12
-word:zumba|9,-9
-word:zv|15,-15
-word:zzz|-17,17
+word:zona|-11,11
+word:zone|11,-11
+word:zoo|16,-16
+word:zorp|-15,15
+word:ztl|7,-7
+word:zzz|-16,16
+word:z|-14,14
 `,
 };
