@@ -1,5 +1,6 @@
 import type {Findings} from '../findings';
 import {isLeftToPay} from '../money/prices';
+import {plays} from '../text/token';
 import {type Kind, KINDS} from './kinds';
 
 const mayBeOwed = ({sentence: {has}, dates}: Findings): unknown =>
@@ -20,6 +21,18 @@ const mayBeOwed = ({sentence: {has}, dates}: Findings): unknown =>
 
 const mayBeTransfer = ({sentence: {has}}: Findings): unknown =>
   has.transfer ?? has.wallet ?? has.walletId ?? has.take ?? has.spend;
+
+/** "Enel ha prelevato", "was withdrawn for my premium": a debit, and no cash for the writer. */
+const isDebit = ({sentence: {tokens, has}}: Findings): unknown =>
+  has.transfer === 'withdraw' &&
+  (has.bill ?? has.expense) &&
+  tokens.some(
+    ({is, prev}) =>
+      is.transfer === 'withdraw' &&
+      plays(prev, 'copula', 'auxiliary', 'thirdPerson') &&
+      !prev.is.self &&
+      !prev.prev.is.self,
+  );
 
 /** Where what is left to pay has a figure of its own, the amount is what was paid. */
 const isPartPaid = ({sentence, figures, amount}: Findings): boolean =>
@@ -42,6 +55,8 @@ export const withinLimits = (odds: number[], findings: Findings): number[] => {
   }
   if (!mayBeTransfer(findings)) {
     shift(odds, 'transfer', 'unclear');
+  } else if (isDebit(findings)) {
+    shift(odds, 'transfer', 'expense');
   }
   return odds;
 };
