@@ -67,6 +67,12 @@ describe('under a category that the user chose', () => {
     });
   });
 
+  test('what somebody paid is no income', () => {
+    expect(
+      read('my wife paid 40 euros for dinner', {category: 'money'}).type,
+    ).toBe('expense');
+  });
+
   test('a bill stays unpaid', () => {
     expect(read('gas bill 80 due Friday', {category: 'money'})).toMatchObject({
       type: null,

@@ -72,6 +72,9 @@ test.each([
   'dinner 60 euros, split with Anna',
   'lunch 12 euros and a taxi 20 dollars',
   'my wife paid 40 euros for dinner',
+  'Dad paid 30 for the taxi',
+  'Anna paid 25 for lunch',
+  'Luca ha pagato 30 euro la cena',
   'paghetta 25',
   'sold the bike for 100 and bought a helmet for 40',
 ])('%s is not booked without a question', text => {

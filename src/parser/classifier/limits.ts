@@ -34,6 +34,22 @@ const isDebit = ({sentence: {tokens, has}}: Findings): unknown =>
       !prev.prev.is.self,
   );
 
+/** "My wife paid 40": somebody paid, and nothing says that the writer got it. */
+const isOnlyPaid = ({sentence: {has}}: Findings): boolean =>
+  (has.spend === 'paid' || has.spend === 'bought') &&
+  !(
+    has.receive ??
+    has.income ??
+    has.toMe ??
+    has.payer ??
+    has.stranger ??
+    has.paperwork ??
+    has.repay
+  );
+
+/** In log-odds: how much more an income must then weigh than an expense. */
+const PRESUMPTION = 1.5;
+
 /** Where what is left to pay has a figure of its own, the amount is what was paid. */
 const isPartPaid = ({sentence, figures, amount}: Findings): boolean =>
   !!sentence.has.owed &&
@@ -45,13 +61,16 @@ const shift = (odds: number[], from: Kind, to: Kind): void => {
   odds[gone] = -Infinity;
 };
 
-/** The leanings alone make no debt and no transfer: some listed word must allow it. */
+/** The leanings alone make no debt or transfer, and seldom an income: some listed word must allow it. */
 export const withinLimits = (odds: number[], findings: Findings): number[] => {
   if (!mayBeOwed(findings)) {
     shift(odds, 'toPay', 'unclear');
     shift(odds, 'toGet', 'unclear');
   } else if (isPartPaid(findings)) {
     shift(odds, 'toPay', 'expense');
+  }
+  if (isOnlyPaid(findings)) {
+    (odds[KINDS.indexOf('income')] as number) -= PRESUMPTION;
   }
   if (!mayBeTransfer(findings)) {
     shift(odds, 'transfer', 'unclear');

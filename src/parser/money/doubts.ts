@@ -34,19 +34,30 @@ const goesBothWays: Doubt = ({sentence: {tokens, has}, figures}) =>
   tokens.some(({is}) => is.receive === 'surely') &&
   tokens.some(token => isPaying(token) && !token.next.is.toMe);
 
-/** "My wife paid 40 for dinner": whose money was it? */
-const isAnothersMoney: Doubt = ({sentence: {tokens, has}}, _, flow) =>
-  flow === 'expense' &&
-  has.person &&
-  !has.toMe &&
+/** "My wife paid 40", "Anna paid 25 for lunch": whose money was it? */
+const isAnothersMoney: Doubt = ({sentence: {tokens, has}}, {largest}) =>
+  has.spend &&
+  !(has.toMe ?? has.repay ?? has.paperwork) &&
   tokens.some(token => {
+    if (!isPaying(token) || !(token.is.give ?? token.is.spend === 'bought')) {
+      return false;
+    }
     const subject = before(token, 'about', 'thirdPerson');
-    const lead = before(subject, 'article', 'possessive');
+    const isName =
+      (subject.is.pronoun === 'person' ||
+        (subject.kind === 'word' && !subject.listed)) &&
+      !has.self &&
+      (token.prev.is.thirdPerson ??
+        (token.next === largest.first && largest.last.next.is.for));
     return (
-      isPaying(token) &&
-      (token.is.give ?? token.is.spend === 'bought') &&
-      subject.is.person &&
-      !plays(lead, 'for', 'with', 'to', 'of')
+      (subject.is.person ?? isName) &&
+      !plays(
+        before(subject, 'article', 'possessive'),
+        'for',
+        'with',
+        'to',
+        'of',
+      )
     );
   });
 
