@@ -38,6 +38,7 @@ const EmptyState = ({
       <Text
         role="heading"
         variant="titleLarge"
+        maxFontSizeMultiplier={1.4}
         style={[typography.centred, styles.words]}>
         {title}
       </Text>

@@ -49,7 +49,7 @@ const Screen = ({title, tab, actions, children}: Props) => {
             role="heading"
             variant="titleLarge"
             numberOfLines={1}
-            maxFontSizeMultiplier={1.3}
+            maxFontSizeMultiplier={1}
             style={[styles.title, tab && styles.tabTitle]}>
             {title}
           </Text>

@@ -61,7 +61,7 @@ const TabBar = ({state, navigation, insets}: Props) => {
             <Text
               variant="labelMedium"
               numberOfLines={1}
-              maxFontSizeMultiplier={1.3}
+              maxFontSizeMultiplier={1.2}
               style={{color}}>
               {t(`common.tabs.${name}`)}
             </Text>

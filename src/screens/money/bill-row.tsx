@@ -47,10 +47,12 @@ const BillRow = ({bill, testID}: Props) => {
           </View>
         </View>
       </TouchableRipple>
-      <PayButton
-        entryId={entryId}
-        onQuestion={() => navigation.navigate('Pending')}
-      />
+      <View style={styles.pay}>
+        <PayButton
+          entryId={entryId}
+          onQuestion={() => navigation.navigate('Pending')}
+        />
+      </View>
     </View>
   );
 };
@@ -63,6 +65,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     paddingRight: 16,
   },
+  pay: {paddingVertical: 8},
   words: {
     flexGrow: 1,
     flexShrink: 1,

@@ -15,7 +15,7 @@ const SPANS = [6, 12];
 const SpanChoice = ({span, onChange}: Props) => {
   const {t} = useFormat();
   return (
-    <View style={layout.wrap}>
+    <View style={[layout.wrap, layout.shrink]}>
       {SPANS.map(option => (
         <Pill
           key={option}

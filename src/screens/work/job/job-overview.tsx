@@ -6,7 +6,7 @@ import ShareBar from '../../../components/share-bar';
 import Text from '../../../components/text';
 import {useFormat} from '../../../context/language-provider';
 import type {Job} from '../../../domain/records';
-import {layout, typography} from '../../../styles';
+import {layout, textRoom, typography} from '../../../styles';
 import {useJournalTheme} from '../../../themes/theme';
 
 interface Props {
@@ -22,7 +22,7 @@ const JobOverview = ({job}: Props) => {
   return (
     <>
       <View style={styles.top}>
-        <View style={layout.fill}>
+        <View style={styles.words}>
           <Text variant="titleMedium" numberOfLines={2}>
             {job.title}
           </Text>
@@ -53,7 +53,14 @@ const JobOverview = ({job}: Props) => {
 };
 
 const styles = StyleSheet.create({
-  top: {flexDirection: 'row', alignItems: 'flex-start', gap: 12},
+  top: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'flex-start',
+    columnGap: 12,
+    rowGap: 6,
+  },
+  words: {flexGrow: 1, flexShrink: 1, flexBasis: textRoom(130)},
   status: {
     paddingHorizontal: 10,
     paddingVertical: 4,
