@@ -109,6 +109,8 @@ describe('wallets', () => {
       {id: 'b'},
     ],
     ['deposited 200 cash', 'transfer', {kind: 'cash'}, null],
+    ['transferred 200 euros', 'transfer', null, null],
+    ['ho trasferito 200 euro', 'transfer', null, null],
     ['transferred 50 to my sister', 'expense', null, null],
   ])('%s', (text, type, wallet, toWallet) => {
     expect(read(text, {wallets})).toMatchObject({

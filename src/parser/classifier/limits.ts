@@ -49,6 +49,18 @@ const isOnlyPaid = ({sentence: {has}}: Findings): boolean =>
 
 /** In log-odds: how much more an income must then weigh than an expense. */
 const PRESUMPTION = 1.5;
+/** In log-odds: more than the leanings of a few words come to. */
+const SETTLING = 20;
+
+/** "Transferred 200": with nobody to get it, it is a transfer whose wallets must be asked for. */
+const isBareMove = ({sentence: {tokens, has}, amount}: Findings): unknown =>
+  amount &&
+  has.transfer === 'move' &&
+  !(has.toMe ?? has.negation ?? has.modal ?? has.to ?? has.from) &&
+  tokens.every(
+    ({is, claimed}) =>
+      claimed || (is.transfer ?? is.self ?? is.auxiliary ?? is.pause),
+  );
 
 /** Where what is left to pay has a figure of its own, the amount is what was paid. */
 const isPartPaid = ({sentence, figures, amount}: Findings): boolean =>
@@ -76,6 +88,8 @@ export const withinLimits = (odds: number[], findings: Findings): number[] => {
     shift(odds, 'transfer', 'unclear');
   } else if (isDebit(findings)) {
     shift(odds, 'transfer', 'expense');
+  } else if (isBareMove(findings)) {
+    (odds[KINDS.indexOf('transfer')] as number) += SETTLING;
   }
   return odds;
 };

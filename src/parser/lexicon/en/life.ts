@@ -51,8 +51,8 @@ export const LIFE: Vocabulary = {
       kite knitted knitting lakeside landed_in lanterns lazy lego library_trip
       lie_in lighthouse lightning loch locked_out looking_forward lost_my
       lullaby lunch_date magic_show market_day marriage mass meadow meet_up
-      meetup memory_lane met meteor midnight_mass million_bucks
-      million_dollars mist moon moose mosque moved_house moved_in movie
+      meetup memory_lane met meteor midnight_mass like_a_million_bucks
+      like_a_million_dollars mist moon moose mosque moved_house moved_in movie
       moving_day museum mushroom_picking natter nature new_baby new_car
       new_house new_neighbours new_phone new_year night_in night_out novel
       nursery_rhyme old_times open_mic opera orchestra outing owl own_goal
