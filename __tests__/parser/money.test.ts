@@ -45,6 +45,8 @@ test.each([
   ['tesco 43.17', 'food', 'groceries'],
   ['crocchette per il gatto 12 euro', 'pets', 'petfood'],
   ['pizza 8 and a taxi 22', 'transport', 'taxi'],
+  ['spent 4 euros on zorblax', 'other', null],
+  ['spent 20 euros', 'other', null],
   ['salary 2500', 'salary', null],
   ['dividend came in 31.77', 'investments', 'dividends'],
   ['electricity bill 60 due Friday', 'bills', 'electricity'],

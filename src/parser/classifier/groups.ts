@@ -9,7 +9,13 @@ import type {Way} from '../money/purposes-named';
 import type {Token} from '../text/token';
 import {faceOf} from './faces';
 import {found, sizeOf} from './found';
-import {placeOfHighest, probabilities, type Signs, weigherOf} from './leanings';
+import {
+  knowsWord,
+  placeOfHighest,
+  probabilities,
+  type Signs,
+  weigherOf,
+} from './leanings';
 
 export const GROUPS = [...new Set([...EXPENSE_GROUPS, ...INCOME_GROUPS])];
 
@@ -26,6 +32,9 @@ const groupFor = (id: string): string => groupOf(id) ?? id;
 
 const isFreeWord = ({kind, claimed}: Token): boolean =>
   kind === 'word' && !claimed;
+
+const isKnown = ({listed, text}: Token): boolean =>
+  listed || knowsWord(table, text);
 
 /** What a payment was for lies in its words, and hardly in their order. `named` is the purpose that the lexicon gives. */
 export const groupSigns = (
@@ -50,6 +59,9 @@ export const likeliestGroup = (
   // Where one listed thing is all that a sentence names, its list has the say.
   if (named && topics.length === 1 && topics[0]?.is[way]) {
     return groupFor(named);
+  }
+  if (way === 'expense' && !named && !topics.some(isKnown)) {
+    return 'other';
   }
   const all = weigh(groupSigns(findings, way, named));
   const odds = FITTING[way].map(at => all[at] as number);

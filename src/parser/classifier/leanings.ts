@@ -52,6 +52,9 @@ export const rowOf = ({rows}: Table, name: string): string | undefined => {
   return undefined;
 };
 
+export const knowsWord = (table: Table, word: string): boolean =>
+  rowOf(table, `word:${word}`) !== undefined;
+
 /** Makes the function that gives each outcome's log-odds, for the signs shown. */
 export const weigherOf = (table: Table): ((shown: Signs[]) => number[]) => {
   const width = table.outcomes.length;

@@ -1,5 +1,5 @@
 import {type Flow, isOwed} from '../classifier/kinds';
-import {rowOf} from '../classifier/leanings';
+import {knowsWord} from '../classifier/leanings';
 import type {Findings} from '../findings';
 import kinds from '../lexicon/leanings/kinds';
 import {isMoneyVerb} from '../readers/setting';
@@ -9,8 +9,6 @@ import {isLabelled} from './other-numbers';
 
 /** A reason to ask before booking, however sure the leanings are. */
 type Doubt = (findings: Findings, amount: Amount, flow: Flow) => unknown;
-
-const isKnown = ({text}: Token): boolean => !!rowOf(kinds, `word:${text}`);
 
 const isPaying = ({is}: Token): boolean =>
   (is.spend === 'paid' || is.spend === 'bought') && !is.receive;
@@ -68,7 +66,7 @@ const saysTooLittle: Doubt = ({sentence: {tokens}, lessons}, {form}) =>
     token =>
       token.claimed ||
       (token.is.income && token.is.expense) ||
-      (form === 'bare' && !token.listed && !isKnown(token)),
+      (form === 'bare' && !token.listed && !knowsWord(kinds, token.text)),
   );
 
 /** "Medical paid 140" is a fee, and "Patel paid 140" a client: only a known payer makes it income. */
