@@ -51,6 +51,8 @@ const importLongChat = async app => {
   await app.tap('backup-import-confirm');
   await expect(app.id('backup-import-done')).toBeVisible();
   await app.restart();
+  // The list that shows while loading is replaced.
+  await expect(app.text(`Entry ${ENTRIES}. And more words.`)).toBeVisible();
 };
 
 /** Runs in the page. Scrolls a screen at a time to an entry, and gives how far from the list's start each one was seen. */
