@@ -183,6 +183,7 @@ test.each([
   ['paid 50 deposit, 200 still to pay', 'expense', 5000, null],
   ['paid 30 of the 100 I owe Tom', 'expense', 3000, null],
   ['the gym took 35 from my account', 'expense', 3500, null],
+  ['the bank took 5 from my account', 'expense', 500, null],
   ['venmo from jess 14 for pizza', 'income', 1400, null],
   ['sono stato pagato 300 euro', 'income', 30000, 'EUR'],
   ['the insurer paid back 38 euros', 'income', 3800, 'EUR'],

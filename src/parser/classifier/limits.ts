@@ -1,6 +1,7 @@
 import type {Findings} from '../findings';
 import {isLeftToPay} from '../money/prices';
-import {plays} from '../text/token';
+import {namesPurchase} from '../money/things';
+import {plays, type Token} from '../text/token';
 import {type Kind, KINDS} from './kinds';
 
 const mayBeOwed = ({sentence: {has}, dates}: Findings): unknown =>
@@ -22,17 +23,26 @@ const mayBeOwed = ({sentence: {has}, dates}: Findings): unknown =>
 const mayBeTransfer = ({sentence: {has}}: Findings): unknown =>
   has.transfer ?? has.wallet ?? has.walletId ?? has.take ?? has.spend;
 
-/** "Enel ha prelevato", "was withdrawn for my premium": a debit, and no cash for the writer. */
-const isDebit = ({sentence: {tokens, has}}: Findings): unknown =>
-  has.transfer === 'withdraw' &&
-  (has.bill ?? has.expense) &&
-  tokens.some(
-    ({is, prev}) =>
-      is.transfer === 'withdraw' &&
-      plays(prev, 'copula', 'auxiliary', 'thirdPerson') &&
-      !prev.is.self &&
-      !prev.prev.is.self,
-  );
+/** "Enel ha prelevato", "was withdrawn for my premium". */
+const isDrawnByAnother = ({is, prev}: Token): unknown =>
+  is.transfer === 'withdraw' &&
+  plays(prev, 'copula', 'auxiliary', 'thirdPerson') &&
+  !prev.is.self &&
+  !prev.prev.is.self;
+
+/** "The gym took", "the bank took". */
+const isTakenByAnother = ({is, prev}: Token): unknown =>
+  is.take &&
+  is.spend &&
+  !is.receive &&
+  (namesPurchase(prev) || (prev.is.wallet && prev.prev.is.article));
+
+/** It left the writer's wallet, but brought no cash. */
+const isDebit = ({sentence: {tokens, has}, ends}: Findings): unknown =>
+  (has.transfer &&
+    (has.bill ?? has.expense) &&
+    tokens.some(isDrawnByAnother)) ||
+  (has.take && has.from && ends.source && tokens.some(isTakenByAnother));
 
 /** "My wife paid 40": somebody paid, and nothing says that the writer got it. */
 const isOnlyPaid = ({sentence: {has}}: Findings): boolean =>
@@ -87,6 +97,7 @@ export const withinLimits = (odds: number[], findings: Findings): number[] => {
   if (!mayBeTransfer(findings)) {
     shift(odds, 'transfer', 'unclear');
   } else if (isDebit(findings)) {
+    shift(odds, 'income', 'expense');
     shift(odds, 'transfer', 'expense');
   } else if (isBareMove(findings)) {
     (odds[KINDS.indexOf('transfer')] as number) += SETTLING;
