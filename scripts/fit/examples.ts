@@ -78,10 +78,13 @@ const castings = ([figure, ...rest]: Figure[], cents: number): string[][] => {
   if (!figure) {
     return cents === 0 ? [[]] : [];
   }
-  const worth = {other: 0, price: figure.cents, each: timesCount(figure)};
-  return PARTS_PLAYED.filter(
-    part => part !== 'each' || countFor(figure),
-  ).flatMap(part =>
+  const count = countFor(figure);
+  const worth = {
+    other: 0,
+    price: figure.cents,
+    each: count ? timesCount(figure, count) : NaN,
+  };
+  return PARTS_PLAYED.filter(part => part !== 'each' || count).flatMap(part =>
     castings(rest, cents - worth[part]).map(it => [part, ...it]),
   );
 };

@@ -10,6 +10,7 @@ import type {Reading} from './reading';
 import {
   before,
   isNegated,
+  isObject,
   plays,
   type Sentence,
   type Token,
@@ -96,11 +97,9 @@ const leavesWork = (token: Token): boolean =>
 
 const isByAnother = (verb: Token): boolean => {
   const subject = before(verb, 'about', 'auxiliary');
-  const lead = before(subject, 'article', 'possessive');
   return (
     plays(before(verb, 'about'), 'thirdPerson', 'toMe') ||
-    (plays(subject, 'payer', 'person') &&
-      !plays(lead, 'for', 'with', 'to', 'of'))
+    (plays(subject, 'payer', 'person') && !isObject(subject))
   );
 };
 

@@ -23,8 +23,6 @@ export interface Lessons {
   found: Recalled[];
   /** The tokens that agree with the latest. */
   tokens: Token[];
-  /** How much of what the sentence says those are, from 0 to 1. */
-  share: number;
 }
 
 const keyOf = (entry: string): string => entry.replace(/_/g, ' ');
@@ -85,7 +83,7 @@ export const recall = (
   learned: ReadonlyMap<string, LearnedWord> | undefined,
 ): Lessons => {
   if (!learned?.size) {
-    return {words: [], found: [], tokens: [], share: 0};
+    return {words: [], found: [], tokens: []};
   }
   const words = tokens.flatMap(token =>
     token.text.split('_').map(text => ({text, token})),
@@ -114,18 +112,9 @@ export const recall = (
       .filter(({lesson}) => lesson.category === found[0]?.lesson.category)
       .flatMap(({span}) => span),
   );
-  const counted = new Set([
-    ...agreeing,
-    ...distinctive(tokens),
-    // These teach nothing, yet tell a diary line from the one that was taught.
-    ...tokens.filter(
-      token => isContent(token) && plays(token, 'mood', 'person'),
-    ),
-  ]);
   return {
     words: found.map(({lesson}) => lesson),
     found,
     tokens: [...agreeing],
-    share: agreeing.size / (counted.size || 1),
   };
 };

@@ -3,7 +3,7 @@ import {knowsWord} from '../classifier/leanings';
 import type {Findings} from '../findings';
 import kinds from '../lexicon/leanings/kinds';
 import {isMoneyVerb} from '../readers/setting';
-import {before, plays, type Token} from '../text/token';
+import {before, isObject, type Token} from '../text/token';
 import type {Amount} from './amount';
 import {isLabelled} from './other-numbers';
 
@@ -47,16 +47,7 @@ const isAnothersMoney: Doubt = ({sentence: {tokens, has}}, {largest}) =>
       !has.self &&
       (token.prev.is.thirdPerson ??
         (token.next === largest.first && largest.last.next.is.for));
-    return (
-      (subject.is.person ?? isName) &&
-      !plays(
-        before(subject, 'article', 'possessive'),
-        'for',
-        'with',
-        'to',
-        'of',
-      )
-    );
+    return (subject.is.person ?? isName) && !isObject(subject);
   });
 
 /** "Pocket money 25" is given by some and got by others, and "zorblax 12" may be anything. */

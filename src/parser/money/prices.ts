@@ -1,7 +1,7 @@
 import {figureSigns} from '../classifier/figure-signs';
 import {placeOfHighest, probabilities, weigherOf} from '../classifier/leanings';
 import table from '../lexicon/leanings/prices';
-import {after, type Sentence} from '../text/token';
+import {after, type Sentence, type Token} from '../text/token';
 import {countFor} from './counts';
 import type {Figure} from './figures';
 
@@ -36,8 +36,8 @@ const isSetAside = (figure: Figure, sentence: Sentence): boolean =>
     YEAR.test(figure.first.text)) ||
   isLeftToPay(figure, sentence);
 
-export const timesCount = (figure: Figure): number =>
-  Math.round(figure.cents * (countFor(figure)?.value ?? 1));
+export const timesCount = ({cents}: Figure, count: Token): number =>
+  Math.round(cents * count.value);
 
 /** The figures that add up to the amount, supposing that the sentence states one. */
 export const choosePrices = (figures: Figure[], sentence: Sentence): Choice => {
@@ -53,7 +53,7 @@ export const choosePrices = (figures: Figure[], sentence: Sentence): Choice => {
     );
     return {
       figure,
-      cents: count && each > price ? timesCount(figure) : figure.cents,
+      cents: count && each > price ? timesCount(figure, count) : figure.cents,
       asPrice: count ? Math.max(price, each) : price + each,
       asOther: other,
     };

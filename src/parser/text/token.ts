@@ -132,6 +132,10 @@ export const after = (token: Token, ...passing: Role[]): Token =>
 export const before = (token: Token, ...passing: Role[]): Token =>
   walk(token, 'prev', passing);
 
+/** "For my sister", "con il cliente": whoever is named there is no subject. */
+export const isObject = (token: Token): boolean =>
+  plays(before(token, 'article', 'possessive'), 'for', 'with', 'to', 'of');
+
 /** The nearest token of the same clause, within reach, that passes the test. */
 export const nearby = (
   from: Token,
