@@ -1,7 +1,9 @@
-import {fireEvent, screen, within} from '@testing-library/react-native';
+import {act, fireEvent, screen, within} from '@testing-library/react-native';
+import {AccessibilityInfo, Modal} from 'react-native';
 
 import {MAX_SENTENCE_LENGTH} from '../../src/domain/limits';
 import * as pills from '../../src/screens/chat/detail-pills';
+import {problemMet} from '../../src/store/session';
 import {launch, press, send, settle} from '../support/app';
 import {setNow} from '../support/journal';
 import {nodeDriver} from '../support/node-driver';
@@ -100,4 +102,25 @@ test('a screen that crashes gives way to a message, and can be tried again', asy
   await settle();
   expect(screen.getByText('coffee 2 euros')).toBeTruthy();
   jest.restoreAllMocks();
+});
+
+test('a problem is shown and spoken once, in the dialog for as long as one is open', async () => {
+  const spoken = jest.spyOn(AccessibilityInfo, 'announceForAccessibility');
+  const {store} = await launch();
+  await press('tab-money');
+  await press('month-choose');
+  spoken.mockClear();
+  act(() => {
+    store.dispatch(problemMet({reason: 'diskFull'}));
+  });
+  expect(screen.getAllByTestId('problem')).toHaveLength(1);
+  expect(
+    within(screen.UNSAFE_getByType(Modal)).getByTestId('problem'),
+  ).toBeOnTheScreen();
+
+  fireEvent.press(screen.getByText('Cancel'));
+  await settle();
+  expect(screen.UNSAFE_queryByType(Modal)).toBeNull();
+  expect(screen.getAllByTestId('problem')).toHaveLength(1);
+  expect(spoken).toHaveBeenCalledTimes(1);
 });

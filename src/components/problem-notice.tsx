@@ -10,17 +10,26 @@ import IconAction from './icon-action';
 import Text from './text';
 import {useAnnouncement} from './use-announcement';
 
+interface Props {
+  /** The dialog that holds it. A dialog covers the screen's own, so only the uppermost is drawn. */
+  sheet?: string;
+}
+
 /** Tells of any read or write that failed. At the top, where no keyboard hides it. */
-const ProblemNotice = () => {
+const ProblemNotice = ({sheet}: Props) => {
   const format = useFormat();
   const {colors} = useJournalTheme();
   const {top} = useSafeAreaInsets();
   const dispatch = useStoreDispatch();
   const problem = useStoreSelector(state => state.session.problem);
+  const uppermost = useStoreSelector(
+    state => state.session.sheets[0] === sheet,
+  );
   const message = problem && format.problem(problem);
-  useAnnouncement(message);
+  useAnnouncement(sheet ? null : message);
   return (
-    problem && (
+    problem &&
+    uppermost && (
       <View
         testID="problem"
         style={[

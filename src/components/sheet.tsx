@@ -1,4 +1,4 @@
-import type {ReactNode} from 'react';
+import {type ReactNode, useEffect, useId} from 'react';
 import {
   KeyboardAvoidingView,
   Modal,
@@ -9,6 +9,8 @@ import {
 } from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
+import {useStoreDispatch} from '../store/hooks';
+import {sheetClosed, sheetOpened} from '../store/session';
 import {layout} from '../styles';
 import {useJournalTheme} from '../themes/theme';
 import ProblemNotice from './problem-notice';
@@ -32,6 +34,14 @@ interface Props {
 const Sheet = ({title, onDismiss, actions, flush, children, testID}: Props) => {
   const {colors} = useJournalTheme();
   const {top, bottom} = useSafeAreaInsets();
+  const dispatch = useStoreDispatch();
+  const id = useId();
+  useEffect(() => {
+    dispatch(sheetOpened(id));
+    return () => {
+      dispatch(sheetClosed(id));
+    };
+  }, [dispatch, id]);
   return (
     <Modal
       transparent
@@ -65,7 +75,7 @@ const Sheet = ({title, onDismiss, actions, flush, children, testID}: Props) => {
             {actions && <View style={styles.actions}>{actions}</View>}
           </View>
         </View>
-        <ProblemNotice />
+        <ProblemNotice sheet={id} />
       </KeyboardAvoidingView>
     </Modal>
   );

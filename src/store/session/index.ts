@@ -3,4 +3,6 @@ export {
   problemMet,
   problemSeen,
   sessionSlice,
+  sheetClosed,
+  sheetOpened,
 } from './session.slice';

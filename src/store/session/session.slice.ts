@@ -13,6 +13,8 @@ interface SessionState {
   today: Day;
   /** The last read or write that failed, until the user closes it or tries again. */
   problem: Problem | null;
+  /** The open dialogs, the uppermost first. */
+  sheets: string[];
 }
 
 const isNewAttempt = ({type}: Action): boolean =>
@@ -20,7 +22,11 @@ const isNewAttempt = ({type}: Action): boolean =>
 
 export const sessionSlice = createSlice({
   name: 'session',
-  initialState: (): SessionState => ({today: today(), problem: null}),
+  initialState: (): SessionState => ({
+    today: today(),
+    problem: null,
+    sheets: [],
+  }),
   reducers: {
     dayChanged: (state, {payload}: PayloadAction<Day>) => {
       state.today = payload;
@@ -30,6 +36,12 @@ export const sessionSlice = createSlice({
     },
     problemSeen: state => {
       state.problem = null;
+    },
+    sheetOpened: (state, {payload}: PayloadAction<string>) => {
+      state.sheets.unshift(payload);
+    },
+    sheetClosed: (state, {payload}: PayloadAction<string>) => {
+      state.sheets = state.sheets.filter(id => id !== payload);
     },
   },
   extraReducers: builder =>
@@ -42,4 +54,5 @@ export const sessionSlice = createSlice({
       }),
 });
 
-export const {dayChanged, problemMet, problemSeen} = sessionSlice.actions;
+export const {dayChanged, problemMet, problemSeen, sheetClosed, sheetOpened} =
+  sessionSlice.actions;
