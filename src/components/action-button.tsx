@@ -1,10 +1,10 @@
 import {StyleSheet} from 'react-native';
-import {TouchableRipple} from 'react-native-paper';
 
-import {layout, TOUCH_SIZE, typography} from '../styles';
+import {layout, paint, TOUCH_SIZE, typography} from '../styles';
 import {useJournalTheme} from '../themes/theme';
 import Icon from './icon';
 import Text from './text';
+import Touchable from './touchable';
 
 interface Props {
   label: string;
@@ -34,28 +34,24 @@ const ActionButton = ({
       ? [colors.errorContainer, colors.onErrorContainer]
       : [colors.secondaryContainer, colors.onSecondaryContainer],
     contained: [colors.primary, colors.onPrimary],
-  }[mode];
+  }[mode] as [string, string];
   return (
-    <TouchableRipple
+    <Touchable
       {...press}
-      borderless
-      role="button"
       aria-label={label}
       style={[
         styles.button,
-        {backgroundColor},
+        paint.fill(backgroundColor),
         press.disabled && styles.disabled,
       ]}>
-      <>
-        {icon && <Icon source={icon} size={18} color={color} />}
-        <Text
-          variant="labelLarge"
-          maxFontSizeMultiplier={maxFontSizeMultiplier}
-          style={[layout.shrink, typography.centred, {color}]}>
-          {label}
-        </Text>
-      </>
-    </TouchableRipple>
+      {icon && <Icon source={icon} size={18} color={color} />}
+      <Text
+        variant="labelLarge"
+        maxFontSizeMultiplier={maxFontSizeMultiplier}
+        style={[layout.shrink, typography.centred, paint.ink(color)]}>
+        {label}
+      </Text>
+    </Touchable>
   );
 };
 

@@ -2,7 +2,7 @@ import {StyleSheet, View} from 'react-native';
 
 import {useFormat} from '../context/language-provider';
 import {type Day, daysBetween} from '../domain/calendar';
-import {layout} from '../styles';
+import {layout, paint} from '../styles';
 import {useJournalTheme} from '../themes/theme';
 import Icon from './icon';
 import Text from './text';
@@ -38,7 +38,7 @@ const DueLabel = ({deadline, done}: Props) => {
   return (
     <View style={styles.label}>
       <Icon source={icon} size={16} color={color} />
-      <Text variant="labelMedium" style={[layout.shrink, {color}]}>
+      <Text variant="labelMedium" style={[layout.shrink, paint.ink(color)]}>
         {t(`lists.due.${words}`, {day: day(deadline), count: Math.abs(left)})}
       </Text>
     </View>

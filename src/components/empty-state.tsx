@@ -2,8 +2,8 @@ import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 
 import {layout, typography} from '../styles';
-import {type Accent, useJournalTheme} from '../themes/theme';
-import Icon from './icon';
+import {type Accent} from '../themes/theme';
+import IconBadge from './icon-badge';
 import QuietText from './quiet-text';
 import Text from './text';
 
@@ -25,16 +25,9 @@ const EmptyState = ({
   children,
   testID = 'empty-state',
 }: Props) => {
-  const {colors} = useJournalTheme();
-  const {ink, tint} = accent ?? {
-    ink: colors.primary,
-    tint: colors.primaryContainer,
-  };
   return (
     <View testID={testID} style={[layout.centred, styles.state]}>
-      <View style={[styles.badge, {backgroundColor: tint}]}>
-        <Icon source={icon} size={36} color={ink} />
-      </View>
+      <IconBadge icon={icon} accent={accent} shape="large" />
       <Text
         role="heading"
         variant="titleLarge"
@@ -56,7 +49,6 @@ const EmptyState = ({
 
 const styles = StyleSheet.create({
   state: {padding: 24, gap: 12},
-  badge: {padding: 18, borderRadius: 36},
   words: {maxWidth: '100%'},
 });
 

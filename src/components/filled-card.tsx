@@ -1,8 +1,9 @@
 import type {ReactNode} from 'react';
 import {type StyleProp, StyleSheet, View, type ViewStyle} from 'react-native';
-import {TouchableRipple} from 'react-native-paper';
 
+import {paint} from '../styles';
 import {useJournalTheme} from '../themes/theme';
+import Touchable from './touchable';
 
 interface Props {
   children: ReactNode;
@@ -18,19 +19,14 @@ const FilledCard = ({children, onPress, flush, style, testID}: Props) => {
   const {colors} = useJournalTheme();
   const card = [
     styles.card,
-    {backgroundColor: colors.surfaceVariant},
+    paint.fill(colors.surfaceVariant),
     !flush && styles.padded,
     style,
   ];
   return onPress ? (
-    <TouchableRipple
-      borderless
-      role="button"
-      onPress={onPress}
-      testID={testID}
-      style={card}>
-      <>{children}</>
-    </TouchableRipple>
+    <Touchable onPress={onPress} testID={testID} style={card}>
+      {children}
+    </Touchable>
   ) : (
     <View testID={testID} style={card}>
       {children}

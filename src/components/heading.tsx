@@ -1,6 +1,6 @@
 import {StyleSheet, View} from 'react-native';
 
-import {layout, typography} from '../styles';
+import {layout, paint, typography} from '../styles';
 import {useJournalTheme} from '../themes/theme';
 import QuietText from './quiet-text';
 import Text from './text';
@@ -18,7 +18,7 @@ const Heading = ({title, aside}: Props) => {
       <Text
         role="heading"
         variant="titleSmall"
-        style={[layout.shrink, {color: colors.primary}]}>
+        style={[layout.shrink, paint.ink(colors.primary)]}>
         {title}
       </Text>
       {aside ? <QuietText style={typography.figure}>{aside}</QuietText> : null}

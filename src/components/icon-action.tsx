@@ -1,6 +1,6 @@
 import {Pressable, StyleSheet} from 'react-native';
 
-import {TOUCH_SIZE} from '../styles';
+import {paint, TOUCH_SIZE} from '../styles';
 import {useJournalTheme} from '../themes/theme';
 import Icon from './icon';
 
@@ -37,7 +37,7 @@ const IconAction = ({
       aria-label={label}
       style={({pressed}) => [
         styles.button,
-        {backgroundColor},
+        paint.fill(backgroundColor),
         (pressed || press.disabled) && styles.faded,
       ]}>
       <Icon

@@ -1,12 +1,12 @@
 import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {TouchableRipple} from 'react-native-paper';
 
-import {layout, textRoom, typography} from '../styles';
+import {layout, paint, textRoom, typography} from '../styles';
 import {useJournalTheme} from '../themes/theme';
 import Icon from './icon';
 import QuietText from './quiet-text';
 import Text from './text';
+import Touchable from './touchable';
 
 interface Props {
   title: string;
@@ -37,10 +37,9 @@ const ListRow = ({
   testID,
 }: Props) => {
   const {colors} = useJournalTheme();
+  const row = [layout.row, styles.row];
   const content = (
-    <View
-      testID={onPress ? undefined : testID}
-      style={[layout.row, styles.row]}>
+    <>
       {icon && (
         <Icon
           source={icon}
@@ -61,7 +60,7 @@ const ListRow = ({
             style={[
               typography.figure,
               layout.shrink,
-              {color: figureColor ?? colors.onSurface},
+              paint.ink(figureColor ?? colors.onSurface),
             ]}>
             {figure}
           </Text>
@@ -75,18 +74,21 @@ const ListRow = ({
           color={selected ? colors.primary : colors.outline}
         />
       )}
-    </View>
+    </>
   );
   return onPress ? (
-    <TouchableRipple
+    <Touchable
       role={selected === undefined ? 'button' : 'radio'}
       aria-checked={selected}
       onPress={onPress}
-      testID={testID}>
+      testID={testID}
+      style={row}>
       {content}
-    </TouchableRipple>
+    </Touchable>
   ) : (
-    content
+    <View testID={testID} style={row}>
+      {content}
+    </View>
   );
 };
 

@@ -10,7 +10,7 @@ import {
   shiftDay,
   weekdayOf,
 } from '../domain/calendar';
-import {TOUCH_SIZE, typography} from '../styles';
+import {paint, TOUCH_SIZE, typography} from '../styles';
 import {type Accent, useJournalTheme} from '../themes/theme';
 
 export interface DayMark {
@@ -32,7 +32,7 @@ const WEEK = [0, 1, 2, 3, 4, 5, 6];
 /** Weeks start on Monday. It needs 308 points for days of 44. */
 const MonthCalendar = ({month, markOf, onPress}: Props) => {
   const {t, date, today} = useFormat();
-  const {colors, fonts, inks} = useJournalTheme();
+  const {colors, fonts} = useJournalTheme();
   const first = firstDayOf(month);
   const blanks = weekdayOf(first) - 1;
   const days = Array.from(
@@ -47,7 +47,11 @@ const MonthCalendar = ({month, markOf, onPress}: Props) => {
           key={index}
           aria-hidden
           maxFontSizeMultiplier={1.3}
-          style={[fonts.labelMedium, styles.weekday, inks.quiet]}>
+          style={[
+            fonts.labelMedium,
+            styles.weekday,
+            paint.ink(colors.onSurfaceVariant),
+          ]}>
           {date(shiftDay(first, index - blanks), 'weekday')}
         </Text>
       ))}
@@ -65,7 +69,7 @@ const MonthCalendar = ({month, markOf, onPress}: Props) => {
             style={[
               fonts.labelLarge,
               typography.figure,
-              mark ? {color: mark.accent.ink} : inks.plain,
+              paint.ink(mark?.accent.ink ?? colors.onSurface),
             ]}>
             {index + 1}
           </Text>
@@ -82,11 +86,8 @@ const MonthCalendar = ({month, markOf, onPress}: Props) => {
               <View
                 style={[
                   styles.face,
-                  {backgroundColor: mark?.accent.tint},
-                  day === today && [
-                    styles.today,
-                    {borderColor: colors.primary},
-                  ],
+                  paint.fill(mark?.accent.tint),
+                  day === today && [styles.today, paint.edge(colors.primary)],
                 ]}>
                 {number}
                 {mark?.sign}

@@ -1,6 +1,5 @@
 import {memo, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {TouchableRipple} from 'react-native-paper';
 
 import {useFormat} from '../context/language-provider';
 import {type Month, monthOf, shiftMonth} from '../domain/calendar';
@@ -11,6 +10,7 @@ import Pill from './pill';
 import Sheet from './sheet';
 import Stepper from './stepper';
 import Text from './text';
+import Touchable from './touchable';
 
 interface Props {
   month: Month;
@@ -32,23 +32,19 @@ const MonthPicker = ({month, onChange, testPrefix}: Props) => {
       unit="Month"
       testPrefix={testPrefix}
       onStep={count => onChange(shiftMonth(month, count))}>
-      <TouchableRipple
-        borderless
-        role="button"
+      <Touchable
         accessibilityHint={t('common.chooseMonth')}
         onPress={() => setJanuary(`${month.slice(0, 4)}-01`)}
         testID={`${testPrefix}-choose`}
         style={[layout.touchable, styles.title]}>
-        <>
-          <Text
-            variant="titleMedium"
-            maxFontSizeMultiplier={1.3}
-            style={[layout.shrink, typography.centred]}>
-            {date(month, 'monthAndYear')}
-          </Text>
-          <Icon source="menu-down" size={22} />
-        </>
-      </TouchableRipple>
+        <Text
+          variant="titleMedium"
+          maxFontSizeMultiplier={1.3}
+          style={[layout.shrink, typography.centred]}>
+          {date(month, 'monthAndYear')}
+        </Text>
+        <Icon source="menu-down" size={22} />
+      </Touchable>
       {january && (
         <Sheet
           title={t('common.chooseMonth')}

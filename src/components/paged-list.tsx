@@ -32,10 +32,13 @@ export interface PagedListProps<Row>
   empty: ReactElement;
   /** The first row at the bottom, as in a chat. */
   inverted?: boolean;
-  /** How many rows are drawn in the first frame. */
-  firstRows?: number;
+  /** Rows that are cards of several lines, of which fewer go into the first frame. */
+  tall?: boolean;
   listRef?: Ref<RowList<Row>>;
 }
+
+// About 300 points of either.
+const FIRST_ROWS = {short: 4, tall: 2};
 
 const PagedList = <Row,>({
   pages,
@@ -45,10 +48,11 @@ const PagedList = <Row,>({
   header,
   empty,
   inverted,
-  firstRows = 4,
+  tall,
   listRef,
   onViewableItemsChanged,
 }: PagedListProps<Row>) => {
+  const firstRows = tall ? FIRST_ROWS.tall : FIRST_ROWS.short;
   const keyExtractor = useCallback(
     (row: RowOrKey<Row>) => (isKey(row) ? row : keyOf(row)),
     [keyOf],

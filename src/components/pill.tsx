@@ -1,6 +1,6 @@
 import {Pressable, StyleSheet, View} from 'react-native';
 
-import {layout, TOUCH_SIZE, typography} from '../styles';
+import {layout, paint, TOUCH_SIZE, typography} from '../styles';
 import {type Accent, useJournalTheme} from '../themes/theme';
 import Icon from './icon';
 import Text from './text';
@@ -39,14 +39,14 @@ const Pill = ({
       ? {ink: colors.onPrimary, tint: colors.primary}
       : {ink: colors.onSurface, tint: colors.background});
   const borderColor = tint === colors.background ? colors.outlineVariant : tint;
-  const look = [styles.face, {backgroundColor: tint, borderColor}];
+  const look = [styles.face, paint.fill(tint), paint.edge(borderColor)];
   const faceID = onPress ? undefined : testID;
   // Most have no icon, and a chat draws them by the dozen.
   const face =
     icon || trailingIcon ? (
       <View testID={faceID} style={[look, styles.row]}>
         {icon && <Icon source={icon} size={16} color={ink} />}
-        <Text variant="labelLarge" style={[layout.shrink, {color: ink}]}>
+        <Text variant="labelLarge" style={[layout.shrink, paint.ink(ink)]}>
           {label}
         </Text>
         {trailingIcon && <Icon source={trailingIcon} size={16} color={ink} />}
@@ -55,7 +55,7 @@ const Pill = ({
       <Text
         variant="labelLarge"
         testID={faceID}
-        style={[look, typography.centred, {color: ink}]}>
+        style={[look, typography.centred, paint.ink(ink)]}>
         {label}
       </Text>
     );

@@ -4,7 +4,7 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useFormat} from '../context/language-provider';
 import {useStoreDispatch, useStoreSelector} from '../store/hooks';
 import {problemSeen} from '../store/session';
-import {layout} from '../styles';
+import {layout, paint} from '../styles';
 import {useJournalTheme} from '../themes/theme';
 import IconAction from './icon-action';
 import Text from './text';
@@ -39,7 +39,7 @@ const ProblemNotice = ({sheet}: Props) => {
         <Text
           role="alert"
           variant="bodyMedium"
-          style={[layout.fill, {color: colors.onErrorContainer}]}>
+          style={[layout.fill, paint.ink(colors.onErrorContainer)]}>
           {message}
         </Text>
         <IconAction

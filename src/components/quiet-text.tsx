@@ -1,3 +1,4 @@
+import {paint} from '../styles';
 import {useJournalTheme} from '../themes/theme';
 import Text, {type Props} from './text';
 
@@ -6,8 +7,14 @@ const QuietText = ({
   variant = 'bodyMedium',
   ...text
 }: Partial<Props>) => {
-  const {inks} = useJournalTheme();
-  return <Text {...text} variant={variant} style={[inks.quiet, style]} />;
+  const {colors} = useJournalTheme();
+  return (
+    <Text
+      {...text}
+      variant={variant}
+      style={[paint.ink(colors.onSurfaceVariant), style]}
+    />
+  );
 };
 
 export default QuietText;

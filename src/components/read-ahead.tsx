@@ -1,10 +1,10 @@
 import {useIsFocused} from '@react-navigation/native';
-import {memo, useEffect, useState} from 'react';
+import {memo} from 'react';
 
 import {useFormat} from '../context/language-provider';
-import {afterPaint} from '../device/after-paint';
 import {type Month, shiftMonth} from '../domain/calendar';
 import type {MonthView} from '../store/lists';
+import {useAfterPaint} from './use-after-paint';
 
 interface Props {
   month: Month;
@@ -19,17 +19,16 @@ const Reader = memo(({month, useReads}: Omit<Props, 'around'>) => {
   return null;
 });
 
+const Readers = memo(({month, around, useReads}: Props) =>
+  Array.from({length: 2 * around + 1}, (_, at) =>
+    shiftMonth(month, at - around),
+  ).map(near => <Reader key={near} month={near} useReads={useReads} />),
+);
+
 /** Reads what the next tap is likely to show, once this screen is drawn and for as long as it is in sight. */
-const ReadAhead = ({month, around, useReads}: Props) => {
-  const wanted = useIsFocused() ? month : null;
-  const [middle, setMiddle] = useState<Month | null>(null);
-  useEffect(() => afterPaint(() => setMiddle(wanted)), [wanted]);
-  return (
-    middle &&
-    Array.from({length: 2 * around + 1}, (_, at) =>
-      shiftMonth(middle, at - around),
-    ).map(near => <Reader key={near} month={near} useReads={useReads} />)
-  );
+const ReadAhead = ({month, ...reads}: Props) => {
+  const middle = useAfterPaint(useIsFocused() ? month : null, null);
+  return middle && <Readers {...reads} month={middle} />;
 };
 
 export default memo(ReadAhead);

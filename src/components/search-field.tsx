@@ -2,7 +2,7 @@ import {StyleSheet, TextInput, View} from 'react-native';
 
 import {useFormat} from '../context/language-provider';
 import {MAX_NAME_LENGTH} from '../domain/limits';
-import {layout, TOUCH_SIZE} from '../styles';
+import {layout, paint, TOUCH_SIZE} from '../styles';
 import {useJournalTheme} from '../themes/theme';
 import Icon from './icon';
 import IconAction from './icon-action';
@@ -32,10 +32,8 @@ const SearchField = ({
     <View
       style={[
         styles.bar,
-        {
-          backgroundColor: colors.surfaceVariant,
-          borderColor: colors.outlineVariant,
-        },
+        paint.fill(colors.surfaceVariant),
+        paint.edge(colors.outlineVariant),
       ]}>
       <Icon source="magnify" size={22} color={colors.onSurfaceVariant} />
       <TextInput
@@ -54,7 +52,7 @@ const SearchField = ({
           fonts.bodyLarge,
           layout.bareInput,
           styles.input,
-          {color: colors.onSurface},
+          paint.ink(colors.onSurface),
         ]}
       />
       {onClose || value ? (

@@ -1,5 +1,6 @@
 import {type StyleProp, StyleSheet, View, type ViewStyle} from 'react-native';
 
+import {paint} from '../styles';
 import {useJournalTheme} from '../themes/theme';
 
 interface Props {
@@ -21,11 +22,12 @@ const ShareBar = ({share, label, color, style}: Props) => {
       aria-valuemin={0}
       aria-valuemax={100}
       aria-valuenow={Math.round(percent)}
-      style={[styles.bar, {backgroundColor: colors.outlineVariant}, style]}>
+      style={[styles.bar, paint.fill(colors.outlineVariant), style]}>
       <View
         style={[
           styles.bar,
-          {width: `${percent}%`, backgroundColor: color ?? colors.primary},
+          {width: `${percent}%`},
+          paint.fill(color ?? colors.primary),
         ]}
       />
     </View>

@@ -11,7 +11,7 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {useStoreDispatch} from '../store/hooks';
 import {sheetClosed, sheetOpened} from '../store/session';
-import {layout} from '../styles';
+import {layout, paint} from '../styles';
 import {useJournalTheme} from '../themes/theme';
 import ProblemNotice from './problem-notice';
 import Text from './text';
@@ -51,7 +51,7 @@ const Sheet = ({title, onDismiss, actions, flush, children, testID}: Props) => {
       onRequestClose={onDismiss}>
       <KeyboardAvoidingView
         behavior="padding"
-        style={[layout.fill, {backgroundColor: colors.backdrop}]}>
+        style={[layout.fill, paint.fill(colors.backdrop)]}>
         <Pressable
           accessible={false}
           tabIndex={-1}
@@ -61,7 +61,7 @@ const Sheet = ({title, onDismiss, actions, flush, children, testID}: Props) => {
         <View style={[styles.frame, {marginTop: top, marginBottom: bottom}]}>
           <View
             testID={testID}
-            style={[styles.sheet, {backgroundColor: colors.elevation.level3}]}>
+            style={[styles.sheet, paint.fill(colors.elevation.level3)]}>
             <ScrollView
               keyboardShouldPersistTaps="handled"
               contentContainerStyle={styles.content}>

@@ -3,6 +3,7 @@ import {Platform, Pressable, StyleSheet, View} from 'react-native';
 
 import {useFormat} from '../context/language-provider';
 import type {TabRoutes} from '../routes';
+import {paint} from '../styles';
 import {useJournalTheme} from '../themes/theme';
 import Icon from './icon';
 import Text from './text';
@@ -50,7 +51,7 @@ const TabBar = ({state, navigation, insets}: Props) => {
             <View
               style={[
                 styles.indicator,
-                selected && {backgroundColor: colors.secondaryContainer},
+                selected && paint.fill(colors.secondaryContainer),
               ]}>
               <Icon
                 source={selected ? ICONS[name] : `${ICONS[name]}-outline`}
@@ -62,7 +63,7 @@ const TabBar = ({state, navigation, insets}: Props) => {
               variant="labelMedium"
               numberOfLines={1}
               maxFontSizeMultiplier={1.2}
-              style={{color}}>
+              style={paint.ink(color)}>
               {t(`common.tabs.${name}`)}
             </Text>
           </Pressable>

@@ -1,10 +1,10 @@
 import {StyleSheet, View} from 'react-native';
-import {TouchableRipple} from 'react-native-paper';
 
 import {layout} from '../styles';
 import {useJournalTheme} from '../themes/theme';
 import Icon from './icon';
 import Text from './text';
+import Touchable from './touchable';
 
 interface Props {
   label: string;
@@ -17,8 +17,7 @@ interface Props {
 const ToggleRow = ({label, value, onChange, testID}: Props) => {
   const {colors} = useJournalTheme();
   return (
-    <TouchableRipple
-      borderless
+    <Touchable
       role="checkbox"
       aria-checked={value}
       aria-label={label}
@@ -35,7 +34,7 @@ const ToggleRow = ({label, value, onChange, testID}: Props) => {
           {label}
         </Text>
       </View>
-    </TouchableRipple>
+    </Touchable>
   );
 };
 

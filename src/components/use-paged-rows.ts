@@ -1,9 +1,9 @@
 import {copyWithStructuralSharing} from '@reduxjs/toolkit/query';
-import {useCallback, useEffect, useMemo, useRef, useState} from 'react';
+import {useCallback, useMemo, useRef} from 'react';
 
-import {afterPaint} from '../device/after-paint';
 import type {Page} from '../domain/paging';
 import type {Loadable} from './load-state';
+import {useAfterPaint} from './use-after-paint';
 
 /** What a `use…InfiniteQuery` hook gives. */
 export interface Pages<Row> extends Loadable {
@@ -39,12 +39,8 @@ export const usePagedRows = <Row>(
 ): {rows: Row[]; loadMore(): void} => {
   const all = useSteadyRows(data, keyOf);
   const answered = currentData ? JSON.stringify([originalArgs]) : null;
-  const [drawn, setDrawn] = useState<string | null>(null);
+  const drawn = useAfterPaint(answered, null);
   const whole = answered === null || answered === drawn;
-  useEffect(
-    () => (whole ? undefined : afterPaint(() => setDrawn(answered))),
-    [whole, answered],
-  );
   const rows = useMemo(
     () => (whole ? all : all.slice(0, firstRows)),
     [all, whole, firstRows],

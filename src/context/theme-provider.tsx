@@ -5,6 +5,7 @@ import {PaperProvider} from 'react-native-paper';
 import {SafeAreaProvider} from 'react-native-safe-area-context';
 
 import {useStoreSelector} from '../store/hooks';
+import {paint} from '../styles';
 import darkTheme from '../themes/dark';
 import lightTheme from '../themes/light';
 import {useFormat} from './language-provider';
@@ -21,7 +22,7 @@ const ThemeProvider = ({children}: Props) => {
   const wanted = appearance === 'system' ? system : appearance;
   const theme = wanted === 'dark' ? darkTheme : lightTheme;
   return (
-    <SafeAreaProvider style={{backgroundColor: theme.colors.background}}>
+    <SafeAreaProvider style={paint.fill(theme.colors.background)}>
       <StatusBar barStyle={theme.dark ? 'light-content' : 'dark-content'} />
       <NavigationContainer
         theme={theme}

@@ -49,15 +49,16 @@ const SIGNS = {expense: '−', income: '+', transfer: ''};
 const remembering = <Work extends (...args: never[]) => unknown>(
   work: Work,
 ): Work => {
-  const known = new Map<string, unknown>();
+  const known = new Map<unknown, unknown>();
   const remembered = (...args: never[]): unknown => {
-    const key = JSON.stringify(args);
-    const text = known.get(key) ?? work(...args);
-    if (known.size >= MOST_REMEMBERED) {
-      known.clear();
+    const key = args.length === 1 ? args[0] : JSON.stringify(args);
+    if (!known.has(key)) {
+      if (known.size >= MOST_REMEMBERED) {
+        known.clear();
+      }
+      known.set(key, work(...args));
     }
-    known.set(key, text);
-    return text;
+    return known.get(key);
   };
   return remembered as Work;
 };

@@ -31,6 +31,7 @@ const darkTheme: JournalTheme = composeTheme(DarkTheme, MD3DarkTheme, {
     inversePrimary: '#1B51B0',
     backdrop: 'rgba(0, 0, 0, 0.6)',
     income: '#7FDBA6',
+    pressed: 'rgba(255, 255, 255, 0.14)',
     elevation: {
       level0: 'transparent',
       level1: '#131F35',

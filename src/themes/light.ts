@@ -31,6 +31,7 @@ const lightTheme: JournalTheme = composeTheme(DefaultTheme, MD3LightTheme, {
     inversePrimary: '#A3C3FF',
     backdrop: 'rgba(13, 22, 38, 0.45)',
     income: '#14683F',
+    pressed: 'rgba(22, 32, 47, 0.12)',
     elevation: {
       level0: 'transparent',
       level1: '#F1F5FC',

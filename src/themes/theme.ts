@@ -1,7 +1,10 @@
-import type {Theme as NavigationTheme} from '@react-navigation/native';
+import {
+  type Theme as NavigationTheme,
+  useTheme,
+} from '@react-navigation/native';
 import merge from 'deepmerge';
-import {StyleSheet, type TextStyle} from 'react-native';
-import {type MD3Theme, useTheme} from 'react-native-paper';
+import {StyleSheet} from 'react-native';
+import type {MD3Theme} from 'react-native-paper';
 
 import type {Category} from '../domain/categories';
 
@@ -12,13 +15,11 @@ export interface Accent {
 }
 
 export interface Palette {
-  colors: Partial<MD3Theme['colors']> & {income: string};
+  colors: Partial<MD3Theme['colors']> & {income: string; pressed: string};
   accents: Record<Category, Accent>;
 }
 
-export type JournalTheme = MD3Theme &
-  NavigationTheme &
-  Palette & {inks: Record<'plain' | 'quiet', TextStyle>};
+export type JournalTheme = MD3Theme & NavigationTheme & Palette;
 
 export const FONTS = {
   regular: 'Inter-Regular',
@@ -40,8 +41,7 @@ export const composeTheme = (
   palette: Palette,
 ): JournalTheme => {
   const theme = merge.all([navigation, paper, palette]) as JournalTheme;
-  const {background, onSurface, onSurfaceVariant, outlineVariant} =
-    theme.colors;
+  const {background, onSurface, outlineVariant} = theme.colors;
   // Each weight is a file of its own, so the system must not embolden it again.
   const fonts = Object.keys(theme.fonts).map(variant => [
     variant,
@@ -52,14 +52,7 @@ export const composeTheme = (
     colors: {card: background, text: onSurface, border: outlineVariant},
   }) as JournalTheme;
   // As style sheets they are worked out once, and not for each text.
-  return {
-    ...merged,
-    fonts: StyleSheet.create(merged.fonts),
-    inks: StyleSheet.create({
-      plain: {color: onSurface, textAlign: 'left'},
-      quiet: {color: onSurfaceVariant},
-    }),
-  };
+  return {...merged, fonts: StyleSheet.create(merged.fonts)};
 };
 
-export const useJournalTheme = (): JournalTheme => useTheme<JournalTheme>();
+export const useJournalTheme = (): JournalTheme => useTheme() as JournalTheme;

@@ -1,5 +1,6 @@
 import {StyleSheet} from 'react-native';
 
+import {paint} from '../../styles';
 import {useJournalTheme} from '../../themes/theme';
 import Text from '../text';
 import {useAnnouncement} from '../use-announcement';
@@ -15,7 +16,7 @@ const FieldError = ({message}: Props) => {
     <Text
       role="alert"
       variant="bodySmall"
-      style={[styles.error, {color: colors.error}]}>
+      style={[styles.error, paint.ink(colors.error)]}>
       {message}
     </Text>
   ) : null;

@@ -7,7 +7,7 @@ import {
   type ViewStyle,
 } from 'react-native';
 
-import {fields, layout} from '../../styles';
+import {fields, layout, paint} from '../../styles';
 import {useJournalTheme} from '../../themes/theme';
 import QuietText from '../quiet-text';
 import FieldFrame from './field-frame';
@@ -63,10 +63,8 @@ const InputBox = ({
       <View
         style={[
           fields.box,
-          {
-            borderColor: error ? colors.error : calm,
-            backgroundColor: colors.background,
-          },
+          paint.edge(error ? colors.error : calm),
+          paint.fill(colors.background),
         ]}>
         <TextInput
           {...input}
@@ -83,7 +81,7 @@ const InputBox = ({
             layout.bareInput,
             fields.value,
             input.multiline && fields.long,
-            {color: colors.onSurface},
+            paint.ink(colors.onSurface),
           ]}
         />
         {suffix ? <QuietText style={fields.suffix}>{suffix}</QuietText> : null}

@@ -1,10 +1,10 @@
 import {type StyleProp, View, type ViewStyle} from 'react-native';
-import {TouchableRipple} from 'react-native-paper';
 
-import {fields, layout} from '../../styles';
+import {fields, layout, paint} from '../../styles';
 import {useJournalTheme} from '../../themes/theme';
 import Icon from '../icon';
 import Text from '../text';
+import Touchable from '../touchable';
 import FieldFrame from './field-frame';
 
 interface Props {
@@ -21,17 +21,13 @@ const SelectBox = ({label, chosen = '', error, style, ...button}: Props) => {
   const {colors} = useJournalTheme();
   return (
     <FieldFrame label={label} error={error} style={style}>
-      <TouchableRipple
+      <Touchable
         {...button}
-        borderless
-        role="button"
         aria-label={`${label}: ${chosen}`}
         style={[
           fields.box,
-          {
-            borderColor: error ? colors.error : colors.outline,
-            backgroundColor: colors.background,
-          },
+          paint.edge(error ? colors.error : colors.outline),
+          paint.fill(colors.background),
         ]}>
         <View style={[layout.fill, layout.row, fields.value]}>
           <Text variant="bodyLarge" style={layout.fill}>
@@ -39,7 +35,7 @@ const SelectBox = ({label, chosen = '', error, style, ...button}: Props) => {
           </Text>
           <Icon source="menu-down" size={22} />
         </View>
-      </TouchableRipple>
+      </Touchable>
     </FieldFrame>
   );
 };

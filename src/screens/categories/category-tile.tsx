@@ -2,12 +2,12 @@ import {useNavigation} from '@react-navigation/native';
 import {StyleSheet, View} from 'react-native';
 
 import FilledCard from '../../components/filled-card';
-import Icon from '../../components/icon';
+import IconBadge from '../../components/icon-badge';
 import QuietText from '../../components/quiet-text';
 import Text from '../../components/text';
 import {useFormat} from '../../context/language-provider';
 import type {Category} from '../../domain/categories';
-import {layout, textRoom, typography} from '../../styles';
+import {layout, paint, textRoom, typography} from '../../styles';
 import {CATEGORY_ICONS} from '../../themes/icons';
 import {useJournalTheme} from '../../themes/theme';
 import {CATEGORY_VIEWS} from './views';
@@ -18,7 +18,7 @@ interface Props {
 
 const CategoryTile = ({category}: Props) => {
   const {t, number} = useFormat();
-  const {ink, tint} = useJournalTheme().accents[category];
+  const accent = useJournalTheme().accents[category];
   const navigation = useNavigation();
   const tile = CATEGORY_VIEWS[category].useTile();
   return (
@@ -27,14 +27,16 @@ const CategoryTile = ({category}: Props) => {
       testID={`tile-${category}`}
       style={[layout.column, styles.tile]}>
       <View style={layout.spread}>
-        <View aria-hidden style={[styles.badge, {backgroundColor: tint}]}>
-          <Icon source={CATEGORY_ICONS[category]} size={24} color={ink} />
-        </View>
+        <IconBadge
+          icon={CATEGORY_ICONS[category]}
+          accent={accent}
+          shape="tile"
+        />
         {tile && (
           <Text
             variant="headlineSmall"
             testID={`tile-${category}-count`}
-            style={[typography.figure, {color: ink}]}>
+            style={[typography.figure, paint.ink(accent.ink)]}>
             {number(tile.count)}
           </Text>
         )}
@@ -52,7 +54,6 @@ const CategoryTile = ({category}: Props) => {
 const styles = StyleSheet.create({
   // Two fit side by side at 320 points; with large text each takes a row.
   tile: {flexBasis: textRoom(136)},
-  badge: {padding: 8, borderRadius: 12},
   // Room for two lines, so that the grid stays still while the figures load.
   line: {minHeight: 40},
 });

@@ -10,7 +10,7 @@ import {usePurse} from '../../context/purse';
 import {shareText} from '../../device/sharing';
 import {entryDay, entryText} from '../../domain/draft';
 import type {Entry} from '../../domain/records';
-import {TOUCH_SIZE} from '../../styles';
+import {paint, TOUCH_SIZE} from '../../styles';
 import {useJournalTheme} from '../../themes/theme';
 import {useDeleteFiled} from '../editor/use-delete-filed';
 import EntryPress from './entry-press';
@@ -60,10 +60,10 @@ const DatedCard = ({entry, corner, remark, menu = []}: Props) => {
   return (
     <FilledCard flush testID="category-row">
       <EntryPress entryId={entryId} style={styles.card}>
-        <View style={[styles.head, {borderColor: colors.outlineVariant}]}>
+        <View style={[styles.head, paint.edge(colors.outlineVariant)]}>
           <Text
             variant="titleSmall"
-            style={{color: accents[entry.category].ink}}>
+            style={paint.ink(accents[entry.category].ink)}>
             {date(day, 'long')}
           </Text>
           <QuietText variant="bodySmall">

@@ -1,8 +1,8 @@
 import {useNavigation} from '@react-navigation/native';
 import type {ReactNode} from 'react';
-import {Pressable, type StyleProp, type ViewStyle} from 'react-native';
+import {type StyleProp, type ViewStyle} from 'react-native';
 
-import {useJournalTheme} from '../../themes/theme';
+import Touchable from '../../components/touchable';
 
 interface Props {
   entryId: string;
@@ -13,18 +13,13 @@ interface Props {
 
 /** The part of a row that opens its entry. The row's other buttons stand beside it. */
 const EntryPress = ({entryId, style, children}: Props) => {
-  const {colors} = useJournalTheme();
   const navigation = useNavigation();
   return (
-    <Pressable
-      role="button"
+    <Touchable
       onPress={() => navigation.navigate('Editor', {ref: {entryId}})}
-      style={({pressed}) => [
-        style,
-        pressed && {backgroundColor: colors.outlineVariant},
-      ]}>
+      style={style}>
       {children}
-    </Pressable>
+    </Touchable>
   );
 };
 

@@ -9,7 +9,7 @@ import {
 
 import IconAction from '../../components/icon-action';
 import {useFormat} from '../../context/language-provider';
-import {layout} from '../../styles';
+import {layout, paint} from '../../styles';
 import {useJournalTheme} from '../../themes/theme';
 import MicButton from './dictation/mic-button';
 import SentencePreview from './sentence-preview';
@@ -55,7 +55,7 @@ const Composer = ({onSent, hidden, ref}: Props) => {
         sent && <UndoBar entry={sent} onUndo={undo} onExpire={forgetSent} />
       )}
       <View style={styles.line}>
-        <View style={[styles.box, {backgroundColor: colors.surfaceVariant}]}>
+        <View style={[styles.box, paint.fill(colors.surfaceVariant)]}>
           <TextInput
             multiline
             ref={input}
@@ -73,7 +73,7 @@ const Composer = ({onSent, hidden, ref}: Props) => {
               fonts.bodyLarge,
               layout.bareInput,
               styles.input,
-              {color: colors.onSurface},
+              paint.ink(colors.onSurface),
             ]}
           />
           <MicButton onText={append} onUseKeyboard={focus} />

@@ -43,8 +43,7 @@ export const useComposer = (onSent: () => void): Composing => {
     if (!sentence.trim()) {
       return;
     }
-    const {data: entry} = await fileSentence({text: sentence, language});
-    if (entry) {
+    const onStored = (entry: Entry): void => {
       // Whatever was typed while it was being stored stays.
       const now = latest.current;
       setText(
@@ -52,7 +51,8 @@ export const useComposer = (onSent: () => void): Composing => {
       );
       setSent(entry);
       onSent();
-    }
+    };
+    await fileSentence({text: sentence, language, onStored});
   });
 
   const undo = useOnce(async () => {

@@ -5,7 +5,7 @@ import ShareBar from '../../components/share-bar';
 import Text from '../../components/text';
 import {useFormat} from '../../context/language-provider';
 import {FULL_PERCENT} from '../../domain/goals';
-import {layout, typography} from '../../styles';
+import {layout, paint, typography} from '../../styles';
 import {useJournalTheme} from '../../themes/theme';
 import type {ShownStanding} from './use-standing';
 
@@ -28,7 +28,7 @@ const GoalBar = ({standing}: Props) => {
                 target: show(target),
               })}
         </QuietText>
-        <Text variant="titleSmall" style={[typography.figure, {color: ink}]}>
+        <Text variant="titleSmall" style={[typography.figure, paint.ink(ink)]}>
           {`${percent}%`}
         </Text>
       </View>

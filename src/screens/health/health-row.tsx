@@ -7,6 +7,7 @@ import {useFormat} from '../../context/language-provider';
 import {daysBetween} from '../../domain/calendar';
 import {dueDay} from '../../domain/lists';
 import type {Entry} from '../../domain/records';
+import {paint} from '../../styles';
 import {useJournalTheme} from '../../themes/theme';
 import {LINE_LENGTH, previewOf} from '../categories/preview-of';
 import {lookOf} from './health-looks';
@@ -37,7 +38,7 @@ const HealthRow = ({entry, coming}: Props) => {
     Boolean,
   );
   return (
-    <FilledCard flush style={coming && {backgroundColor: tint}}>
+    <FilledCard flush style={coming && paint.fill(tint)}>
       <ListRow
         icon={icon}
         iconColor={ink}

@@ -1,5 +1,5 @@
 import {memo} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet} from 'react-native';
 
 import Icon from '../../components/icon';
 import {useFormat} from '../../context/language-provider';
@@ -23,9 +23,12 @@ const DiaryCard = ({entry}: Props) => {
       entry={entry}
       remark={moodName(mood, t)}
       corner={
-        <View aria-hidden style={styles.face}>
-          <Icon source={moodIcon(mood)} size={28} color={ink} />
-        </View>
+        <Icon
+          source={moodIcon(mood)}
+          size={28}
+          color={ink}
+          style={styles.face}
+        />
       }
     />
   );

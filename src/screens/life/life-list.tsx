@@ -13,8 +13,6 @@ import {useListScope} from '../categories/use-list-scope';
 import DiaryCalendar from './diary-calendar';
 import DiaryCard from './diary-card';
 
-const ROWS_UNDER_CALENDAR = 3;
-
 const LifeList = ({month}: ListProps) => {
   const {t} = useFormat();
   const scope = useListScope(month);
@@ -32,11 +30,11 @@ const LifeList = ({month}: ListProps) => {
 
   return (
     <EntryList
+      tall
       category="life"
       scope={scope}
       filter={{day}}
       listRef={list}
-      firstRows={ROWS_UNDER_CALENDAR}
       emptyTitle={day ? t('lists.life.none') : undefined}
       summary={
         <>

@@ -6,7 +6,7 @@ import Icon from '../../components/icon';
 import Text from '../../components/text';
 import {useFormat} from '../../context/language-provider';
 import type {Draft} from '../../domain/draft';
-import {TOUCH_SIZE} from '../../styles';
+import {paint, TOUCH_SIZE} from '../../styles';
 import {useJournalTheme} from '../../themes/theme';
 import {moodIcon, moodName, MOODS} from './moods';
 
@@ -32,11 +32,11 @@ const MoodField = () => {
               testID={`mood-${mood}`}
               style={({pressed}) => [
                 styles.mood,
-                (chosen || pressed) && {backgroundColor: accents.life.tint},
-                chosen && {borderColor: color},
+                (chosen || pressed) && paint.fill(accents.life.tint),
+                chosen && paint.edge(color),
               ]}>
               <Icon source={moodIcon(mood)} size={32} color={color} />
-              <Text variant="labelSmall" style={{color}}>
+              <Text variant="labelSmall" style={paint.ink(color)}>
                 {moodName(mood, t)}
               </Text>
             </Pressable>

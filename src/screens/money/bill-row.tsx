@@ -1,11 +1,11 @@
 import {useNavigation} from '@react-navigation/native';
 import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {TouchableRipple} from 'react-native-paper';
 
 import DueLabel from '../../components/due-label';
 import PayButton from '../../components/pay-button';
 import Text from '../../components/text';
+import Touchable from '../../components/touchable';
 import {useFormat} from '../../context/language-provider';
 import {usePurse} from '../../context/purse';
 import {entryText} from '../../domain/draft';
@@ -24,8 +24,7 @@ const BillRow = ({bill, testID}: Props) => {
   const {id: entryId, amountCents, currency, deadline, plan} = bill;
   return (
     <View style={styles.row}>
-      <TouchableRipple
-        role="button"
+      <Touchable
         onPress={() => navigation.navigate('Editor', {ref: {entryId}})}
         testID={testID}
         style={[layout.touchable, styles.words]}>
@@ -46,7 +45,7 @@ const BillRow = ({bill, testID}: Props) => {
             {deadline && <DueLabel deadline={deadline} done={false} />}
           </View>
         </View>
-      </TouchableRipple>
+      </Touchable>
       <View style={styles.pay}>
         <PayButton
           entryId={entryId}

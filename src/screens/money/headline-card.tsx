@@ -8,7 +8,7 @@ import {
 import FilledCard from '../../components/filled-card';
 import QuietText from '../../components/quiet-text';
 import Text from '../../components/text';
-import {layout, typography} from '../../styles';
+import {layout, paint, typography} from '../../styles';
 import {useJournalTheme} from '../../themes/theme';
 
 interface Props {
@@ -56,7 +56,7 @@ const HeadlineCard = ({
         variant={variant}
         maxFontSizeMultiplier={Math.max(1, scale)}
         testID={testID}
-        style={[typography.figure, color !== undefined && {color}]}>
+        style={[typography.figure, color !== undefined && paint.ink(color)]}>
         {figure}
       </Text>
       {children}

@@ -1,7 +1,7 @@
 import Text from '../../components/text';
 import type {Timer} from '../../domain/records';
 import {formatClock} from '../../domain/timers';
-import {typography} from '../../styles';
+import {paint, typography} from '../../styles';
 import {useJournalTheme} from '../../themes/theme';
 import {useElapsed} from './use-elapsed';
 
@@ -17,7 +17,7 @@ const TimerClock = ({timer}: Props) => {
       role="timer"
       variant="displaySmall"
       maxFontSizeMultiplier={1.4}
-      style={[typography.figure, {color}]}
+      style={[typography.figure, paint.ink(color)]}
       testID="timer-elapsed">
       {formatClock(useElapsed(timer))}
     </Text>

@@ -1,10 +1,9 @@
 import {useNavigation} from '@react-navigation/native';
 import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {Divider} from 'react-native-paper';
 
 import FilledCard from '../../components/filled-card';
-import Icon from '../../components/icon';
+import IconBadge from '../../components/icon-badge';
 import QuietText from '../../components/quiet-text';
 import Text from '../../components/text';
 import {useFormat} from '../../context/language-provider';
@@ -12,7 +11,7 @@ import {exerciseName} from '../../domain/catalogue';
 import {formatSets} from '../../domain/measures';
 import {type Sport, sportOf, tempoOf, volumeOf} from '../../domain/workouts';
 import type {SessionRow} from '../../store/training';
-import {layout, typography} from '../../styles';
+import {layout, paint, typography} from '../../styles';
 import {CATEGORY_ICONS} from '../../themes/icons';
 import {useJournalTheme} from '../../themes/theme';
 import {kilosText, tempoText} from './figures';
@@ -31,7 +30,7 @@ const SPORT_ICONS: Record<Sport, string> = {
 const SessionCard = ({row: {session, blocks}}: Props) => {
   const format = useFormat();
   const {t, language} = format;
-  const {ink, tint} = useJournalTheme().accents.training;
+  const {colors, accents} = useJournalTheme();
   const navigation = useNavigation();
   const {id: sessionId, note, distanceM, durationSec} = session;
   const sport = blocks.length > 0 && !distanceM ? null : sportOf(note);
@@ -48,13 +47,10 @@ const SessionCard = ({row: {session, blocks}}: Props) => {
       testID="category-row"
       onPress={() => navigation.navigate('Editor', {ref: {sessionId}})}>
       <View style={layout.row}>
-        <View style={[styles.badge, {backgroundColor: tint}]}>
-          <Icon
-            source={sport ? SPORT_ICONS[sport] : CATEGORY_ICONS.training}
-            size={22}
-            color={ink}
-          />
-        </View>
+        <IconBadge
+          icon={sport ? SPORT_ICONS[sport] : CATEGORY_ICONS.training}
+          accent={accents.training}
+        />
         <View style={layout.fill}>
           <Text variant="bodyLarge" numberOfLines={2}>
             {note.trim() || t('training.session')}
@@ -62,15 +58,19 @@ const SessionCard = ({row: {session, blocks}}: Props) => {
           {figures.length > 0 && (
             <Text
               variant="labelLarge"
-              style={[typography.figure, {color: ink}]}>
+              style={[typography.figure, paint.ink(accents.training.ink)]}>
               {figures.join(' · ')}
             </Text>
           )}
         </View>
       </View>
       {blocks.length > 0 && (
-        <View style={layout.tight}>
-          <Divider style={styles.divider} />
+        <View
+          style={[
+            layout.tight,
+            styles.sets,
+            paint.edge(colors.outlineVariant),
+          ]}>
           {blocks.map(({exercise, sets}, index) => (
             <Text key={index} variant="labelLarge">
               {exercise
@@ -88,8 +88,7 @@ const SessionCard = ({row: {session, blocks}}: Props) => {
 };
 
 const styles = StyleSheet.create({
-  badge: {padding: 9, borderRadius: 20},
-  divider: {marginVertical: 4},
+  sets: {marginTop: 4, paddingTop: 8, borderTopWidth: 1},
 });
 
 export default memo(SessionCard);

@@ -16,6 +16,7 @@ const SessionList = (props: Props) => {
   const pages = useSessionsInfiniteQuery({month, search});
   return (
     <CategoryList
+      tall
       category="training"
       scope={scope}
       pages={pages}

@@ -11,8 +11,6 @@ import WorkSummary from './work-summary';
 
 type Props = ListProps;
 
-const JOBS_ON_A_SCREEN = 3;
-
 const sectionOf = (row: WorkRow, {t, day, today}: Format): string => {
   if ('job' in row) {
     return t(
@@ -30,15 +28,13 @@ const WorkList = (props: Props) => {
   const scope = useListScope(props.month);
   const {month, search} = scope;
   const pages = useWorkInfiniteQuery({month, search});
-  const startsWithJobs = pages.data?.pages[0]?.rows
-    .slice(0, JOBS_ON_A_SCREEN)
-    .every(row => 'job' in row);
+  const first = pages.data?.pages[0]?.rows[0];
   return (
     <CategoryList
       category="work"
       scope={scope}
       pages={pages}
-      firstRows={startsWithJobs ? JOBS_ON_A_SCREEN : undefined}
+      tall={first && 'job' in first}
       summary={<WorkSummary month={month} />}
       emptyTitle={format.t('work.empty')}
       example={format.t('work.example')}

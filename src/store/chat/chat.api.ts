@@ -20,20 +20,27 @@ import {
 const file = running(fileSentence, 'writeFailed');
 const describe = running(readBubble, 'readFailed');
 
+type Sending = Parameters<typeof file>[0] & {
+  /** Called as the bubble is added, so that one frame shows both changes. */
+  onStored(entry: Entry): void;
+};
+
 const chatApi = journalApi.injectEndpoints({
   endpoints: build => ({
     pendingCount: build.query(reading<void, number>(countPending)),
     preview: build.query(reading(previewSentence)),
     moneyHints: build.query(reading(readMoneyHints)),
-    fileSentence: build.mutation<Entry | null, Parameters<typeof file>[0]>({
+    fileSentence: build.mutation<Entry | null, Sending>({
       // The stored bubble is drawn first, as refreshing every tab would hold it up.
-      queryFn: async (sentence, api) => {
+      queryFn: async ({onStored, ...sentence}, api) => {
         const filed = await file(sentence, api);
-        // The sentence is stored even if this read fails, and the refresh then tells of that.
-        const read =
-          'data' in filed && filed.data && (await describe(filed.data, api));
-        if (read && 'data' in read && read.data) {
-          api.dispatch(showNewest(read.data));
+        if ('data' in filed && filed.data) {
+          // The sentence is stored even if this read fails, and the refresh then tells of that.
+          const read = await describe(filed.data, api);
+          onStored(filed.data);
+          if ('data' in read && read.data) {
+            api.dispatch(showNewest(read.data));
+          }
         }
         afterPaint(() =>
           api.dispatch(journalApi.util.invalidateTags(EVERYTHING)),

@@ -3,7 +3,7 @@ import {Avatar} from 'react-native-paper';
 
 import Text from '../../../components/text';
 import {useFormat} from '../../../context/language-provider';
-import {layout, typography} from '../../../styles';
+import {layout, paint, typography} from '../../../styles';
 import {useJournalTheme} from '../../../themes/theme';
 
 interface Props {
@@ -28,7 +28,7 @@ const LiveTranscript = ({text}: Props) => {
         style={[
           styles.words,
           typography.centred,
-          {color: text ? colors.onSurface : colors.onSurfaceVariant},
+          paint.ink(text ? colors.onSurface : colors.onSurfaceVariant),
         ]}>
         {text || t('device.dictation.prompt')}
       </Text>

@@ -1,15 +1,15 @@
 import {useState} from 'react';
 import {Image, StyleSheet, View} from 'react-native';
-import {TouchableRipple} from 'react-native-paper';
 
 import Icon from '../../../components/icon';
 import IconAction from '../../../components/icon-action';
 import QuietText from '../../../components/quiet-text';
 import Text from '../../../components/text';
+import Touchable from '../../../components/touchable';
 import {useFormat} from '../../../context/language-provider';
 import type {StoredFile} from '../../../domain/records';
 import {useFileUriQuery} from '../../../store/attachments';
-import {layout} from '../../../styles';
+import {layout, paint} from '../../../styles';
 import {useJournalTheme} from '../../../themes/theme';
 import {fileSize} from './file-size';
 import PhotoViewer from './photo-viewer';
@@ -34,9 +34,8 @@ const AttachmentRow = ({file, name, onOpenPdf, onRemove}: Props) => {
   return (
     <View
       testID="attachment"
-      style={[styles.card, {backgroundColor: colors.surfaceVariant}]}>
-      <TouchableRipple
-        role="button"
+      style={[styles.card, paint.fill(colors.surfaceVariant)]}>
+      <Touchable
         disabled={!uri}
         onPress={photo ? () => setViewing(true) : onOpenPdf}
         style={layout.fill}>
@@ -69,7 +68,7 @@ const AttachmentRow = ({file, name, onOpenPdf, onRemove}: Props) => {
             </QuietText>
           </View>
         </View>
-      </TouchableRipple>
+      </Touchable>
       <IconAction
         icon="close"
         label={t('device.attachments.remove', {name})}

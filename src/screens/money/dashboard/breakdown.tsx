@@ -7,21 +7,39 @@ import SectionCard from './section-card';
 
 interface Props {
   overview: Overview;
+  /** What the rows below the first screenful show meanwhile. */
+  earlier: Overview;
 }
 
-const Breakdown = ({overview: {month, flow, groups}}: Props) => {
+const ROWS_IN_SIGHT = 3;
+
+const rowsOf = ({month, flow, groups}: Overview) =>
+  groups.map(({name, cents}) => ({
+    month,
+    group: name,
+    cents,
+    spending: flow.expense,
+  }));
+
+const Breakdown = ({overview, earlier}: Props) => {
   const {t} = useFormat();
   const [opened, setOpened] = useState<string | null>(null);
-  return groups.length > 0 ? (
+  const rows = rowsOf(overview);
+  if (rows.length > ROWS_IN_SIGHT) {
+    rows.splice(
+      ROWS_IN_SIGHT,
+      Infinity,
+      ...rowsOf(earlier).slice(ROWS_IN_SIGHT),
+    );
+  }
+  // Keyed by rank, since changing a row's words is quicker than moving it.
+  return rows.length > 0 ? (
     <SectionCard title={t('money.breakdown.title')}>
-      {groups.map(({name, cents}) => (
+      {rows.map((row, rank) => (
         <GroupRow
-          key={name}
-          month={month}
-          group={name}
-          cents={cents}
-          spending={flow.expense}
-          opened={name === opened}
+          {...row}
+          key={rank}
+          opened={row.group === opened}
           onOpen={setOpened}
         />
       ))}

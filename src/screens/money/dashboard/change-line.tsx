@@ -4,7 +4,7 @@ import Icon from '../../../components/icon';
 import QuietText from '../../../components/quiet-text';
 import {useFormat} from '../../../context/language-provider';
 import {usePurse} from '../../../context/purse';
-import {layout, typography} from '../../../styles';
+import {layout, paint, typography} from '../../../styles';
 import {useJournalTheme} from '../../../themes/theme';
 
 interface Props {
@@ -27,7 +27,7 @@ const ChangeLine = ({cents, welcome}: Props) => {
       <Icon source={ICONS[way]} size={14} color={color} />
       <QuietText
         variant="labelMedium"
-        style={[layout.shrink, typography.figure, {color}]}>
+        style={[layout.shrink, typography.figure, paint.ink(color)]}>
         {t(`money.change.${way}`, {
           amount: money(cents < 0n ? -cents : cents, baseCurrency),
         })}

@@ -6,7 +6,7 @@ import {useFormat} from '../../../context/language-provider';
 import {usePurse} from '../../../context/purse';
 import type {Month} from '../../../domain/calendar';
 import type {MonthFlow} from '../../../store/money';
-import {typography} from '../../../styles';
+import {paint, typography} from '../../../styles';
 import {useJournalTheme} from '../../../themes/theme';
 import {PLOT} from './chart-bars';
 
@@ -36,14 +36,14 @@ const ChartColumn = ({flow, chosen, narrow, onChoose}: Props) => {
       testID={`chart-${flow.month}`}
       style={({pressed}) => [
         styles.column,
-        (chosen || pressed) && {backgroundColor: colors.background},
+        (chosen || pressed) && paint.fill(colors.background),
       ]}>
       <QuietText
         variant="labelSmall"
         maxFontSizeMultiplier={1.3}
         style={[
           typography.centred,
-          chosen && [typography.strong, {color: colors.primary}],
+          chosen && [typography.strong, paint.ink(colors.primary)],
         ]}>
         {date(flow.month, 'shortMonth').slice(0, narrow ? 1 : undefined)}
       </QuietText>

@@ -1,15 +1,15 @@
 import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {TouchableRipple} from 'react-native-paper';
 
 import Icon from '../../../components/icon';
+import IconBadge from '../../../components/icon-badge';
 import Text from '../../../components/text';
+import Touchable from '../../../components/touchable';
 import {useFormat} from '../../../context/language-provider';
 import {groupName} from '../../../domain/money-groups';
 import {layout, textRoom} from '../../../styles';
 import {useJournalTheme} from '../../../themes/theme';
 import {groupIcon} from '../group-icons';
-import IconBadge from '../icon-badge';
 
 interface Props {
   group: string;
@@ -17,31 +17,28 @@ interface Props {
   onOpen(group: string | null): void;
 }
 
-/** The half of a row that is the same in every month, and so is not rendered again. */
+/** The half of a row that has no figures, and so is seldom rendered again. */
 const GroupToggle = ({group, opened, onOpen}: Props) => {
   const {language} = useFormat();
   const {colors} = useJournalTheme();
   return (
-    <TouchableRipple
-      role="button"
+    <Touchable
       aria-expanded={opened}
       onPress={() => onOpen(opened ? null : group)}
       testID={`breakdown-${group}`}
       style={styles.toggle}>
-      <>
-        <IconBadge icon={groupIcon(group)} />
-        <View style={styles.name}>
-          <Text variant="titleSmall" style={layout.shrink}>
-            {groupName(group, language)}
-          </Text>
-          <Icon
-            source={opened ? 'chevron-up' : 'chevron-down'}
-            size={18}
-            color={colors.onSurfaceVariant}
-          />
-        </View>
-      </>
-    </TouchableRipple>
+      <IconBadge icon={groupIcon(group)} />
+      <View style={styles.name}>
+        <Text variant="titleSmall" style={layout.shrink}>
+          {groupName(group, language)}
+        </Text>
+        <Icon
+          source={opened ? 'chevron-up' : 'chevron-down'}
+          size={18}
+          color={colors.onSurfaceVariant}
+        />
+      </View>
+    </Touchable>
   );
 };
 

@@ -3,7 +3,7 @@ import {Pressable, StyleSheet, View} from 'react-native';
 import Text from '../../../components/text';
 import {useFormat} from '../../../context/language-provider';
 import type {Month} from '../../../domain/calendar';
-import {layout, typography} from '../../../styles';
+import {layout, paint, typography} from '../../../styles';
 import {useJournalTheme} from '../../../themes/theme';
 
 interface Props {
@@ -41,7 +41,7 @@ const MonthButtons = ({months, chosen, onChoose}: Props) => {
             maxFontSizeMultiplier={1.3}
             style={[
               typography.centred,
-              {color: colors.primary},
+              paint.ink(colors.primary),
               month === chosen && typography.strong,
             ]}>
             {date(month, 'shortMonth')}

@@ -7,7 +7,7 @@ import {usePurse} from '../../../context/purse';
 import {formatDate, monthOf} from '../../../domain/calendar';
 import {balanceOf} from '../../../domain/money-figures';
 import type {Overview} from '../../../store/money';
-import {typography} from '../../../styles';
+import {paint, typography} from '../../../styles';
 import {useJournalTheme} from '../../../themes/theme';
 import HeadlineCard from '../headline-card';
 import ChangeLine from './change-line';
@@ -30,7 +30,7 @@ const MonthCards = ({overview}: Props) => {
         figure={money(balanceOf(flow), baseCurrency)}
         onPress={() => open()}
         testID="month-balance"
-        style={{backgroundColor: colors.primaryContainer}}>
+        style={paint.fill(colors.primaryContainer)}>
         <ChangeLine cents={balanceOf(change)} welcome="more" />
       </HeadlineCard>
       <View style={styles.pair}>

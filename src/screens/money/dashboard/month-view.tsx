@@ -4,6 +4,7 @@ import {ScrollView} from 'react-native';
 import LoadState from '../../../components/load-state';
 import MonthPicker from '../../../components/month-picker';
 import ReadAhead from '../../../components/read-ahead';
+import {useAfterPaint} from '../../../components/use-after-paint';
 import {useFormat} from '../../../context/language-provider';
 import {type Month, monthOf} from '../../../domain/calendar';
 import {
@@ -25,16 +26,18 @@ const MonthView = () => {
   const query = useMoneyOverviewQuery({month, today});
   const {data: forecast} = useMoneyForecastQuery(today);
   const overview = query.isError ? undefined : query.data;
+  // What lies below the first screenful changes a frame later.
+  const earlier = useAfterPaint(overview, undefined) ?? overview;
   return (
     <>
       <MonthPicker month={month} onChange={setChosen} testPrefix="month" />
-      {overview ? (
+      {overview && earlier ? (
         <ScrollView contentContainerStyle={layout.page}>
           <MonthCards overview={overview} />
           {overview.empty && <NoTransactions month={overview.month} />}
           <TrendCard month={overview.month} onChoose={setChosen} />
-          <Breakdown overview={overview} />
-          {forecast && overview.month === monthOf(today) && (
+          <Breakdown overview={overview} earlier={earlier} />
+          {forecast && earlier.month === monthOf(today) && (
             <ForecastCard forecast={forecast} />
           )}
         </ScrollView>

@@ -1,14 +1,14 @@
 import {StyleSheet, View} from 'react-native';
-import {TouchableRipple} from 'react-native-paper';
 
 import QuietText from '../../../components/quiet-text';
 import Text from '../../../components/text';
+import Touchable from '../../../components/touchable';
 import {useFormat} from '../../../context/language-provider';
 import {usePurse} from '../../../context/purse';
 import type {Month} from '../../../domain/calendar';
 import {shareOf} from '../../../domain/money-figures';
 import {useMoneySubcategoriesQuery} from '../../../store/money';
-import {layout, typography} from '../../../styles';
+import {layout, paint, typography} from '../../../styles';
 import {useJournalTheme} from '../../../themes/theme';
 import {subcategoryLabel} from '../subcategory-label';
 import {percentOf} from './percent';
@@ -28,11 +28,10 @@ const Subcategories = ({month, group, whole}: Props) => {
   const open = useOpenList(month);
   const {currentData = []} = useMoneySubcategoriesQuery({month, group});
   return (
-    <View style={[styles.branch, {borderColor: colors.outlineVariant}]}>
+    <View style={[styles.branch, paint.edge(colors.outlineVariant)]}>
       {currentData.map(({name, cents}) => (
-        <TouchableRipple
+        <Touchable
           key={JSON.stringify(name)}
-          role="button"
           onPress={() =>
             open({type: 'expense', categoryName: group, subcategory: name})
           }
@@ -49,7 +48,7 @@ const Subcategories = ({month, group, whole}: Props) => {
               {format.money(cents, baseCurrency)}
             </Text>
           </View>
-        </TouchableRipple>
+        </Touchable>
       ))}
     </View>
   );

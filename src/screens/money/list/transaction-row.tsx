@@ -3,14 +3,14 @@ import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
 
 import FilledCard from '../../../components/filled-card';
+import IconBadge from '../../../components/icon-badge';
 import QuietText from '../../../components/quiet-text';
 import Text from '../../../components/text';
 import {useFormat} from '../../../context/language-provider';
 import {usePurse} from '../../../context/purse';
 import type {Transaction} from '../../../domain/records';
-import {layout, textRoom, typography} from '../../../styles';
+import {layout, paint, textRoom, typography} from '../../../styles';
 import {useJournalTheme} from '../../../themes/theme';
-import IconBadge from '../icon-badge';
 import {describeTransaction} from './describe-transaction';
 import Marks from './marks';
 
@@ -21,7 +21,7 @@ interface Props {
 }
 
 const TransactionRow = ({transaction, attached, testID}: Props) => {
-  const {colors} = useJournalTheme();
+  const {colors, accents} = useJournalTheme();
   const navigation = useNavigation();
   const {icon, title, detail, figure, converted} = describeTransaction(
     transaction,
@@ -37,7 +37,7 @@ const TransactionRow = ({transaction, attached, testID}: Props) => {
       onPress={() =>
         navigation.navigate('Editor', {ref: {transactionId: transaction.id}})
       }>
-      <IconBadge icon={icon} income={income} />
+      <IconBadge icon={icon} accent={income ? accents.money : undefined} />
       <View style={[layout.fill, layout.spread]}>
         <View style={styles.words}>
           <Text variant="bodyLarge" numberOfLines={2}>
@@ -55,7 +55,7 @@ const TransactionRow = ({transaction, attached, testID}: Props) => {
         <View style={styles.figures}>
           <Text
             variant="titleMedium"
-            style={[typography.figure, income && {color: colors.income}]}>
+            style={[typography.figure, income && paint.ink(colors.income)]}>
             {figure}
           </Text>
           {converted && (

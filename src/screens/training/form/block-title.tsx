@@ -1,11 +1,11 @@
 import {StyleSheet, View} from 'react-native';
-import {TouchableRipple} from 'react-native-paper';
 
 import Icon from '../../../components/icon';
 import IconAction from '../../../components/icon-action';
 import Text from '../../../components/text';
+import Touchable from '../../../components/touchable';
 import {useFormat} from '../../../context/language-provider';
-import {layout} from '../../../styles';
+import {layout, paint} from '../../../styles';
 import {useJournalTheme} from '../../../themes/theme';
 
 interface Props {
@@ -21,19 +21,18 @@ const BlockTitle = ({name, onChange, onRemove}: Props) => {
   const title = name ?? t('training.chooseExercise');
   return (
     <View style={styles.row}>
-      <TouchableRipple
-        role="button"
+      <Touchable
         aria-label={name ? t('training.changeExercise', {name}) : title}
         onPress={onChange}
         testID="change-exercise"
         style={[layout.fill, layout.touchable, styles.title]}>
         <View style={styles.row}>
-          <Text variant="titleMedium" style={[layout.shrink, {color: ink}]}>
+          <Text variant="titleMedium" style={[layout.shrink, paint.ink(ink)]}>
             {title}
           </Text>
           <Icon source="menu-down" size={22} color={ink} />
         </View>
-      </TouchableRipple>
+      </Touchable>
       <IconAction
         icon="delete-outline"
         label={t('training.removeExercise', {

@@ -6,7 +6,7 @@ import ShareBar from '../../../components/share-bar';
 import Text from '../../../components/text';
 import {useFormat} from '../../../context/language-provider';
 import type {Job} from '../../../domain/records';
-import {layout, textRoom, typography} from '../../../styles';
+import {layout, paint, textRoom, typography} from '../../../styles';
 import {useJournalTheme} from '../../../themes/theme';
 
 interface Props {
@@ -32,7 +32,7 @@ const JobOverview = ({job}: Props) => {
         </View>
         <Text
           variant="labelMedium"
-          style={[styles.status, {color: ink, backgroundColor: tint}]}>
+          style={[styles.status, paint.ink(ink), paint.fill(tint)]}>
           {t(`work.job.status.${job.status}`)}
         </Text>
       </View>
