@@ -27,14 +27,14 @@ interface Props {
   onPress(day: Day): void;
 }
 
-const WEEK = [0, 1, 2, 3, 4, 5, 6];
+const A_MONDAY = '2024-01-01';
+const WEEK = Array.from({length: 7}, (_, index) => shiftDay(A_MONDAY, index));
 
 /** Weeks start on Monday. It needs 308 points for days of 44. */
 const MonthCalendar = ({month, markOf, onPress}: Props) => {
   const {t, date, today} = useFormat();
   const {colors, fonts} = useJournalTheme();
-  const first = firstDayOf(month);
-  const blanks = weekdayOf(first) - 1;
+  const blanks = weekdayOf(firstDayOf(month)) - 1;
   const days = Array.from(
     {length: Number(lastDayOf(month).slice(8))},
     (_, index) => `${month}-${String(index + 1).padStart(2, '0')}`,
@@ -42,9 +42,9 @@ const MonthCalendar = ({month, markOf, onPress}: Props) => {
   const monthName = date(month, 'monthAndYear');
   return (
     <View style={styles.grid}>
-      {WEEK.map(index => (
+      {WEEK.map(day => (
         <Text
-          key={index}
+          key={day}
           aria-hidden
           maxFontSizeMultiplier={1.3}
           style={[
@@ -52,7 +52,7 @@ const MonthCalendar = ({month, markOf, onPress}: Props) => {
             styles.weekday,
             paint.ink(colors.onSurfaceVariant),
           ]}>
-          {date(shiftDay(first, index - blanks), 'weekday')}
+          {date(day, 'weekday')}
         </Text>
       ))}
       <View style={{width: `${blanks * DAY_PERCENT}%`}} />
