@@ -1,4 +1,4 @@
-import {readFileSync, writeFileSync} from 'node:fs';
+import {copyFileSync, readFileSync, statSync, writeFileSync} from 'node:fs';
 import {join} from 'node:path';
 
 import {FIRST_PAGE, PAGE_SIZE, readPage} from '../../src/domain/paging';
@@ -26,6 +26,23 @@ describe('opening a file', () => {
     ]);
     expect((await rowsOf(journal, 'exercises')).length).toBeGreaterThan(60);
     await journal.close();
+  });
+
+  test('the log stays short when every launch writes once and is killed', async () => {
+    const logSizes = [];
+    for (let launch = 1; launch <= 12; launch++) {
+      const journal = await open();
+      await say(journal, `coffee ${launch} euros`);
+      expect(await rowsOf(journal, 'transactions')).toHaveLength(launch);
+      logSizes.push(statSync(`${path}-wal`).size);
+      // What a kill leaves behind is the two files as they are now.
+      const killed = join(files.root, `killed-${launch}.sqlite`);
+      copyFileSync(path, killed);
+      copyFileSync(`${path}-wal`, `${killed}-wal`);
+      await journal.close();
+      path = killed;
+    }
+    expect(logSizes[11]).toBeLessThan(2 * logSizes[1]);
   });
 
   test("a newer version's database is refused and left untouched", async () => {

@@ -45,6 +45,13 @@ const queuedRepository = (driver: SqlDriver): Repository => {
   };
 };
 
+/**
+ * A phone kills an app without closing it. If each launch then wrote only once, the log would never start over.
+ * On a full disk this fails, and can wait.
+ */
+const emptyLog = (driver: SqlDriver): Promise<unknown> =>
+  driver.execute('PRAGMA wal_checkpoint(TRUNCATE)').catch(() => {});
+
 /** Migrates, and runs `prepare` in the same transaction. On failure the file is as it was. */
 export const openRepository = async (
   driver: SqlDriver,
@@ -73,6 +80,7 @@ export const openRepository = async (
       }
       await prepare(tables);
     });
+    await emptyLog(driver);
     return repository;
   } catch (error) {
     await driver.close();
