@@ -43,6 +43,7 @@ test('acceptance 10: five entries survive a reinstall, and a corrupt file is ref
   for (const sentence of SENTENCES) {
     await app.say(sentence);
   }
+  await expect(app.id('entry-bubble')).toHaveCount(SENTENCES.length);
   const bubbles = await app.id('entry-bubble').allTextContents();
   await app.tap('open-settings');
   await expect(app.id('backup-export')).toContainText('Never exported');

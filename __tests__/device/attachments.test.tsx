@@ -18,7 +18,7 @@ const BILL = {name: 'bill.pdf', content: Buffer.from('%PDF-1.4')};
 const TILL = {name: 'IMG_1.jpg', content: Buffer.from('photo')};
 
 const choose = async (label: string): Promise<void> => {
-  fireEvent.press(await screen.findByLabelText(label));
+  fireEvent.press(screen.getByLabelText(label));
   await settle();
 };
 const openBill = async (): Promise<void> => {
@@ -26,9 +26,8 @@ const openBill = async (): Promise<void> => {
   await settle();
 };
 const openEditor = async (): Promise<void> => {
-  const bubble = within(await screen.findByTestId('entry-bubble'));
+  const bubble = within(screen.getByTestId('entry-bubble'));
   fireEvent.press(bubble.getByText('Money'));
-  await screen.findByTestId('attach-pdf');
   await settle();
 };
 const editWithBill = async () => {

@@ -23,6 +23,8 @@ export interface DayMark {
 
 interface Props {
   month: Month;
+  /** The colour behind it, which keeps marked days apart. */
+  ground: string;
   markOf(day: Day): DayMark | undefined;
   onPress(day: Day): void;
 }
@@ -31,7 +33,7 @@ const A_MONDAY = '2024-01-01';
 const WEEK = Array.from({length: 7}, (_, index) => shiftDay(A_MONDAY, index));
 
 /** Weeks start on Monday. It needs 308 points for days of 44. */
-const MonthCalendar = ({month, markOf, onPress}: Props) => {
+const MonthCalendar = ({month, ground, markOf, onPress}: Props) => {
   const {t, date, today} = useFormat();
   const {colors, fonts} = useJournalTheme();
   const blanks = weekdayOf(firstDayOf(month)) - 1;
@@ -63,17 +65,6 @@ const MonthCalendar = ({month, markOf, onPress}: Props) => {
           day === today && t('common.today'),
           mark?.spoken,
         ];
-        const number = (
-          <Text
-            maxFontSizeMultiplier={1.3}
-            style={[
-              fonts.labelLarge,
-              typography.figure,
-              paint.ink(mark?.accent.ink ?? colors.onSurface),
-            ]}>
-            {index + 1}
-          </Text>
-        );
         return (
           <Pressable
             key={day}
@@ -81,20 +72,25 @@ const MonthCalendar = ({month, markOf, onPress}: Props) => {
             aria-label={spoken.filter(Boolean).join(', ')}
             onPress={() => onPress(day)}
             testID={`day-${day}`}
-            style={({pressed}) => [styles.day, pressed && styles.pressed]}>
-            {mark || day === today ? (
-              <View
-                style={[
-                  styles.face,
-                  paint.fill(mark?.accent.tint),
-                  day === today && [styles.today, paint.edge(colors.primary)],
-                ]}>
-                {number}
-                {mark?.sign}
-              </View>
-            ) : (
-              number
-            )}
+            style={({pressed}) => [
+              styles.day,
+              (mark || day === today) && [
+                styles.marked,
+                paint.fill(mark?.accent.tint),
+                paint.edge(day === today ? colors.primary : ground),
+              ],
+              pressed && styles.pressed,
+            ]}>
+            <Text
+              maxFontSizeMultiplier={1.3}
+              style={[
+                fonts.labelLarge,
+                typography.figure,
+                paint.ink(mark?.accent.ink ?? colors.onSurface),
+              ]}>
+              {index + 1}
+            </Text>
+            {mark?.sign}
           </Pressable>
         );
       })}
@@ -115,14 +111,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
   },
   pressed: {opacity: 0.6},
-  face: {
-    flexGrow: 1,
-    alignSelf: 'stretch',
-    borderRadius: 12,
-    alignItems: 'center',
-    justifyContent: 'center',
-  },
-  today: {borderWidth: 1.5},
+  marked: {padding: 0, borderWidth: 2, borderRadius: 14},
 });
 
 export default MonthCalendar;

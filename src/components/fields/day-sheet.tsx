@@ -50,6 +50,7 @@ const DaySheet = ({title, day, optional, onChoose, onClose}: Props) => {
         <Text variant="titleMedium">{date(month, 'monthAndYear')}</Text>
       </Stepper>
       <MonthCalendar
+        ground={colors.elevation.level3}
         month={month}
         markOf={it => (it === day ? chosen : undefined)}
         onPress={onChoose}

@@ -72,7 +72,12 @@ const DiaryCalendar = ({month, chosen, onChoose}: Props) => {
 
   return (
     <FilledCard flush style={[styles.card, fit]}>
-      <MonthCalendar month={month} markOf={markOf} onPress={press} />
+      <MonthCalendar
+        month={month}
+        ground={colors.surfaceVariant}
+        markOf={markOf}
+        onPress={press}
+      />
       <QuietText
         testID="life-summary"
         style={[typography.centred, styles.line]}>
