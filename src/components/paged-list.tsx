@@ -32,13 +32,10 @@ export interface PagedListProps<Row>
   empty: ReactElement;
   /** The first row at the bottom, as in a chat. */
   inverted?: boolean;
-  /** Rows that are cards of several lines, of which fewer go into the first frame. */
-  tall?: boolean;
   listRef?: Ref<RowList<Row>>;
 }
 
-// About 300 points of either.
-const FIRST_ROWS = {short: 4, tall: 2};
+const ROWS_ON_A_SCREEN = 10;
 
 const PagedList = <Row,>({
   pages,
@@ -48,16 +45,14 @@ const PagedList = <Row,>({
   header,
   empty,
   inverted,
-  tall,
   listRef,
   onViewableItemsChanged,
 }: PagedListProps<Row>) => {
-  const firstRows = tall ? FIRST_ROWS.tall : FIRST_ROWS.short;
   const keyExtractor = useCallback(
     (row: RowOrKey<Row>) => (isKey(row) ? row : keyOf(row)),
     [keyOf],
   );
-  const {rows, loadMore} = usePagedRows(pages, keyExtractor, firstRows);
+  const {rows, loadMore} = usePagedRows(pages, keyExtractor);
   const [Cell] = useState(createListCell<RowOrKey<Row>>);
   const renderItem = useCallback<ListRenderItem<RowOrKey<Row>>>(
     ({item, index}) => {
@@ -91,7 +86,7 @@ const PagedList = <Row,>({
       onEndReached={loadMore}
       onEndReachedThreshold={2}
       onViewableItemsChanged={onViewableItemsChanged}
-      initialNumToRender={firstRows}
+      initialNumToRender={ROWS_ON_A_SCREEN}
       maxToRenderPerBatch={6}
       windowSize={5}
       keyboardShouldPersistTaps="handled"

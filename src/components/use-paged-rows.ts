@@ -31,19 +31,20 @@ const useSteadyRows = <Row>(
   return last.current.rows;
 };
 
-/** Of a new month or search only the first rows are drawn at once; the rest follow a frame later. */
+const FIRST_ROWS = 2;
+
+/** Of a new list, month or search only the first rows are drawn at once; the rest follow a frame later. */
 export const usePagedRows = <Row>(
   {data, currentData, originalArgs, hasNextPage, fetchNextPage}: Pages<Row>,
   keyOf: (row: Row) => string,
-  firstRows: number,
 ): {rows: Row[]; loadMore(): void} => {
   const all = useSteadyRows(data, keyOf);
   const answered = currentData ? JSON.stringify([originalArgs]) : null;
   const drawn = useAfterPaint(answered, null);
   const whole = answered === null || answered === drawn;
   const rows = useMemo(
-    () => (whole ? all : all.slice(0, firstRows)),
-    [all, whole, firstRows],
+    () => (whole ? all : all.slice(0, FIRST_ROWS)),
+    [all, whole],
   );
   // It stays the same function, so that asking a new question does not render the old rows again.
   const next = useRef<(() => unknown) | null>(null);

@@ -10,7 +10,7 @@ import {NO_FILTER} from './month-reads';
 type Frame = CategoryListProps<ListedEntry>;
 
 interface Props
-  extends Pick<Frame, 'scope' | 'summary' | 'renderRow' | 'listRef' | 'tall'> {
+  extends Pick<Frame, 'scope' | 'summary' | 'renderRow' | 'listRef'> {
   category: EntryCategory;
   filter?: Pick<EntryListView, 'day' | 'starred' | 'healthKind'>;
   /** In place of the usual one, while a filter is on. */

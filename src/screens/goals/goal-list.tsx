@@ -21,7 +21,6 @@ const GoalList = ({month}: ListProps) => {
   ];
   return (
     <EntryList
-      tall
       category="goals"
       scope={scope}
       summary={stats && data.count > 0 && <StatRow stats={stats} />}

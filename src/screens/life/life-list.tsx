@@ -30,7 +30,6 @@ const LifeList = ({month}: ListProps) => {
 
   return (
     <EntryList
-      tall
       category="life"
       scope={scope}
       filter={{day}}

@@ -16,7 +16,6 @@ const SessionList = (props: Props) => {
   const pages = useSessionsInfiniteQuery({month, search});
   return (
     <CategoryList
-      tall
       category="training"
       scope={scope}
       pages={pages}

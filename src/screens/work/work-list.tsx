@@ -28,13 +28,11 @@ const WorkList = (props: Props) => {
   const scope = useListScope(props.month);
   const {month, search} = scope;
   const pages = useWorkInfiniteQuery({month, search});
-  const first = pages.data?.pages[0]?.rows[0];
   return (
     <CategoryList
       category="work"
       scope={scope}
       pages={pages}
-      tall={first && 'job' in first}
       summary={<WorkSummary month={month} />}
       emptyTitle={format.t('work.empty')}
       example={format.t('work.example')}
