@@ -41,3 +41,8 @@ body {
 textarea {
   field-sizing: content;
 }
+
+/* On a phone a text that takes presses is told of them, and shows it. */
+button[dir]:active {
+  opacity: 0.5;
+}

@@ -1,5 +1,4 @@
-import type {ReactNode} from 'react';
-import {Pressable, StyleSheet, Text, View} from 'react-native';
+import {StyleSheet, Text, View} from 'react-native';
 
 import {useFormat} from '../context/language-provider';
 import {
@@ -10,16 +9,9 @@ import {
   shiftDay,
   weekdayOf,
 } from '../domain/calendar';
-import {paint, TOUCH_SIZE, typography} from '../styles';
-import {type Accent, useJournalTheme} from '../themes/theme';
-
-export interface DayMark {
-  accent: Accent;
-  /** Drawn beneath the number. */
-  sign?: ReactNode;
-  /** Added to the date for a screen reader. */
-  spoken?: string;
-}
+import {paint} from '../styles';
+import {useJournalTheme} from '../themes/theme';
+import CalendarDay, {DAY_PERCENT, type DayMark} from './calendar-day';
 
 interface Props {
   month: Month;
@@ -66,52 +58,23 @@ const MonthCalendar = ({month, ground, markOf, onPress}: Props) => {
           mark?.spoken,
         ];
         return (
-          <Pressable
+          <CalendarDay
             key={day}
-            role="button"
-            aria-label={spoken.filter(Boolean).join(', ')}
-            onPress={() => onPress(day)}
-            testID={`day-${day}`}
-            style={({pressed}) => [
-              styles.day,
-              (mark || day === today) && [
-                styles.marked,
-                paint.fill(mark?.accent.tint),
-                paint.edge(day === today ? colors.primary : ground),
-              ],
-              pressed && styles.pressed,
-            ]}>
-            <Text
-              maxFontSizeMultiplier={1.3}
-              style={[
-                fonts.labelLarge,
-                typography.figure,
-                paint.ink(mark?.accent.ink ?? colors.onSurface),
-              ]}>
-              {index + 1}
-            </Text>
-            {mark?.sign}
-          </Pressable>
+            day={day}
+            label={spoken.filter(Boolean).join(', ')}
+            mark={mark}
+            edge={day === today ? colors.primary : ground}
+            onPress={onPress}
+          />
         );
       })}
     </View>
   );
 };
 
-const DAY_PERCENT = 14.28;
-
 const styles = StyleSheet.create({
   grid: {flexDirection: 'row', flexWrap: 'wrap'},
   weekday: {width: `${DAY_PERCENT}%`, textAlign: 'center', paddingVertical: 4},
-  day: {
-    width: `${DAY_PERCENT}%`,
-    minHeight: TOUCH_SIZE,
-    padding: 2,
-    alignItems: 'center',
-    justifyContent: 'center',
-  },
-  pressed: {opacity: 0.6},
-  marked: {padding: 0, borderWidth: 2, borderRadius: 14},
 });
 
 export default MonthCalendar;

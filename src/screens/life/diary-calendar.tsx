@@ -2,9 +2,10 @@ import {useNavigation} from '@react-navigation/native';
 import {memo} from 'react';
 import {StyleSheet, useWindowDimensions} from 'react-native';
 
+import type {DayMark} from '../../components/calendar-day';
 import FilledCard from '../../components/filled-card';
 import Icon from '../../components/icon';
-import MonthCalendar, {type DayMark} from '../../components/month-calendar';
+import MonthCalendar from '../../components/month-calendar';
 import QuietText from '../../components/quiet-text';
 import {useFormat} from '../../context/language-provider';
 import type {Day, Month} from '../../domain/calendar';
