@@ -4,7 +4,6 @@ const UNTRANSPILED = [
   '@react-native[^/]*',
   '@react-navigation',
   '@reduxjs/toolkit',
-  '@shopify/flash-list',
   '@dr.pogodin',
   'color(-string|-name|-convert)?',
   'immer',

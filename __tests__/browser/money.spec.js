@@ -56,6 +56,7 @@ test('a sentence reaches the dashboard, and each figure opens its transactions',
   await app.tap('open-dashboard');
 
   await app.tap('chart-span-12');
+  await expect(app.id(/^chart-\d/)).toHaveCount(12);
   await app.page
     .getByLabel('December 2026: income €0.00, spending €5.00')
     .click();

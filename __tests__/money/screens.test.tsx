@@ -60,3 +60,30 @@ test('a category of the user’s own shows in the form and survives an edit', as
     await sql('SELECT categoryName, subcategory FROM transactions'),
   ).toEqual([{categoryName: 'Boat', subcategory: 'Diesel'}]);
 });
+
+test('every row of the breakdown follows a change of month', async () => {
+  await launch();
+  for (const [amount, thing] of [
+    [50, 'fuel'],
+    [40, 'groceries'],
+    [30, 'rent'],
+    [20, 'shoes'],
+    [10, 'cinema'],
+  ]) {
+    await send(`Spent ${amount} euros on ${thing}`);
+    if (thing !== 'shoes') {
+      await send(`Spent ${100 - amount} euros on ${thing} on 20/12`);
+    }
+  }
+  const figures = () =>
+    screen
+      .getAllByTestId('breakdown-row')
+      .map(row => within(row).getByText(/€/).props.children);
+  await press('tab-money');
+  await press('month-previous');
+  expect(figures()).toEqual(['€90.00', '€70.00', '€60.00', '€50.00']);
+  expect(screen.queryByTestId('month-forecast')).toBeNull();
+  await press('month-next');
+  expect(figures()).toEqual(['€50.00', '€40.00', '€30.00', '€20.00', '€10.00']);
+  expect(screen.getByTestId('month-forecast')).toBeOnTheScreen();
+});

@@ -2,7 +2,7 @@ import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 
 import {layout, typography} from '../styles';
-import {type Accent} from '../themes/theme';
+import type {Accent} from '../themes/theme';
 import IconBadge from './icon-badge';
 import QuietText from './quiet-text';
 import Text from './text';
