@@ -1,4 +1,5 @@
 import type {Category} from '../domain/categories';
+import {remembering} from '../domain/memo';
 import {classify} from './classifier/classify';
 import {isOwed} from './classifier/kinds';
 import {healthKindOf, isDone, isRecord, moodOf, targetKindOf} from './details';
@@ -9,7 +10,6 @@ import {walletsUsed} from './money/wallets';
 import {readClient} from './readers/client';
 import {resolveDates} from './readers/dates';
 import type {Reading, ReadingContext} from './reading';
-import {remembering} from './text/memo';
 import {entryFor} from './text/pieces';
 import {tokenise} from './text/tokenise';
 

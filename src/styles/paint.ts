@@ -1,18 +1,11 @@
 import {StyleSheet, type TextStyle} from 'react-native';
 
+import {remembering} from '../domain/memo';
+
 const styleFor = <Value, Style extends TextStyle>(
   make: (value: Value) => Style,
-): ((value: Value) => Style) => {
-  const made = new Map<Value, Style>();
-  return value => {
-    let style = made.get(value);
-    if (!style) {
-      style = StyleSheet.create({it: make(value)}).it;
-      made.set(value, style);
-    }
-    return style;
-  };
-};
+): ((value: Value) => Style) =>
+  remembering((value: Value) => StyleSheet.create({it: make(value)}).it);
 
 /** One shared style for each of the theme's few colours and sizes. An inline one is worked out again for every row. */
 export const paint = {

@@ -1,5 +1,5 @@
+import {keep, remembering} from '../../domain/memo';
 import type {Role} from '../lexicon/roles';
-import {keep, remembering} from '../text/memo';
 import type {Term} from '../text/terms';
 import type {Token} from '../text/token';
 import {type Signs, signsNamed} from './leanings';

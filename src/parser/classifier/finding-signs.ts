@@ -1,8 +1,8 @@
+import {remembering} from '../../domain/memo';
 import type {Findings} from '../findings';
 import type {Amount} from '../money/amount';
 import {isLabelled} from '../money/other-numbers';
 import {thingAfter} from '../money/things';
-import {remembering} from '../text/memo';
 import {isNegated, plays, type Sentence} from '../text/token';
 import {faceOf} from './faces';
 import {found, sizeOf} from './found';

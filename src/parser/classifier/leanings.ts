@@ -1,4 +1,4 @@
-import {remembering} from '../text/memo';
+import {remembering} from '../../domain/memo';
 
 /** A table holds whole numbers, in these parts of one. */
 export const PARTS = 30;

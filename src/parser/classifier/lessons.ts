@@ -1,7 +1,7 @@
+import {remembering} from '../../domain/memo';
 import type {LearnedWord} from '../../domain/records';
 import type {Findings} from '../findings';
 import {fitsDirection, groupTaught} from '../money/taught';
-import {remembering} from '../text/memo';
 import {countOf, type Token} from '../text/token';
 import {type Face, faceOf, standIn} from './faces';
 import {type Kind, KINDS} from './kinds';

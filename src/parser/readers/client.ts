@@ -1,5 +1,5 @@
+import {remembering} from '../../domain/memo';
 import {fold} from '../../domain/text';
-import {remembering} from '../text/memo';
 import {nearby, type Sentence, type Token} from '../text/token';
 
 const LONGEST_NAME = 3;

@@ -8,8 +8,8 @@ import {
   weekdayOf,
 } from '../../domain/calendar';
 
+import {remembering} from '../../domain/memo';
 import type {Reading} from '../reading';
-import {remembering} from '../text/memo';
 import {before, nearby, type Sentence, type Token} from '../text/token';
 import type {DateMention} from './date-mentions';
 import type {DayPhrase, Period} from './day-phrase';

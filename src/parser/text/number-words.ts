@@ -1,4 +1,4 @@
-import {remembering} from './memo';
+import {remembering} from '../../domain/memo';
 import {Tally} from './tally';
 import {makeTerm, TERMS, valueOf} from './terms';
 import {Token} from './token';

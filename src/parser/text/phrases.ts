@@ -1,6 +1,6 @@
 import type {Language} from '../../domain/language';
+import {remembering} from '../../domain/memo';
 import type {Role, Senses} from '../lexicon/roles';
-import {remembering} from './memo';
 import {extend, makeTerm, sensesOf, type Term, TERMS} from './terms';
 import {Token} from './token';
 

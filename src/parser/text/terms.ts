@@ -1,4 +1,5 @@
 import type {Language} from '../../domain/language';
+import {keep, remembering} from '../../domain/memo';
 import {type Numeral, readNumeral} from '../../domain/numerals';
 import type {Face} from '../classifier/faces';
 import {ENDINGS} from '../lexicon/endings';
@@ -7,7 +8,6 @@ import {lookUpPhrase, lookUpWord} from '../lexicon/look-up';
 import type {Role, Senses} from '../lexicon/roles';
 import {isGrammar} from '../lexicon/vocabulary';
 import {readCompoundNumber} from './compound-numbers';
-import {keep, remembering} from './memo';
 
 /** All that is known of a word, phrase, number or mark, wherever it stands. */
 export interface Term {

@@ -1,7 +1,7 @@
 import type {Language} from '../../domain/language';
+import {remembering} from '../../domain/memo';
 import {lexicon, otherLanguage} from '../lexicon/lexicon';
 import type {Senses} from '../lexicon/roles';
-import {remembering} from './memo';
 import {joinNumberWords} from './number-words';
 import {joinNames, joinPhrases} from './phrases';
 import {cutUp, spell} from './pieces';

@@ -12,7 +12,7 @@ export const keep = <Key, Value>(
   kept.set(key, value);
 };
 
-/** Remembers the answers of a pure function. The chat reads its sentence again at every keystroke. */
+/** Remembers the answers of a pure function. */
 export const remembering = <Key, Value>(
   work: (key: Key) => Value,
 ): ((key: Key) => Value) => {
